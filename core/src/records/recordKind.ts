@@ -1,0 +1,16 @@
+export interface RecordBase {
+  id: string;
+  createdAt: number;
+  updatedAt: number;
+  copyOf?: string;
+}
+
+/** Everything storage and sync need to know about matches or sessions. */
+export interface RecordKind<Value extends RecordBase, Summary extends RecordBase> {
+  name: 'match' | 'session';
+  pack(value: Value): RecordBase;
+  /** Validates a stored record of any released format and brings it up to date. Throws when it is damaged. */
+  open(stored: unknown): Value;
+  summarize(value: Value): Summary;
+  isSummary(stored: unknown): stored is Summary;
+}

@@ -1,0 +1,32 @@
+import type { MatchSetup, Target } from './types';
+
+export const TARGETS: readonly Target[] = [11, 15, 21];
+export const TIMEOUT_SECONDS = 60;
+export const BREAK_SECONDS = 120;
+
+export function winsGame(target: Target, own: number, opposing: number): boolean {
+  return own >= target && own - opposing >= 2;
+}
+
+/** Whether a game can stop at this score: 11-5 and 13-11 can, 13-5 cannot. */
+export function isFinalScore(target: Target, a: number, b: number): boolean {
+  const high = Math.max(a, b);
+  const low = Math.min(a, b);
+  return winsGame(target, high, low) && !winsGame(target, high - 1, low);
+}
+
+export function midpoint(target: Target): number {
+  return (target + 1) / 2;
+}
+
+export function gamesToWin({ bestOf }: MatchSetup): number {
+  return (bestOf + 1) / 2;
+}
+
+export function timeoutsPerGame(target: Target): number {
+  return target === 21 ? 3 : 2;
+}
+
+export function hasTwoServers({ type, scoring }: MatchSetup): boolean {
+  return type === 'doubles' && scoring === 'sideout';
+}
