@@ -1,0 +1,14 @@
+import { buildAssets } from './lib/buildAssets.mjs';
+import { buildServer } from './lib/buildServer.mjs';
+import { buildWeb } from './lib/buildWeb.mjs';
+import { whenStale } from './lib/stale.mjs';
+
+const LOCK = 'package-lock.json';
+
+await whenStale(
+  'mobile/assets/generated',
+  [LOCK, 'scripts/lib/buildAssets.mjs', 'mobile/locales', 'mobile/assets/mark.svg'],
+  buildAssets,
+);
+await whenStale('dist/web', [LOCK, 'scripts/lib/buildWeb.mjs', 'mobile', 'core'], buildWeb);
+await whenStale('dist/server', [LOCK, 'scripts/lib/buildServer.mjs', 'server', 'core'], buildServer);

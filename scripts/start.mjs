@@ -1,0 +1,4 @@
+import { setUp } from './lib/setUp.mjs';
+
+await setUp();
+await import('../dist/server/main.js');
