@@ -1,0 +1,1 @@
+export { ScoreTab as default } from '@/screens/score/ScoreTab';

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
+
+export function NoMatches(): ReactElement {
+  const { t } = useTranslation();
+  return <EmptyState icon="tennisball" title={t('score.noMatches')} detail={t('score.noMatchesDetail')} />;
+}

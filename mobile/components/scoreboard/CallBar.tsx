@@ -1,0 +1,66 @@
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTheme } from '@/hooks/useTheme';
+import { goBack } from '@/lib/navigation';
+import { redoLast, selectCanRedo } from '@/slices/undoSlice';
+import type { BoardLayout } from './boardLayout';
+import type { MatchSheet } from './MatchSheets';
+import { Numerals } from './Numerals';
+
+interface CallBarProps {
+  matchId: string;
+  call: string;
+  layout: Pick<BoardLayout, 'topBar' | 'call'>;
+  onOpenSheet(sheet: MatchSheet): void;
+  /** Shown on either side of the call, where a wide window has room. */
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+const leave = (): void => goBack();
+
+export function CallBar({ matchId, call, layout, onOpenSheet, before, after }: CallBarProps): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const dispatch = useAppDispatch();
+  const canRedo = useAppSelector((state) => selectCanRedo(state, matchId));
+  const openMenu = useCallback(() => onOpenSheet('menu'), [onOpenSheet]);
+  return (
+    <View style={[styles.row, { height: layout.topBar }]}>
+      <View style={[styles.row, styles.flank]}>
+        <IconButton icon="chevron-back" label={t('common.back')} onPress={leave} testID="back" />
+        <View style={styles.extra}>{before}</View>
+      </View>
+      <View accessible role="heading" aria-label={call}>
+        <Numerals text={call} {...layout.call} reserveDigits={7} color={theme.text} testID="call" />
+      </View>
+      <View style={[styles.row, styles.flank, styles.end]}>
+        <View style={styles.extra}>{after}</View>
+        {canRedo && (
+          <IconButton
+            icon="arrow-redo"
+            label={t('score.redo')}
+            onPress={() => dispatch(redoLast(matchId))}
+            testID="redo"
+          />
+        )}
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('score.menu')}
+          onPress={openMenu}
+          testID="match-menu"
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  flank: { flex: 1, minWidth: 0 },
+  end: { justifyContent: 'flex-end' },
+  extra: { flex: 1, minWidth: 0, alignItems: 'center' },
+});

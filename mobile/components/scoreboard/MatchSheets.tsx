@@ -1,0 +1,43 @@
+import type { Match } from '@pickleball/core/scoring/match';
+import type { MatchState } from '@pickleball/core/scoring/types';
+import type { ReactElement } from 'react';
+import { CorrectionSheet } from './CorrectionSheet';
+import { EndEarlySheet } from './EndEarlySheet';
+import { LineupSheet } from './LineupSheet';
+import { MenuSheet } from './MenuSheet';
+import { RallyLogSheet } from './RallyLogSheet';
+import { RenameSheet } from './RenameSheet';
+
+export type MatchSheet = 'menu' | 'lineup' | 'correct' | 'rename' | 'log' | 'endEarly';
+
+export interface MatchSheetProps {
+  match: Match;
+  state: MatchState;
+  onClose(): void;
+  onOpen(sheet: MatchSheet): void;
+}
+
+const SHEETS: Record<MatchSheet, (props: MatchSheetProps) => ReactElement> = {
+  menu: MenuSheet,
+  lineup: LineupSheet,
+  correct: CorrectionSheet,
+  rename: RenameSheet,
+  log: RallyLogSheet,
+  endEarly: EndEarlySheet,
+};
+
+/** The match menu, or whichever of its sheets is open. */
+export function MatchSheets({
+  sheet,
+  onChange,
+  match,
+  state,
+}: {
+  sheet: MatchSheet;
+  onChange(sheet: MatchSheet | null): void;
+  match: Match;
+  state: MatchState;
+}): ReactElement {
+  const OpenSheet = SHEETS[sheet];
+  return <OpenSheet match={match} state={state} onClose={() => onChange(null)} onOpen={onChange} />;
+}

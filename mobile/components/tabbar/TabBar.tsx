@@ -1,0 +1,50 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CONTENT_WIDTH, TAB_ACCENTS } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { playHaptic } from '@/lib/haptics';
+import { TabButton } from './TabButton';
+
+const TABS = [
+  { route: 'index', name: 'score', icon: 'tennisball', accent: TAB_ACCENTS[0] },
+  { route: 'sessions', name: 'sessions', icon: 'people', accent: TAB_ACCENTS[1] },
+  { route: 'plans', name: 'plans', icon: 'calendar', accent: TAB_ACCENTS[2] },
+  { route: 'map', name: 'map', icon: 'map', accent: TAB_ACCENTS[3] },
+  { route: 'me', name: 'me', icon: 'person', accent: TAB_ACCENTS[4] },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const current = state.routes[state.index]?.name;
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <LinearGradient colors={TAB_ACCENTS} start={{ x: 0, y: 0 }} end={{ x: 1, y: 0 }} style={styles.line} />
+      <View role="tablist" style={styles.tabs}>
+        {TABS.filter(({ route }) => state.routeNames.includes(route)).map(({ route, name, icon, accent }) => (
+          <TabButton
+            key={route}
+            label={t(`common.tab_${name}`)}
+            icon={route === current ? icon : `${icon}-outline`}
+            accent={accent}
+            selected={route === current}
+            testID={`tab-${name}`}
+            onPress={() => {
+              playHaptic('selection');
+              navigation.navigate(route);
+            }}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  bar: { backgroundColor: theme.surface, boxShadow: '0 -3px 10px rgba(0,0,0,0.06)' },
+  line: { height: 2 },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+}));

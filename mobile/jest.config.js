@@ -1,0 +1,31 @@
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'react-redux',
+  '@reduxjs',
+  'immer',
+  '@gorhom',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => {
+    const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+    return {
+      ...preset,
+      rootDir: __dirname,
+      testMatch: ['**/*.test.ts?(x)'],
+      setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.js'],
+      transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+      moduleNameMapper: {
+        ...preset.moduleNameMapper,
+        '^@/(.*)$': '<rootDir>/$1',
+        '^@gorhom/bottom-sheet$': '<rootDir>/../node_modules/@gorhom/bottom-sheet/src/index.ts',
+      },
+    };
+  }),
+};

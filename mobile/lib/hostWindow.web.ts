@@ -1,0 +1,22 @@
+import type { Language } from '@pickleball/core/schemas/language';
+import type { Theme } from '@/constants/theme';
+
+export function describeToHost(theme: Theme, language: Language): void {
+  document.documentElement.lang = language;
+  document.documentElement.style.colorScheme = theme.dark ? 'dark' : 'light';
+  document.body.style.background = theme.page;
+  document.querySelector('meta[name=theme-color]')?.setAttribute('content', theme.surface);
+}
+
+/** Only a reload fetches again a screen whose code failed to arrive. */
+export function restartApp(): void {
+  location.reload();
+}
+
+export function fullScreenToggle(): (() => void) | undefined {
+  if (!document.fullscreenEnabled) return undefined;
+  return () =>
+    void (document.fullscreenElement
+      ? document.exitFullscreen()
+      : document.documentElement.requestFullscreen());
+}

@@ -1,0 +1,50 @@
+import './pluralRules';
+import { pickLanguage, type Language } from '@pickleball/core/schemas/language';
+import dayjs from 'dayjs';
+import localizedFormat from 'dayjs/plugin/localizedFormat';
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import * as english from '@/locales/en';
+import type { LanguagePack } from '@/locales/types';
+import { loadLanguageFonts } from './fonts';
+
+const PACKS: Record<Language, () => Promise<LanguagePack>> = {
+  en: async () => english,
+  ja: () => import('@/locales/ja'),
+  'zh-Hans': () => import('@/locales/zh-Hans'),
+  'zh-Hant': () => import('@/locales/zh-Hant'),
+  ko: () => import('@/locales/ko'),
+  th: () => import('@/locales/th'),
+  id: () => import('@/locales/id'),
+};
+
+dayjs.extend(localizedFormat);
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: english.catalogue } },
+  initAsync: false,
+  // Strings are drawn as text, never as markup.
+  interpolation: { escapeValue: false },
+});
+
+let latestRequest: Language;
+
+export function deviceLanguage(): Language {
+  return pickLanguage(getLocales().map((locale) => locale.languageTag));
+}
+
+export function currentLanguage(): Language {
+  return i18next.language as Language;
+}
+
+/** Loads a language's strings, dates and fonts, then switches to it. */
+export async function activateLanguage(language: Language): Promise<void> {
+  latestRequest = language;
+  const [pack] = await Promise.all([PACKS[language](), loadLanguageFonts(language)]);
+  if (latestRequest !== language) return;
+  i18next.addResourceBundle(language, 'translation', pack.catalogue);
+  dayjs.locale(pack.dateLocale);
+  await i18next.changeLanguage(language);
+}

@@ -1,0 +1,2 @@
+// Hermes may lack Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';

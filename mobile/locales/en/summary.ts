@@ -1,0 +1,5 @@
+export const summary = {
+  title: 'Match summary',
+  winner: 'Winner',
+  rematch: 'Rematch',
+} as const;

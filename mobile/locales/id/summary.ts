@@ -1,0 +1,7 @@
+import type { Strings } from '../types';
+
+export const summary: Strings<'summary'> = {
+  title: 'Ringkasan pertandingan',
+  winner: 'Pemenang',
+  rematch: 'Tanding ulang',
+};

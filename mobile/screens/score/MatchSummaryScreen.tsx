@@ -1,0 +1,81 @@
+import type { Match } from '@pickleball/core/scoring/match';
+import { other } from '@pickleball/core/scoring/teams';
+import type { MatchState } from '@pickleball/core/scoring/types';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScoreTable } from '@/components/match/ScoreTable';
+import { StrayTapGuard } from '@/components/match/StrayTapGuard';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { grow, Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { useAppDispatch } from '@/hooks/useStore';
+import { formatText, teamNames } from '@/lib/matchText';
+import { goBack } from '@/lib/navigation';
+import { startMatch } from '@/slices/matchActions';
+import { undoLast } from '@/slices/undoSlice';
+
+export function MatchSummaryScreen({ match, state }: { match: Match; state: MatchState }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { setup, mode, players } = match;
+  const footer = (
+    <>
+      <Button
+        variant="warning"
+        icon="arrow-undo"
+        label={t('score.undo')}
+        onPress={() => dispatch(undoLast(match.id))}
+        large
+        testID="undo"
+      />
+      {match.sessionId ? (
+        <Button
+          label={t('common.done')}
+          onPress={() => goBack(`/session/${match.sessionId}`)}
+          large
+          style={grow}
+          testID="back-to-session"
+        />
+      ) : (
+        <Button
+          label={t('summary.rematch')}
+          onPress={() => router.replace(`/match/${dispatch(startMatch({ setup, mode, players }))}`)}
+          large
+          style={grow}
+          testID="rematch"
+        />
+      )}
+    </>
+  );
+  return (
+    <StrayTapGuard since={match.log.at(-1)?.at}>
+      <Screen title={t('summary.title')} footer={footer} testID="match-summary">
+        <Card>
+          <Row wrap>
+            {state.winner === null ? (
+              <Badge label={t('score.abandoned')} />
+            ) : (
+              <Badge tone="success" icon="trophy" label={t('summary.winner')} />
+            )}
+            {state.winner !== null && (
+              <AppText variant="title" userText style={grow} testID="winner">
+                {teamNames(match, state.winner)}
+              </AppText>
+            )}
+          </Row>
+          <ScoreTable match={match} games={state.games} winner={state.winner} large />
+          {state.ending === 'retired' && state.winner !== null && (
+            <AppText>{t('score.retires', { names: teamNames(match, other(state.winner)) })}</AppText>
+          )}
+          <AppText variant="caption" muted>
+            {formatText(setup)}
+          </AppText>
+        </Card>
+      </Screen>
+    </StrayTapGuard>
+  );
+}

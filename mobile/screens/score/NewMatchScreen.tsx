@@ -1,0 +1,86 @@
+import { TEAMS } from '@pickleball/core/scoring/teams';
+import type { MatchSetup } from '@pickleball/core/scoring/types';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormatChoices } from '@/components/match/FormatChoices';
+import { PlayerFields } from '@/components/match/PlayerFields';
+import { Button } from '@/components/ui/Button';
+import { grow } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Segmented } from '@/components/ui/Segmented';
+import { usePlayerForm } from '@/hooks/usePlayerForm';
+import { usePlayerSuggestions } from '@/hooks/usePlayerSuggestions';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { teamId, teamTitle } from '@/lib/matchText';
+import { startMatch } from '@/slices/matchActions';
+import { preferencesChanged } from '@/slices/preferencesSlice';
+
+export function NewMatchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const lastSetup = useAppSelector(({ preferences }) => preferences.lastSetup);
+  const [setup, setSetup] = useState<MatchSetup>({ ...lastSetup, firstServingTeam: 0 });
+  const form = usePlayerForm(setup.type, [], usePlayerSuggestions());
+  const change = (changes: Partial<MatchSetup>): void => setSetup((current) => ({ ...current, ...changes }));
+
+  function start(): void {
+    const players = form.submit();
+    if (!players) return;
+    dispatch(preferencesChanged({ lastSetup: setup }));
+    router.replace(`/match/${dispatch(startMatch({ setup, mode: 'score', players }))}`);
+  }
+
+  return (
+    <Screen
+      title={t('score.newMatch')}
+      footer={
+        <Button
+          label={t('score.start')}
+          icon="play"
+          onPress={start}
+          large
+          style={grow}
+          testID="start-match"
+        />
+      }
+    >
+      <Segmented
+        label={t('score.type')}
+        hideLabel
+        value={setup.type}
+        onChange={(type) => change({ type })}
+        options={(['doubles', 'singles'] as const).map((value) => ({
+          value,
+          label: t(`score.type_${value}`),
+          testID: `type-${value}`,
+        }))}
+      />
+      <Section title={t('score.players')}>
+        <PlayerFields type={setup.type} form={form} />
+      </Section>
+      <FormatChoices format={setup} onChange={change} />
+      <Segmented
+        label={t('score.games')}
+        value={setup.bestOf}
+        onChange={(bestOf) => change({ bestOf })}
+        options={([1, 3] as const).map((value) => ({
+          value,
+          label: t(`score.bestOf${value}`),
+          testID: `games-${value}`,
+        }))}
+      />
+      <Segmented
+        label={t('score.firstServe')}
+        value={setup.firstServingTeam}
+        onChange={(firstServingTeam) => change({ firstServingTeam })}
+        options={TEAMS.map((value) => ({
+          value,
+          label: teamTitle(value),
+          testID: `first-serve-${teamId(value)}`,
+        }))}
+      />
+    </Screen>
+  );
+}

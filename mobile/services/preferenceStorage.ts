@@ -1,0 +1,40 @@
+import { LANGUAGES } from '@pickleball/core/schemas/language';
+import { matchModeSchema, matchSetupSchema } from '@pickleball/core/schemas/match';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+const KEY = 'preferences';
+
+/** Each field falls back by itself, so one bad value costs no other. */
+const preferencesSchema = z.object({
+  /** Null follows the device. */
+  language: z.enum(LANGUAGES).nullable().catch(null),
+  appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  lastSetup: matchSetupSchema.catch({
+    type: 'doubles',
+    target: 11,
+    bestOf: 1,
+    scoring: 'sideout',
+    firstServingTeam: 0,
+  }),
+  lastMode: matchModeSchema.catch('score'),
+  sunlight: z.boolean().catch(false),
+  speakCall: z.boolean().catch(false),
+  pinPanels: z.boolean().catch(false),
+  swappedMatchIds: z.array(z.string()).catch([]),
+  /** The time of the rally whose "ends switched" banner was dismissed. */
+  dismissedBannerAt: z.number().catch(0),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES = preferencesSchema.parse({});
+
+export async function readPreferences(): Promise<Preferences> {
+  return preferencesSchema.parse(JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}'));
+}
+
+/** Merges into what is stored, which another browser tab may have changed. */
+export async function writePreferences(changes: Partial<Preferences>): Promise<void> {
+  const stored = await readPreferences().catch(() => ({}));
+  await AsyncStorage.setItem(KEY, JSON.stringify({ ...stored, ...changes }));
+}

@@ -1,0 +1,31 @@
+import { t } from 'i18next';
+import { loadNumeralFont } from '@/lib/fonts';
+import { activateLanguage, deviceLanguage } from '@/lib/i18n';
+import { showError } from '@/lib/toast';
+import { listen } from '@/slices/listeners';
+import { preferencesLoaded } from '@/slices/preferencesSlice';
+import type { AppStore, RootState } from '@/store';
+import { DEFAULT_PREFERENCES, readPreferences } from './preferenceStorage';
+
+const MAX_WAIT_FOR_FILES_MS = 1500;
+
+function applyLanguage({ preferences }: RootState): Promise<void> {
+  return activateLanguage(preferences.language ?? deviceLanguage()).catch(() =>
+    showError(t('common.languageNotLoaded')),
+  );
+}
+
+listen({
+  predicate: (_action, state, previous) => state.preferences.language !== previous.preferences.language,
+  effect: (_action, { getState }) => applyLanguage(getState()),
+});
+
+/** Everything the first screen needs. A slow or missing font or language never keeps the app from opening. */
+export async function startUp(store: AppStore): Promise<void> {
+  const numerals = loadNumeralFont();
+  store.dispatch(preferencesLoaded(await readPreferences().catch(() => DEFAULT_PREFERENCES)));
+  await Promise.race([
+    Promise.allSettled([numerals, applyLanguage(store.getState())]),
+    new Promise((resolve) => setTimeout(resolve, MAX_WAIT_FOR_FILES_MS)),
+  ]);
+}

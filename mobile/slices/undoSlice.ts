@@ -1,0 +1,61 @@
+import { lastDecisionIndex, undo } from '@pickleball/core/scoring/log';
+import type { MatchEvent } from '@pickleball/core/scoring/types';
+import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
+import type { AppThunk, RootState } from '@/store';
+import { matches } from './matchesSlice';
+import { rootReducer } from './rootReducer';
+
+interface UndoState {
+  /** The match as the last undo or redo left it. Any other change ends the chance to redo. */
+  id?: string;
+  updatedAt?: number;
+  undoneLogs: MatchEvent[][];
+}
+
+const slice = createSlice({
+  name: 'undo',
+  initialState: { undoneLogs: [] } as UndoState,
+  reducers: { moved: (_state, action: PayloadAction<UndoState>) => action.payload },
+});
+
+declare module './rootReducer' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface LazySlices extends WithSlice<typeof slice> {}
+}
+
+const { selectSlice } = slice.injectInto(rootReducer);
+
+function selectUndoneLogs(state: RootState, id: string): MatchEvent[][] {
+  const undone = selectSlice(state);
+  return undone.id === id && undone.updatedAt === matches.selectRecord(state, id)?.updatedAt
+    ? undone.undoneLogs
+    : [];
+}
+
+export function selectCanRedo(state: RootState, id: string): boolean {
+  return selectUndoneLogs(state, id).length > 0;
+}
+
+function moveTo(id: string, log: MatchEvent[], undoneLogs: MatchEvent[][]): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(matches.update(id, (match) => ({ ...match, log })));
+    dispatch(
+      slice.actions.moved({ id, updatedAt: matches.selectRecord(getState(), id)?.updatedAt, undoneLogs }),
+    );
+  };
+}
+
+export function undoLast(id: string): AppThunk {
+  return (dispatch, getState) => {
+    const log = matches.selectRecord(getState(), id)?.log ?? [];
+    if (lastDecisionIndex(log) >= 0)
+      dispatch(moveTo(id, undo(log), [log, ...selectUndoneLogs(getState(), id)]));
+  };
+}
+
+export function redoLast(id: string): AppThunk {
+  return (dispatch, getState) => {
+    const [log, ...rest] = selectUndoneLogs(getState(), id);
+    if (log) dispatch(moveTo(id, log, rest));
+  };
+}

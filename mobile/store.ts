@@ -1,0 +1,23 @@
+import {
+  configureStore,
+  type EnhancedStore,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { listenerMiddleware } from '@/slices/listeners';
+import { rootReducer } from '@/slices/rootReducer';
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, unknown, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, unknown, UnknownAction>;
+export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
+
+export function createStore(): AppStore {
+  return configureStore({
+    reducer: rootReducer,
+    // The development checks walk every stored log on every tap.
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false }).prepend(listenerMiddleware.middleware),
+  });
+}

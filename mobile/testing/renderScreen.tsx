@@ -1,0 +1,16 @@
+import { render } from '@testing-library/react-native';
+import { NavigationContainer } from '@react-navigation/native';
+import { AppProviders } from '@/components/shell/AppProviders';
+import { activateLanguage } from '@/lib/i18n';
+import { createStore } from '@/store';
+
+/** Renders a screen inside the app's real providers and store. */
+export async function renderScreen(screen, store = createStore()) {
+  await activateLanguage('en');
+  render(
+    <AppProviders store={store}>
+      <NavigationContainer>{screen}</NavigationContainer>
+    </AppProviders>,
+  );
+  return store;
+}
