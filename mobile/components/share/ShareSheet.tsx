@@ -1,0 +1,91 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import Svg, { G } from 'react-native-svg';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { RADIUS } from '@/constants/theme';
+import { shareImage, shareText, type ShareOutcome } from '@/lib/share';
+import { showError, showSuccess } from '@/lib/toast';
+
+/** An exported image cannot load the app's fonts, and a browser's default is a serif. */
+export const DRAWING_FONT = Platform.select({ web: 'system-ui, sans-serif' });
+
+interface ShareSheetProps {
+  title: string;
+  /** The extension is added where it is missing. */
+  fileName: string;
+  text: string;
+  /** The size of the drawing's view box. */
+  width: number;
+  height: number;
+  onClose(): void;
+  /** react-native-svg elements, with their own background. */
+  children: ReactNode;
+}
+
+export function ShareSheet({
+  title,
+  fileName,
+  text,
+  width,
+  height,
+  onClose,
+  children,
+}: ShareSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const drawing = useRef<Svg>(null);
+  const [busy, setBusy] = useState(false);
+  const baseName = fileName.replace(/\.png$/, '').replace(/[\\/:*?"<>|#%]/g, '-');
+
+  async function share(send: () => Promise<ShareOutcome>): Promise<void> {
+    setBusy(true);
+    try {
+      if ((await send()) === 'copied') showSuccess(t('common.copied'));
+    } catch {
+      showError(t('common.shareFailed'));
+    }
+    setBusy(false);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose} testID="share-sheet">
+      <View
+        accessible
+        role="img"
+        aria-label={text}
+        style={[styles.preview, { aspectRatio: width / height }]}
+        testID="share-preview"
+      >
+        <Svg ref={drawing} width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+          <G fontFamily={DRAWING_FONT}>{children}</G>
+        </Svg>
+      </View>
+      <Button
+        icon="image-outline"
+        label={t('common.shareImage')}
+        disabled={busy}
+        onPress={() => void share(() => shareImage(drawing.current!, baseName))}
+        testID="share-image"
+      />
+      <Button
+        variant="outline"
+        icon="text-outline"
+        label={t('common.shareText')}
+        disabled={busy}
+        onPress={() => void share(() => shareText({ text, fileName: baseName }))}
+        testID="share-text"
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
+});
