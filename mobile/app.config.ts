@@ -12,7 +12,11 @@ const config: ExpoConfig = {
   version: '1.0.0',
   icon: ICON,
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
   android: { package: APP_ID, adaptiveIcon: { foregroundImage: MARK, backgroundColor: NAVY } },
   web: { output: 'single', favicon: ICON },
   plugins: [

@@ -7,6 +7,8 @@ import { NUMERAL_FONT } from '@/lib/fonts';
 const DIGIT_WIDTH = 0.4;
 const DIGIT_HEIGHT = 0.72;
 const OVERSHOOT = 0.01;
+/** In points, for the rounding of glyphs to pixels. */
+const MARGIN = 2.5;
 
 interface NumeralsProps {
   text: string;
@@ -29,7 +31,10 @@ export const Numerals = memo(function Numerals({
 }: NumeralsProps): ReactElement {
   const fontSize = Math.max(
     1,
-    Math.min((height - 2) / DIGIT_HEIGHT, width / (Math.max(text.length, reserveDigits) * DIGIT_WIDTH)),
+    Math.min(
+      (height - 2 * MARGIN) / DIGIT_HEIGHT,
+      width / (Math.max(text.length, reserveDigits) * DIGIT_WIDTH),
+    ),
   );
   return (
     <View testID={testID} pointerEvents="none">

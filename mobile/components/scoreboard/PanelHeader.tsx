@@ -48,7 +48,7 @@ export const PanelHeader = memo(function PanelHeader({
     >
       {isServing && (
         <View testID={`serving-${letter}`}>
-          <Icon name="tennisball" size={22 * scale} color={onColor} />
+          <Icon name="pickleball" size={22 * scale} color={onColor} />
         </View>
       )}
       <BoardText size={17 * scale} color={onColor} userText style={grow}>

@@ -33,7 +33,7 @@ export function boardLayout(windowWidth: number, windowHeight: number, insets: E
     topBar,
     centre,
     nameLine,
-    call: { width: 176 * scale, height: topBar - 8 },
+    call: { width: 176 * scale, height: topBar - 4 },
     numerals: {
       width: panel.width - 2 * PANEL_BORDER - 4,
       height: panel.height - nameLine - 2 * PANEL_BORDER - 8 * scale,

@@ -9,7 +9,7 @@ import { playHaptic } from '@/lib/haptics';
 import { TabButton } from './TabButton';
 
 const TABS = [
-  { route: 'index', name: 'score', icon: 'tennisball', accent: TAB_ACCENTS[0] },
+  { route: 'index', name: 'score', icon: 'pickleball', accent: TAB_ACCENTS[0] },
   { route: 'sessions', name: 'sessions', icon: 'people', accent: TAB_ACCENTS[1] },
   { route: 'plans', name: 'plans', icon: 'calendar', accent: TAB_ACCENTS[2] },
   { route: 'map', name: 'map', icon: 'map', accent: TAB_ACCENTS[3] },

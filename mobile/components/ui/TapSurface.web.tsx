@@ -41,7 +41,7 @@ export function TapSurface({ label, onTap, style, children, testID }: TapSurface
   return (
     <button
       type="button"
-      aria-label={label}
+      aria-description={label}
       data-testid={testID}
       style={BARE_BUTTON}
       onPointerDown={press}

@@ -1,0 +1,158 @@
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { expectServe, firstPanel, play, startMatch } from './support/scoreboard';
+
+async function centreOf(page, testId) {
+  const { x, y, width, height } = await page.getByTestId(testId).boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+test('quick, slow and two-finger taps each count once', async ({ page }) => {
+  await startMatch(page, ['target-21']);
+  const [a, b] = [await centreOf(page, 'panel-a'), await centreOf(page, 'panel-b')];
+  for (let tap = 0; tap < 4; tap++) await page.touchscreen.tap(a.x, a.y);
+  await page.getByTestId('panel-a').click({ delay: 350 });
+  const touch = await page.context().newCDPSession(page);
+  for (const [touchPoints, heldMs] of [
+    [[a], 900],
+    [[a, b], 50],
+  ]) {
+    await touch.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: touchPoints.map((point, id) => ({ ...point, id })),
+    });
+    await page.waitForTimeout(heldMs);
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+  await expectServe(page, '7-0-2');
+});
+
+test('panels follow the ends, and undoing the midpoint puts them back', async ({ page }) => {
+  await startMatch(page);
+  await play(page, 'AAAAAA');
+  expect(await firstPanel(page)).toBe('B');
+  await page.getByTestId('undo').click();
+  await expectServe(page, '5-0-2', 'A1', 'L');
+  await expect(page.getByTestId('ends-banner')).toHaveCount(0);
+  expect(await firstPanel(page)).toBe('A');
+  await play(page, 'A');
+  await page.getByTestId('ends-banner').click();
+  await expect(page.getByTestId('ends-banner')).toHaveCount(0);
+  await play(page, 'B');
+  await expectServe(page, '0-6-1', 'B1');
+});
+
+test('a game result ignores a stray tap, survives a reload, and Undo crosses game and match ends', async ({
+  page,
+}) => {
+  await startMatch(page, ['games-3', 'scoring-rally']);
+  await play(page, 'A'.repeat(10));
+  const panel = await page.getByTestId('panel-b').boundingBox();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.keyboard.press('ArrowUp');
+  await page.touchscreen.tap(panel.x + panel.width / 2, panel.y + panel.height - 40);
+  await page.clock.resume();
+  await page.reload();
+  await expect(page.getByTestId('game-result')).toContainText('11-0');
+  await expect(page.getByTestId('break-clock')).toContainText(/Break [12]:/);
+  await expectAccessible(page);
+  await page.getByTestId('undo').click();
+  await expectServe(page, '10-0');
+  await play(page, 'A');
+  await page.getByTestId('next-game').click();
+  await expectServe(page, '0-0', 'B1');
+  await play(page, 'A'.repeat(11));
+  await page.getByTestId('match-summary').getByTestId('undo').click();
+  await expectServe(page, '10-0');
+  await play(page, 'A');
+  await page.getByTestId('rematch').click();
+  await expectServe(page, '0-0', 'A1');
+});
+
+test('a match resumes from the Score tab, its names and format are offered again, and it can be deleted', async ({
+  page,
+}) => {
+  await startMatch(page, ['type-singles', 'target-15'], { a1: 'Mika' });
+  await play(page, 'A');
+  await page.getByTestId('back').click();
+  await expectAccessible(page);
+  await page.getByTestId('match-card').click();
+  await expectServe(page, '1-0', 'Mika', 'L');
+
+  await page.goto('/match/new');
+  await expect(page.getByTestId('target-15')).toBeChecked();
+  await page.getByTestId('suggested-name').click();
+  await expect(page.getByTestId('player-a1')).toHaveValue('Mika');
+  await page.getByTestId('player-b1').fill('x'.repeat(31));
+  await page.getByTestId('start-match').click();
+  await expect(page.getByText('Use at most 30 characters')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.goto('/me');
+  await page.getByTestId('open-history').click();
+  await page.getByTestId('delete-match').click();
+  await page.getByTestId('dialog-confirm').click();
+  await page.reload();
+  await expect(page.getByText('No matches yet')).toBeVisible();
+});
+
+test('a damaged record is kept, named and harms no other', async ({ page }) => {
+  await startMatch(page);
+  const id = page.url().split('/').at(-1);
+  await startMatch(page);
+  await play(page, 'AA');
+  await page.evaluate(
+    (id) =>
+      Object.keys(localStorage)
+        .filter((key) => key.endsWith(id))
+        .forEach((key) => localStorage.setItem(key, '{"cut')),
+    id,
+  );
+  await page.goto(`/match/${id}`);
+  await expect(page.getByTestId('record-damaged')).toBeVisible();
+  await page.goto('/');
+  await expect(page.getByTestId('damaged-notice')).toContainText('1 saved record');
+  await page.getByTestId('match-card').click();
+  await expectServe(page, '2-0-2');
+  expect(await page.evaluate((id) => localStorage.getItem(`guest/match/${id}`), id)).toBe('{"cut');
+});
+
+test('a full store says so, scoring goes on, and nothing is lost once there is room', async ({ page }) => {
+  await startMatch(page);
+  await page.evaluate(() => {
+    let filler = '';
+    for (let size = 2 ** 22; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem('filler', filler + 'x'.repeat(size));
+        filler += 'x'.repeat(size);
+      } catch {
+        continue;
+      }
+    }
+  });
+  await play(page, 'AA');
+  await expect(page.getByTestId('unsaved')).toBeVisible();
+  await page.evaluate(() => localStorage.removeItem('filler'));
+  await play(page, 'A');
+  await expect(page.getByTestId('unsaved')).toHaveCount(0);
+  await page.reload();
+  await expectServe(page, '3-0-2');
+});
+
+test.describe('on a device set to Taiwan', () => {
+  test.use({ locale: 'zh-TW' });
+
+  test('the language follows the device until another is chosen', async ({ page }) => {
+    await page.goto('/me');
+    await expect(page.getByTestId('tab-score')).toContainText('計分');
+    await page.getByTestId('appearance-dark').click();
+    await page.getByTestId('open-language').click();
+    await page.getByTestId('language-th').click();
+    await expect(page.getByTestId('tab-score')).toContainText('คะแนน');
+    await page.reload();
+    await expect(page.locator('html')).toHaveAttribute('lang', 'th');
+    await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
+    await expectAccessible(page);
+  });
+});
