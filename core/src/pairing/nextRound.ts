@@ -1,0 +1,64 @@
+import { LIMITS } from '../schemas/limits';
+import { annealSeats } from './anneal';
+import { attendanceByRound } from './attendance';
+import { roundCapacity } from './capacity';
+import { repeatCosts } from './costs';
+import { designedSeats } from './designs';
+import { activeEntrants, entrantKey, entrantsPerCourt, type Entrant } from './entrants';
+import { queueRanks } from './queue';
+import { seededRandom, shuffled } from './random';
+import type { CourtGame, PairingInput, Round } from './types';
+
+function checkInput({ courts, roster }: PairingInput): void {
+  if (!Number.isInteger(courts) || courts < 1 || courts > LIMITS.courtsPerSession) {
+    throw new RangeError(`A session has 1 to ${LIMITS.courtsPerSession} courts, not ${courts}.`);
+  }
+  if (new Set(roster.map(({ id }) => id)).size < roster.length) {
+    throw new RangeError('Each player on the roster needs an id of their own.');
+  }
+}
+
+/** The entrants who play, as indexes into `entrants`, in seat order. */
+function chooseSeats(input: PairingInput, entrants: readonly Entrant[]): readonly number[] {
+  const { format, seed, rounds, mixGroups = false } = input;
+  const { courtsUsed, canMixGroups } = roundCapacity(input);
+  if (courtsUsed === 0) return [];
+
+  const keys = entrants.map(entrantKey);
+  const history = attendanceByRound(format, rounds, entrants);
+  const designed = designedSeats(format, courtsUsed, keys, history);
+  if (designed) return designed;
+
+  const randomBelow = seededRandom(seed, rounds.length + 1);
+  const ranks = queueRanks(history, keys, mixGroups && canMixGroups);
+  const queue = shuffled([...keys.keys()], randomBelow).sort((a, b) => ranks[a]! - ranks[b]!);
+  const seatsPerCourt = entrantsPerCourt(format);
+  const costs = repeatCosts(format, keys, rounds);
+  return annealSeats({ queue, ranks, places: courtsUsed * seatsPerCourt, seatsPerCourt, costs }, randomBelow);
+}
+
+/** Draws the round after `input.rounds`. It has no courts when there are not enough players. */
+export function nextRound(input: PairingInput): Round {
+  checkInput(input);
+  const listed = activeEntrants(input.format, input.roster);
+  // Sorted first, so that reordering the roster does not change the draw.
+  const sorted = [...listed].sort((a, b) => (entrantKey(a) < entrantKey(b) ? -1 : 1));
+  const entrants = shuffled(sorted, seededRandom(input.seed, 0));
+  const playing = chooseSeats(input, entrants).flatMap((entrant) => entrants[entrant]!);
+
+  const teamSize = input.format === 'singles' ? 1 : 2;
+  const courts: CourtGame[] = [];
+  for (let first = 0; first < playing.length; first += 2 * teamSize) {
+    courts.push({
+      court: courts.length + 1,
+      teamA: playing.slice(first, first + teamSize),
+      teamB: playing.slice(first + teamSize, first + 2 * teamSize),
+    });
+  }
+  const onCourt = new Set(playing);
+  return {
+    number: (input.rounds.at(-1)?.number ?? 0) + 1,
+    courts,
+    resting: listed.flat().filter((id) => !onCourt.has(id)),
+  };
+}
