@@ -1,0 +1,139 @@
+import { LIMITS } from '@pickleball/core/schemas/limits';
+import { cleanLine } from '@pickleball/core/schemas/text';
+import { findNamesProblem, parseNames, type NamesProblem } from '@pickleball/core/sessions/parseNames';
+import { t as translate } from 'i18next';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { grow, Row } from '@/components/ui/Row';
+import { TextField } from '@/components/ui/TextField';
+import { SPACE } from '@/constants/theme';
+import { useRecentNames } from '@/hooks/useRecentNames';
+
+const RECENT_SHOWN = 16;
+
+interface AddPlayersProps {
+  /** Every name on the roster. */
+  existing: string[];
+  onAdd(names: string[]): void;
+}
+
+function problemText(problem: NamesProblem): string {
+  if (problem.reason === 'tooLong')
+    return translate('sessions.nameTooLong', { name: problem.name, limit: LIMITS.nameLength });
+  return problem.reason === 'empty'
+    ? translate('common.required')
+    : translate('sessions.tooMany', { limit: LIMITS.playersPerSession });
+}
+
+export function AddPlayers({ existing, onAdd }: AddPlayersProps): ReactElement {
+  const { t } = useTranslation();
+  const recent = useRecentNames(existing).slice(0, RECENT_SHOWN);
+  const [isPasting, setPasting] = useState(false);
+  const [typed, setTyped] = useState('');
+  const [pasted, setPasted] = useState('');
+  const [typedCount, setTypedCount] = useState(0);
+  const [problem, setProblem] = useState<NamesProblem | null>(null);
+  const error = problem ? problemText(problem) : undefined;
+  const preview = parseNames(pasted);
+
+  function add(names: string[]): boolean {
+    const found = findNamesProblem(names, existing.length);
+    setProblem(found);
+    if (!found) onAdd(names);
+    return !found;
+  }
+
+  function addTyped(): void {
+    if (!add([cleanLine(typed)].filter(Boolean))) return;
+    setTyped('');
+    setTypedCount(typedCount + 1);
+  }
+
+  function addPasted(): void {
+    if (!add(preview)) return;
+    setPasted('');
+    setPasting(false);
+  }
+
+  return (
+    <View style={{ gap: SPACE.s }}>
+      {isPasting ? (
+        <>
+          <TextField
+            label={t('sessions.pasteLabel')}
+            multiline
+            autoFocus
+            defaultValue={pasted}
+            onChangeText={setPasted}
+            error={error}
+            testID="paste-list"
+          />
+          {preview.length > 0 && (
+            <AppText userText testID="paste-preview">
+              {preview.slice(0, LIMITS.playersPerSession).join(' · ')}
+            </AppText>
+          )}
+          <Button
+            variant="soft"
+            label={t('sessions.addCount', { count: preview.length })}
+            onPress={addPasted}
+            testID="add-pasted"
+          />
+        </>
+      ) : (
+        <Row style={{ alignItems: 'flex-start' }}>
+          <View style={grow}>
+            <TextField
+              key={typedCount}
+              label={t('sessions.playerName')}
+              hideLabel
+              placeholder={t('sessions.playerName')}
+              autoFocus={typedCount > 0}
+              autoCapitalize="words"
+              autoCorrect={false}
+              defaultValue={typed}
+              onChangeText={setTyped}
+              onSubmitEditing={addTyped}
+              error={error}
+              testID="player-name"
+            />
+          </View>
+          <Button variant="soft" label={t('sessions.add')} onPress={addTyped} testID="add-player" />
+        </Row>
+      )}
+      <Button
+        variant="text"
+        icon={isPasting ? 'create-outline' : 'clipboard-outline'}
+        label={t(isPasting ? 'sessions.typeName' : 'sessions.pasteList')}
+        onPress={() => {
+          setPasting(!isPasting);
+          setProblem(null);
+        }}
+        testID="paste-toggle"
+      />
+      {recent.length > 0 && (
+        <>
+          <AppText variant="label" muted>
+            {t('sessions.recent')}
+          </AppText>
+          <Row wrap>
+            {recent.map((name) => (
+              <Chip
+                key={name}
+                label={name}
+                icon="add"
+                userText
+                onPress={() => add([name])}
+                testID="recent-name"
+              />
+            ))}
+          </Row>
+        </>
+      )}
+    </View>
+  );
+}
