@@ -1,0 +1,108 @@
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { play } from './support/scoreboard';
+import { screenshot } from './support/screenshots';
+import { startSession } from './support/sessions';
+
+const NAMES = ['Ana', 'Ben', 'Cho', 'Dev', 'Eli', 'Fay', 'Gus', 'Hana', 'Ivo', 'Jun'];
+const teamsOf = (round) => round.getByTestId('team').allTextContents();
+
+async function addPlayer(page, name) {
+  await page.getByTestId('view-players').click();
+  await page.getByTestId('session-board').getByTestId('player-name').fill(name);
+  await page.getByTestId('session-board').getByTestId('add-player').click();
+  await page.getByTestId('view-rounds').click();
+}
+
+async function enterScore(page, game, a, b) {
+  await game.getByTestId('enter-score').click();
+  await page.getByTestId('points-a').fill(a);
+  await page.getByTestId('points-b').fill(b);
+  await page.getByTestId('save-score').click();
+}
+
+test('acceptance 07: with 10 players on 2 courts, 2 rest and games stay level', async ({ page }) => {
+  await startSession(page, NAMES, ['courts-2']);
+  const current = page.getByTestId('current-round');
+  for (let round = 1; round <= 5; round++) {
+    await expect(current).toContainText(`round ${round}`);
+    await expect(current.getByTestId('resting')).toHaveText(/^\w+, \w+$/);
+    if (round < 5) await page.getByTestId('next-round').click();
+  }
+  await page.getByTestId('view-players').click();
+  await expect(page.getByTestId('games-played')).toHaveText(NAMES.map(() => 'Games: 4'));
+  await expectAccessible(page);
+  await screenshot(page, 'board-players');
+});
+
+test('acceptance 08: a late arrival leaves round 2 alone and joins round 3', async ({ page }) => {
+  await startSession(page, NAMES, ['courts-2']);
+  await page.getByTestId('next-round').click();
+  const current = page.getByTestId('current-round');
+  const upcoming = page.getByTestId('upcoming-round');
+  await expect(current).toContainText('round 2');
+  const before = await current.textContent();
+  await addPlayer(page, 'Zoe');
+  await expect(current).toHaveText(before);
+  await expect(upcoming).toContainText('Zoe');
+  const promised = await teamsOf(upcoming);
+  await page.reload();
+  await page.getByTestId('next-round').click();
+  await expect(current.getByTestId('team')).toHaveText(promised);
+});
+
+test('a whole evening offline', async ({ page, context }) => {
+  await startSession(page, NAMES, ['courts-2']);
+  const current = page.getByTestId('current-round');
+  const [first, second] = [current.getByTestId('game-1'), current.getByTestId('game-2')];
+  await expect(first).toBeVisible();
+  await context.setOffline(true);
+
+  await enterScore(page, first, '111', '7');
+  await page.getByTestId('dialog-confirm').click();
+  await second.getByTestId('score-live').click();
+  await play(page, 'A'.repeat(11));
+  await page.getByTestId('back-to-session').click();
+  await expect(second.getByTestId('points')).toHaveText(['11', '0']);
+  await second.getByTestId('score-live').click();
+  await page.getByTestId('undo').click();
+  await expect(page.getByTestId('call')).toBeVisible();
+  await page.goBack();
+  await expect(second.getByTestId('score-live')).toBeVisible();
+  await expect(second.getByTestId('points')).toHaveCount(0);
+  await enterScore(page, second, '11', '2');
+  await expectAccessible(page);
+  await screenshot(page, 'board-rounds');
+
+  await addPlayer(page, 'Zoe');
+  await page.getByTestId('next-round').click();
+  await expect(current).toContainText('Zoe');
+  const [leaver] = (await teamsOf(first))[0].split(' / ');
+  await page.getByTestId('view-players').click();
+  await page
+    .getByTestId('board-player')
+    .filter({ has: page.getByText(leaver, { exact: true }) })
+    .getByTestId('toggle-player')
+    .click();
+  await page.getByTestId('view-rounds').click();
+  await page.getByTestId('replace').click();
+  await page.getByTestId('pick-player').first().click();
+  await expect(current).not.toContainText(leaver);
+  await expect(page.getByTestId('upcoming-round')).not.toContainText(leaver);
+
+  await page.getByTestId('earlier-rounds').click();
+  await enterScore(page, page.getByTestId('round-1').getByTestId('game-1'), '11', '7');
+  const differences = ['+9', '+9', '+4', '+4', '-4', '-4', '-9', '-9'];
+  await page.getByTestId('view-standings').click();
+  await expect(page.getByTestId('difference')).toHaveText(differences);
+  await expectAccessible(page);
+  await screenshot(page, 'board-standings');
+
+  await context.setOffline(false);
+  await page.reload();
+  await page.getByTestId('view-standings').click();
+  await expect(page.getByTestId('difference')).toHaveText(differences);
+  await page.getByTestId('share-board').click();
+  await expect(page.getByTestId('share-image')).toBeVisible();
+  await screenshot(page, 'board-share');
+});

@@ -1,0 +1,94 @@
+import { roundCapacity } from '@pickleball/core/pairing/capacity';
+import { addPlayers, pairPlayers, setActive, withoutPartner } from '@pickleball/core/sessions/boardChanges';
+import { gamesPlayed } from '@pickleball/core/sessions/standings';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AddPlayers } from '@/components/sessions/AddPlayers';
+import { CourtCount } from '@/components/sessions/CourtCount';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { grow, Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { newId } from '@/lib/ids';
+import { PlayerPicker } from './PlayerPicker';
+import type { Board } from './useBoard';
+
+export function PlayersView({ board }: { board: Board }): ReactElement {
+  const { t } = useTranslation();
+  const { session, change } = board;
+  const [seeker, setSeeker] = useState<string>();
+  const games = gamesPlayed(session);
+  const unpaired = withoutPartner(session);
+
+  function add(names: readonly string[]): void {
+    change((latest) =>
+      addPlayers(
+        latest,
+        names.map((name) => ({ id: newId(), name })),
+      ),
+    );
+  }
+
+  return (
+    <>
+      <AppText variant="caption" muted>
+        {t('board.laterRounds')}
+      </AppText>
+      <AddPlayers existing={session.roster.map(({ name }) => name)} onAdd={add} />
+      <CourtCount value={session.courts} onChange={(courts) => change((latest) => ({ ...latest, courts }))} />
+      {roundCapacity(session).canMixGroups && (
+        <MenuRow
+          icon="shuffle"
+          title={t('board.mixGroups')}
+          detail={t('board.mixGroupsDetail')}
+          on={session.mixGroups}
+          onPress={() => change((latest) => ({ ...latest, mixGroups: !latest.mixGroups }))}
+          testID="board-mix-groups"
+        />
+      )}
+      <Section title={t('board.players')}>
+        {session.roster.map((entry) => (
+          <Card key={entry.id} testID="board-player">
+            <Row>
+              <View style={grow}>
+                <AppText variant="strong" userText muted={!entry.active}>
+                  {board.nameOf(entry.id)}
+                </AppText>
+                <AppText variant="caption" muted testID="games-played">
+                  {t('board.games', { number: games.get(entry.id) ?? 0 })}
+                </AppText>
+              </View>
+              <Button
+                variant={entry.active ? 'outline' : 'soft'}
+                label={t(entry.active ? 'board.remove' : 'board.bringBack')}
+                onPress={() => change((latest) => setActive(latest, entry.id, !entry.active))}
+                testID="toggle-player"
+              />
+            </Row>
+            {unpaired.includes(entry) && (
+              <Button
+                variant="warning"
+                icon="people"
+                label={t('board.choosePartner')}
+                onPress={() => setSeeker(entry.id)}
+                testID="choose-partner"
+              />
+            )}
+          </Card>
+        ))}
+      </Section>
+      {seeker !== undefined && (
+        <PlayerPicker
+          board={board}
+          title={t('board.choosePartner')}
+          players={unpaired.filter(({ id }) => id !== seeker)}
+          onPick={(id) => change((latest) => pairPlayers(latest, [seeker, id]))}
+          onClose={() => setSeeker(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,1 +1,0 @@
-export const assistant = {} as const;

@@ -1,3 +1,0 @@
-import type { Strings } from '../types';
-
-export const partners: Strings<'partners'> = {};

@@ -1,3 +1,0 @@
-import type { Strings } from '../types';
-
-export const map: Strings<'map'> = {};

@@ -1,0 +1,85 @@
+import { startNextRound } from '@pickleball/core/sessions/boardChanges';
+import type { Session } from '@pickleball/core/sessions/session';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BoardShare } from '@/components/board/BoardShare';
+import { PlayersView } from '@/components/board/PlayersView';
+import { RoundsView } from '@/components/board/RoundsView';
+import { StandingsView } from '@/components/board/StandingsView';
+import { useBoard } from '@/components/board/useBoard';
+import { UnopenedRecord } from '@/components/records/UnopenedRecord';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { grow } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Segmented } from '@/components/ui/Segmented';
+import { useRecord } from '@/hooks/useRecord';
+import { sessions } from '@/slices/sessionsSlice';
+
+const VIEWS = ['rounds', 'players', 'standings'] as const;
+
+export function SessionBoardScreen({ id }: { id: string }): ReactElement {
+  const opened = useRecord(sessions, id);
+  return opened?.status === 'ready' ? (
+    <OpenSession key={id} stored={opened.record} />
+  ) : (
+    <UnopenedRecord status={opened?.status} />
+  );
+}
+
+function OpenSession({ stored }: { stored: Session }): ReactElement {
+  const { t } = useTranslation();
+  const board = useBoard(stored);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('rounds');
+  const [isSharing, setSharing] = useState(false);
+  return (
+    <Screen
+      title={t('board.title')}
+      backTo="/sessions"
+      testID="session-board"
+      actions={
+        view !== 'players' && (
+          <IconButton
+            icon="share-outline"
+            label={t('common.share')}
+            onPress={() => setSharing(true)}
+            testID="share-board"
+          />
+        )
+      }
+      footer={
+        view === 'rounds' && (
+          <Button
+            label={t('board.nextRound')}
+            icon="play-forward"
+            onPress={() => board.change(startNextRound)}
+            disabled={board.next.courts.length === 0}
+            large
+            style={grow}
+            testID="next-round"
+          />
+        )
+      }
+    >
+      <Segmented
+        label={t('board.title')}
+        hideLabel
+        value={view}
+        onChange={setView}
+        options={VIEWS.map((value) => ({ value, label: t(`board.${value}`), testID: `view-${value}` }))}
+      />
+      {board.isUnsaved && <Notice tone="error" text={t('common.notSavedDetail')} />}
+      {view === 'rounds' && <RoundsView board={board} />}
+      {view === 'players' && <PlayersView board={board} />}
+      {view === 'standings' && <StandingsView board={board} />}
+      {isSharing && (
+        <BoardShare
+          board={board}
+          subject={view === 'standings' ? 'standings' : 'pairings'}
+          onClose={() => setSharing(false)}
+        />
+      )}
+    </Screen>
+  );
+}
