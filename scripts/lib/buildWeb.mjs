@@ -2,6 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import sharp from 'sharp';
+import { generateSW } from 'workbox-build';
 import { root, run } from './run.mjs';
 import { filesIn, hashOf } from './stale.mjs';
 
@@ -19,9 +21,40 @@ async function precompress(file) {
   }
 }
 
+async function writeIcons() {
+  const { icons } = JSON.parse(fs.readFileSync(path.join(OUTPUT, 'manifest.json'), 'utf8'));
+  for (const { src, sizes } of icons)
+    await sharp(path.join(root, 'mobile/assets/generated/icon.png'))
+      .resize(Number.parseInt(sizes, 10))
+      .toFile(path.join(OUTPUT, src));
+}
+
+async function writeServiceWorker() {
+  const { warnings } = await generateSW({
+    swDest: path.join(OUTPUT, 'sw.js'),
+    globDirectory: OUTPUT,
+    globPatterns: ['**/*'],
+    // The default ignores node_modules, which is in the path of every packaged font.
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/health(\?|$)/],
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: 'production',
+    clientsClaim: true,
+    // A new version waits until every tab is closed, so it never interrupts a match.
+    skipWaiting: false,
+  });
+  if (warnings.length > 0) throw new Error(`The app would not work offline:\n${warnings.join('\n')}`);
+}
+
 export async function buildWeb() {
   fs.rmSync(OUTPUT, { recursive: true, force: true });
   run('expo', ['export', '--platform', 'web', '--output-dir', '../dist/web'], { cwd: 'mobile' });
+  await writeIcons();
+  await writeServiceWorker();
   fs.mkdirSync(CACHE, { recursive: true });
   await Promise.all(
     filesIn(OUTPUT)
