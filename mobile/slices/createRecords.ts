@@ -2,6 +2,7 @@ import type { RecordBase, RecordKind } from '@pickleball/core/records/recordKind
 import { t } from 'i18next';
 import { nextUpdateTime } from '@/lib/clock';
 import { newId } from '@/lib/ids';
+import { onStorageChange } from '@/lib/storageChanges';
 import { showError } from '@/lib/toast';
 import { recordStorage, type RecordStorage } from '@/services/recordStorage';
 import type { AppThunk, RootState } from '@/store';
@@ -75,7 +76,28 @@ export function createRecords<Value extends RecordBase, Summary extends RecordBa
     },
   });
 
-  return {
+  const catchUp =
+    (changedKey: string | null): AppThunk =>
+    (dispatch, getState) => {
+      const prefix = storage(getState()).recordKey('');
+      if (changedKey === null) {
+        for (const id of Object.keys(select(getState()).opened)) void dispatch(records.read(id));
+        void dispatch(records.list());
+      } else if (changedKey.startsWith(prefix)) {
+        void dispatch(records.read(changedKey.slice(prefix.length)));
+      }
+    };
+
+  // Follows other tabs from the store's first action on, so the next tap here builds on their rallies.
+  listen({
+    predicate: () => true,
+    effect: (_action, { dispatch, unsubscribe }) => {
+      unsubscribe();
+      onStorageChange((key) => dispatch(catchUp(key)));
+    },
+  });
+
+  const records: Records<Value, Summary> = {
     kind,
     actions,
     select,
@@ -116,4 +138,5 @@ export function createRecords<Value extends RecordBase, Summary extends RecordBa
         );
     },
   };
+  return records;
 }
