@@ -2,7 +2,7 @@ import { LIMITS } from '@pickleball/core/schemas/limits';
 import { cleanLine } from '@pickleball/core/schemas/text';
 import { findNamesProblem, parseNames, type NamesProblem } from '@pickleball/core/sessions/parseNames';
 import { t as translate } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -19,6 +19,8 @@ interface AddPlayersProps {
   /** Every name on the roster. */
   existing: string[];
   onAdd(names: string[]): void;
+  /** Reports whether text was entered but not yet added. */
+  onDraftChange?(hasDraft: boolean): void;
 }
 
 function problemText(problem: NamesProblem): string {
@@ -29,7 +31,7 @@ function problemText(problem: NamesProblem): string {
     : translate('sessions.tooMany', { limit: LIMITS.playersPerSession });
 }
 
-export function AddPlayers({ existing, onAdd }: AddPlayersProps): ReactElement {
+export function AddPlayers({ existing, onAdd, onDraftChange }: AddPlayersProps): ReactElement {
   const { t } = useTranslation();
   const recent = useRecentNames(existing).slice(0, RECENT_SHOWN);
   const [isPasting, setPasting] = useState(false);
@@ -39,6 +41,8 @@ export function AddPlayers({ existing, onAdd }: AddPlayersProps): ReactElement {
   const [problem, setProblem] = useState<NamesProblem | null>(null);
   const error = problem ? problemText(problem) : undefined;
   const preview = parseNames(pasted);
+  const hasDraft = cleanLine(typed + pasted) !== '';
+  useEffect(() => onDraftChange?.(hasDraft), [hasDraft, onDraftChange]);
 
   function add(names: string[]): boolean {
     const found = findNamesProblem(names, existing.length);

@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+import { sessionKind } from '../records/sessionKind';
+import { completePairs, groupByPair, pairPlayers } from './assignPairs';
+import { planSession } from './planSession';
+import { displayNames } from './session';
+
+const roster = [...'abcde'].map((id) => ({ id, name: id, active: true }));
+const pairsOf = (players: typeof roster) =>
+  groupByPair(players).map((pair) => pair.map(({ id }) => id).join(''));
+
+test('pairs players in order, then as chosen', () => {
+  const paired = completePairs(roster);
+  expect(pairsOf(paired)).toEqual(['ab', 'cd', 'e']);
+  expect(pairsOf(pairPlayers(paired, 'a', 'c'))).toEqual(['ac', 'bd', 'e']);
+  expect(pairsOf(pairPlayers(paired, 'a', 'e'))).toEqual(['ae', 'b', 'cd']);
+  expect(pairsOf(completePairs(paired.slice(1)))).toEqual(['be', 'cd']);
+});
+
+test('tells players with one name apart', () => {
+  const players = ['Ken', 'ken', 'Ken (2)'].map((name, id) => ({ id: String(id), name }));
+  expect(Object.values(displayNames(players))).toEqual(['Ken', 'ken (2)', 'Ken (2) (2)']);
+});
+
+test.each(['rotating', 'fixed', 'singles'] as const)('a new %s session survives storage', (format) => {
+  const session = {
+    id: '3f0e8c52-6f0b-4d55-9c1e-0a4f6a7b8c9d',
+    createdAt: 1,
+    updatedAt: 1,
+    ...planSession(
+      { format, courts: 1, mixGroups: true, target: 11, scoring: 'rally', roster: completePairs(roster) },
+      7,
+    ),
+  };
+  expect(session.rounds.map(({ courts }) => courts.length)).toEqual([1]);
+  expect(sessionKind.open(JSON.parse(JSON.stringify(sessionKind.pack(session))))).toEqual(session);
+  expect(sessionKind.isSummary(sessionKind.summarize(session))).toBe(true);
+  expect(() => sessionKind.open({ ...sessionKind.pack(session), courts: 9 })).toThrow();
+});

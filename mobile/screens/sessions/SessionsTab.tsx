@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { ListStatus } from '@/components/records/ListStatus';
+import { SessionCard } from '@/components/sessions/SessionCard';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { pageContent, Screen } from '@/components/ui/Screen';
+import { SPACE } from '@/constants/theme';
+import { useRecordList } from '@/hooks/useRecordList';
+import { useAppDispatch } from '@/hooks/useStore';
+import { sessions } from '@/slices/sessionsSlice';
+
+export function SessionsTab(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const list = useRecordList(sessions);
+  const [deletingId, setDeletingId] = useState<string>();
+  return (
+    <Screen tab title={t('common.tab_sessions')} scroll={false}>
+      <FlatList
+        data={list.summaries}
+        contentContainerStyle={pageContent}
+        ListHeaderComponentStyle={{ gap: SPACE.l }}
+        ListHeaderComponent={
+          <>
+            <Button
+              label={t('sessions.newSession')}
+              icon="add-circle"
+              onPress={() => router.push('/session/new')}
+              large
+              testID="new-session"
+            />
+            <ListStatus
+              list={list}
+              empty={
+                <EmptyState
+                  icon="people"
+                  title={t('sessions.empty')}
+                  detail={t('sessions.emptyDetail')}
+                  testID="no-sessions"
+                />
+              }
+            />
+          </>
+        }
+        renderItem={({ item }) => <SessionCard session={item} onDelete={() => setDeletingId(item.id)} />}
+      />
+      {deletingId !== undefined && (
+        <ConfirmDialog
+          title={t('sessions.deleteTitle')}
+          detail={t('sessions.deleteDetail')}
+          confirmLabel={t('common.delete')}
+          destructive
+          onConfirm={() => {
+            void dispatch(sessions.remove(deletingId));
+            setDeletingId(undefined);
+          }}
+          onCancel={() => setDeletingId(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
