@@ -1,0 +1,60 @@
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { screenshot } from './support/screenshots';
+import { setUpSession, startSession } from './support/sessions';
+
+test('setup counts who rests, assigns pairs and keeps what was entered', async ({ page }) => {
+  const id = (name) => page.getByTestId(name);
+  await setUpSession(page, ['1. Ken', '2. Ken', '3. @Mary Ann']);
+  await expect(id('attendee')).toHaveText(['Ken', 'Ken (2)', 'Mary Ann']);
+  await expect(id('not-enough-players')).toHaveText('Not enough players');
+  await expect(id('start-session')).toBeDisabled();
+
+  await id('player-name').fill('x'.repeat(31));
+  await id('add-player').click();
+  await expect(page.getByText('Use at most 30 characters')).toBeVisible();
+  for (const name of ['Ana', 'Bo']) {
+    await id('player-name').fill(name);
+    await id('add-player').click();
+  }
+  await expect(id('resting-count')).toHaveText('Resting each round: 1');
+  await expect(id('mix-groups')).toBeHidden();
+  await screenshot(page, 'session-setup');
+
+  await id('format-fixed').click();
+  for (const name of ['Bo', 'Ken']) await id('pairs').getByRole('checkbox', { name, exact: true }).click();
+  await expect(id('pair')).toHaveText([/Ken.*Bo/, /Ken \(2\).*Needs a partner/, /Mary Ann.*Ana/]);
+  await expectAccessible(page);
+  await screenshot(page, 'session-pairs');
+
+  await id('format-singles').click();
+  await id('courts-1').click();
+  await id('remove-attendee').first().click();
+  await expect(id('mix-groups')).toBeVisible();
+
+  await id('back').click();
+  await id('dialog-cancel').click();
+  await expect(id('attendee')).toHaveCount(4);
+  await id('back').click();
+  await id('dialog-confirm').click();
+  await expect(id('no-sessions')).toBeVisible();
+});
+
+test('a started session is listed, offers its names again and can be deleted', async ({ page }) => {
+  const id = (name) => page.getByTestId(name);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await startSession(page, ['Ana', 'Bo', 'Cy', 'Di'], ['courts-1']);
+  await page.goto('/sessions');
+  await expect(id('session-card')).toContainText('Players: 4 · Courts: 1 · Round 1');
+  await expectAccessible(page);
+  await screenshot(page, 'session-list');
+
+  await id('new-session').click();
+  await expect(id('recent-name')).toHaveCount(4);
+  await id('back').click();
+  await id('delete-session').click();
+  await id('dialog-confirm').click();
+  await expect(id('no-sessions')).toBeVisible();
+  await page.reload();
+  await expect(id('no-sessions')).toBeVisible();
+});

@@ -1,0 +1,1 @@
+export { SessionsTab as default } from '@/screens/sessions/SessionsTab';

@@ -1,0 +1,1 @@
+export { SessionSetupScreen as default } from '@/screens/sessions/SessionSetupScreen';
