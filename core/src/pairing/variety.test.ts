@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { attendanceByRound } from './attendance';
 import { nextRound } from './nextRound';
+import { queueRanks } from './queue';
 import { mostMeetings, play, session } from './testing/sessions';
 
 describe('rotating doubles', () => {
@@ -43,6 +45,45 @@ describe.each(['singles', 'fixed'] as const)('%s', (format) => {
       expect(mostMeetings(play(session(format, 11 * size, 4, seed), 7).rounds).opponents).toBe(1);
     }
   });
+});
+
+/** Searches every way to fill `games` courts with new match-ups that include all of `due`. */
+function canAvoidRematch(due: string[], tied: string[], games: number, met: Set<string>): boolean {
+  if (games === 0) return due.length === 0;
+  const [first, ...others] = [...due, ...tied];
+  if (first === undefined) return false;
+  const without = (ids: string[], other = first): string[] =>
+    ids.filter((id) => id !== first && id !== other);
+  return (
+    others.some(
+      (other) =>
+        !met.has([first, other].sort().join()) &&
+        canAvoidRematch(without(due, other), without(tied, other), games - 1, met),
+    ) ||
+    (due.length === 0 && canAvoidRematch([], others, games, met))
+  );
+}
+
+it.each([
+  [7, 2],
+  [8, 3],
+  [9, 3],
+  [12, 4],
+])('gives %i singles players on %i courts a rematch only when the round forces one', (players, courts) => {
+  for (let seed = 1; seed <= 10; seed++) {
+    const { roster, rounds } = play(session('singles', players, courts, seed), 16);
+    const ids = roster.map(({ id }) => id);
+    const met = new Set<string>();
+    rounds.forEach((round, index) => {
+      const ranks = queueRanks(attendanceByRound('singles', rounds.slice(0, index), []), ids, false);
+      const cut = [...ranks].sort((a, b) => a - b)[2 * courts - 1]!;
+      const due = ids.filter((_, at) => ranks[at]! < cut);
+      const tied = ids.filter((_, at) => ranks[at] === cut);
+      const games = round.courts.map(({ teamA, teamB }) => [...teamA, ...teamB].sort().join());
+      expect(games.every((game) => !met.has(game))).toBe(canAvoidRematch(due, tied, courts, met));
+      for (const game of games) met.add(game);
+    });
+  }
 });
 
 it('draws the same round for a seed in any roster order, and another for another seed', () => {
