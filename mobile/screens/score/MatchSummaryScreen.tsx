@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScoreTable } from '@/components/match/ScoreTable';
 import { StrayTapGuard } from '@/components/match/StrayTapGuard';
+import { MatchReport } from '@/components/summary/MatchReport';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -75,6 +76,7 @@ export function MatchSummaryScreen({ match, state }: { match: Match; state: Matc
             {formatText(setup)}
           </AppText>
         </Card>
+        <MatchReport match={match} state={state} />
       </Screen>
     </StrayTapGuard>
   );

@@ -1,0 +1,48 @@
+import type { GameFlow } from '@pickleball/core/analysis/matchStats';
+import { TEAMS } from '@pickleball/core/scoring/teams';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { grow, Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { useTheme } from '@/hooks/useTheme';
+import { teamNames, type Lineup } from '@/lib/matchText';
+import { CHART, FlowChart, TeamLine } from './FlowChart';
+
+export function FlowSection({ match, flow }: { match: Lineup; flow: GameFlow[] }): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  return (
+    <Section title={t('summary.flow')}>
+      <Card>
+        {TEAMS.map((team) => (
+          <Row key={team}>
+            <Svg width={26} height={8}>
+              <TeamLine team={team} theme={theme} points="0,4 26,4" />
+            </Svg>
+            <AppText variant="caption" userText numberOfLines={1} style={grow}>
+              {teamNames(match, team)}
+            </AppText>
+          </Row>
+        ))}
+        {flow.map(({ gameIndex, points }) => {
+          const { a, b, rally } = points.at(-1)!;
+          const title = `${t('score.game', { number: gameIndex + 1 })} · ${a}–${b} · ${t('summary.rallies')}: ${rally}`;
+          return (
+            <View key={gameIndex} accessible role="img" aria-label={title} testID="flow-chart">
+              <AppText variant="label">{title}</AppText>
+              <View style={{ aspectRatio: CHART.width / CHART.height }}>
+                <Svg width="100%" height="100%" viewBox={`0 0 ${CHART.width} ${CHART.height}`}>
+                  <FlowChart points={points} theme={theme} />
+                </Svg>
+              </View>
+            </View>
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,65 @@
+import { matchStats } from '@pickleball/core/analysis/matchStats';
+import type { Match } from '@pickleball/core/scoring/match';
+import type { MatchState } from '@pickleball/core/scoring/types';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RallyLogSheet } from '@/components/scoreboard/RallyLogSheet';
+import { Button } from '@/components/ui/Button';
+import { grow, Row } from '@/components/ui/Row';
+import { FlowSection } from './FlowSection';
+import { MomentsSection } from './MomentsSection';
+import { ShareResultSheet } from './ShareResultSheet';
+import { StatsSection } from './StatsSection';
+
+/** Everything under the result: sharing, the rally log and the statistics. */
+export function MatchReport({ match, state }: { match: Match; state: MatchState }): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<'share' | 'log' | null>(null);
+  const stats = useMemo(() => matchStats(match.setup, match.log), [match]);
+  const close = (): void => setSheet(null);
+  return (
+    <>
+      <Row>
+        <Button
+          variant="soft"
+          icon="share-outline"
+          label={t('common.share')}
+          onPress={() => setSheet('share')}
+          style={grow}
+          testID="share-result"
+        />
+        <Button
+          variant="outline"
+          icon="list"
+          label={t('score.log')}
+          onPress={() => setSheet('log')}
+          style={grow}
+          testID="summary-log"
+        />
+      </Row>
+      {stats.flow.length > 0 && (
+        <>
+          <FlowSection match={match} flow={stats.flow} />
+          <StatsSection match={match} stats={stats} />
+          <MomentsSection
+            title={t('summary.comebacks')}
+            match={match}
+            moments={stats.comebacks.map((comeback) => ({
+              ...comeback,
+              label: t('summary.comeback', { deficit: comeback.deficit }),
+            }))}
+            testID="comebacks"
+          />
+          <MomentsSection
+            title={t('summary.keyPoints')}
+            match={match}
+            moments={stats.keyPoints.map((point) => ({ ...point, label: t(`summary.key_${point.kind}`) }))}
+            testID="key-points"
+          />
+        </>
+      )}
+      {sheet === 'share' && <ShareResultSheet match={match} state={state} onClose={close} />}
+      {sheet === 'log' && <RallyLogSheet match={match} onClose={close} />}
+    </>
+  );
+}
