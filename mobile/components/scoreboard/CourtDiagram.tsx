@@ -1,7 +1,7 @@
 import { playerName } from '@pickleball/core/scoring/match';
 import { other, playersOf, TEAMS } from '@pickleball/core/scoring/teams';
 import type { MatchState, PlayerIndex, Team } from '@pickleball/core/scoring/types';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
@@ -21,7 +21,21 @@ interface CourtDiagramProps {
 }
 
 /** Where everyone stands, with the serve drawn from the server to the receiver. */
-export function CourtDiagram({ match, state, firstTeam, sideways, length }: CourtDiagramProps): ReactElement {
+export function CourtDiagram({ match, state, ...view }: CourtDiagramProps): ReactElement {
+  const { setup, players } = match;
+  // Drawn just after the numerals, so that it never delays them.
+  return <Drawing {...view} setup={setup} players={players} state={useDeferredValue(state)} />;
+}
+
+const Drawing = memo(function Drawing({
+  setup,
+  players,
+  state,
+  firstTeam,
+  sideways,
+  length,
+}: Lineup & Omit<CourtDiagramProps, 'match'>): ReactElement {
+  const match = { setup, players };
   const theme = useTheme();
   const { type } = match.setup;
 
@@ -91,4 +105,4 @@ export function CourtDiagram({ match, state, firstTeam, sideways, length }: Cour
       </Svg>
     </View>
   );
-}
+});
