@@ -32,8 +32,13 @@ export function useCallFeedback(match: Match, state: MatchState): void {
 
     const wasRally = match.log.length > before.match.log.length && match.log.at(-1)?.kind === 'rally';
     playHaptic(wasRally && state.lastOutcome ? HAPTICS[state.lastOutcome] : 'selection');
-    const call = spokenCall(match, state);
-    announce(state.ending || state.betweenGames ? call : `${call}. ${serveText(match, state)}`);
-    if (speakCall) speak(call, currentLanguage());
+    // Words are put together after the new score is painted.
+    requestAnimationFrame(() =>
+      setTimeout(() => {
+        const call = spokenCall(match, state);
+        announce(state.ending || state.betweenGames ? call : `${call}. ${serveText(match, state)}`);
+        if (speakCall) speak(call, currentLanguage());
+      }),
+    );
   }, [match, state, speakCall]);
 }

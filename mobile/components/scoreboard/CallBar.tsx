@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -27,11 +27,12 @@ export function CallBar({ matchId, call, layout, onOpenSheet, before, after }: C
   const theme = useTheme();
   const dispatch = useAppDispatch();
   const canRedo = useAppSelector((state) => selectCanRedo(state, matchId));
+  const labels = useMemo(() => ({ back: t('common.back'), menu: t('score.menu') }), [t]);
   const openMenu = useCallback(() => onOpenSheet('menu'), [onOpenSheet]);
   return (
     <View style={[styles.row, { height: layout.topBar }]}>
       <View style={[styles.row, styles.flank]}>
-        <IconButton icon="chevron-back" label={t('common.back')} onPress={leave} testID="back" />
+        <IconButton icon="chevron-back" label={labels.back} onPress={leave} testID="back" />
         <View style={styles.extra}>{before}</View>
       </View>
       <View accessible role="heading" aria-label={call}>
@@ -47,12 +48,7 @@ export function CallBar({ matchId, call, layout, onOpenSheet, before, after }: C
             testID="redo"
           />
         )}
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('score.menu')}
-          onPress={openMenu}
-          testID="match-menu"
-        />
+        <IconButton icon="ellipsis-horizontal" label={labels.menu} onPress={openMenu} testID="match-menu" />
       </View>
     </View>
   );
