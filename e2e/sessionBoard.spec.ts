@@ -106,3 +106,40 @@ test('a whole evening offline', async ({ page, context }) => {
   await expect(page.getByTestId('share-image')).toBeVisible();
   await screenshot(page, 'board-share');
 });
+
+test('deleting a match keeps the result that the board has not shown yet', async ({ page }) => {
+  await startSession(page, NAMES.slice(0, 4));
+  const board = page.url();
+  await page.getByTestId('score-live').click();
+  await play(page, 'A'.repeat(11));
+  await expect(page.getByTestId('match-summary')).toBeVisible();
+  await page.goto('/me');
+  await page.getByTestId('open-history').click();
+  await page.getByTestId('delete-match').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('delete-match')).toHaveCount(0);
+  await page.goto(board);
+  await expect(page.getByTestId('points')).toHaveText(['11', '0']);
+});
+
+test.describe('in Japanese and dark mode', () => {
+  test.use({ locale: 'ja-JP', colorScheme: 'dark' });
+
+  test('late arrivals become a fixed pair, and the pairing sheet shares', async ({ page }) => {
+    await startSession(page, NAMES.slice(0, 4), ['format-fixed']);
+    await addPlayer(page, 'Yui');
+    await addPlayer(page, 'Zoe');
+    await page.getByTestId('view-players').click();
+    await page.getByTestId('choose-partner').first().click();
+    await page.getByTestId('pick-player').click();
+    await page.getByTestId('view-rounds').click();
+    await expect(page.getByTestId('upcoming-round')).toContainText(/Yui \/ Zoe|Zoe \/ Yui/);
+    await expectAccessible(page);
+    await screenshot(page, 'board-ja-rounds');
+    await page.getByTestId('share-board').click();
+    const download = page.waitForEvent('download');
+    await page.getByTestId('share-image').click();
+    expect((await download).suggestedFilename()).toBe('pairings.png');
+    await screenshot(page, 'board-ja-share');
+  });
+});

@@ -1,19 +1,21 @@
+import type { MatchSummary } from '@pickleball/core/scoring/match';
 import { withLiveResults } from '@pickleball/core/sessions/gameScores';
+import type { AppThunk } from '@/store';
 import { listen } from './listeners';
 import { matches } from './matchesSlice';
 import { sessions } from './sessionsSlice';
 
-// A match can be deleted before its board has been looked at, so its last result is copied over as it goes.
+function copyResult(sessionId: string, match: MatchSummary): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (!sessions.selectRecord(getState(), sessionId)) await dispatch(sessions.read(sessionId));
+    dispatch(sessions.update(sessionId, (session) => withLiveResults(session, new Map([[match.id, match]]))));
+  };
+}
+
+// A match can be deleted before its board is looked at again, so its result is copied over as it changes.
 listen({
-  actionCreator: matches.actions.removed,
-  effect: async ({ payload: { id } }, { dispatch, getState, getOriginalState }) => {
-    const before = getOriginalState();
-    const record = matches.selectRecord(before, id);
-    const { listing } = matches.select(before);
-    const listed = listing && listing !== 'failed' ? listing.summaries : [];
-    const match = record ? matches.kind.summarize(record) : listed.find((summary) => summary.id === id);
-    if (!match?.sessionId) return;
-    if (!sessions.selectRecord(getState(), match.sessionId)) await dispatch(sessions.read(match.sessionId));
-    dispatch(sessions.update(match.sessionId, (session) => withLiveResults(session, new Map([[id, match]]))));
+  actionCreator: matches.actions.changed,
+  effect: async ({ payload: { record } }, { dispatch }) => {
+    if (record.sessionId) await dispatch(copyResult(record.sessionId, matches.kind.summarize(record)));
   },
 });

@@ -13,6 +13,7 @@ const BANNER = 88;
 const LINE = 44;
 const CELL = 88;
 const FONT_SIZE = 24;
+const COLUMN_HEAD_SIZE = 20;
 const { light } = THEMES;
 
 interface BoardShareProps {
@@ -64,7 +65,7 @@ export function BoardShare({ board, subject, onClose }: BoardShareProps): ReactE
                 key={column}
                 x={WIDTH - MARGIN - (cells.length - 1 - column) * CELL}
                 textAnchor="end"
-                fontSize={fittedSize(cell, CELL - 8)}
+                fontSize={heading ? COLUMN_HEAD_SIZE : FONT_SIZE}
               >
                 {cell}
               </Text>
