@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { loadNumeralFont } from '@/lib/fonts';
 import { activateLanguage, deviceLanguage } from '@/lib/i18n';
 import { showError } from '@/lib/toast';
+import '@/slices/keepLiveResults';
 import { listen } from '@/slices/listeners';
 import { preferencesLoaded } from '@/slices/preferencesSlice';
 import type { AppStore, RootState } from '@/store';
