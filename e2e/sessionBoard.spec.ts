@@ -143,3 +143,41 @@ test.describe('in Japanese and dark mode', () => {
     await screenshot(page, 'board-ja-share');
   });
 });
+
+test('a singles evening mixes groups, opens a court, takes a player back and shares as text', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.clock.install();
+  await startSession(page, NAMES.slice(0, 4), ['format-singles', 'courts-1']);
+  const current = page.getByTestId('current-round');
+  const upcoming = page.getByTestId('upcoming-round');
+  await enterScore(page, current, '１１', '4');
+  await expect(current.getByTestId('points')).toHaveText(['11', '4']);
+  await current.getByTestId('enter-score').click();
+  await page.getByTestId('clear-score').click();
+  await expect(current.getByTestId('points')).toHaveCount(0);
+
+  await page.getByTestId('view-players').click();
+  await page.getByTestId('board-mix-groups').click();
+  await expect(page.getByTestId('board-mix-groups')).toBeChecked();
+  await page.getByTestId('courts-2').click();
+  for (const teams of [2, 4]) {
+    await page.getByTestId('view-players').click();
+    await page.getByTestId('toggle-player').first().click();
+    await page.getByTestId('view-rounds').click();
+    await expect(upcoming.getByTestId('team')).toHaveCount(teams);
+    await expect(current.getByTestId('team')).toHaveCount(2);
+  }
+
+  await page.getByTestId('share-board').click();
+  await page.getByTestId('share-text').click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain('Ana');
+
+  await page.reload();
+  await expect(current).toContainText('round 1');
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.getByTestId('next-round').dblclick();
+  await expect(current).toContainText('round 2');
+});

@@ -1,17 +1,15 @@
-import { startNextRound } from '@pickleball/core/sessions/boardChanges';
 import type { Session } from '@pickleball/core/sessions/session';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoardShare } from '@/components/board/BoardShare';
+import { NextRoundButton } from '@/components/board/NextRoundButton';
 import { PlayersView } from '@/components/board/PlayersView';
 import { RoundsView } from '@/components/board/RoundsView';
 import { StandingsView } from '@/components/board/StandingsView';
 import { useBoard } from '@/components/board/useBoard';
 import { UnopenedRecord } from '@/components/records/UnopenedRecord';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { grow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { useRecord } from '@/hooks/useRecord';
@@ -48,19 +46,7 @@ function OpenSession({ stored }: { stored: Session }): ReactElement {
           />
         )
       }
-      footer={
-        view === 'rounds' && (
-          <Button
-            label={t('board.nextRound')}
-            icon="play-forward"
-            onPress={() => board.change(startNextRound)}
-            disabled={board.next.courts.length === 0}
-            large
-            style={grow}
-            testID="next-round"
-          />
-        )
-      }
+      footer={view === 'rounds' && <NextRoundButton board={board} />}
     >
       <Segmented
         label={t('board.title')}
