@@ -12,9 +12,6 @@ const BARE_BUTTON: CSSProperties = {
   background: 'none',
   textAlign: 'start',
   cursor: 'pointer',
-  // On a layer of its own, dimming it repaints nothing and its text lays out nothing else.
-  willChange: 'opacity',
-  contain: 'strict',
   touchAction: 'none',
   userSelect: 'none',
   WebkitUserSelect: 'none',
