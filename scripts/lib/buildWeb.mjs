@@ -39,7 +39,7 @@ async function writeServiceWorker() {
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/health(\?|$)/],
+    navigateFallbackDenylist: [/^\/(health|api|auth|media)([/?]|$)/],
     inlineWorkboxRuntime: true,
     sourcemap: false,
     mode: 'production',

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { FormatChoices } from '@/components/match/FormatChoices';
 import { AddPlayers } from '@/components/sessions/AddPlayers';
 import { CourtCount } from '@/components/sessions/CourtCount';
-import { DiscardGuard } from '@/components/sessions/DiscardGuard';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { PairAssignment } from '@/components/sessions/PairAssignment';
 import { RosterChips } from '@/components/sessions/RosterChips';
 import { AppText } from '@/components/ui/AppText';

@@ -1,0 +1,3 @@
+import type { Strings } from '../types';
+
+export const sync: Strings<'sync'> = {};
