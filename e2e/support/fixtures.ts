@@ -8,7 +8,7 @@ export const test = base.extend({
       await use(server);
       await server.stop();
     },
-    { scope: 'worker' },
+    { scope: 'worker', timeout: 120_000 },
   ],
   baseURL: ({ server }, use) => use(server.url),
   page: async ({ page }, use) => {

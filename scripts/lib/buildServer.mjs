@@ -18,4 +18,5 @@ export async function buildServer() {
     external: Object.keys(dependencies),
     banner: { js: '#!/usr/bin/env node' },
   });
+  fs.cpSync(path.join(root, 'server/migrations'), path.join(OUTPUT, 'migrations'), { recursive: true });
 }

@@ -1,10 +1,68 @@
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { LIMITS } from '@pickleball/core/schemas/limits';
+import { assistantRoutes } from './assistant/routes';
+import { authRoutes } from './auth/routes';
+import { configRoutes } from './config/routes';
+import type { Connection } from './db/database';
 import { healthRoutes } from './health/routes';
+import { sendError } from './http/errorHandler';
+import { identifyMember } from './http/guards';
+import { loggerOptions, logResponse } from './http/logging';
+import { limitRates } from './http/rateLimit';
+import type { App } from './http/types';
+import { mediaRoutes } from './media/routes';
+import { moderationRoutes } from './moderation/routes';
+import { notificationRoutes } from './notifications/routes';
+import { partnerRoutes } from './partners/routes';
+import { planRoutes } from './plans/routes';
+import { replayRoutes } from './replays/routes';
+import type { Settings } from './settings';
+import { syncRoutes } from './sync/routes';
+import { userRoutes } from './users/routes';
+import { venueRoutes } from './venues/routes';
 import { webRoutes } from './web/routes';
 
-export async function buildApp(webRoot: string): Promise<FastifyInstance> {
-  const app = Fastify();
-  await app.register(healthRoutes);
-  await app.register(webRoutes, { webRoot });
+const FEATURES = [
+  configRoutes,
+  authRoutes,
+  userRoutes,
+  mediaRoutes,
+  syncRoutes,
+  partnerRoutes,
+  moderationRoutes,
+  planRoutes,
+  notificationRoutes,
+  venueRoutes,
+  replayRoutes,
+  assistantRoutes,
+];
+
+export function buildApp(settings: Settings, { db, pool }: Connection, webRoot: string): App {
+  const app = Fastify({
+    logger: loggerOptions(settings),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    bodyLimit: LIMITS.bytesPerJsonRequest,
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.decorate('db', db).decorate('pool', pool).decorate('settings', settings).decorate('webRoot', webRoot);
+  app.decorateRequest('member', null);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.addHook('onResponse', logResponse);
+
+  app.register(healthRoutes);
+  app.register(webRoutes);
+  app.register(featureRoutes);
   return app;
+}
+
+/** A scope of its own, so that the app's files and the health check cost no look-up and meet no limit. */
+async function featureRoutes(app: App): Promise<void> {
+  app.addHook('onRequest', identifyMember);
+  await limitRates(app);
+  for (const routes of FEATURES) await app.register(routes);
 }

@@ -1,5 +1,9 @@
-import type { FastifyInstance } from 'fastify';
+import { sql } from 'drizzle-orm';
+import type { App } from '../http/types';
 
-export async function healthRoutes(app: FastifyInstance): Promise<void> {
-  app.get('/health', async () => ({ status: 'ok' }));
+export async function healthRoutes(app: App): Promise<void> {
+  app.get('/health', { logLevel: 'warn' }, async () => {
+    await app.db.execute(sql`select 1`);
+    return { status: 'ok' };
+  });
 }

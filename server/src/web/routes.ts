@@ -1,12 +1,14 @@
 import fastifyStatic from '@fastify/static';
-import type { FastifyInstance } from 'fastify';
+import { notFound } from '../http/errors';
+import type { App } from '../http/types';
 
 const HASHED_FILE = /[.-][0-9a-f]{32}\./;
+const SERVER_PATH = /^\/(api|auth|media)([/?]|$)/;
 
 /** Serves the web build, with its one page answering for every address the app routes itself. */
-export async function webRoutes(app: FastifyInstance, { webRoot }: { webRoot: string }): Promise<void> {
+export async function webRoutes(app: App): Promise<void> {
   await app.register(fastifyStatic, {
-    root: webRoot,
+    root: app.webRoot,
     preCompressed: true,
     cacheControl: false,
     setHeaders(response, file) {
@@ -16,9 +18,9 @@ export async function webRoutes(app: FastifyInstance, { webRoot }: { webRoot: st
       );
     },
   });
-  app.setNotFoundHandler((request, reply) =>
-    request.method === 'GET' && request.headers.accept?.includes('text/html')
-      ? reply.sendFile('index.html')
-      : reply.code(404).send({ message: 'No such route' }),
-  );
+  app.setNotFoundHandler((request, reply) => {
+    const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
+    if (!wantsPage || SERVER_PATH.test(request.url)) throw notFound('route');
+    return reply.sendFile('index.html');
+  });
 }

@@ -1,0 +1,28 @@
+import type { FastifyRequest } from 'fastify';
+import { memberOfToken } from '../auth/tokens';
+import type { Member } from '../users/tables';
+import { ApiError, forbidden } from './errors';
+
+export function bearerTokenOf(request: FastifyRequest): string | undefined {
+  return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+}
+
+/** Runs before every route, so one that is open to guests just reads `request.member`. */
+export async function identifyMember(request: FastifyRequest): Promise<void> {
+  const token = bearerTokenOf(request);
+  if (token) request.member = await memberOfToken(request.server.db, token);
+}
+
+export function memberOf(request: Pick<FastifyRequest, 'member'>): Member {
+  if (!request.member) throw new ApiError(401, 'unauthorized', 'Sign in first');
+  return request.member;
+}
+
+/** For a route's `onRequest`, which refuses before the body is read. */
+export async function requireMember(request: Pick<FastifyRequest, 'member'>): Promise<void> {
+  memberOf(request);
+}
+
+export async function requireModerator(request: Pick<FastifyRequest, 'member'>): Promise<void> {
+  if (!memberOf(request).isModerator) throw forbidden('Only a moderator may do this');
+}

@@ -1,0 +1,3 @@
+import type { AccessRow } from '../../../testing/access';
+
+export const notificationAccessRows: AccessRow[] = [];

@@ -1,0 +1,3 @@
+import type { App } from '../http/types';
+
+export async function venueRoutes(_app: App): Promise<void> {}
