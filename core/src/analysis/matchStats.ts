@@ -1,6 +1,7 @@
-import { byTeam, leaderOf, other } from '../scoring/teams';
+import { byTeam, leaderOf, other, teamOf } from '../scoring/teams';
 import { isRallyStep, timeline, type Step } from '../scoring/timeline';
 import type { ByTeam, MatchEvent, MatchSetup, Points, RallyEvent, Team } from '../scoring/types';
+import { strokesOf, thirdShotDrop } from './strokes';
 
 const SMALLEST_COMEBACK = 3;
 
@@ -41,6 +42,8 @@ export interface MatchStats {
   keyPoints: KeyPoint[];
   serve: ByTeam<Tally>;
   receive: ByTeam<Tally>;
+  /** Made out of those made or netted. */
+  thirdShotDrops: ByTeam<Tally>;
   /** From the first timed event to the last, or null with fewer than two. */
   durationMs: number | null;
 }
@@ -52,6 +55,7 @@ export function matchStats(setup: MatchSetup, log: readonly MatchEvent[]): Match
     scoring.filter((step) => step.gameIndex === gameIndex),
   );
   const rallies = steps.filter(isRallyStep);
+  const drops = rallies.flatMap(({ event }) => thirdShotDrop(strokesOf(event)) ?? []);
   return {
     flow: games.map(flowOf),
     longestRun: byTeam((team) => Math.max(0, ...games.map((game) => longestRunOf(game, team)))),
@@ -59,6 +63,10 @@ export function matchStats(setup: MatchSetup, log: readonly MatchEvent[]): Match
     keyPoints: games.flatMap(keyPointsOf),
     serve: byTeam((team) => tally(rallies, team, team)),
     receive: byTeam((team) => tally(rallies, team, other(team))),
+    thirdShotDrops: byTeam((team) => {
+      const own = drops.filter(({ shot }) => teamOf(setup.type, shot.player) === team);
+      return { won: own.filter((drop) => drop.reachesKitchen).length, played: own.length };
+    }),
     durationMs: durationOf(steps),
   };
 }

@@ -1,0 +1,73 @@
+import { packLog, unpackLog, type StoredLog } from '../schemas/matchLog';
+import type { Match } from '../scoring/match';
+import { scoreMatch } from '../scoring/scoreMatch';
+import type { MatchEvent, MatchSetup, Points, Team } from '../scoring/types';
+
+/** All that a replay is made from. A match is one; so is an opened snapshot, whose players have no names. */
+export type Replayable = Pick<Match, 'setup' | 'players' | 'log'>;
+
+/** All that the public gets of a match. */
+export interface Snapshot {
+  setup: MatchSetup;
+  log: StoredLog;
+}
+
+/** What a feed card and a link preview show. */
+export interface MatchResult {
+  setup: MatchSetup;
+  games: Points[];
+  winner: Team | null;
+}
+
+/** Every field is copied by name, so one added to matches later stays private until it is listed here. */
+export function snapshotOf({ setup, log }: Replayable): Snapshot {
+  const { type, target, bestOf, scoring, firstServingTeam } = setup;
+  return {
+    setup: { type, target, bestOf, scoring, firstServingTeam },
+    log: packLog(log.flatMap(publicEvent), 0),
+  };
+}
+
+export function openSnapshot({ setup, log }: Snapshot): Replayable {
+  return { setup, players: [], log: unpackLog(log, 0) };
+}
+
+export function resultOf({ setup, log }: Replayable): MatchResult {
+  const { games, winner } = scoreMatch(setup, log);
+  return { setup, games: games.map(pointsOf), winner };
+}
+
+/** The title offered for a replay, such as `11–7, 9–11, 11–4`. */
+export function scoreLine(games: readonly Points[]): string {
+  return games.map(({ a, b }) => `${a}–${b}`).join(', ');
+}
+
+function pointsOf({ a, b }: Points): Points {
+  return { a, b };
+}
+
+function publicEvent(event: MatchEvent): MatchEvent | [] {
+  const { kind } = event;
+  switch (kind) {
+    case 'rally': {
+      const shots = event.shots?.map(
+        ({ player, kind, x, y }) => ({ player, kind, x, y, source: 'recorder' }) as const,
+      );
+      return { kind, winnerTeam: event.winnerTeam, endReason: event.endReason, shots };
+    }
+    case 'correction': {
+      const { a, b, serverPlayer, serverNumber, startingServers } = event;
+      const earlierGames = event.earlierGames?.map(pointsOf);
+      return { kind, a, b, serverPlayer, serverNumber, startingServers, earlierGames };
+    }
+    case 'lineup': {
+      const { startingServers, firstServingTeam, firstEndTeam } = event;
+      return { kind, startingServers, firstServingTeam, firstEndTeam };
+    }
+    case 'earlyEnd':
+      return { kind, retiringTeam: event.retiringTeam };
+    case 'timeout':
+    case 'nextGame':
+      return [];
+  }
+}
