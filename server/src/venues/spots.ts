@@ -1,0 +1,14 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Area, Spot } from '@pickleball/core/venues/geo';
+import { venues } from './tables';
+
+// Both are written in the form that `venues_spot_index` serves.
+const spot = sql`point(${venues.lng}, ${venues.lat})`;
+
+export function liesIn({ south, north, west, east }: Area): SQL {
+  return sql`${spot} <@ box(point(${west}, ${south}), point(${east}, ${north}))`;
+}
+
+export function degreesFrom({ lat, lng }: Spot): SQL {
+  return sql`${spot} <-> point(${lng}, ${lat})`;
+}
