@@ -54,6 +54,64 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "favorites" (
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	CONSTRAINT "favorites_user_id_venue_id_pk" PRIMARY KEY("user_id","venue_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"rating" integer NOT NULL,
+	"text" text NOT NULL,
+	"photo_keys" text[] NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "reviews_userId_venueId_unique" UNIQUE("user_id","venue_id")
+);
+--> statement-breakpoint
+CREATE TABLE "venue_cells" (
+	"zoom" integer NOT NULL,
+	"x" integer NOT NULL,
+	"y" integer NOT NULL,
+	"count" integer NOT NULL,
+	"south" double precision NOT NULL,
+	"north" double precision NOT NULL,
+	"west" double precision NOT NULL,
+	"east" double precision NOT NULL,
+	"venue_id" uuid,
+	CONSTRAINT "venue_cells_zoom_x_y_pk" PRIMARY KEY("zoom","x","y")
+);
+--> statement-breakpoint
+CREATE TABLE "venue_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"indoor" boolean DEFAULT false NOT NULL,
+	"note" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "venues" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"address" text NOT NULL,
+	"indoor" boolean NOT NULL,
+	"courts_count" integer,
+	"fingerprint" text NOT NULL,
+	"search_text" text NOT NULL,
+	"search_keys" text[] NOT NULL,
+	CONSTRAINT "venues_fingerprint_unique" UNIQUE("fingerprint")
+);
+--> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -61,9 +119,19 @@ ALTER TABLE "likes" ADD CONSTRAINT "likes_slug_replays_slug_fk" FOREIGN KEY ("sl
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replay_images" ADD CONSTRAINT "replay_images_slug_replays_slug_fk" FOREIGN KEY ("slug") REFERENCES "public"."replays"("slug") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replays" ADD CONSTRAINT "replays_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_requests" ADD CONSTRAINT "venue_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_holder_index" ON "media" USING btree ("uploader_id","holder");--> statement-breakpoint
 CREATE INDEX "media_created_at_index" ON "media" USING btree ("created_at") WHERE "media"."holder" is null;--> statement-breakpoint
 CREATE INDEX "likes_user_id_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "replays_published_at_slug_index" ON "replays" USING btree ("published_at","slug") WHERE not "replays"."hidden" and "replays"."snapshot" is not null;
+CREATE INDEX "replays_published_at_slug_index" ON "replays" USING btree ("published_at","slug") WHERE not "replays"."hidden" and "replays"."snapshot" is not null;--> statement-breakpoint
+CREATE INDEX "reviews_venue_id_created_at_id_index" ON "reviews" USING btree ("venue_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "venue_requests_user_id_index" ON "venue_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "venue_requests_status_created_at_index" ON "venue_requests" USING btree ("status","created_at");--> statement-breakpoint
+CREATE INDEX "venues_spot_index" ON "venues" USING gist (point("lng", "lat"));--> statement-breakpoint
+CREATE INDEX "venues_search_keys_index" ON "venues" USING gin ("search_keys");
