@@ -10,6 +10,7 @@ import { sendError } from './http/errorHandler';
 import { identifyMember } from './http/guards';
 import { loggerOptions, logResponse } from './http/logging';
 import { limitRates } from './http/rateLimit';
+import { setSecurityHeaders } from './http/securityHeaders';
 import type { App } from './http/types';
 import { mediaRoutes } from './media/routes';
 import { moderationRoutes } from './moderation/routes';
@@ -22,6 +23,9 @@ import { syncRoutes } from './sync/routes';
 import { userRoutes } from './users/routes';
 import { venueRoutes } from './venues/routes';
 import { webRoutes } from './web/routes';
+
+/** Time to receive a whole request, such as a photo over a weak signal. */
+const REQUEST_TIMEOUT_MS = 300_000;
 
 const FEATURES = [
   configRoutes,
@@ -44,6 +48,7 @@ export function buildApp(settings: Settings, { db, pool }: Connection, webRoot: 
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     bodyLimit: LIMITS.bytesPerJsonRequest,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -52,6 +57,7 @@ export function buildApp(settings: Settings, { db, pool }: Connection, webRoot: 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
+  app.addHook('onRequest', setSecurityHeaders);
   app.addHook('onResponse', logResponse);
 
   app.register(healthRoutes);

@@ -19,7 +19,7 @@ async function withConnection<Result>(
 }
 
 async function operate(settings: Settings, argv: string[]): Promise<Outcome> {
-  findCommand(argv);
+  await findCommand(argv).prepare?.(settings, argv.slice(1));
   const invocation = { argv, cwd: process.cwd() };
   try {
     return await withConnection(settings, (connection) => runCommand(connection, invocation));

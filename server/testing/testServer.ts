@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { eq } from 'drizzle-orm';
+import type { ZodObject } from 'zod';
 import { buildApp } from '../src/app';
 import { runCommand } from '../src/commands/runCommand';
 import type { Connection } from '../src/db/database';
@@ -39,8 +40,12 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
     : await openThrowaway();
   const app = buildApp(settings, connection, WEB_ROOT);
   const routes = new Set<string>();
-  app.addHook('onRoute', ({ method, url }) => {
-    for (const verb of [method].flat()) if (verb !== 'HEAD') routes.add(`${verb} ${url}`);
+  const queryNames = new Map<string, string[]>();
+  app.addHook('onRoute', ({ method, url, schema }) => {
+    for (const verb of [method].flat().filter((name) => name !== 'HEAD')) {
+      routes.add(`${verb} ${url}`);
+      queryNames.set(`${verb} ${url}`, Object.keys((schema?.querystring as ZodObject)?.shape ?? {}));
+    }
   });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
@@ -50,6 +55,7 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
     url,
     provider,
     routes,
+    queryNames,
     guest: createClient(url),
     signIn: (name?: string, subject?: string) => signIn(url, provider, name, subject),
     async signInModerator(name = 'Moderator') {

@@ -1,4 +1,5 @@
 import type { Connection, Database } from '../db/database';
+import type { Settings } from '../settings';
 
 export type CommandContext = {
   db: Database;
@@ -14,5 +15,7 @@ export type Command = {
   /** Such as `['<file>', '[limit]']`. Their count is checked before `run`. */
   parameters: string[];
   summary: string;
+  /** For work that must come before the database is opened. */
+  prepare?(settings: Settings, args: string[]): Promise<void>;
   run(context: CommandContext, args: string[]): Promise<void>;
 };

@@ -1,12 +1,13 @@
 import path from 'node:path';
 import { DrizzleQueryError } from 'drizzle-orm';
+import { backupCommands } from '../db/commands';
 import type { Connection } from '../db/database';
 import { moderationCommands } from '../moderation/commands';
 import { userCommands } from '../users/commands';
 import { venueCommands } from '../venues/commands';
 import type { Command } from './command';
 
-const COMMANDS = [...userCommands, ...moderationCommands, ...venueCommands];
+const COMMANDS = [...userCommands, ...moderationCommands, ...venueCommands, ...backupCommands];
 
 export type Invocation = { argv: string[]; cwd: string };
 export type Outcome = { lines: string[]; error: string | null };

@@ -11,6 +11,7 @@ export async function webRoutes(app: App): Promise<void> {
     root: app.webRoot,
     preCompressed: true,
     cacheControl: false,
+    dotfiles: 'ignore',
     setHeaders(response, file) {
       response.setHeader(
         'Cache-Control',

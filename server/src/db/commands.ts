@@ -1,0 +1,33 @@
+import fs from 'node:fs/promises';
+import type { Command } from '../commands/command';
+import { users } from '../users/tables';
+import { restoreDataDir } from './embedded';
+
+const ON_POSTGRES = 'With DATABASE_URL set, use pg_dump and pg_restore.';
+
+export const backupCommands: Command[] = [
+  {
+    name: 'backup',
+    parameters: ['<file>'],
+    summary: 'Write the embedded database, photos included, to a new .tar.gz file',
+    async run({ embedded, print, resolvePath }, [file = '']) {
+      if (!embedded) throw new Error(ON_POSTGRES);
+      await embedded.exec('checkpoint');
+      const dump = await embedded.dumpDataDir('gzip');
+      await fs.writeFile(resolvePath(file), dump.stream(), { flag: 'wx', mode: 0o600, flush: true });
+      print(`Wrote ${resolvePath(file)}`);
+    },
+  },
+  {
+    name: 'restore',
+    parameters: ['<file>'],
+    summary: 'Fill a DATA_DIR that has no database from a backup',
+    async prepare(settings, [file = '']) {
+      if (settings.DATABASE_URL) throw new Error(ON_POSTGRES);
+      await restoreDataDir(settings.DATA_DIR, file);
+    },
+    async run({ db, print }) {
+      print(`Restored. Members: ${await db.$count(users)}`);
+    },
+  },
+];

@@ -1,0 +1,95 @@
+import { once } from 'node:events';
+import fs from 'node:fs';
+import http from 'node:http';
+import os from 'node:os';
+import path from 'node:path';
+import { json } from 'node:stream/consumers';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { startBuiltServer, type BuiltServer } from '../testing/builtServer';
+import { createClient } from '../testing/client';
+import { runBuiltCommand, startServerProcess } from '../testing/serverProcess';
+
+const logs: string[] = [];
+const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'pickleball-backup-'));
+let server: BuiltServer;
+
+beforeAll(async () => {
+  server = await startBuiltServer({ LOG_LEVEL: 'debug' }, (line) => logs.push(line));
+});
+afterAll(async () => {
+  await server.stop();
+  fs.rmSync(folder, { recursive: true });
+});
+
+test('a bad setting or command stops it with the reason', async () => {
+  await expect(runBuiltCommand({ PORT: 'eighty' })).rejects.toThrow('PORT');
+  await expect(server.runCommand('dance')).rejects.toThrow('no command named dance');
+});
+
+test('a second server on the same DATA_DIR refuses to start, and the first goes on', async () => {
+  await expect(runBuiltCommand(server.settings)).rejects.toThrow('is in use by another process');
+  expect((await server.guest.get('/health')).status).toBe(200);
+});
+
+test('logs are JSON, and hold no token from a header, body, path or query', async () => {
+  const member = await server.signIn();
+  const secret = 'SecretInviteToken12345';
+  await server.guest.post('/auth/google', { idToken: secret });
+  for (const address of [`/invite/${secret}`, `/assist?code=${secret}`, `/media/${secret}`, `/${secret}%E0`])
+    await member.request('GET', address, undefined, { accept: 'text/html', referer: address });
+  await member.get('/api/me');
+
+  await expect
+    .poll(() => logs.map((line) => JSON.parse(line)), { timeout: 30_000 })
+    .toContainEqual(expect.objectContaining({ route: '/api/me', status: 200, member: member.id }));
+  for (const token of [secret, member.token]) expect(logs.join()).not.toContain(token);
+});
+
+test('a signal lets the request in hand finish, and commands work while it is stopped', async () => {
+  const member = await server.signIn();
+  const request = http.request(`${server.url}/api/me`, {
+    method: 'PATCH',
+    headers: {
+      authorization: `Bearer ${member.token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  await once(request, 'continue');
+  const exitCode = server.halt('SIGTERM');
+  await expect.poll(() => logs.join(), { timeout: 30_000 }).toContain('shutting down');
+  const [response] = await once(request.end('{"displayName":"Last word"}'), 'response');
+  expect(await json(response)).toMatchObject({ displayName: 'Last word' });
+  expect(await exitCode).toBe(0);
+
+  expect(await server.runCommand('members', 'Last word')).toContain(member.id);
+  await server.resume();
+});
+
+test('a killed server starts again at once, with what it acknowledged', async () => {
+  const member = await server.signIn();
+  await server.halt('SIGKILL');
+  await server.resume();
+  expect((await member.get('/api/me')).status).toBe(200);
+});
+
+test('a backup of the running server restores into a new DATA_DIR, and overwrites nothing', async () => {
+  const member = await server.signIn('Backed up');
+  const photoPath = (await member.patch('/api/me', { avatarKey: await member.uploadPhoto() })).body.avatarUrl;
+  const file = path.join(folder, 'backup.tar.gz');
+  await server.runCommand('backup', file);
+  await expect(server.runCommand('backup', file)).rejects.toThrow('already exists');
+
+  const settings = { DATA_DIR: path.join(folder, 'restored') };
+  await expect(runBuiltCommand(settings, 'restore', import.meta.filename)).rejects.toThrow(
+    'could not be restored',
+  );
+  expect(await runBuiltCommand(settings, 'restore', file)).toContain('Restored');
+  await expect(runBuiltCommand(settings, 'restore', file)).rejects.toThrow('Move it away');
+
+  const restored = await startServerProcess(settings);
+  onTestFinished(async () => void (await restored.stop()));
+  const again = createClient(restored.url, member.token);
+  expect((await again.get('/api/me')).body.displayName).toBe('Backed up');
+  expect((await again.get(photoPath)).bytes).toEqual((await member.get(photoPath)).bytes);
+});
