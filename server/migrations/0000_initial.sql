@@ -44,6 +44,31 @@ CREATE TABLE "replays" (
 	CONSTRAINT "replays_ownerId_matchId_unique" UNIQUE("owner_id","match_id")
 );
 --> statement-breakpoint
+CREATE TABLE "known_owners" (
+	"hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sync_accounts" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"identity" text NOT NULL,
+	"latest" bigint DEFAULT 0 NOT NULL,
+	"bytes" bigint DEFAULT 0 NOT NULL,
+	"devices" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "synced_records" (
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"id" uuid NOT NULL,
+	"sequence" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"content" text,
+	"bytes" integer NOT NULL,
+	"author_id" uuid,
+	"last_uploads" jsonb NOT NULL,
+	CONSTRAINT "synced_records_owner_id_id_kind_pk" PRIMARY KEY("owner_id","id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"display_name" text NOT NULL,
@@ -119,6 +144,8 @@ ALTER TABLE "likes" ADD CONSTRAINT "likes_slug_replays_slug_fk" FOREIGN KEY ("sl
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replay_images" ADD CONSTRAINT "replay_images_slug_replays_slug_fk" FOREIGN KEY ("slug") REFERENCES "public"."replays"("slug") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replays" ADD CONSTRAINT "replays_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_accounts" ADD CONSTRAINT "sync_accounts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "synced_records" ADD CONSTRAINT "synced_records_owner_id_sync_accounts_owner_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."sync_accounts"("owner_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -130,6 +157,7 @@ CREATE INDEX "media_uploader_id_holder_index" ON "media" USING btree ("uploader_
 CREATE INDEX "media_created_at_index" ON "media" USING btree ("created_at") WHERE "media"."holder" is null;--> statement-breakpoint
 CREATE INDEX "likes_user_id_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "replays_published_at_slug_index" ON "replays" USING btree ("published_at","slug") WHERE not "replays"."hidden" and "replays"."snapshot" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "synced_records_owner_id_sequence_index" ON "synced_records" USING btree ("owner_id","sequence");--> statement-breakpoint
 CREATE INDEX "reviews_venue_id_created_at_id_index" ON "reviews" USING btree ("venue_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "venue_requests_user_id_index" ON "venue_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "venue_requests_status_created_at_index" ON "venue_requests" USING btree ("status","created_at");--> statement-breakpoint
