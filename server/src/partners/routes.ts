@@ -1,3 +1,48 @@
+import { z } from 'zod';
+import { idSchema } from '@pickleball/core/schemas/common';
+import { inviteTokenSchema, type InviteLink } from '@pickleball/core/schemas/partners';
+import { memberOf, requireMember } from '../http/guards';
+import { publicUrlOf } from '../http/publicUrl';
+import { repeatWhileOpen } from '../http/repeat';
 import type { App } from '../http/types';
+import { acceptInvite, createInvite, readInvite, statusOf, sweepInvites } from './invites';
+import { endPartnership, listPartners } from './queries';
 
-export async function partnerRoutes(_app: App): Promise<void> {}
+const SWEEP_MS = 3_600_000;
+
+export async function partnerRoutes(app: App): Promise<void> {
+  const { db } = app;
+  repeatWhileOpen(app, SWEEP_MS, () => sweepInvites(db));
+
+  app.get('/api/partners', { onRequest: requireMember }, (request) => listPartners(db, memberOf(request).id));
+
+  app.delete(
+    '/api/partners/:id',
+    { onRequest: requireMember, schema: { params: z.object({ id: idSchema.toLowerCase() }) } },
+    async (request, reply) => {
+      await endPartnership(db, memberOf(request).id, request.params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/api/invites',
+    { onRequest: requireMember, schema: { body: inviteTokenSchema } },
+    async (request): Promise<InviteLink> => {
+      const { token } = request.body;
+      const { expiresAt } = await createInvite(db, memberOf(request).id, token);
+      return { url: `${publicUrlOf(request)}/invite/${token}`, expiresAt: expiresAt.getTime() };
+    },
+  );
+
+  // Open to guests, who need not sign in for a dead link. So it does not name the sender.
+  app.get('/api/invites/:token', { schema: { params: inviteTokenSchema } }, async (request) => ({
+    status: statusOf(await readInvite(db, request.params.token)),
+  }));
+
+  app.post(
+    '/api/invites/:token/accept',
+    { onRequest: requireMember, schema: { params: inviteTokenSchema } },
+    (request) => acceptInvite(db, memberOf(request).id, request.params.token),
+  );
+}
