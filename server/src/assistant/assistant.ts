@@ -1,0 +1,31 @@
+import { reportSchema } from '@pickleball/core/schemas/assistant';
+import type { App } from '../http/types';
+import { assistantsIn, holderOf, recorderIn, sendAway, tellSeats } from './rooms';
+import { vacatePlace, type Place } from './seats';
+import type { RelayServer, RelaySocket } from './socketServer';
+
+export async function serveAssistant(
+  { db, log }: App,
+  io: RelayServer,
+  socket: RelaySocket,
+  place: Place,
+): Promise<void> {
+  const { room, side, code } = place;
+
+  async function leave(): Promise<void> {
+    sendAway(io, await vacatePlace(db, place));
+    await tellSeats(io, db, room);
+  }
+
+  socket.on('report', (payload) => {
+    const report = reportSchema.safeParse(payload).data;
+    if (report) io.to(recorderIn(room)).emit('report', report, { side, code });
+  });
+  socket.once('leave', () => void leave().catch((err: unknown) => log.error({ err }, 'leaving failed')));
+
+  await socket.join([assistantsIn(room), holderOf(code)]);
+  const seats = await tellSeats(io, db, room);
+  // It may have been removed between the handshake and now, when it could not yet be reached.
+  if (seats.some((seat) => seat.code === code)) socket.emit('seated', side);
+  else socket.disconnect();
+}
