@@ -5,6 +5,8 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { baseApi } from '@/slices/baseApi';
+import { followAccount } from '@/slices/followAccount';
 import { listenerMiddleware } from '@/slices/listeners';
 import { rootReducer } from '@/slices/rootReducer';
 
@@ -18,6 +20,8 @@ export function createStore(): AppStore {
     reducer: rootReducer,
     // The development checks walk every stored log on every tap.
     middleware: (defaults) =>
-      defaults({ immutableCheck: false, serializableCheck: false }).prepend(listenerMiddleware.middleware),
+      defaults({ immutableCheck: false, serializableCheck: false })
+        .prepend(followAccount, listenerMiddleware.middleware)
+        .concat(baseApi.middleware),
   });
 }

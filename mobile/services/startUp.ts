@@ -6,7 +6,9 @@ import '@/slices/keepLiveResults';
 import { listen } from '@/slices/listeners';
 import { preferencesLoaded } from '@/slices/preferencesSlice';
 import type { AppStore, RootState } from '@/store';
+import { restoreAccount } from './account/restoreAccount';
 import { DEFAULT_PREFERENCES, readPreferences } from './preferenceStorage';
+import { watchConnection } from './watchConnection';
 
 const MAX_WAIT_FOR_FILES_MS = 1500;
 
@@ -24,9 +26,16 @@ listen({
 /** Everything the first screen needs. A slow or missing font or language never keeps the app from opening. */
 export async function startUp(store: AppStore): Promise<void> {
   const numerals = loadNumeralFont();
+  const account = restoreAccount(store);
   store.dispatch(preferencesLoaded(await readPreferences().catch(() => DEFAULT_PREFERENCES)));
   await Promise.race([
     Promise.allSettled([numerals, applyLanguage(store.getState())]),
     new Promise((resolve) => setTimeout(resolve, MAX_WAIT_FOR_FILES_MS)),
   ]);
+  await account;
+}
+
+/** Everything that can wait until the first screen is drawn. */
+export function startBackgroundWork(store: AppStore): void {
+  watchConnection(store);
 }

@@ -1,4 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { accountSlice } from './accountSlice';
+import { baseApi } from './baseApi';
+import { onlineSlice } from './onlineSlice';
 import { ownerSlice } from './ownerSlice';
 import { preferencesSlice } from './preferencesSlice';
 
@@ -6,4 +9,10 @@ import { preferencesSlice } from './preferencesSlice';
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface LazySlices {}
 
-export const rootReducer = combineSlices(ownerSlice, preferencesSlice).withLazyLoadedSlices<LazySlices>();
+export const rootReducer = combineSlices(
+  accountSlice,
+  ownerSlice,
+  onlineSlice,
+  preferencesSlice,
+  baseApi,
+).withLazyLoadedSlices<LazySlices>();

@@ -1,1 +1,17 @@
-export const account = {} as const;
+export const account = {
+  signIn: 'Sign in',
+  signInNeeded: 'Sign in to use this',
+  error_offline: 'No connection to the server. Check your network and try again.',
+  error_timeout: 'The server took too long to answer. Try again.',
+  error_unavailable: 'The server is not available. Try again in a moment.',
+  error_internal: 'Something went wrong. Try again.',
+  error_unauthorized: 'Your sign-in has expired. Sign in again to continue.',
+  error_forbidden: 'Your account is not allowed to do that.',
+  error_not_found: 'That no longer exists, or is not shared with you.',
+  error_conflict: 'That was changed elsewhere. Open it again and retry.',
+  error_invalid_request: 'The server did not accept that. Check what you entered.',
+  error_too_large: 'That is too large to send.',
+  error_rate_limited: 'Too many tries. Wait a minute and try again.',
+  error_not_a_photo: 'That file could not be read as a photo. Choose a JPEG, PNG or WebP.',
+  error_photo_too_large: 'Choose a photo of at most 15 MB and 50 megapixels.',
+} as const;

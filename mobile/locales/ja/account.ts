@@ -1,3 +1,19 @@
 import type { Strings } from '../types';
 
-export const account: Strings<'account'> = {};
+export const account: Strings<'account'> = {
+  signIn: 'ログイン',
+  signInNeeded: '利用するにはログインしてください',
+  error_offline: 'サーバーに接続できません。通信状況を確認して再試行してください。',
+  error_timeout: 'サーバーの応答がありません。再試行してください。',
+  error_unavailable: 'サーバーを利用できません。しばらくしてから再試行してください。',
+  error_internal: '問題が発生しました。再試行してください。',
+  error_unauthorized: 'ログインの有効期限が切れました。もう一度ログインしてください。',
+  error_forbidden: 'このアカウントではその操作はできません。',
+  error_not_found: '削除されたか、共有されていません。',
+  error_conflict: 'ほかの場所で変更されました。開き直して再試行してください。',
+  error_invalid_request: '受け付けられませんでした。入力内容を確認してください。',
+  error_too_large: 'サイズが大きすぎて送信できません。',
+  error_rate_limited: '操作が多すぎます。1分ほど待って再試行してください。',
+  error_not_a_photo: '写真として読み込めませんでした。JPEG、PNG、WebPを選んでください。',
+  error_photo_too_large: '15MB・5000万画素以下の写真を選んでください。',
+};

@@ -1,3 +1,19 @@
 import type { Strings } from '../types';
 
-export const account: Strings<'account'> = {};
+export const account: Strings<'account'> = {
+  signIn: 'ลงชื่อเข้าใช้',
+  signInNeeded: 'ลงชื่อเข้าใช้เพื่อใช้งานส่วนนี้',
+  error_offline: 'เชื่อมต่อเซิร์ฟเวอร์ไม่ได้ ตรวจสอบเครือข่ายแล้วลองอีกครั้ง',
+  error_timeout: 'เซิร์ฟเวอร์ตอบช้าเกินไป ลองอีกครั้ง',
+  error_unavailable: 'เซิร์ฟเวอร์ไม่พร้อมใช้งาน ลองอีกครั้งในอีกสักครู่',
+  error_internal: 'เกิดข้อผิดพลาด ลองอีกครั้ง',
+  error_unauthorized: 'การลงชื่อเข้าใช้หมดอายุ ลงชื่อเข้าใช้อีกครั้งเพื่อทำต่อ',
+  error_forbidden: 'บัญชีของคุณไม่มีสิทธิ์ทำรายการนี้',
+  error_not_found: 'รายการนี้ไม่มีแล้ว หรือไม่ได้แชร์กับคุณ',
+  error_conflict: 'รายการนี้ถูกแก้ไขจากที่อื่น เปิดใหม่แล้วลองอีกครั้ง',
+  error_invalid_request: 'เซิร์ฟเวอร์ไม่รับรายการนี้ ตรวจสอบข้อมูลที่กรอก',
+  error_too_large: 'ขนาดใหญ่เกินกว่าจะส่งได้',
+  error_rate_limited: 'ทำรายการบ่อยเกินไป รอหนึ่งนาทีแล้วลองอีกครั้ง',
+  error_not_a_photo: 'อ่านไฟล์นี้เป็นรูปภาพไม่ได้ เลือกไฟล์ JPEG, PNG หรือ WebP',
+  error_photo_too_large: 'เลือกรูปขนาดไม่เกิน 15 MB และ 50 ล้านพิกเซล',
+};

@@ -1,7 +1,7 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppProviders } from '@/components/shell/AppProviders';
-import { startUp } from '@/services/startUp';
+import { startBackgroundWork, startUp } from '@/services/startUp';
 import { createStore } from '@/store';
 
 const store = createStore();
@@ -15,6 +15,9 @@ export function RootLayout(): ReactElement | null {
       void SplashScreen.hideAsync();
     });
   }, []);
+  useEffect(() => {
+    if (isReady) setTimeout(() => startBackgroundWork(store));
+  }, [isReady]);
   if (!isReady) return null;
   return (
     <AppProviders store={store}>

@@ -1,0 +1,42 @@
+import type { PublicUser } from '@pickleball/core/schemas/account';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { useTheme } from '@/hooks/useTheme';
+import { initials } from '@/lib/initials';
+import { serverUrl } from '@/lib/serverAddress';
+
+interface AvatarProps {
+  user: Pick<PublicUser, 'displayName' | 'avatarUrl'>;
+  size?: number;
+  testID?: string;
+}
+
+/** Decoration beside a name. The initials show until the photo covers them, and so also when it cannot load. */
+export function Avatar({ user, size = 40, testID }: AvatarProps): ReactElement {
+  const { fill, text } = useTheme().tints.info;
+  return (
+    <View
+      aria-hidden
+      testID={testID}
+      style={[styles.circle, { width: size, height: size, borderRadius: size / 2, backgroundColor: fill }]}
+    >
+      <AppText
+        variant="strong"
+        userText
+        allowFontScaling={false}
+        color={text}
+        style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}
+      >
+        {initials(user.displayName)}
+      </AppText>
+      {user.avatarUrl !== null && (
+        <Image source={{ uri: serverUrl(user.avatarUrl) }} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

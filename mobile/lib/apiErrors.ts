@@ -1,0 +1,27 @@
+import { apiErrorSchema } from '@pickleball/core/schemas/apiError';
+import i18next, { t, type ParseKeys } from 'i18next';
+import type { Catalogue } from '@/locales/types';
+import { showError } from './toast';
+
+/** The server's code for a refusal, or `offline`, `timeout`, `account_changed`, `unavailable` or `internal`. */
+export function errorCode(failure: unknown): string {
+  const { status, data, error } = (failure ?? {}) as { status?: unknown; data?: unknown; error?: unknown };
+  if (status === 'FETCH_ERROR') return 'offline';
+  if (status === 'TIMEOUT_ERROR') return 'timeout';
+  if (status === 'CUSTOM_ERROR') return String(error);
+  // An answer in another shape came from a proxy or a captive portal.
+  return apiErrorSchema.safeParse(data).data?.code ?? (status === undefined ? 'internal' : 'unavailable');
+}
+
+/** Words a failed request. A feature adds or overrides a code with an `error_<code>` string in its catalogue. */
+export function errorMessage(failure: unknown, feature: keyof Catalogue = 'account'): string {
+  const code = errorCode(failure);
+  const key = [`${feature}.error_${code}`, `account.error_${code}`].find((known) => i18next.exists(known));
+  return t((key ?? 'account.error_internal') as ParseKeys);
+}
+
+/** A toast, except where sign-in opens or another user took over, which say enough. */
+export function showRequestError(failure: unknown, feature?: keyof Catalogue): void {
+  if (!['unauthorized', 'account_changed'].includes(errorCode(failure)))
+    showError(errorMessage(failure, feature));
+}

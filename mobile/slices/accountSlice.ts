@@ -1,0 +1,41 @@
+import type { User } from '@pickleball/core/schemas/account';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { RootState } from '@/store';
+import { ownerChanged } from './ownerSlice';
+
+/** A user without a token is one whose sign-in expired. Their records stay on show until they sign out. */
+export interface Account {
+  user: User;
+  token: string | null;
+}
+
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState: null as Account | null,
+  reducers: {
+    /** By the time a listener hears this or `signedOut`, `state.owner` has followed. */
+    signedIn: (_account, action: PayloadAction<Account>) => action.payload,
+    signedOut: () => null,
+    tokenExpired: (account) => account && { ...account, token: null },
+    userUpdated: (account, { payload }: PayloadAction<User>) =>
+      account?.user.id === payload.id ? { ...account, user: payload } : account,
+  },
+  // No state may pair one user's token with another's records.
+  extraReducers: (builder) =>
+    builder.addCase(ownerChanged, (account, { payload }) => (account?.user.id === payload ? account : null)),
+});
+
+export const { signedIn, signedOut, tokenExpired, userUpdated } = accountSlice.actions;
+
+export function selectUser(state: RootState): User | null {
+  return state.account?.user ?? null;
+}
+
+/** Null for a guest, and after expiry. Background work runs only while there is one. */
+export function selectToken(state: RootState): string | null {
+  return state.account?.token ?? null;
+}
+
+export function selectIsExpired(state: RootState): boolean {
+  return state.account?.token === null;
+}

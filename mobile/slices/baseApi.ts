@@ -1,0 +1,75 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import {
+  createApi,
+  fetchBaseQuery,
+  type BaseQueryFn,
+  type FetchArgs,
+  type FetchBaseQueryError,
+  type FetchBaseQueryMeta,
+} from '@reduxjs/toolkit/query/react';
+import { errorCode } from '@/lib/apiErrors';
+import { checkReachability } from '@/lib/reachability';
+import { SERVER_URL } from '@/lib/serverAddress';
+import { openSignIn } from '@/services/account/signInPrompt';
+import { tokenExpired, type Account } from './accountSlice';
+
+export interface RequestOptions {
+  /** For an endpoint's `extraOptions`. Nobody asked for this request, so a 401 opens no sign-in. */
+  background?: boolean;
+}
+
+/** Spelled out, since the store's own type depends on this file. */
+interface Caller {
+  owner: string;
+  account: Account | null;
+  online: boolean;
+}
+
+const TIMEOUT_MS = 20_000;
+const UNASKED = new Set<unknown>(['reconnect', 'focus', 'poll']);
+
+const send = fetchBaseQuery({
+  baseUrl: SERVER_URL,
+  timeout: TIMEOUT_MS,
+  prepareHeaders: (headers, { getState }) => {
+    const token = (getState() as Caller).account?.token;
+    if (token && !headers.has('authorization')) headers.set('authorization', `Bearer ${token}`);
+  },
+});
+
+const sendAsOwner: BaseQueryFn<
+  string | FetchArgs,
+  unknown,
+  FetchBaseQueryError,
+  RequestOptions,
+  FetchBaseQueryMeta
+> = async (args, api, options) => {
+  const before = api.getState() as Caller;
+  const result = await send(args, api, {});
+  const after = api.getState() as Caller;
+  if (after.owner !== before.owner) return { error: { status: 'CUSTOM_ERROR', error: 'account_changed' } };
+
+  const code = result.error && errorCode(result.error);
+  if ((code === 'offline') === after.online && !api.signal.aborted) checkReachability();
+
+  const token = before.account?.token;
+  const isRenewed = Boolean(after.account?.token) && after.account?.token !== token;
+  if (code === 'unauthorized' && !isRenewed) {
+    if (after.account?.token) api.dispatch(tokenExpired());
+    // A screen that reads without a token offers sign-in itself.
+    const isAsked = api.type === 'mutation' || (Boolean(token) && !UNASKED.has(api.startReason));
+    if (isAsked && !options?.background) void openSignIn();
+  }
+  return result;
+};
+
+/** Each feature adds its own with `baseApi.enhanceEndpoints({ addTagTypes }).injectEndpoints(...)`. */
+export const baseApi = createApi({
+  baseQuery: sendAsOwner,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
+
+export function refetchShownQueries(): UnknownAction {
+  return baseApi.internalActions.onOnline();
+}

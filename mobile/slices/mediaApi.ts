@@ -1,0 +1,28 @@
+import { LIMITS } from '@pickleball/core/schemas/limits';
+import type { UploadedMedia } from '@pickleball/core/schemas/media';
+import type { PickedPhoto } from '@/lib/photoPicker';
+import { baseApi } from './baseApi';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+export const mediaApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    uploadPhoto: build.mutation<UploadedMedia, PickedPhoto>({
+      queryFn: async ({ file }, _api, _options, send) => {
+        if (file.size > LIMITS.bytesPerPhoto)
+          return { error: { status: 'CUSTOM_ERROR', error: 'photo_too_large' } };
+        const body = new FormData();
+        body.append('file', file);
+        const { data, error } = await send({
+          url: '/media',
+          method: 'POST',
+          body,
+          timeout: UPLOAD_TIMEOUT_MS,
+        });
+        return error ? { error } : { data: data as UploadedMedia };
+      },
+    }),
+  }),
+});
+
+export const { useUploadPhotoMutation } = mediaApi;
