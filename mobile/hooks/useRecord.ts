@@ -1,6 +1,6 @@
+import type { Opened } from '@pickleball/core/records/device';
 import type { RecordBase } from '@pickleball/core/records/recordKind';
 import { useEffect } from 'react';
-import type { Opened } from '@/services/recordStorage';
 import type { Records } from '@/slices/createRecords';
 import { useAppDispatch, useAppSelector } from './useStore';
 

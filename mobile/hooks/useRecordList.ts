@@ -1,8 +1,9 @@
 import type { RecordBase } from '@pickleball/core/records/recordKind';
+import type { Listing } from '@pickleball/core/records/recordStore';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import type { Listing } from '@/services/recordStorage';
 import type { Records } from '@/slices/createRecords';
+import type { Extent } from '@/slices/recordsState';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 export interface RecordList<Summary> extends Listing<Summary> {
@@ -11,36 +12,53 @@ export interface RecordList<Summary> extends Listing<Summary> {
   retry(): void;
 }
 
-/** Summaries of the stored matches or sessions, newest first. A covered screen does no work until it shows again. */
-export function useRecordList<Value extends RecordBase, Summary extends RecordBase>(
+/** Whatever has been listed so far, newest first. A covered screen does no work until it shows again. */
+export function useListedRecords<Value extends RecordBase, Summary extends RecordBase>(
   records: Records<Value, Summary>,
-): RecordList<Summary> {
+): { list: RecordList<Summary>; extent: Extent; listedOwner: string } {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const owner = useAppSelector((state) => state.owner);
-  const { listing, opened, unsavedIds } = useAppSelector(records.select, (a, b) => a === b || !isFocused);
+  const { owner, extent, listing, refreshed, opened, unsavedIds } = useAppSelector(
+    records.select,
+    (a, b) => a === b || (!isFocused && a.owner === b.owner),
+  );
 
-  useEffect(() => {
-    if (!listing) void dispatch(records.list());
-  }, [dispatch, records, listing, owner]);
-
-  return useMemo(() => {
-    const stored = listing === null || listing === 'failed' ? { summaries: [], damagedIds: [] } : listing;
+  const list = useMemo((): RecordList<Summary> => {
+    const stored = listing === 'failed' ? { summaries: [], damagedIds: [] } : listing;
+    const isCurrent = (id: string): boolean => !opened[id] && !(id in refreshed);
     const entries = Object.entries(opened);
     return {
-      status: listing === null ? 'loading' : listing === 'failed' ? 'failed' : 'ready',
+      status: extent === 'none' ? 'loading' : listing === 'failed' ? 'failed' : 'ready',
       summaries: [
-        ...stored.summaries.filter(({ id }) => !opened[id]),
+        ...stored.summaries.filter(({ id }) => isCurrent(id)),
+        ...Object.values(refreshed).flatMap((summary) => (summary && !opened[summary.id] ? [summary] : [])),
         ...entries.flatMap(([, entry]) =>
           entry.status === 'ready' ? [records.kind.summarize(entry.record)] : [],
         ),
-      ].sort((a, b) => b.createdAt - a.createdAt),
+      ].sort((a, b) => b.createdAt - a.createdAt || b.updatedAt - a.updatedAt),
       damagedIds: [
-        ...stored.damagedIds.filter((id) => !opened[id]),
+        ...stored.damagedIds.filter(isCurrent),
         ...entries.flatMap(([id, entry]) => (entry.status === 'damaged' ? [id] : [])),
       ],
       hasUnsaved: unsavedIds.length > 0,
       retry: () => void dispatch(records.list()),
     };
-  }, [dispatch, records, listing, opened, unsavedIds]);
+  }, [dispatch, records, extent, listing, refreshed, opened, unsavedIds]);
+
+  return { list, extent, listedOwner: owner };
+}
+
+/** Summaries of all the stored matches or sessions, newest first. */
+export function useRecordList<Value extends RecordBase, Summary extends RecordBase>(
+  records: Records<Value, Summary>,
+): RecordList<Summary> {
+  const dispatch = useAppDispatch();
+  const { list, extent, listedOwner } = useListedRecords(records);
+  const isComplete = extent === 'all';
+
+  useEffect(() => {
+    if (!isComplete) void dispatch(records.list());
+  }, [dispatch, records, isComplete, listedOwner]);
+
+  return useMemo(() => (isComplete ? list : { ...list, status: 'loading' }), [isComplete, list]);
 }

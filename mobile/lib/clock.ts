@@ -1,4 +1,24 @@
-/** A record's next `updatedAt`, which never goes backwards even if the clock does. */
+import type { Clock } from '@pickleball/core/sync/engine';
+import { nextVersionTime } from '@pickleball/core/sync/versions';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const KEY = 'clock-offset';
+
+/** The server's time less this device's. It is stored, since edits made offline need it most. */
+let offset = 0;
+
+export const serverClock: Clock = {
+  now: () => Date.now() + offset,
+  adjust(byMs) {
+    offset += byMs;
+    AsyncStorage.setItem(KEY, String(offset)).catch(() => undefined);
+  },
+};
+
+export async function loadClockOffset(): Promise<void> {
+  offset = Number(await AsyncStorage.getItem(KEY).catch(() => null)) || 0;
+}
+
 export function nextUpdateTime(previous: number): number {
-  return Math.max(Date.now(), previous + 1);
+  return nextVersionTime(serverClock.now(), previous);
 }

@@ -1,11 +1,14 @@
+import { GUEST, type Opened, type Workspace } from '@pickleball/core/records/device';
+import { moveRecord, moveRecords, type Move } from '@pickleball/core/records/moveRecords';
 import type { RecordBase, RecordKind } from '@pickleball/core/records/recordKind';
+import { recordStore, type RecordStore } from '@pickleball/core/records/recordStore';
 import { t } from 'i18next';
 import { nextUpdateTime } from '@/lib/clock';
 import { newId } from '@/lib/ids';
-import { onStorageChange } from '@/lib/storageChanges';
 import { showError } from '@/lib/toast';
-import { recordStorage, type RecordStorage } from '@/services/recordStorage';
+import { device } from '@/services/recordStorage';
 import type { AppThunk, RootState } from '@/store';
+import { followOtherTabs } from './followOtherTabs';
 import { listen } from './listeners';
 import {
   createRecordActions,
@@ -22,7 +25,10 @@ export interface Records<Value extends RecordBase, Summary extends RecordBase> {
   actions: RecordActions<Value, Summary>;
   select(state: RootState): RecordsState<Value, Summary>;
   selectRecord(state: RootState, id: string): Value | undefined;
-  list(): AppThunk<Promise<void>>;
+  /** Lists the given records, or all of them. */
+  list(ids?: string[]): AppThunk<Promise<void>>;
+  /** Brings lists up to date with records that were changed in storage. */
+  refresh(ids: string[]): AppThunk<Promise<void>>;
   /** Reads a record from storage, unless it has a change that storage lacks. */
   read(id: string): AppThunk<Promise<void>>;
   /** Returns the new record's id. */
@@ -30,6 +36,8 @@ export interface Records<Value extends RecordBase, Summary extends RecordBase> {
   /** Changes a record that has been read. Returning the same object changes nothing. */
   update(id: string, change: (record: Value) => Value): AppThunk;
   remove(id: string): AppThunk<Promise<void>>;
+  /** The current owner's records for sync to work on. It is empty and inert while anyone else is the owner. */
+  workspace(): AppThunk<Workspace>;
 }
 
 export function createRecords<Value extends RecordBase, Summary extends RecordBase>(
@@ -38,7 +46,7 @@ export function createRecords<Value extends RecordBase, Summary extends RecordBa
   const actions = createRecordActions<Value, Summary>(kind.name);
   rootReducer.inject({ reducerPath: kind.name, reducer: createRecordsReducer(actions) });
 
-  const storage = (state: RootState): RecordStorage<Value, Summary> => recordStorage(kind, state.owner);
+  const storeOf = (owner: string): RecordStore<Value, Summary> => recordStore(device, kind, owner);
   const select = (state: RootState): RecordsState<Value, Summary> =>
     (state as Partial<Record<typeof kind.name, RecordsState<Value, Summary>>>)[kind.name] ?? NO_RECORDS;
 
@@ -50,7 +58,8 @@ export function createRecords<Value extends RecordBase, Summary extends RecordBa
   const write =
     (record: Value): AppThunk<Promise<void>> =>
     async (dispatch, getState) => {
-      const succeeded = await storage(getState())
+      const { owner } = getState();
+      const succeeded = await storeOf(owner)
         .write(record)
         .then(
           () => true,
@@ -58,7 +67,7 @@ export function createRecords<Value extends RecordBase, Summary extends RecordBa
         );
       if (!succeeded && !select(getState()).unsavedIds.includes(record.id))
         showError(t('common.notSaved'), t('common.notSavedDetail'));
-      dispatch(actions.written({ id: record.id, succeeded }));
+      if (selectRecord(getState(), record.id)) dispatch(actions.written({ id: record.id, succeeded }));
     };
 
   listen({
@@ -76,47 +85,46 @@ export function createRecords<Value extends RecordBase, Summary extends RecordBa
     },
   });
 
-  const catchUp =
-    (changedKey: string | null): AppThunk =>
-    (dispatch, getState) => {
-      const prefix = storage(getState()).recordKey('');
-      if (changedKey === null) {
-        for (const id of Object.keys(select(getState()).opened)) void dispatch(records.read(id));
-        void dispatch(records.list());
-      } else if (changedKey.startsWith(prefix)) {
-        void dispatch(records.read(changedKey.slice(prefix.length)));
-      }
-    };
-
-  // Follows other tabs from the store's first action on, so the next tap here builds on their rallies.
-  listen({
-    predicate: () => true,
-    effect: (_action, { dispatch, unsubscribe }) => {
-      unsubscribe();
-      onStorageChange((key) => dispatch(catchUp(key)));
-    },
-  });
+  /** A member's records are looked for among the guest's first, so none is out of reach while sync moves them. */
+  const fromGuest = (): AppThunk<Move | undefined> => (dispatch, getState) => {
+    const to = getState().owner;
+    if (to !== GUEST) return { device, kind, from: GUEST, to, workspace: dispatch(records.workspace()) };
+  };
 
   const records: Records<Value, Summary> = {
     kind,
     actions,
     select,
     selectRecord,
-    list: () => async (dispatch, getState) => {
-      const before = getState();
-      const listing = await storage(before)
-        .list()
+    list: (ids) => async (dispatch, getState) => {
+      const { owner } = getState();
+      const move = ids ? undefined : dispatch(fromGuest());
+      const listing = await Promise.resolve(move && moveRecords(move))
+        .then(() => storeOf(owner).list(ids))
         .catch(() => 'failed' as const);
-      if (getState().owner === before.owner) dispatch(actions.listed(listing));
+      if (getState().owner === owner) dispatch(actions.listed({ listing, extent: ids ? 'some' : 'all' }));
     },
-    read: (id) => async (dispatch, getState) => {
-      const before = getState();
-      const opened = await storage(before).read(id);
-      const after = getState();
-      const isUntouched =
-        after.owner === before.owner && selectRecord(after, id) === selectRecord(before, id);
-      if (isUntouched && !select(after).unsavedIds.includes(id)) dispatch(actions.read({ id, opened }));
+    refresh: (ids) => async (dispatch, getState) => {
+      const { owner } = getState();
+      const listing = await storeOf(owner)
+        .list(ids)
+        .catch(() => undefined);
+      if (!listing || getState().owner !== owner) return;
+      const summaries = new Map(listing.summaries.map((summary) => [summary.id, summary]));
+      const readable = ids.filter((id) => !listing.damagedIds.includes(id));
+      dispatch(actions.refreshed(Object.fromEntries(readable.map((id) => [id, summaries.get(id) ?? null]))));
     },
+    read: (id) => (dispatch, getState) =>
+      device.inTurn(async () => {
+        const move = dispatch(fromGuest());
+        if (move) await moveRecord(move, id).catch(() => undefined);
+        const before = getState();
+        const opened = await storeOf(before.owner).read(id);
+        const after = getState();
+        const isUntouched =
+          after.owner === before.owner && selectRecord(after, id) === selectRecord(before, id);
+        if (isUntouched && !select(after).unsavedIds.includes(id)) dispatch(actions.read({ id, opened }));
+      }),
     create: (fields) => (dispatch) => {
       const record = { ...fields, id: newId(), createdAt: Date.now(), updatedAt: nextUpdateTime(0) } as Value;
       dispatch(actions.changed({ record }));
@@ -130,13 +138,40 @@ export function createRecords<Value extends RecordBase, Summary extends RecordBa
         dispatch(actions.changed({ record: { ...next, updatedAt: nextUpdateTime(current.updatedAt) } }));
     },
     remove: (id) => async (dispatch, getState) => {
-      await storage(getState())
-        .remove(id)
-        .then(
-          () => dispatch(actions.removed({ id })),
-          () => showError(t('common.notDeleted')),
-        );
+      const { owner } = getState();
+      const remove = async (): Promise<void> => {
+        await storeOf(GUEST).remove(id);
+        if (owner !== GUEST) {
+          const stored = await storeOf(owner).read(id);
+          const last =
+            selectRecord(getState(), id) ?? (stored.status === 'ready' ? stored.record : undefined);
+          await storeOf(owner).remove(id, nextUpdateTime(last?.updatedAt ?? 0));
+        }
+        if (getState().owner === owner) dispatch(actions.removed({ id }));
+      };
+      await device.inTurn(remove).catch(() => showError(t('common.notDeleted')));
+    },
+    workspace: () => (dispatch, getState) => {
+      const { owner } = getState();
+      const current = (): RecordsState<Value, Summary> =>
+        getState().owner === owner ? select(getState()) : NO_RECORDS;
+      return {
+        held: (id) => (current().opened[id] ? selectRecord(getState(), id) : undefined),
+        unsavedIds: () => current().unsavedIds,
+        swap(id, next) {
+          if (!current().opened[id]) return;
+          const opened = next as Opened<Value>;
+          dispatch(actions.read({ id, opened }));
+          if (!current().unsavedIds.includes(id)) return;
+          if (opened.status === 'ready') void dispatch(write(opened.record));
+          else dispatch(actions.written({ id, succeeded: true }));
+        },
+        refresh(ids) {
+          if (getState().owner === owner) void dispatch(records.refresh(ids));
+        },
+      };
     },
   };
+  followOtherTabs(records);
   return records;
 }

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SyncBadges } from '@/components/records/SyncBadges';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -25,6 +26,7 @@ export function MatchCard({ match }: { match: MatchSummary }): ReactElement {
         {match.status === 'live' && <Badge tone="info" icon="play" label={t('score.resume')} />}
         {match.status === 'abandoned' && <Badge label={t('score.abandoned')} />}
       </Row>
+      <SyncBadges kind="match" record={match} />
     </Card>
   );
 }

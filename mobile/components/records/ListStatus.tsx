@@ -4,8 +4,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { RecordList } from '@/hooks/useRecordList';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSync } from '@/slices/syncSlice';
 
-/** Everything a list of stored records says besides its rows: loading, empty, unreadable, damaged or unsaved. */
+/** Everything a list of stored records says besides its rows: loading, empty, unreadable, damaged, unsaved or incomplete. */
 export function ListStatus<Summary>({
   list,
   empty,
@@ -14,8 +16,10 @@ export function ListStatus<Summary>({
   empty: ReactElement;
 }): ReactElement {
   const { t } = useTranslation();
+  const obstacle = useAppSelector((state) => selectSync(state).obstacle);
   return (
     <>
+      {obstacle && <Notice text={t(`sync.${obstacle}`)} testID="sync-notice" />}
       {list.hasUnsaved && <Notice tone="error" text={t('common.notSavedDetail')} testID="unsaved-notice" />}
       {list.damagedIds.length > 0 && (
         <Notice

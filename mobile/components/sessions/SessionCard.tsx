@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SyncBadges } from '@/components/records/SyncBadges';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -35,6 +36,7 @@ export function SessionCard({
           testID="delete-session"
         />
       </Row>
+      <SyncBadges kind="session" record={session} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { GUEST } from '@pickleball/core/records/device';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -10,7 +11,7 @@ import { grow, Row } from '@/components/ui/Row';
 import { pageContent, Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/theme';
 import { useRecordList } from '@/hooks/useRecordList';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { matches } from '@/slices/matchesSlice';
 
@@ -19,6 +20,7 @@ export function HistoryScreen(): ReactElement {
   const theme = useTheme();
   const dispatch = useAppDispatch();
   const list = useRecordList(matches);
+  const isMember = useAppSelector((state) => state.owner !== GUEST);
   const [idToDelete, setIdToDelete] = useState<string | null>(null);
   return (
     <Screen title={t('me.history')} backTo="/me" scroll={false} testID="history">
@@ -46,7 +48,7 @@ export function HistoryScreen(): ReactElement {
         <ConfirmDialog
           destructive
           title={t('me.deleteMatchTitle')}
-          detail={t('me.deleteMatchDetail')}
+          detail={[t('me.deleteMatchDetail'), ...(isMember ? [t('sync.deleteEverywhere')] : [])].join('\n')}
           confirmLabel={t('common.delete')}
           onCancel={() => setIdToDelete(null)}
           onConfirm={() => {

@@ -7,17 +7,11 @@ import { ListStatus } from '@/components/records/ListStatus';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useRecordList } from '@/hooks/useRecordList';
-import { matches } from '@/slices/matchesSlice';
-
-const LIVE_SHOWN = 8;
-const RESULTS_SHOWN = 3;
+import { useRecentMatches } from '@/hooks/useRecentMatches';
 
 export function ScoreTab(): ReactElement {
   const { t } = useTranslation();
-  const list = useRecordList(matches);
-  const live = list.summaries.filter(({ status }) => status === 'live').slice(0, LIVE_SHOWN);
-  const results = list.summaries.filter(({ status }) => status !== 'live').slice(0, RESULTS_SHOWN);
+  const { list, live, results, hasMore } = useRecentMatches();
   return (
     <Screen tab title={t('common.tab_score')}>
       <Button
@@ -42,9 +36,7 @@ export function ScoreTab(): ReactElement {
           ))}
         </Section>
       )}
-      {list.summaries.length > live.length + results.length && (
-        <Button variant="text" label={t('me.history')} onPress={() => router.push('/match')} />
-      )}
+      {hasMore && <Button variant="text" label={t('me.history')} onPress={() => router.push('/match')} />}
     </Screen>
   );
 }

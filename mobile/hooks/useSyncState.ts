@@ -1,0 +1,30 @@
+import { GUEST } from '@pickleball/core/records/device';
+import type { KindName, RecordBase } from '@pickleball/core/records/recordKind';
+import type { SyncState } from '@pickleball/core/sync/engine';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { activeSync } from '@/services/sync/activeSync';
+import { selectSync } from '@/slices/syncSlice';
+import { useAppSelector } from './useStore';
+
+/** Whether a record is only on this device, waiting, synced or refused. Undefined while that is looked up. */
+export function useSyncState(kind: KindName, { id, updatedAt }: RecordBase): SyncState | 'local' | undefined {
+  const isFocused = useIsFocused();
+  const owner = useAppSelector((root) => root.owner);
+  const revision = useAppSelector((root) => (isFocused ? selectSync(root).revision : null));
+  const [found, setFound] = useState<{ updatedAt: number; state: SyncState }>();
+
+  useEffect(() => {
+    let isWanted = true;
+    activeSync.current?.engine.stateOf({ kind, id }, updatedAt).then(
+      (state) => isWanted && setFound({ updatedAt, state }),
+      () => undefined,
+    );
+    return () => {
+      isWanted = false;
+    };
+  }, [kind, id, updatedAt, owner, revision]);
+
+  if (owner === GUEST) return 'local';
+  return found?.updatedAt === updatedAt ? found.state : undefined;
+}

@@ -1,0 +1,29 @@
+import { eraseOwner } from '@pickleball/core/records/device';
+import type { KindName } from '@pickleball/core/records/recordKind';
+import { device } from '@/services/recordStorage';
+import { activeSync, stopSync } from '@/services/sync/activeSync';
+import type { AppThunk } from '@/store';
+import { matches } from './matchesSlice';
+import { sessions } from './sessionsSlice';
+
+/** Uploads a record without waiting. True once the server holds it as this device shows it. */
+export function syncRecordNow(kind: KindName, id: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const sync = activeSync.current;
+    if (!sync) return false;
+    const records = kind === 'match' ? matches : sessions;
+    if (!records.selectRecord(getState(), id)) await dispatch(records.read(id));
+    sync.engine.noteChange({ kind, id });
+    if (!(await sync.schedule.now())) return false;
+    const record = records.selectRecord(getState(), id);
+    return record !== undefined && (await sync.engine.stateOf({ kind, id }, record.updatedAt)) === 'synced';
+  };
+}
+
+/** Erases a deleted account's records from the device. */
+export function forgetOwner(userId: string): AppThunk<Promise<void>> {
+  return () => {
+    if (activeSync.current?.owner === userId) stopSync();
+    return eraseOwner(device, userId);
+  };
+}
