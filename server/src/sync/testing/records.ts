@@ -1,21 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { SyncRequest, Upload } from '@pickleball/core/schemas/sync';
 import type { Match } from '@pickleball/core/scoring/match';
-import type { MatchEvent } from '@pickleball/core/scoring/types';
+import { DOUBLES } from '@pickleball/core/scoring/testing/fixtures';
 import type { Session } from '@pickleball/core/sessions/session';
 import { toVersion } from '@pickleball/core/sync/versions';
-
-/** "AAB" is two rallies to team A, then one to B. */
-export function rallies(winners: string): MatchEvent[] {
-  return [...winners].map((winner) => ({ kind: 'rally', winnerTeam: winner === 'A' ? 0 : 1 }));
-}
 
 export function newMatch(fields: Partial<Match> = {}): Match {
   return {
     id: randomUUID(),
     createdAt: Date.now(),
     updatedAt: Date.now(),
-    setup: { type: 'doubles', target: 11, bestOf: 1, scoring: 'sideout', firstServingTeam: 0 },
+    setup: DOUBLES,
     mode: 'score',
     players: [1, 2, 3, 4].map((number) => ({ name: `Player ${number}` })),
     log: [],

@@ -4,10 +4,11 @@ import { KINDS } from '@pickleball/core/records/kinds';
 import type { KindName } from '@pickleball/core/records/recordKind';
 import { recordStore } from '@pickleball/core/records/recordStore';
 import { syncResponseSchema, type SyncRequest, type SyncResponse } from '@pickleball/core/schemas/sync';
+import { rallies } from '@pickleball/core/scoring/testing/fixtures';
 import { createSyncEngine, type SyncEngine } from '@pickleball/core/sync/engine';
 import { nextVersionTime } from '@pickleball/core/sync/versions';
 import { expectOk, type TestMember } from '../../../testing/client';
-import { newMatch, newSession, rallies } from './records';
+import { newMatch, newSession } from './records';
 
 /** Counts characters of keys and values against its capacity, as a browser does. */
 export function memoryStorage(capacity = Infinity) {
