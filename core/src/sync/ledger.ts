@@ -36,16 +36,19 @@ export interface Ledger {
   catchUp(): Promise<void>;
 }
 
+export function progressKey(owner: string): string {
+  return `${owner}/sync`;
+}
+
 export function createLedger(device: Device, owner: string): Ledger {
   const { storage } = device;
   const markKey = ({ kind, id }: RecordReference): string => `${owner}/${kind}-synced/${id}`;
-  const progressKey = `${owner}/sync`;
   const unsavedMarks = new Map<string, Mark>();
   let unsavedProgress: Progress | undefined;
   let isBehind = false;
 
   async function readSavedProgress(): Promise<Progress | undefined> {
-    return progressSchema.safeParse(parseStored(await storage.getItem(progressKey))).data;
+    return progressSchema.safeParse(parseStored(await storage.getItem(progressKey(owner)))).data;
   }
 
   const ledger: Ledger = {
@@ -82,7 +85,7 @@ export function createLedger(device: Device, owner: string): Ledger {
     async writeProgress(progress) {
       unsavedProgress = progress;
       if (isBehind && progress.cursor > 0) return;
-      await storage.setItem(progressKey, JSON.stringify(progress)).then(
+      await storage.setItem(progressKey(owner), JSON.stringify(progress)).then(
         () => (unsavedProgress = undefined),
         () => undefined,
       );
