@@ -26,7 +26,9 @@ async function killDuringSync(server) {
 
   for (let kill = 0; kill < KILLS; kill++) {
     let scoring;
-    await new Promise<void>((resolve) => (scoring = devices.map((device) => scoreUntilCutOff(device, resolve))));
+    await new Promise<void>(
+      (resolve) => (scoring = devices.map((device) => scoreUntilCutOff(device, resolve))),
+    );
     await sleep(randomBelow(150));
     await server.halt('SIGKILL');
     await Promise.all(scoring);

@@ -1,8 +1,4 @@
-import {
-  formerAccountSchema,
-  syncResponseSchema,
-  type SyncRequest,
-} from '@pickleball/core/schemas/sync';
+import { formerAccountSchema, syncResponseSchema, type SyncRequest } from '@pickleball/core/schemas/sync';
 import type { Transport } from '@pickleball/core/sync/engine';
 import type { AppThunk } from '@/store';
 import { selectToken } from './accountSlice';
@@ -13,16 +9,18 @@ const TIMEOUT_MS = 60_000;
 
 const { endpoints } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    postSync: build.mutation<unknown, { url: string; body: SyncRequest | { userId: string }; token: string }>({
-      query: ({ url, body, token }) => ({
-        url,
-        body,
-        method: 'POST',
-        timeout: TIMEOUT_MS,
-        headers: { authorization: `Bearer ${token}` },
-      }),
-      extraOptions: { background: true },
-    }),
+    postSync: build.mutation<unknown, { url: string; body: SyncRequest | { userId: string }; token: string }>(
+      {
+        query: ({ url, body, token }) => ({
+          url,
+          body,
+          method: 'POST',
+          timeout: TIMEOUT_MS,
+          headers: { authorization: `Bearer ${token}` },
+        }),
+        extraOptions: { background: true },
+      },
+    ),
   }),
 });
 

@@ -48,7 +48,10 @@ function followOwner({ dispatch, getState }: AppStore): void {
   schedule.soon();
 }
 
-function followChanges<Value extends RecordBase, Summary extends RecordBase>({ kind, actions }: Records<Value, Summary>): void {
+function followChanges<Value extends RecordBase, Summary extends RecordBase>({
+  kind,
+  actions,
+}: Records<Value, Summary>): void {
   function noteChange(id: string): void {
     activeSync.current?.engine.noteChange({ kind: kind.name, id });
     activeSync.current?.schedule.soon();

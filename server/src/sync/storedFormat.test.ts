@@ -63,7 +63,13 @@ test('the server opens rows of format 1 and hands them to a new device', async (
     '分析: 7-4-1',
   ]);
   const analysed = (await laptop.contents()).find(({ mode }) => mode === 'analysis');
-  expect(analysed.log[1].shots[1]).toEqual({ player: 2, kind: 'hit', x: 0.25, y: 0.125, source: 'assistant' });
+  expect(analysed.log[1].shots[1]).toEqual({
+    player: 2,
+    kind: 'hit',
+    x: 0.25,
+    y: 0.125,
+    source: 'assistant',
+  });
   const [session] = await laptop.contents('session');
   expect(session.rounds[0].courts[0]).toMatchObject({ scoreA: 11, scoreB: 6 });
 });
