@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { grow, Row } from '@/components/ui/Row';
+import { TextField } from '@/components/ui/TextField';
+
+const TYPING_PAUSE_MS = 300;
+
+/** Searches once typing pauses. */
+export function SearchBar({ onSearch }: { onSearch(text: string): void }): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [clearings, setClearings] = useState(0);
+  const search = useEffectEvent(onSearch);
+  useEffect(() => {
+    const timer = setTimeout(() => search(typed), typed === '' ? 0 : TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  function clear(): void {
+    setTyped('');
+    setClearings(clearings + 1);
+  }
+
+  return (
+    <Row style={grow}>
+      <View style={grow}>
+        <TextField
+          key={clearings}
+          label={t('map.search')}
+          hideLabel
+          placeholder={t('map.search')}
+          returnKeyType="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onChangeText={setTyped}
+          onSubmitEditing={() => onSearch(typed)}
+          testID="venue-search"
+        />
+      </View>
+      {typed !== '' && (
+        <IconButton icon="close-circle" label={t('map.clearSearch')} onPress={clear} testID="clear-search" />
+      )}
+    </Row>
+  );
+}
