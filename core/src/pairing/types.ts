@@ -3,6 +3,8 @@ export type SessionFormat = 'rotating' | 'fixed' | 'singles';
 export interface RosterEntry {
   id: string;
   name: string;
+  /** Set for a member, who came from the partner list or a plan. */
+  userId?: string;
   active: boolean;
   /** In fixed pairs, the two active players who share this number are a team. */
   pairId?: number;

@@ -34,6 +34,7 @@ export const storedSessionSchema = z.object({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   copyOf: idSchema.optional(),
+  planId: idSchema.optional(),
   sessionFormat: sessionFormatSchema,
   courts: intBetween(1, LIMITS.courtsPerSession),
   seed: z.int(),
@@ -41,7 +42,13 @@ export const storedSessionSchema = z.object({
   target: matchSetupSchema.shape.target,
   scoring: matchSetupSchema.shape.scoring,
   roster: z.array(
-    z.object({ id: playerIdSchema, name: nameSchema, active: z.boolean(), pairId: z.int().optional() }),
+    z.object({
+      id: playerIdSchema,
+      name: nameSchema,
+      userId: idSchema.optional(),
+      active: z.boolean(),
+      pairId: z.int().optional(),
+    }),
   ),
   rounds: z.array(roundSchema).min(1),
 });

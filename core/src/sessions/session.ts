@@ -7,6 +7,8 @@ export type SessionGame = CourtGame & { scoreA?: number; scoreB?: number; matchI
 export type SessionRound = Omit<Round, 'courts'> & { courts: SessionGame[] };
 
 export interface Session extends RecordBase {
+  /** The practice plan that its roster came from. */
+  planId?: string;
   format: SessionFormat;
   courts: number;
   seed: number;
