@@ -1,4 +1,5 @@
 import { buildAssets } from './lib/buildAssets.mjs';
+import { buildFonts } from './lib/buildFonts.mjs';
 import { buildServer } from './lib/buildServer.mjs';
 import { buildWeb } from './lib/buildWeb.mjs';
 import { whenStale } from './lib/stale.mjs';
@@ -10,5 +11,6 @@ await whenStale(
   [LOCK, 'scripts/lib/buildAssets.mjs', 'mobile/locales', 'mobile/assets/mark.svg'],
   buildAssets,
 );
+await whenStale('dist/fonts', [LOCK, 'scripts/lib/buildFonts.mjs'], buildFonts);
 await whenStale('dist/web', [LOCK, 'scripts/lib/buildWeb.mjs', 'mobile', 'core'], buildWeb);
 await whenStale('dist/server', [LOCK, 'scripts/lib/buildServer.mjs', 'server', 'core'], buildServer);

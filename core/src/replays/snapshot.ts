@@ -1,6 +1,7 @@
 import { packLog, unpackLog, type StoredLog } from '../schemas/matchLog';
 import type { Match } from '../scoring/match';
 import { scoreMatch } from '../scoring/scoreMatch';
+import { isRallyStep, timeline } from '../scoring/timeline';
 import type { MatchEvent, MatchSetup, Points, Team } from '../scoring/types';
 
 /** All that a replay is made from. A match is one; so is an opened snapshot, whose players have no names. */
@@ -17,6 +18,10 @@ export interface MatchResult {
   setup: MatchSetup;
   games: Points[];
   winner: Team | null;
+}
+
+export function isPublishable({ setup, log }: Replayable): boolean {
+  return scoreMatch(setup, log).ending !== null && timeline(setup, log).some(isRallyStep);
 }
 
 /** Every field is copied by name, so one added to matches later stays private until it is listed here. */

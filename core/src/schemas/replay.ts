@@ -7,6 +7,8 @@ export const FEED_PAGE_SIZE = 20;
 
 export const replaySlugSchema = z.string().regex(/^[\w-]{1,64}$/, 'is not the name of a replay');
 
+export const replayParamsSchema = z.object({ slug: replaySlugSchema });
+
 export const publishSchema = z.object({ title: lineSchema(1, LIMITS.titleLength) });
 export type PublishRequest = z.infer<typeof publishSchema>;
 

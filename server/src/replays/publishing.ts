@@ -1,0 +1,62 @@
+import { randomBytes } from 'node:crypto';
+import { and, eq, isNotNull, not } from 'drizzle-orm';
+import { isPublishable, resultOf, snapshotOf } from '@pickleball/core/replays/snapshot';
+import { unpackMatch } from '@pickleball/core/schemas/match';
+import { replayPath, type Publication } from '@pickleball/core/schemas/replay';
+import type { Database } from '../db/database';
+import { ApiError, notFound } from '../http/errors';
+import { readStoredMatch } from '../sync/queries';
+import { syncAccounts } from '../sync/tables';
+import { replays } from './tables';
+
+const SLUG_BYTES = 8;
+
+export async function readPublication(
+  db: Database,
+  ownerId: string,
+  matchId: string,
+  origin: string,
+): Promise<Publication> {
+  const { slug, title, hidden, snapshot } = replays;
+  const [replay] = await db
+    .select({ slug, title, hidden, isUp: isNotNull(snapshot).mapWith(Boolean) })
+    .from(replays)
+    .where(and(eq(replays.ownerId, ownerId), eq(replays.matchId, matchId)));
+  if (replay?.hidden) return { status: 'hidden' };
+  if (!replay?.isUp) return { status: 'unpublished' };
+  return {
+    status: 'published',
+    slug: replay.slug,
+    title: replay.title,
+    url: origin + replayPath(replay.slug),
+  };
+}
+
+/** Publishes the server's own copy of the match. A second time keeps the link, the likes and the place in the feed. */
+export function publish(db: Database, ownerId: string, matchId: string, title: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    // Sync locks this row to delete a match, so a deletion cannot slip between the read and the write.
+    await tx.select().from(syncAccounts).where(eq(syncAccounts.ownerId, ownerId)).for('share');
+    const stored = await readStoredMatch(tx, ownerId, matchId);
+    if (!stored) throw notFound('match');
+    const match = unpackMatch(stored);
+    if (!isPublishable(match))
+      throw new ApiError(
+        409,
+        'match_not_finished',
+        'Only a match that has ended, with a rally in it, is published',
+      );
+    const content = { title, result: resultOf(match), snapshot: snapshotOf(match) };
+    const written = await tx
+      .insert(replays)
+      // Hex, since chat apps drop a link's trailing hyphen or underscore.
+      .values({ slug: randomBytes(SLUG_BYTES).toString('hex'), ownerId, matchId, ...content })
+      .onConflictDoUpdate({
+        target: [replays.ownerId, replays.matchId],
+        set: content,
+        setWhere: not(replays.hidden),
+      })
+      .returning({ slug: replays.slug });
+    if (written.length === 0) throw new ApiError(403, 'replay_hidden', 'A moderator has hidden this replay');
+  });
+}
