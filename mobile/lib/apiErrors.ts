@@ -3,6 +3,11 @@ import i18next, { t, type ParseKeys } from 'i18next';
 import type { Catalogue } from '@/locales/types';
 import { showError } from './toast';
 
+/** A failure on the device, in the shape of a request's. */
+export function localFailure(code: string): { status: 'CUSTOM_ERROR'; error: string } {
+  return { status: 'CUSTOM_ERROR', error: code };
+}
+
 /** The server's code for a refusal, or `offline`, `timeout`, `account_changed`, `unavailable` or `internal`. */
 export function errorCode(failure: unknown): string {
   const { status, data, error } = (failure ?? {}) as { status?: unknown; data?: unknown; error?: unknown };

@@ -9,6 +9,8 @@ const KEY = 'preferences';
 const preferencesSchema = z.object({
   /** Null follows the device. */
   language: z.enum(LANGUAGES).nullable().catch(null),
+  /** The user whose account has yet to hear of that choice. */
+  languageUnsavedFor: z.string().nullable().catch(null),
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   lastSetup: matchSetupSchema.catch({
     type: 'doubles',

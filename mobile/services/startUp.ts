@@ -6,8 +6,10 @@ import '@/slices/keepLiveResults';
 import { listen } from '@/slices/listeners';
 import { preferencesLoaded } from '@/slices/preferencesSlice';
 import type { AppStore, RootState } from '@/store';
+import { followProfile } from './account/followProfile';
 import { restoreAccount } from './account/restoreAccount';
 import { DEFAULT_PREFERENCES, readPreferences } from './preferenceStorage';
+import { startSync } from './sync/startSync';
 import { watchConnection } from './watchConnection';
 
 const MAX_WAIT_FOR_FILES_MS = 1500;
@@ -38,4 +40,6 @@ export async function startUp(store: AppStore): Promise<void> {
 /** Everything that can wait until the first screen is drawn. */
 export function startBackgroundWork(store: AppStore): void {
   watchConnection(store);
+  followProfile(store);
+  startSync(store);
 }

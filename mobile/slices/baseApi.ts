@@ -7,7 +7,7 @@ import {
   type FetchBaseQueryError,
   type FetchBaseQueryMeta,
 } from '@reduxjs/toolkit/query/react';
-import { errorCode } from '@/lib/apiErrors';
+import { errorCode, localFailure } from '@/lib/apiErrors';
 import { checkReachability } from '@/lib/reachability';
 import { SERVER_URL } from '@/lib/serverAddress';
 import { openSignIn } from '@/services/account/signInPrompt';
@@ -47,7 +47,7 @@ const sendAsOwner: BaseQueryFn<
   const before = api.getState() as Caller;
   const result = await send(args, api, {});
   const after = api.getState() as Caller;
-  if (after.owner !== before.owner) return { error: { status: 'CUSTOM_ERROR', error: 'account_changed' } };
+  if (after.owner !== before.owner) return { error: localFailure('account_changed') };
 
   const code = result.error && errorCode(result.error);
   if ((code === 'offline') === after.online && !api.signal.aborted) checkReachability();

@@ -1,5 +1,6 @@
 import { LIMITS } from '@pickleball/core/schemas/limits';
 import type { UploadedMedia } from '@pickleball/core/schemas/media';
+import { localFailure } from '@/lib/apiErrors';
 import type { PickedPhoto } from '@/lib/photoPicker';
 import { baseApi } from './baseApi';
 
@@ -9,8 +10,7 @@ export const mediaApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     uploadPhoto: build.mutation<UploadedMedia, PickedPhoto>({
       queryFn: async ({ file }, _api, _options, send) => {
-        if (file.size > LIMITS.bytesPerPhoto)
-          return { error: { status: 'CUSTOM_ERROR', error: 'photo_too_large' } };
+        if (file.size > LIMITS.bytesPerPhoto) return { error: localFailure('photo_too_large') };
         const body = new FormData();
         body.append('file', file);
         const { data, error } = await send({

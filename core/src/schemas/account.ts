@@ -28,6 +28,11 @@ export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
 export const signInSchema = z.object({
   idToken: z.string().min(1).max(8192),
+  /** The secret whose SHA-256 the provider was given as its nonce. A token that holds a nonce needs it. */
+  nonce: z.string().max(200).optional(),
+  /** Apple's authorization code, and the address it was posted to if a browser took part. */
+  code: z.string().max(8192).optional(),
+  redirectUri: z.string().max(2000).optional(),
   /** Apple gives the name once, outside the token. Like `locale`, it only sets up a new account. */
   name: z.string().max(1000).optional(),
   locale: z.enum(LANGUAGES).default('en'),

@@ -8,13 +8,16 @@ import { serverUrl } from '@/lib/serverAddress';
 
 interface AvatarProps {
   user: Pick<PublicUser, 'displayName' | 'avatarUrl'>;
+  /** A photo on the device, shown in place of the user's. */
+  previewUri?: string;
   size?: number;
   testID?: string;
 }
 
 /** Decoration beside a name. The initials show until the photo covers them, and so also when it cannot load. */
-export function Avatar({ user, size = 40, testID }: AvatarProps): ReactElement {
+export function Avatar({ user, previewUri, size = 40, testID }: AvatarProps): ReactElement {
   const { fill, text } = useTheme().tints.info;
+  const uri = previewUri ?? (user.avatarUrl && serverUrl(user.avatarUrl));
   return (
     <View
       aria-hidden
@@ -30,9 +33,7 @@ export function Avatar({ user, size = 40, testID }: AvatarProps): ReactElement {
       >
         {initials(user.displayName)}
       </AppText>
-      {user.avatarUrl !== null && (
-        <Image source={{ uri: serverUrl(user.avatarUrl) }} style={StyleSheet.absoluteFill} />
-      )}
+      {uri !== null && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

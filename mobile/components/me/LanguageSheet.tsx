@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { currentLanguage } from '@/lib/i18n';
 import { LANGUAGE_NAMES } from '@/locales/languageNames';
-import { preferencesChanged } from '@/slices/preferencesSlice';
+import { chooseLanguage } from '@/services/account/followProfile';
 
 export function LanguageSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ function LanguageRow({ language, onChosen }: { language: Language | null; onChos
       testID={`language-${language ?? 'device'}`}
       style={styles.row}
       onPress={() => {
-        dispatch(preferencesChanged({ language }));
+        dispatch(chooseLanguage(language));
         onChosen();
       }}
     >

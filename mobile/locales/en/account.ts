@@ -1,6 +1,23 @@
 export const account = {
   signIn: 'Sign in',
   signInNeeded: 'Sign in to use this',
+  pitch: 'Your matches on every device',
+  pitchDetail:
+    'Sign in to save matches to the cloud, add partners and plan practice. What you scored here comes along.',
+  expiredDetail: 'Use the same account as before, and everything is as you left it.',
+  continue_google: 'Continue with Google',
+  continue_apple: 'Continue with Apple',
+  providerOff: 'Sign-in with {{provider}} is not set up here.',
+  noProviders:
+    'Sign-in is not set up on this server. Ask whoever runs it. Scoring, sessions and the map work without it.',
+  visibility: 'Other signed-in users can see your name and photo.',
+  defaultName: 'Player',
+  notRemembered: 'This device could not save your sign-in. You will need to sign in again next time.',
+  error_popup_blocked:
+    'The sign-in window was blocked. Allow pop-ups for this site, or open it in your usual browser.',
+  error_provider_unavailable: 'Sign-in could not be completed. Try again in a moment.',
+  error_identity_refused: 'The server did not accept that sign-in. Try again.',
+  error_provider_off: 'That way of signing in is turned off.',
   error_offline: 'No connection to the server. Check your network and try again.',
   error_timeout: 'The server took too long to answer. Try again.',
   error_unavailable: 'The server is not available. Try again in a moment.',

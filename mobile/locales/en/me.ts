@@ -10,4 +10,22 @@ export const me = {
   deleteMatch: 'Delete match',
   deleteMatchTitle: 'Delete this match?',
   deleteMatchDetail: 'Its score and rallies cannot be brought back.',
+  editProfile: 'Edit profile',
+  name: 'Name',
+  choosePhoto: 'Choose photo',
+  removePhoto: 'Remove photo',
+  partners: 'Partners',
+  partnersDetail: 'Invite by link or QR code',
+  blocked: 'Blocked users',
+  moderation: 'Moderation',
+  account: 'Account',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutDetail:
+    'Your matches and sessions are hidden on this device until you sign in again. Nothing is lost, even if it has not synced yet.',
+  deleteAccount: 'Delete account',
+  deleteAccountTitle: 'Delete your account?',
+  deleteAccountDetail:
+    'Your matches, sessions, partners, plans, reviews, photos and replays are deleted from the server and this device. This cannot be undone.',
+  accountDeleted: 'Your account was deleted',
 } as const;

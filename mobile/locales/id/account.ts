@@ -3,6 +3,23 @@ import type { Strings } from '../types';
 export const account: Strings<'account'> = {
   signIn: 'Masuk',
   signInNeeded: 'Masuk untuk memakai fitur ini',
+  pitch: 'Pertandingan Anda di semua perangkat',
+  pitchDetail:
+    'Masuk untuk menyimpan pertandingan di cloud, menambah partner, dan merencanakan latihan. Catatan di perangkat ini ikut terbawa.',
+  expiredDetail: 'Gunakan akun yang sama, dan semuanya tetap seperti saat Anda tinggalkan.',
+  continue_google: 'Lanjutkan dengan Google',
+  continue_apple: 'Lanjutkan dengan Apple',
+  providerOff: 'Masuk dengan {{provider}} belum disiapkan di sini.',
+  noProviders:
+    'Fitur masuk belum disiapkan di server ini. Hubungi pengelolanya. Skor, sesi, dan peta tetap bisa dipakai.',
+  visibility: 'Pengguna lain yang sudah masuk dapat melihat nama dan foto Anda.',
+  defaultName: 'Pemain',
+  notRemembered: 'Perangkat ini tidak bisa menyimpan sesi masuk. Anda perlu masuk lagi lain kali.',
+  error_popup_blocked:
+    'Jendela masuk diblokir. Izinkan pop-up untuk situs ini, atau buka di browser biasa Anda.',
+  error_provider_unavailable: 'Proses masuk tidak selesai. Coba lagi sebentar lagi.',
+  error_identity_refused: 'Server tidak menerima proses masuk itu. Coba lagi.',
+  error_provider_off: 'Cara masuk itu dinonaktifkan.',
   error_offline: 'Tidak tersambung ke server. Periksa jaringan lalu coba lagi.',
   error_timeout: 'Server terlalu lama menjawab. Coba lagi.',
   error_unavailable: 'Server sedang tidak tersedia. Coba lagi sebentar lagi.',

@@ -3,6 +3,22 @@ import type { Strings } from '../types';
 export const account: Strings<'account'> = {
   signIn: '로그인',
   signInNeeded: '로그인하면 사용할 수 있어요',
+  pitch: '어느 기기에서나 내 경기를',
+  pitchDetail:
+    '로그인하면 경기를 클라우드에 저장하고, 파트너를 추가하고, 연습 일정을 잡을 수 있어요. 이 기기의 기록도 함께 옮겨집니다.',
+  expiredDetail: '이전과 같은 계정으로 로그인하면 그대로 이어서 할 수 있어요.',
+  continue_google: 'Google로 계속하기',
+  continue_apple: 'Apple로 계속하기',
+  providerOff: '{{provider}} 로그인이 설정되어 있지 않습니다.',
+  noProviders:
+    '이 서버에는 로그인이 설정되어 있지 않습니다. 운영자에게 문의하세요. 점수, 대진표, 지도는 로그인 없이 쓸 수 있어요.',
+  visibility: '이름과 사진은 로그인한 다른 사용자에게 보입니다.',
+  defaultName: '플레이어',
+  notRemembered: '로그인 상태를 기기에 저장하지 못했습니다. 다음에 다시 로그인해야 합니다.',
+  error_popup_blocked: '로그인 창이 차단되었습니다. 팝업을 허용하거나 평소 쓰는 브라우저에서 여세요.',
+  error_provider_unavailable: '로그인을 완료하지 못했습니다. 잠시 후 다시 시도하세요.',
+  error_identity_refused: '서버가 로그인을 거부했습니다. 다시 시도하세요.',
+  error_provider_off: '이 로그인 방법은 꺼져 있습니다.',
   error_offline: '서버에 연결할 수 없습니다. 네트워크를 확인하고 다시 시도하세요.',
   error_timeout: '서버 응답이 너무 늦습니다. 다시 시도하세요.',
   error_unavailable: '서버를 사용할 수 없습니다. 잠시 후 다시 시도하세요.',

@@ -1,14 +1,20 @@
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AccountSection } from '@/components/me/AccountSection';
 import { LanguageSheet } from '@/components/me/LanguageSheet';
+import { ProfileCard } from '@/components/me/ProfileCard';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
+import { SPACE } from '@/constants/theme';
+import { useAccount } from '@/hooks/useAccount';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { currentLanguage } from '@/lib/i18n';
 import { LANGUAGE_NAMES } from '@/locales/languageNames';
+import { refreshProfile } from '@/services/account/followProfile';
 import { preferencesChanged } from '@/slices/preferencesSlice';
 
 export function MeTab(): ReactElement {
@@ -16,14 +22,34 @@ export function MeTab(): ReactElement {
   const dispatch = useAppDispatch();
   const appearance = useAppSelector(({ preferences }) => preferences.appearance);
   const [isChoosingLanguage, setChoosingLanguage] = useState(false);
+  const { user } = useAccount();
+  useFocusEffect(useCallback(() => void dispatch(refreshProfile()), [dispatch]));
   return (
     <Screen tab title={t('common.tab_me')}>
-      <MenuRow
-        icon="time"
-        title={t('me.history')}
-        onPress={() => router.push('/match')}
-        testID="open-history"
-      />
+      <ProfileCard />
+      <View style={{ gap: SPACE.s }}>
+        <MenuRow
+          icon="time"
+          title={t('me.history')}
+          onPress={() => router.push('/match')}
+          testID="open-history"
+        />
+        <MenuRow
+          icon="people"
+          title={t('me.partners')}
+          detail={t('me.partnersDetail')}
+          onPress={() => router.push('/partners')}
+          testID="open-partners"
+        />
+        {user?.isModerator && (
+          <MenuRow
+            icon="shield-checkmark"
+            title={t('me.moderation')}
+            onPress={() => router.push('/moderation')}
+            testID="open-moderation"
+          />
+        )}
+      </View>
       <Section title={t('me.settings')}>
         <MenuRow
           icon="language"
@@ -32,6 +58,14 @@ export function MeTab(): ReactElement {
           onPress={() => setChoosingLanguage(true)}
           testID="open-language"
         />
+        {user && (
+          <MenuRow
+            icon="ban"
+            title={t('me.blocked')}
+            onPress={() => router.push('/blocked')}
+            testID="open-blocked"
+          />
+        )}
         <Segmented
           label={t('me.appearance')}
           value={appearance}
@@ -43,6 +77,7 @@ export function MeTab(): ReactElement {
           }))}
         />
       </Section>
+      {user && <AccountSection />}
       {isChoosingLanguage && <LanguageSheet onClose={() => setChoosingLanguage(false)} />}
     </Screen>
   );

@@ -6,7 +6,8 @@ import { cleanLine } from '@pickleball/core/schemas/text';
 import { onlyRow, type Database } from '../db/database';
 import type { App } from '../http/types';
 import { users, type Member } from '../users/tables';
-import { authTokens, identities } from './tables';
+import { revokeAppleGrants } from './appleGrants';
+import { identities } from './tables';
 
 type Identity = { provider: Provider; subject: string; name: string; locale: Language };
 
@@ -31,6 +32,6 @@ export function findOrCreateMember(
 }
 
 /** `DELETE /api/me` calls this while the member's rows still exist, so a provider's grant is revoked here. */
-export async function revokeSignIns(app: App, userId: string): Promise<void> {
-  await app.db.delete(authTokens).where(eq(authTokens.userId, userId));
+export function revokeSignIns(app: App, userId: string): Promise<void> {
+  return revokeAppleGrants(app, userId);
 }

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload } from 'jose';
 import type { Provider, SignInProviders } from '@pickleball/core/schemas/account';
 import { ApiError } from '../http/errors';
@@ -13,6 +14,12 @@ export function publicProviders(settings: AuthSettings): SignInProviders {
     apple:
       bundleId || servicesId ? { bundleId, servicesId, authorizeUrl: settings.APPLE_AUTHORIZE_URL } : null,
   };
+}
+
+/** Ties a token to the app that asked for it, so one copied on its way back is useless. */
+export function checkNonce(claims: Claims, nonce: string | undefined): void {
+  if (claims.nonce !== (nonce && createHash('sha256').update(nonce).digest('hex')))
+    throw new ApiError(401, 'identity_refused', 'The identity token was refused: its nonce does not match');
 }
 
 export function createVerifier(

@@ -1,7 +1,7 @@
-import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { Provider } from '@pickleball/core/schemas/account';
 import { instant } from '../db/columns';
-import { userReference } from '../users/tables';
+import { userReference, users } from '../users/tables';
 
 export const identities = pgTable(
   'identities',
@@ -13,4 +13,16 @@ export const authTokens = pgTable(
   'auth_tokens',
   { hash: text().primaryKey(), userId: userReference(), expiresAt: instant().notNull() },
   (table) => [index().on(table.userId)],
+);
+
+/** A row outlives its account, nameless, until Apple has confirmed the revocation. */
+export const appleGrants = pgTable(
+  'apple_grants',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    clientId: text().notNull(),
+    refreshToken: text().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.userId, table.clientId)],
 );

@@ -8,5 +8,12 @@ export const authAccessRows: AccessRow[] = [
     owner: 200,
     prepare: async ({ server }) => ({ body: { idToken: await server.provider.mint(provider) } }),
   })),
+  {
+    route: 'POST /auth/return',
+    guest: 200,
+    stranger: 200,
+    owner: 200,
+    prepare: async () => ({ body: { state: 'web', error: 'access_denied' } }),
+  },
   { route: 'POST /auth/sign-out', guest: 204, stranger: 204, owner: 204 },
 ];
