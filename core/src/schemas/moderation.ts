@@ -40,8 +40,16 @@ export const offsetQuerySchema = z.object({
 /** `next` is the offset of the following page, or null on the last. */
 export type ModerationPage<Item> = { items: Item[]; next: number | null };
 
-/** A review, replay or member as a moderator reads it. `title` is the venue's name or the replay's title. */
-export type Content = Target & { author: PublicUser; title: string; text: string; photoKeys: string[] };
+/** A review, replay or member as a moderator reads it. */
+export type Content = Target & ContentDetails;
+export type ContentDetails = {
+  author: PublicUser;
+  /** The venue's name, or the replay's title. */
+  title: string;
+  text: string;
+  photoKeys: string[];
+  hidden: boolean;
+};
 
 export type ReportedContent = Content & { reportCount: number; reasons: ReportReason[] };
 

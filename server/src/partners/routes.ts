@@ -31,7 +31,9 @@ export async function partnerRoutes(app: App): Promise<void> {
     async (request): Promise<InviteLink> => {
       const { token } = request.body;
       const { expiresAt } = await createInvite(db, memberOf(request).id, token);
-      return { url: `${publicUrlOf(request)}/invite/${token}`, expiresAt: expiresAt.getTime() };
+      // The parameter takes the link out of LINE's own browser, in which Google refuses to sign anyone in.
+      const url = `${publicUrlOf(request)}/invite/${token}?openExternalBrowser=1`;
+      return { url, expiresAt: expiresAt.getTime() };
     },
   );
 

@@ -1,0 +1,67 @@
+import { desc, eq, sql } from 'drizzle-orm';
+import type { Content, Hideable, ModerationPage } from '@pickleball/core/schemas/moderation';
+import type { Database } from '../db/database';
+import { notFound } from '../http/errors';
+import { setMediaHidden } from '../media/attachments';
+import { replays } from '../replays/tables';
+import { reviews } from '../venues/tables';
+import { withContent } from './content';
+import { pageOf, ROWS_TO_READ } from './paging';
+import { closeReports } from './reports';
+
+type Kind = Hideable['kind'];
+
+const HIDERS: Record<Kind, (tx: Database, id: string, hidden: boolean) => Promise<void>> = {
+  async review(tx, id, hidden) {
+    const [review] = await tx
+      .update(reviews)
+      .set({ hidden })
+      .where(eq(reviews.id, id))
+      .returning({ photoKeys: reviews.photoKeys });
+    if (!review) throw notFound('review');
+    await setMediaHidden(tx, review.photoKeys, hidden);
+  },
+  async replay(tx, slug, hidden) {
+    const [replay] = await tx
+      .update(replays)
+      .set({ hidden })
+      .where(eq(replays.slug, slug))
+      .returning({ slug: replays.slug });
+    if (!replay) throw notFound('replay');
+  },
+};
+
+/** Hiding also closes the reports about it. */
+export function setHidden(db: Database, target: Hideable, hidden: boolean): Promise<void> {
+  return db.transaction(async (tx) => {
+    await HIDERS[target.kind](tx, target.id, hidden);
+    if (hidden) await closeReports(tx, target);
+  });
+}
+
+/** The most recently posted first. */
+export async function listHidden(db: Database, offset: number): Promise<ModerationPage<Content>> {
+  const hidden = db
+    .select({
+      kind: sql<Kind>`'review'`.as('kind'),
+      id: sql<string>`${reviews.id}::text`.as('id'),
+      postedAt: reviews.createdAt,
+    })
+    .from(reviews)
+    .where(eq(reviews.hidden, true))
+    .unionAll(
+      db
+        .select({ kind: sql<Kind>`'replay'`.as('kind'), id: replays.slug, postedAt: replays.publishedAt })
+        .from(replays)
+        .where(eq(replays.hidden, true)),
+    )
+    .as('hidden');
+  const rows = await db
+    .select({ kind: hidden.kind, id: hidden.id })
+    .from(hidden)
+    .orderBy(desc(hidden.postedAt), desc(hidden.id))
+    .limit(ROWS_TO_READ)
+    .offset(offset);
+  const { items, next } = pageOf(rows, offset);
+  return { items: await withContent(db, items), next };
+}
