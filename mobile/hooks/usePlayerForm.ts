@@ -7,12 +7,13 @@ import type { MatchType } from '@pickleball/core/scoring/types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextFieldProps } from '@/components/ui/TextField';
+import type { PlayerSuggestion } from './useMemberSuggestions';
 
 const MAX_SUGGESTIONS = 16;
 
 export interface PlayerForm {
   field(label: string): Partial<TextFieldProps> & { key: string };
-  suggestions: PlayerRef[];
+  suggestions: PlayerSuggestion[];
   /** Fills the field being typed in, or else the first empty one. */
   pick(player: PlayerRef): void;
   /** The players, or null after showing what is wrong with them. */
@@ -20,7 +21,11 @@ export interface PlayerForm {
 }
 
 /** Names are held by label (A1 to B2), so they survive a change between singles and doubles. */
-export function usePlayerForm(type: MatchType, initial: PlayerRef[], candidates: PlayerRef[]): PlayerForm {
+export function usePlayerForm(
+  type: MatchType,
+  initial: PlayerRef[],
+  candidates: PlayerSuggestion[],
+): PlayerForm {
   const { t } = useTranslation();
   const labels = Array.from({ length: playerCount(type) }, (_, player) => playerLabel(type, player));
   const [entries, setEntries] = useState<Record<string, (PlayerRef & { picks?: number }) | undefined>>(() =>
@@ -31,7 +36,7 @@ export function usePlayerForm(type: MatchType, initial: PlayerRef[], candidates:
 
   const nameAt = (label: string): string => entries[label]?.name ?? '';
   const isValid = (label: string): boolean => optionalNameSchema.safeParse(nameAt(label)).success;
-  const matching = (label: string): PlayerRef[] =>
+  const matching = (label: string): PlayerSuggestion[] =>
     candidates
       .filter(
         ({ name, userId }) =>
@@ -55,9 +60,9 @@ export function usePlayerForm(type: MatchType, initial: PlayerRef[], candidates:
         setEntries((current) => ({ ...current, [label]: { name, picks: current[label]?.picks } })),
     }),
     suggestions: target ? matching(target) : [],
-    pick(player) {
+    pick({ name, userId }) {
       if (target)
-        setEntries({ ...entries, [target]: { ...player, picks: (entries[target]?.picks ?? 0) + 1 } });
+        setEntries({ ...entries, [target]: { name, userId, picks: (entries[target]?.picks ?? 0) + 1 } });
       setTypingIn(undefined);
     },
     submit() {

@@ -1,19 +1,22 @@
 import { comparable } from '@pickleball/core/schemas/text';
-import type { PlayerRef } from '@pickleball/core/scoring/match';
 import { useMemo } from 'react';
 import { matches } from '@/slices/matchesSlice';
+import { useMemberSuggestions, type PlayerSuggestion } from './useMemberSuggestions';
 import { useRecordList } from './useRecordList';
 
 const MATCHES_CONSULTED = 100;
 
-/** Who the match and session pickers offer: the names of recent matches, latest first. */
-export function usePlayerSuggestions(): PlayerRef[] {
+/** Who the pickers offer: the member and their partners, then the other names of recent matches, latest first. */
+export function usePlayerSuggestions(): PlayerSuggestion[] {
   const { summaries } = useRecordList(matches);
+  const members = useMemberSuggestions();
   return useMemo(() => {
-    const players = new Map<string, PlayerRef>();
+    const players = [...members];
+    const offered = new Set(members.map(({ name }) => comparable(name)));
     for (const { name } of summaries.slice(0, MATCHES_CONSULTED).flatMap((match) => match.players)) {
-      if (name && !players.has(comparable(name))) players.set(comparable(name), { name });
+      if (name && !offered.has(comparable(name))) players.push({ name, label: name });
+      offered.add(comparable(name));
     }
-    return [...players.values()];
-  }, [summaries]);
+    return players;
+  }, [summaries, members]);
 }

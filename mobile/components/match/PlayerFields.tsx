@@ -54,7 +54,7 @@ export function PlayerFields({ type, form }: { type: MatchType; form: PlayerForm
               key={player.userId ?? player.name}
               icon={player.userId ? 'person' : 'add'}
               userText
-              label={player.name}
+              label={player.label}
               onPress={() => form.pick(player)}
               testID="suggested-name"
             />

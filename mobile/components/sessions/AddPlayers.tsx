@@ -11,6 +11,7 @@ import { Chip } from '@/components/ui/Chip';
 import { grow, Row } from '@/components/ui/Row';
 import { TextField } from '@/components/ui/TextField';
 import { SPACE } from '@/constants/theme';
+import { useMemberSuggestions } from '@/hooks/useMemberSuggestions';
 import { useRecentNames } from '@/hooks/useRecentNames';
 
 const RECENT_SHOWN = 16;
@@ -18,7 +19,10 @@ const RECENT_SHOWN = 16;
 interface AddPlayersProps {
   /** Every name on the roster. */
   existing: string[];
-  onAdd(names: string[]): void;
+  /** The `userId` of each, where the roster keeps them. Without them a member is recognised by name. */
+  existingUserIds?: (string | undefined)[];
+  /** `userId` comes with the one name of a picked member, and belongs on their roster entry. */
+  onAdd(names: string[], userId?: string): void;
   /** Reports whether text was entered but not yet added. */
   onDraftChange?(hasDraft: boolean): void;
 }
@@ -31,9 +35,30 @@ function problemText(problem: NamesProblem): string {
     : translate('sessions.tooMany', { limit: LIMITS.playersPerSession });
 }
 
-export function AddPlayers({ existing, onAdd, onDraftChange }: AddPlayersProps): ReactElement {
+function ChipGroup({ title, children }: { title: string; children: ReactElement[] }): ReactElement | null {
+  if (children.length === 0) return null;
+  return (
+    <>
+      <AppText variant="label" muted>
+        {title}
+      </AppText>
+      <Row wrap>{children}</Row>
+    </>
+  );
+}
+
+export function AddPlayers({
+  existing,
+  existingUserIds,
+  onAdd,
+  onDraftChange,
+}: AddPlayersProps): ReactElement {
   const { t } = useTranslation();
-  const recent = useRecentNames(existing).slice(0, RECENT_SHOWN);
+  const members = useMemberSuggestions();
+  const absentMembers = members.filter(({ name, userId }) =>
+    existingUserIds ? !existingUserIds.includes(userId) : !existing.includes(name),
+  );
+  const recent = useRecentNames([...existing, ...members.map(({ name }) => name)]).slice(0, RECENT_SHOWN);
   const [isPasting, setPasting] = useState(false);
   const [typed, setTyped] = useState('');
   const [pasted, setPasted] = useState('');
@@ -44,10 +69,10 @@ export function AddPlayers({ existing, onAdd, onDraftChange }: AddPlayersProps):
   const hasDraft = cleanLine(typed + pasted) !== '';
   useEffect(() => onDraftChange?.(hasDraft), [hasDraft, onDraftChange]);
 
-  function add(names: string[]): boolean {
+  function add(names: string[], userId?: string): boolean {
     const found = findNamesProblem(names, existing.length);
     setProblem(found);
-    if (!found) onAdd(names);
+    if (!found) onAdd(names, userId);
     return !found;
   }
 
@@ -119,25 +144,30 @@ export function AddPlayers({ existing, onAdd, onDraftChange }: AddPlayersProps):
         }}
         testID="paste-toggle"
       />
-      {recent.length > 0 && (
-        <>
-          <AppText variant="label" muted>
-            {t('sessions.recent')}
-          </AppText>
-          <Row wrap>
-            {recent.map((name) => (
-              <Chip
-                key={name}
-                label={name}
-                icon="add"
-                userText
-                onPress={() => add([name])}
-                testID="recent-name"
-              />
-            ))}
-          </Row>
-        </>
-      )}
+      <ChipGroup title={t('partners.title')}>
+        {absentMembers.map(({ name, userId, label }) => (
+          <Chip
+            key={userId}
+            label={label}
+            icon="person"
+            userText
+            onPress={() => add([name], userId)}
+            testID="partner-name"
+          />
+        ))}
+      </ChipGroup>
+      <ChipGroup title={t('sessions.recent')}>
+        {recent.map((name) => (
+          <Chip
+            key={name}
+            label={name}
+            icon="add"
+            userText
+            onPress={() => add([name])}
+            testID="recent-name"
+          />
+        ))}
+      </ChipGroup>
     </View>
   );
 }

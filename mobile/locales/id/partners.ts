@@ -1,3 +1,39 @@
 import type { Strings } from '../types';
 
-export const partners: Strings<'partners'> = {};
+export const partners: Strings<'partners'> = {
+  title: 'Rekan',
+  profile: 'Rekan',
+  you: '{{name}} (Anda)',
+  signInReason: 'Masuk untuk menambah rekan dan merencanakan latihan bersama.',
+  empty: 'Belum ada rekan',
+  emptyDetail: 'Kirim tautan atau tunjukkan kode QR kepada teman main Anda.',
+  since: 'Menjadi rekan sejak {{date}}',
+  invite: 'Undang rekan',
+  inviteTerms: 'Berlaku sekali untuk satu orang, hingga {{date}}.',
+  qrLabel: 'Kode QR tautan undangan',
+  shareMessage: 'Jadilah rekan pickleball saya: {{url}}',
+  copyFailed: 'Gagal menyalin. Pilih teksnya lalu salin sendiri.',
+  inviteAnother: 'Undang orang lain',
+  inviteAccepted: 'Undangan Anda diterima',
+  inviteTitle: 'Undangan rekan',
+  invited: 'Anda diundang menjadi rekan',
+  invitedDetail:
+    'Masuk untuk menerima. Kalian akan saling melihat nama dan foto, serta bisa merencanakan latihan bersama.',
+  nowPartners: 'Kalian sekarang menjadi rekan',
+  seePartners: 'Lihat rekan',
+  refused_expired: 'Undangan ini kedaluwarsa',
+  refused_used: 'Undangan ini sudah dipakai',
+  refused_unknown: 'Tautan undangan ini tidak berlaku',
+  refused_own: 'Ini undangan Anda sendiri',
+  refused_blocked: 'Anda memblokir pengirim undangan ini',
+  askAgain: 'Minta tautan baru kepada pengirimnya.',
+  sendItOn: 'Kirimkan kepada orang yang ingin Anda jadikan rekan.',
+  unblockFirst: 'Buka blokirnya untuk menerima.',
+  inviteToPractice: 'Ajak latihan',
+  remove: 'Hapus rekan',
+  removeTitle: 'Hapus rekan ini?',
+  removeDetail: 'Kalian hilang dari daftar masing-masing. Pertandingan lama tetap ada.',
+  notPartner: 'Orang ini bukan rekan Anda',
+  error_too_many_invites:
+    'Terlalu banyak undangan yang belum dipakai. Coba lagi setelah ada yang dipakai atau kedaluwarsa.',
+};

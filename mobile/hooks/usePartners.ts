@@ -1,0 +1,34 @@
+import type { Partner } from '@pickleball/core/schemas/partners';
+import { displayNames } from '@pickleball/core/sessions/session';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo, type ComponentProps } from 'react';
+import type { QueryStatus } from '@/components/network/QueryStatus';
+import { usePartnersQuery, useStoredPartnersQuery } from '@/slices/partnersApi';
+import { useAccount } from './useAccount';
+
+/** `label` tells namesakes apart: the later of two partners called Ken is "Ken (2)". */
+export type LabelledPartner = Partner & { label: string };
+
+export interface Partners {
+  /** By name. Empty for a guest. */
+  partners: LabelledPartner[];
+  /** For `QueryStatus`. */
+  query: ComponentProps<typeof QueryStatus>['query'];
+}
+
+/** The member's partners from the server, and until it answers, those this device last saw. */
+export function usePartners(): Partners {
+  const userId = useAccount().user?.id ?? skipToken;
+  const fresh = usePartnersQuery(userId, { refetchOnMountOrArgChange: true });
+  const stored = useStoredPartnersQuery(userId);
+  const data = fresh.currentData ?? stored.currentData;
+  const partners = useMemo(() => labelled(data ?? []), [data]);
+  return { partners, query: { ...fresh, data } };
+}
+
+function labelled(oldestFirst: Partner[]): LabelledPartner[] {
+  const labels = displayNames(oldestFirst.map(({ id, displayName }) => ({ id, name: displayName })));
+  return oldestFirst
+    .map((partner) => ({ ...partner, label: labels[partner.id]! }))
+    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+}

@@ -1,0 +1,94 @@
+import type { PublicUser } from '@pickleball/core/schemas/account';
+import type {
+  Content,
+  Decision,
+  ModerationPage,
+  NewReport,
+  ReportedContent,
+  Target,
+  WaitingVenue,
+} from '@pickleball/core/schemas/moderation';
+import type { Dispatch } from '@reduxjs/toolkit';
+import { baseApi, refetchShownQueries } from './baseApi';
+
+/** For a change that can alter any list: partners, reviews, the feed, the map or the moderator's own. */
+const refreshesEverything = {
+  async onQueryStarted(
+    _argument: unknown,
+    api: { dispatch: Dispatch; queryFulfilled: Promise<unknown> },
+  ): Promise<void> {
+    // A refusal too can mean that what is on screen is out of date.
+    await api.queryFulfilled.catch(() => {});
+    api.dispatch(refetchShownQueries());
+  },
+};
+
+const paged = {
+  keepUnusedDataFor: 0,
+  infiniteQueryOptions: {
+    initialPageParam: 0,
+    getNextPageParam: ({ next }: ModerationPage<unknown>): number | null => next,
+  },
+};
+
+const moderationApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    report: build.mutation<void, NewReport>({
+      query: (body) => ({ url: '/api/reports', method: 'POST', body }),
+    }),
+    blocked: build.query<PublicUser[], void>({ query: () => '/api/blocks', keepUnusedDataFor: 0 }),
+    block: build.mutation<void, Target>({
+      query: (body) => ({ url: '/api/blocks', method: 'POST', body }),
+      ...refreshesEverything,
+    }),
+    unblock: build.mutation<void, string>({
+      query: (id) => ({ url: `/api/blocks/${id}`, method: 'DELETE' }),
+      ...refreshesEverything,
+    }),
+    waitingVenues: build.infiniteQuery<ModerationPage<WaitingVenue>, void, number>({
+      query: ({ pageParam }) => `/api/moderation/venue-requests?offset=${pageParam}`,
+      ...paged,
+    }),
+    reportedContent: build.infiniteQuery<ModerationPage<ReportedContent>, void, number>({
+      query: ({ pageParam }) => `/api/moderation/reports?offset=${pageParam}`,
+      ...paged,
+    }),
+    hiddenContent: build.infiniteQuery<ModerationPage<Content>, void, number>({
+      query: ({ pageParam }) => `/api/moderation/hidden?offset=${pageParam}`,
+      ...paged,
+    }),
+    decideVenue: build.mutation<void, { id: string; status: Decision }>({
+      query: ({ id, status }) => ({
+        url: `/api/moderation/venue-requests/${id}`,
+        method: 'PUT',
+        body: { status },
+      }),
+      ...refreshesEverything,
+    }),
+    setHidden: build.mutation<void, Target & { hidden: boolean }>({
+      query: ({ kind, id, hidden }) => ({
+        url: `/api/moderation/content/${kind}/${id}`,
+        method: 'PUT',
+        body: { hidden },
+      }),
+      ...refreshesEverything,
+    }),
+    dismissReports: build.mutation<void, Target>({
+      query: ({ kind, id }) => ({ url: `/api/moderation/reports/${kind}/${id}`, method: 'DELETE' }),
+      ...refreshesEverything,
+    }),
+  }),
+});
+
+export const {
+  useReportMutation,
+  useBlockedQuery,
+  useBlockMutation,
+  useUnblockMutation,
+  useWaitingVenuesInfiniteQuery,
+  useReportedContentInfiniteQuery,
+  useHiddenContentInfiniteQuery,
+  useDecideVenueMutation,
+  useSetHiddenMutation,
+  useDismissReportsMutation,
+} = moderationApi;
