@@ -1,9 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
+import linkedPaths from '../core/src/linkedPaths.json';
+import { blockedPermissions, permissionLocales, permissionPlugins } from './config/permissions';
 
 const APP_ID = process.env.APP_ID ?? 'org.example.pickleballscoreboard';
 const NAVY = '#0A1834';
 const ICON = './assets/generated/icon.png';
 const MARK = './assets/generated/mark.png';
+
+const server = new URL(process.env.EXPO_PUBLIC_SERVER_URL || 'http://localhost');
+/** Phones hand an app only HTTPS links, and only once the server vouches for the app. */
+const linkHosts = server.protocol === 'https:' ? [server.hostname] : [];
 
 const config: ExpoConfig = {
   name: 'Pickleball Scoreboard',
@@ -15,15 +21,30 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
-  android: { package: APP_ID, adaptiveIcon: { foregroundImage: MARK, backgroundColor: NAVY } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: MARK, backgroundColor: NAVY },
+    blockedPermissions,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: linkedPaths.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
+  },
+  locales: permissionLocales,
   web: { output: 'single', favicon: ICON },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: MARK, imageWidth: 240, backgroundColor: NAVY }],
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: { ios: Object.keys(permissionLocales) } }],
+    './config/withLargerStorage',
+    './config/withoutRemotePush',
+    ...permissionPlugins,
   ],
 };
 
