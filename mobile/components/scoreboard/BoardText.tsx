@@ -1,8 +1,12 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { AppText, type AppTextProps } from '@/components/ui/AppText';
 
 /** Text on the scoreboard, sized by the window. The system's text size may not take room from the numerals. */
-export function BoardText({ size, style, ...props }: AppTextProps & { size: number }): ReactElement {
+export const BoardText = memo(function BoardText({
+  size,
+  style,
+  ...props
+}: AppTextProps & { size: number }): ReactElement {
   return (
     <AppText
       variant="strong"
@@ -12,4 +16,4 @@ export function BoardText({ size, style, ...props }: AppTextProps & { size: numb
       style={[{ fontSize: size, lineHeight: size * 1.4, flexShrink: 1 }, style]}
     />
   );
-}
+});

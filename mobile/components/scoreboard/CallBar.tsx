@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -23,36 +23,52 @@ interface CallBarProps {
 const leave = (): void => goBack();
 
 export function CallBar({ matchId, call, layout, onOpenSheet, before, after }: CallBarProps): ReactElement {
-  const { t } = useTranslation();
   const theme = useTheme();
-  const dispatch = useAppDispatch();
-  const canRedo = useAppSelector((state) => selectCanRedo(state, matchId));
-  const labels = useMemo(() => ({ back: t('common.back'), menu: t('score.menu') }), [t]);
-  const openMenu = useCallback(() => onOpenSheet('menu'), [onOpenSheet]);
   return (
     <View style={[styles.row, { height: layout.topBar }]}>
-      <View style={[styles.row, styles.flank]}>
-        <IconButton icon="chevron-back" label={labels.back} onPress={leave} testID="back" />
-        <View style={styles.extra}>{before}</View>
-      </View>
-      <View accessible role="heading" aria-label={call}>
-        <Numerals text={call} {...layout.call} reserveDigits={7} color={theme.text} testID="call" />
-      </View>
-      <View style={[styles.row, styles.flank, styles.end]}>
-        <View style={styles.extra}>{after}</View>
-        {canRedo && (
-          <IconButton
-            icon="arrow-redo"
-            label={t('score.redo')}
-            onPress={() => dispatch(redoLast(matchId))}
-            testID="redo"
-          />
-        )}
-        <IconButton icon="ellipsis-horizontal" label={labels.menu} onPress={openMenu} testID="match-menu" />
-      </View>
+      <BackFlank>{before}</BackFlank>
+      <Numerals text={call} {...layout.call} reserveDigits={7} color={theme.text} heading testID="call" />
+      <MenuFlank matchId={matchId} onOpenSheet={onOpenSheet}>
+        {after}
+      </MenuFlank>
     </View>
   );
 }
+
+const BackFlank = memo(function BackFlank({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.row, styles.flank]}>
+      <IconButton icon="chevron-back" label={t('common.back')} onPress={leave} testID="back" />
+      <View style={styles.extra}>{children}</View>
+    </View>
+  );
+});
+
+const MenuFlank = memo(function MenuFlank({
+  matchId,
+  onOpenSheet,
+  children,
+}: PropsWithChildren<Pick<CallBarProps, 'matchId' | 'onOpenSheet'>>): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const canRedo = useAppSelector((state) => selectCanRedo(state, matchId));
+  const openMenu = useCallback(() => onOpenSheet('menu'), [onOpenSheet]);
+  return (
+    <View style={[styles.row, styles.flank, styles.end]}>
+      <View style={styles.extra}>{children}</View>
+      {canRedo && (
+        <IconButton
+          icon="arrow-redo"
+          label={t('score.redo')}
+          onPress={() => dispatch(redoLast(matchId))}
+          testID="redo"
+        />
+      )}
+      <IconButton icon="ellipsis-horizontal" label={t('score.menu')} onPress={openMenu} testID="match-menu" />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Text } from 'react-native-svg';
 import { NUMERAL_FONT } from '@/lib/fonts';
 
@@ -17,6 +17,8 @@ interface NumeralsProps {
   color: string;
   /** The size fits at least this many digits, so it does not jump from 9 to 10. */
   reserveDigits: number;
+  heading?: boolean;
+  style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
@@ -27,6 +29,8 @@ export const Numerals = memo(function Numerals({
   height,
   color,
   reserveDigits,
+  heading,
+  style,
   testID,
 }: NumeralsProps): ReactElement {
   const fontSize = Math.max(
@@ -37,7 +41,11 @@ export const Numerals = memo(function Numerals({
     ),
   );
   return (
-    <View testID={testID} pointerEvents="none">
+    <View
+      testID={testID}
+      style={[styles.box, style]}
+      {...(heading && { accessible: true, role: 'heading', 'aria-label': text })}
+    >
       <Svg width={width} height={height}>
         <Text
           x={width / 2}
@@ -53,3 +61,5 @@ export const Numerals = memo(function Numerals({
     </View>
   );
 });
+
+const styles = StyleSheet.create({ box: { pointerEvents: 'none' } });

@@ -46,11 +46,7 @@ export const PanelHeader = memo(function PanelHeader({
         { height: layout.nameLine, backgroundColor: color, gap: 6 * scale, paddingHorizontal: 6 * scale },
       ]}
     >
-      {isServing && (
-        <View testID={`serving-${letter}`}>
-          <Icon name="pickleball" size={22 * scale} color={onColor} />
-        </View>
-      )}
+      <Icon name="pickleball" size={22 * scale} color={isServing ? onColor : 'transparent'} />
       <BoardText size={17 * scale} color={onColor} userText style={grow}>
         {names}
       </BoardText>

@@ -1,7 +1,7 @@
 import type { Team } from '@pickleball/core/scoring/types';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TapSurface } from '@/components/ui/TapSurface';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -38,15 +38,14 @@ export const TeamPanel = memo(function TeamPanel({
       ]}
     >
       <PanelHeader {...header} />
-      <View style={styles.numerals}>
-        <Numerals
-          text={String(points)}
-          {...layout.numerals}
-          reserveDigits={2}
-          color={theme.text}
-          testID={`score-${letter}`}
-        />
-      </View>
+      <Numerals
+        text={String(points)}
+        {...layout.numerals}
+        reserveDigits={2}
+        color={theme.text}
+        style={styles.numerals}
+        testID={`score-${letter}`}
+      />
     </TapSurface>
   );
 });
@@ -59,5 +58,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     overflow: 'hidden',
   },
-  numerals: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  numerals: { margin: 'auto' },
 });

@@ -12,6 +12,8 @@ const BARE_BUTTON: CSSProperties = {
   background: 'none',
   textAlign: 'start',
   cursor: 'pointer',
+  // Dimming then needs no layout.
+  isolation: 'isolate',
   touchAction: 'none',
   userSelect: 'none',
   WebkitUserSelect: 'none',
@@ -48,6 +50,8 @@ export function TapSurface({ label, onTap, style, children, testID }: TapSurface
       onPointerUp={release}
       onPointerCancel={release}
       onPointerLeave={release}
+      // Stops the mouse events that a browser makes up after a touch, which would hold up the next frame.
+      onTouchEnd={(event) => event.cancelable && event.preventDefault()}
       // A click with no pointer behind it comes from a keyboard or a screen reader.
       onClick={(event) => event.detail === 0 && onTap()}
       onContextMenu={(event) => event.preventDefault()}
