@@ -5,10 +5,9 @@ import { linkMatch } from '@pickleball/core/sessions/boardChanges';
 import { withLiveResults } from '@pickleball/core/sessions/gameScores';
 import { displayNames, type Session, type SessionGame } from '@pickleball/core/sessions/session';
 import { router } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useRecordList } from '@/hooks/useRecordList';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import '@/slices/keepLiveResults';
 import { startMatch } from '@/slices/matchActions';
 import { matches } from '@/slices/matchesSlice';
 import { sessions } from '@/slices/sessionsSlice';
@@ -35,14 +34,10 @@ export function useBoard(stored: Session): Board {
     () => new Map(summaries.filter((match) => match.sessionId === id).map((match) => [match.id, match])),
     [summaries, id],
   );
+  // A match scored on another device can arrive ahead of its session.
   const session = useMemo(() => withLiveResults(stored, liveMatches), [stored, liveMatches]);
   const next = useMemo(() => nextRound(stored), [stored]);
   const names = useMemo(() => displayNames(roster), [roster]);
-
-  // The session keeps its own copy of each result, which is what remains once the match is deleted.
-  useEffect(() => {
-    dispatch(sessions.update(id, (current) => withLiveResults(current, liveMatches)));
-  }, [dispatch, id, liveMatches]);
 
   const nameOf: Board['nameOf'] = (player) => names[player] ?? '';
   const change: Board['change'] = (update) => dispatch(sessions.update(id, update));

@@ -1,21 +1,16 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-const GUARD_MS = 700;
+import { useStrayTapPause } from '@/hooks/useStrayTapPause';
 
 /** Swallows the extra tap that often follows a game's last point, so it cannot hit a button that just appeared. */
 export function StrayTapGuard({
-  since = 0,
+  since,
   children,
 }: {
   since: number | undefined;
   children: ReactNode;
 }): ReactElement {
-  const [isGuarding, setGuarding] = useState(() => Math.abs(Date.now() - since) < GUARD_MS);
-  useEffect(() => {
-    const timer = setTimeout(() => setGuarding(false), GUARD_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isGuarding = useStrayTapPause(since);
   return (
     <View style={styles.fill}>
       {children}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { MIN_TOUCH, SPACE } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
+import { FieldLabel } from './FieldLabel';
 import { Touchable } from './Touchable';
 
 export interface Option<Value> {
@@ -33,11 +34,7 @@ export function Segmented<Value>({
   const theme = useTheme();
   return (
     <View style={styles.field}>
-      {!hideLabel && (
-        <AppText variant="label" muted>
-          {label}
-        </AppText>
-      )}
+      {!hideLabel && <FieldLabel>{label}</FieldLabel>}
       <View role="radiogroup" aria-label={label} style={styles.track}>
         {options.map((option, index) => {
           const selected = option.value === value;

@@ -4,6 +4,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { TextInputContext } from '@/context/TextInputContext';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
+import { FieldLabel } from './FieldLabel';
 
 /**
  * Uncontrolled, because rewriting text as it is typed breaks Japanese, Chinese and Korean input on iOS.
@@ -21,11 +22,7 @@ export function TextField({ label, hideLabel, error, ...props }: TextFieldProps)
   const Input = useContext(TextInputContext);
   return (
     <View style={styles.field}>
-      {!hideLabel && (
-        <AppText variant="label" muted>
-          {label}
-        </AppText>
-      )}
+      {!hideLabel && <FieldLabel>{label}</FieldLabel>}
       <Input
         {...props}
         aria-label={label}
