@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import linkedPaths from '../core/src/linkedPaths.json';
-import { blockedPermissions, permissionLocales, permissionPlugins } from './config/permissions';
+import { blockedPermissions, permissionLocales, permissionPlugins } from './plugins/permissions';
 
 const APP_ID = process.env.APP_ID ?? 'org.example.pickleballscoreboard';
 const NAVY = '#0A1834';
@@ -42,8 +42,8 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: MARK, imageWidth: 240, backgroundColor: NAVY }],
     'expo-font',
     ['expo-localization', { supportedLocales: { ios: Object.keys(permissionLocales) } }],
-    './config/withLargerStorage',
-    './config/withoutRemotePush',
+    './plugins/withLargerStorage',
+    './plugins/withoutRemotePush',
     ...permissionPlugins,
   ],
 };
