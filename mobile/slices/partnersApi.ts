@@ -1,5 +1,7 @@
 import type { InviteLink, InviteStatus, Partner } from '@pickleball/core/schemas/partners';
 import { readPartners, writePartners } from '@/services/partnerStorage';
+import type { RootState } from '@/store';
+import { selectUser } from './accountSlice';
 import { baseApi } from './baseApi';
 
 export const partnersApi = baseApi.enhanceEndpoints({ addTagTypes: ['Partners'] }).injectEndpoints({
@@ -30,11 +32,17 @@ export const partnersApi = baseApi.enhanceEndpoints({ addTagTypes: ['Partners'] 
       query: (token) => ({ url: '/api/invites', method: 'POST', body: { token } }),
     }),
     acceptInvite: build.query<Partner, string>({
-      query: (token) => ({ url: `/api/invites/${encodeURIComponent(token)}/accept`, method: 'POST' }),
+      query: (token) => ({ url: `/api/invites/${token}/accept`, method: 'POST' }),
       keepUnusedDataFor: 0,
+      // Fetches the list at once, so that the new partner is stored for the pickers.
+      async onQueryStarted(_token, { dispatch, getState, queryFulfilled }): Promise<void> {
+        await queryFulfilled.catch(() => {});
+        const userId = selectUser(getState() as RootState)?.id;
+        if (userId) dispatch(partnersApi.util.prefetch('partners', userId, { force: true }));
+      },
     }),
     inviteStatus: build.query<{ status: InviteStatus }, string>({
-      query: (token) => `/api/invites/${encodeURIComponent(token)}`,
+      query: (token) => `/api/invites/${token}`,
       keepUnusedDataFor: 0,
     }),
   }),

@@ -144,7 +144,7 @@ export function AddPlayers({
         }}
         testID="paste-toggle"
       />
-      <ChipGroup title={t('partners.title')}>
+      <ChipGroup title={t('me.partners')}>
         {absentMembers.map(({ name, userId, label }) => (
           <Chip
             key={userId}

@@ -1,5 +1,4 @@
 export const partners = {
-  title: 'Partners',
   profile: 'Partner',
   you: '{{name}} (you)',
   signInReason: 'Sign in to add partners and plan practice with them.',

@@ -1,7 +1,6 @@
 import type { Strings } from '../types';
 
 export const partners: Strings<'partners'> = {
-  title: 'パートナー',
   profile: 'パートナー',
   you: '{{name}}（自分）',
   signInReason: 'ログインすると、パートナーを追加して練習の予定を立てられます。',

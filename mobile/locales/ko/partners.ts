@@ -1,7 +1,6 @@
 import type { Strings } from '../types';
 
 export const partners: Strings<'partners'> = {
-  title: '파트너',
   profile: '파트너',
   you: '{{name}} (나)',
   signInReason: '로그인하면 파트너를 추가하고 함께 연습 일정을 잡을 수 있습니다.',

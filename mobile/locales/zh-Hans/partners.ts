@@ -1,7 +1,6 @@
 import type { Strings } from '../types';
 
 export const partners: Strings<'partners'> = {
-  title: '球友',
   profile: '球友',
   you: '{{name}}（我）',
   signInReason: '登录后即可添加球友并一起安排练习。',

@@ -1,0 +1,62 @@
+import type { PublicUser } from '@pickleball/core/schemas/account';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SignInGate } from '@/components/account/SignInGate';
+import { QueryStatus } from '@/components/network/QueryStatus';
+import { PersonRow } from '@/components/partners/PersonRow';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { showRequestError } from '@/lib/apiErrors';
+import { useBlockedQuery, useUnblockMutation } from '@/slices/moderationApi';
+
+export function BlockedScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('me.blocked')} backTo="/me" testID="blocked">
+      <SignInGate icon="ban">
+        <BlockedList />
+      </SignInGate>
+    </Screen>
+  );
+}
+
+function BlockedList(): ReactElement {
+  const { t } = useTranslation();
+  const query = useBlockedQuery();
+  return (
+    <>
+      <QueryStatus query={query} />
+      {query.data?.length === 0 && (
+        <EmptyState
+          icon="ban"
+          title={t('moderation.noBlocked')}
+          detail={t('moderation.noBlockedDetail')}
+          testID="no-blocked"
+        />
+      )}
+      {query.data?.map((user) => (
+        <BlockedCard key={user.id} user={user} />
+      ))}
+    </>
+  );
+}
+
+function BlockedCard({ user }: { user: PublicUser }): ReactElement {
+  const { t } = useTranslation();
+  const [unblock, { isLoading }] = useUnblockMutation();
+  return (
+    <Card testID="blocked-person">
+      <PersonRow user={user}>
+        <Button
+          variant="outline"
+          label={t('moderation.unblock')}
+          busy={isLoading}
+          onPress={() => void unblock(user.id).unwrap().catch(showRequestError)}
+          testID="unblock"
+        />
+      </PersonRow>
+    </Card>
+  );
+}
