@@ -1,3 +1,32 @@
+import { z } from 'zod';
+import { idSchema } from '@pickleball/core/schemas/common';
+import { answerSchema, planFieldsSchema } from '@pickleball/core/schemas/plan';
+import { memberOf, requireMember } from '../http/guards';
 import type { App } from '../http/types';
+import { answerPlan, cancelPlan, savePlan } from './changePlans';
+import { listPlans, readPlan } from './readPlans';
 
-export async function planRoutes(_app: App): Promise<void> {}
+const params = z.object({ id: idSchema });
+
+export async function planRoutes(app: App): Promise<void> {
+  const { db } = app;
+  app.addHook('onRequest', requireMember);
+
+  app.get('/api/plans', (request) => listPlans(db, memberOf(request).id));
+
+  app.get('/api/plans/:id', { schema: { params } }, (request) =>
+    readPlan(db, memberOf(request).id, request.params.id),
+  );
+
+  app.put('/api/plans/:id', { schema: { params, body: planFieldsSchema } }, (request) =>
+    savePlan(db, memberOf(request).id, request.params.id, request.body),
+  );
+
+  app.post('/api/plans/:id/cancel', { schema: { params } }, (request) =>
+    cancelPlan(db, memberOf(request).id, request.params.id),
+  );
+
+  app.put('/api/plans/:id/answer', { schema: { params, body: answerSchema } }, (request) =>
+    answerPlan(db, memberOf(request).id, request.params.id, request.body.status),
+  );
+}

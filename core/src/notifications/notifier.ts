@@ -1,0 +1,24 @@
+/** An invitation that waits on the server. It holds facts, so that each device words it in its own language. */
+export interface Invitation {
+  id: string;
+  planId: string;
+  title: string;
+  startsAt: number;
+  fromName: string;
+}
+
+export interface Message {
+  /** Sending an id again replaces its notification. */
+  id: string;
+  title: string;
+  body: string;
+  /** The app's page that a tap opens. */
+  path: string;
+}
+
+export interface Notifier {
+  /** Asks to show notifications, so call it from a tap. Resolves to whether they are allowed. */
+  register(): Promise<boolean>;
+  /** Resolves to false where no notification can be shown. */
+  send(userId: string, message: Message): Promise<boolean>;
+}

@@ -1,0 +1,40 @@
+import { expect, test } from 'vitest';
+import { calendarEventOf, googleCalendarUrl } from './calendarEvent';
+import { attendingRoster, splitByTime } from './plan';
+
+test('the roster is those attending, with namesakes as two players', () => {
+  const people = ['invited', 'attending', 'maybe', 'attending', 'declined'].map((status, id) => ({
+    id: String(id),
+    displayName: 'Ken',
+    status,
+  }));
+  expect(attendingRoster({ people })).toEqual([
+    { id: '1', userId: '1', name: 'Ken', active: true },
+    { id: '3', userId: '3', name: 'Ken', active: true },
+  ]);
+});
+
+test('a plan under way is still upcoming', () => {
+  const [first, ended, underWay, next] = [0, 10, 15, 30].map((at) => ({ startsAt: at, endsAt: at + 10 }));
+  expect(splitByTime([next, first, underWay, ended], 20)).toEqual({
+    upcoming: [underWay, next],
+    past: [ended, first],
+  });
+});
+
+test('the Google Calendar link holds UTC times and keeps text as text', () => {
+  const event = calendarEventOf({
+    title: 'A&B=1 #2 + 練習',
+    startsAt: Date.parse('2031-03-09T01:30:00-05:00'),
+    endsAt: Date.parse('2031-03-09T03:30:00-04:00'),
+    venue: { name: 'East gym', address: '1 Main St' },
+    note: '<a href="x">50% & up</a>',
+  });
+  expect(Object.fromEntries(new URL(googleCalendarUrl(event)).searchParams)).toEqual({
+    action: 'TEMPLATE',
+    text: 'A&B=1 #2 + 練習',
+    dates: '20310309T063000Z/20310309T073000Z',
+    location: 'East gym, 1 Main St',
+    details: '&lt;a href="x"&gt;50% &amp; up&lt;/a&gt;',
+  });
+});

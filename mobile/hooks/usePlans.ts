@@ -1,0 +1,42 @@
+import type { Plan } from '@pickleball/core/schemas/plan';
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect } from 'react';
+import { errorCode } from '@/lib/apiErrors';
+import { usePlanQuery, usePlansQuery } from '@/slices/plansApi';
+import { restoreSeenPlans, selectSeenPlans } from '@/slices/seenPlansSlice';
+import { useAccount } from './useAccount';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+/** Fits `QueryStatus`. `data` comes from the device until the server answers. */
+export interface SeenQuery<Data> {
+  data: Data | undefined;
+  error?: unknown;
+  isFetching: boolean;
+  refetch(): unknown;
+}
+
+/** Others answer while a plan is on screen. */
+const KEPT_FRESH = { refetchOnMountOrArgChange: true, pollingInterval: 30_000 };
+
+function useSeenPlans(): Plan[] | undefined {
+  const dispatch = useAppDispatch();
+  const owner = useAppSelector((state) => state.owner);
+  useEffect(() => void dispatch(restoreSeenPlans()), [dispatch, owner]);
+  return useAppSelector(selectSeenPlans);
+}
+
+/** For members only. It reads again each time its screen comes back into view. */
+export function usePlans(): SeenQuery<Plan[]> {
+  const query = usePlansQuery(useIsFocused() ? undefined : skipToken, KEPT_FRESH);
+  return { ...query, data: useSeenPlans() };
+}
+
+export function usePlan(id: string | undefined): SeenQuery<Plan> {
+  const { isSignedIn } = useAccount();
+  const query = usePlanQuery(id !== undefined && isSignedIn ? { id } : skipToken, KEPT_FRESH);
+  const seen = useSeenPlans()?.find((plan) => plan.id === id);
+  // A link can name a plan too old for the list, which then drops it from those seen.
+  const data = errorCode(query.error) === 'not_found' || !isSignedIn ? undefined : (seen ?? query.currentData);
+  return { ...query, data };
+}

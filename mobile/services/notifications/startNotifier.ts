@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { AppState } from 'react-native';
+import { notifier } from '@/lib/notifier';
+import { selectToken } from '@/slices/accountSlice';
+import { listen } from '@/slices/listeners';
+import { selectIsOnline } from '@/slices/onlineSlice';
+import type { AppStore } from '@/store';
+import { announceInvitations } from './announceInvitations';
+
+const POLL_MS = 60_000;
+
+/** Announces a member's invitations from now on. Call it once, after the first screen is drawn. It asks for no permission. */
+export function startNotifier({ dispatch, getState }: AppStore): void {
+  let checks = Promise.resolve();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function checkNow(): Promise<void> {
+    clearTimeout(timer);
+    if (!selectToken(getState()) || AppState.currentState === 'background') return;
+    timer = setTimeout(check, POLL_MS);
+    await dispatch(announceInvitations());
+  }
+
+  /** One at a time, or two would announce the same invitation. One that fails leaves it to the next. */
+  function check(): void {
+    checks = checks.then(checkNow).catch(() => {});
+  }
+
+  check();
+  listen({
+    predicate: (_action, state, previous) =>
+      selectToken(state) !== selectToken(previous) || (selectIsOnline(state) && !selectIsOnline(previous)),
+    effect: check,
+  });
+  AppState.addEventListener('change', check);
+  void notifier.onOpen((userId, path) => userId === getState().owner && router.navigate(path));
+}

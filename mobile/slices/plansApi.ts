@@ -1,0 +1,64 @@
+import type { Answer, Plan, PlanFields } from '@pickleball/core/schemas/plan';
+import { errorCode } from '@/lib/apiErrors';
+import type { AppDispatch } from '@/store';
+import { baseApi } from './baseApi';
+import { changeSeenPlans } from './seenPlansSlice';
+
+interface Request<Result> {
+  queryFulfilled: Promise<{ data: Result }>;
+  dispatch: AppDispatch;
+}
+
+const planPath = (id: string): string => `/api/plans/${encodeURIComponent(id)}`;
+
+async function rememberPlan(
+  { id }: { id: string },
+  { queryFulfilled, dispatch }: Request<Plan>,
+): Promise<void> {
+  const others = (plans: Plan[]): Plan[] => plans.filter((plan) => plan.id !== id);
+  await queryFulfilled.then(
+    ({ data }) => dispatch(changeSeenPlans((plans) => [...others(plans), data])),
+    ({ error }) => (errorCode(error) === 'not_found' ? dispatch(changeSeenPlans(others)) : undefined),
+  );
+}
+
+async function rememberList(_none: void, { queryFulfilled, dispatch }: Request<Plan[]>): Promise<void> {
+  await queryFulfilled.then(
+    ({ data }) => dispatch(changeSeenPlans(() => data)),
+    () => {},
+  );
+}
+
+const reading = { providesTags: ['Plans'] } as const;
+const changing = { invalidatesTags: ['Plans'], onQueryStarted: rememberPlan } as const;
+
+export const plansApi = baseApi.enhanceEndpoints({ addTagTypes: ['Plans'] }).injectEndpoints({
+  endpoints: (build) => ({
+    plans: build.query<Plan[], void>({ ...reading, query: () => '/api/plans', onQueryStarted: rememberList }),
+    plan: build.query<Plan, { id: string }>({
+      ...reading,
+      query: ({ id }) => planPath(id),
+      onQueryStarted: rememberPlan,
+    }),
+    savePlan: build.mutation<Plan, PlanFields & { id: string }>({
+      ...changing,
+      query: ({ id, ...body }) => ({ url: planPath(id), method: 'PUT', body }),
+    }),
+    cancelPlan: build.mutation<Plan, { id: string }>({
+      ...changing,
+      query: ({ id }) => ({ url: `${planPath(id)}/cancel`, method: 'POST' }),
+    }),
+    answerPlan: build.mutation<Plan, { id: string; status: Answer }>({
+      ...changing,
+      query: ({ id, ...body }) => ({ url: `${planPath(id)}/answer`, method: 'PUT', body }),
+    }),
+  }),
+});
+
+export const {
+  usePlansQuery,
+  usePlanQuery,
+  useSavePlanMutation,
+  useCancelPlanMutation,
+  useAnswerPlanMutation,
+} = plansApi;

@@ -1,0 +1,66 @@
+import { and, asc, desc, eq, gt, inArray, lte, ne, type SQL } from 'drizzle-orm';
+import { PLAN_LIMITS, type Plan } from '@pickleball/core/schemas/plan';
+import type { Database } from '../db/database';
+import { notFound } from '../http/errors';
+import { notBlocked } from '../moderation/blocks';
+import { publicUserColumns } from '../users/profile';
+import { users } from '../users/tables';
+import { venues } from '../venues/tables';
+import { planInvites, plans } from './tables';
+
+/** For a join of plans and their invites. */
+export function isVisibleTo(viewerId: string): SQL | undefined {
+  return and(eq(planInvites.userId, viewerId), notBlocked(viewerId, plans.ownerId));
+}
+
+async function selectPlans(
+  db: Database,
+  viewerId: string,
+  { which, order = asc(plans.startsAt), limit }: { which: SQL; order?: SQL; limit: number },
+): Promise<Plan[]> {
+  const rows = await db
+    .select({ plan: plans, venue: { id: venues.id, name: venues.name, address: venues.address } })
+    .from(plans)
+    .innerJoin(planInvites, eq(planInvites.planId, plans.id))
+    .leftJoin(venues, eq(venues.id, plans.venueId))
+    .where(and(isVisibleTo(viewerId), which))
+    .orderBy(order, plans.id)
+    .limit(limit);
+  const people = new Map(rows.map(({ plan }): [string, Plan['people']] => [plan.id, []]));
+  const invites = await db
+    .select({ planId: planInvites.planId, ...publicUserColumns, status: planInvites.status })
+    .from(planInvites)
+    .innerJoin(users, eq(users.id, planInvites.userId))
+    .innerJoin(plans, eq(plans.id, planInvites.planId))
+    .where(inArray(planInvites.planId, [...people.keys()]))
+    .orderBy(ne(users.id, plans.ownerId), users.displayName, users.createdAt);
+  for (const { planId, ...person } of invites) people.get(planId)!.push(person);
+  return rows.map(({ plan: { venueId: _venueId, ...plan }, venue }) => ({
+    ...plan,
+    startsAt: plan.startsAt.getTime(),
+    endsAt: plan.endsAt.getTime(),
+    venue,
+    people: people.get(plan.id)!,
+  }));
+}
+
+/** The next plans, then the latest that have ended. */
+export async function listPlans(db: Database, viewerId: string): Promise<Plan[]> {
+  const now = new Date();
+  const halves = await Promise.all([
+    selectPlans(db, viewerId, { which: gt(plans.endsAt, now), limit: PLAN_LIMITS.upcomingListed }),
+    selectPlans(db, viewerId, {
+      which: lte(plans.endsAt, now),
+      order: desc(plans.startsAt),
+      limit: PLAN_LIMITS.pastListed,
+    }),
+  ]);
+  return halves.flat();
+}
+
+/** To anyone who may not see it, a plan does not exist. */
+export async function readPlan(db: Database, viewerId: string, id: string): Promise<Plan> {
+  const [plan] = await selectPlans(db, viewerId, { which: eq(plans.id, id), limit: 1 });
+  if (!plan) throw notFound('plan');
+  return plan;
+}
