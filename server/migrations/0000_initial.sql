@@ -69,6 +69,10 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_kind_target_id_reporter_id_pk" PRIMARY KEY("kind","target_id","reporter_id")
 );
 --> statement-breakpoint
+CREATE TABLE "notifications" (
+	"invite_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "invites" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"from_user" uuid NOT NULL,
@@ -83,6 +87,28 @@ CREATE TABLE "partnerships" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "partnerships_user_a_user_b_pk" PRIMARY KEY("user_a","user_b"),
 	CONSTRAINT "partnerships_order" CHECK ("partnerships"."user_a" < "partnerships"."user_b")
+);
+--> statement-breakpoint
+CREATE TABLE "plan_invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text DEFAULT 'invited' NOT NULL,
+	CONSTRAINT "plan_invites_planId_userId_unique" UNIQUE("plan_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"venue_id" uuid,
+	"place_text" text NOT NULL,
+	"note" text NOT NULL,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "plans_order" CHECK ("plans"."ends_at" > "plans"."starts_at")
 );
 --> statement-breakpoint
 CREATE TABLE "likes" (
@@ -212,10 +238,15 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_replay_slug_replays_slug_fk" FOREIGN KEY ("replay_slug") REFERENCES "public"."replays"("slug") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_invite_id_plan_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."plan_invites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_from_user_users_id_fk" FOREIGN KEY ("from_user") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_user_a_users_id_fk" FOREIGN KEY ("user_a") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_user_b_users_id_fk" FOREIGN KEY ("user_b") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_invites" ADD CONSTRAINT "plan_invites_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_invites" ADD CONSTRAINT "plan_invites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_slug_replays_slug_fk" FOREIGN KEY ("slug") REFERENCES "public"."replays"("slug") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replay_images" ADD CONSTRAINT "replay_images_slug_replays_slug_fk" FOREIGN KEY ("slug") REFERENCES "public"."replays"("slug") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -242,6 +273,9 @@ CREATE INDEX "reports_replay_slug_index" ON "reports" USING btree ("replay_slug"
 CREATE INDEX "invites_from_user_index" ON "invites" USING btree ("from_user");--> statement-breakpoint
 CREATE INDEX "invites_used_by_index" ON "invites" USING btree ("used_by");--> statement-breakpoint
 CREATE INDEX "partnerships_user_b_index" ON "partnerships" USING btree ("user_b");--> statement-breakpoint
+CREATE INDEX "plan_invites_user_id_index" ON "plan_invites" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "plans_owner_id_index" ON "plans" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "plans_venue_id_index" ON "plans" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "likes_user_id_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "replays_published_at_slug_index" ON "replays" USING btree ("published_at","slug") WHERE not "replays"."hidden" and "replays"."snapshot" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "synced_records_owner_id_sequence_index" ON "synced_records" USING btree ("owner_id","sequence");--> statement-breakpoint
