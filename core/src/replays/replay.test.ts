@@ -8,6 +8,7 @@ import { choreograph } from './choreography';
 import { commentaryOf, remarksBy } from './commentary';
 import { pacingOf } from './pacing';
 import { replayRallies } from './rallies';
+import { scriptOf } from './script';
 import { openSnapshot, resultOf, scoreLine, snapshotOf } from './snapshot';
 import { recordedMatch } from './testing/recordedMatches';
 
@@ -105,6 +106,14 @@ describe('choreography', () => {
       SEEDED,
     );
   });
+});
+
+test('a script cues every rally’s start and result, in order', () => {
+  const { scenes, cues, end } = scriptOf(DOUBLES, [...recordedMatch('AB').log, ...rallies('BA')]);
+  expect(cues).toEqual(cues.toSorted((a, b) => a - b));
+  expect(cues).toEqual(
+    expect.arrayContaining([end, ...scenes.flatMap(({ start, scoredAt }) => [start, scoredAt])]),
+  );
 });
 
 describe('a snapshot', () => {

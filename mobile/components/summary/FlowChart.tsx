@@ -35,12 +35,20 @@ function ticks(highest: number): number[] {
   return [...new Set([0, Math.round(highest / 2), highest])];
 }
 
+interface FlowChartProps {
+  points: FlowPoint[];
+  /** Stops the lines after this many rallies, and keeps the whole game's axes. */
+  upTo?: number;
+  theme: Theme;
+}
+
 /** One game's points against its rallies, to be placed in an `Svg` of the size `CHART`. */
-export function FlowChart({ points, theme }: { points: FlowPoint[]; theme: Theme }): ReactElement {
+export function FlowChart({ points, upTo = Infinity, theme }: FlowChartProps): ReactElement {
   const rallies = Math.max(1, points.at(-1)!.rally);
   const highest = Math.max(1, ...points.map(({ a, b }) => Math.max(a, b)));
   const x = (rally: number): number => PLOT.left + ((PLOT.right - PLOT.left) * rally) / rallies;
   const y = (score: number): number => PLOT.bottom - ((PLOT.bottom - PLOT.top) * score) / highest;
+  const drawn = points.filter(({ rally }) => rally <= upTo);
   const label = { fill: theme.muted, fontSize: 12, fontFamily: DRAWING_FONT };
   return (
     <G>
@@ -62,7 +70,7 @@ export function FlowChart({ points, theme }: { points: FlowPoint[]; theme: Theme
           key={team}
           team={team}
           theme={theme}
-          points={points.map(({ rally, a, b }) => `${x(rally)},${y(team === 0 ? a : b)}`).join(' ')}
+          points={drawn.map(({ rally, a, b }) => `${x(rally)},${y(team === 0 ? a : b)}`).join(' ')}
         />
       ))}
     </G>

@@ -12,7 +12,14 @@ import { useTheme } from '@/hooks/useTheme';
 import { teamNames, type Lineup } from '@/lib/matchText';
 import { CHART, FlowChart, TeamLine } from './FlowChart';
 
-export function FlowSection({ match, flow }: { match: Lineup; flow: GameFlow[] }): ReactElement {
+interface FlowSectionProps {
+  match: Lineup;
+  flow: GameFlow[];
+  /** For a replay: how many of the game's rallies have been shown. */
+  upTo?: number;
+}
+
+export function FlowSection({ match, flow, upTo = Infinity }: FlowSectionProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   return (
@@ -29,14 +36,14 @@ export function FlowSection({ match, flow }: { match: Lineup; flow: GameFlow[] }
           </Row>
         ))}
         {flow.map(({ gameIndex, points }) => {
-          const { a, b, rally } = points.at(-1)!;
+          const { a, b, rally } = points.findLast((point) => point.rally <= upTo)!;
           const title = `${t('score.game', { number: gameIndex + 1 })} · ${a}–${b} · ${t('summary.rallies')}: ${rally}`;
           return (
             <View key={gameIndex} accessible role="img" aria-label={title} testID="flow-chart">
               <AppText variant="label">{title}</AppText>
               <View style={{ aspectRatio: CHART.width / CHART.height }}>
                 <Svg width="100%" height="100%" viewBox={`0 0 ${CHART.width} ${CHART.height}`}>
-                  <FlowChart points={points} theme={theme} />
+                  <FlowChart points={points} upTo={upTo} theme={theme} />
                 </Svg>
               </View>
             </View>

@@ -1,3 +1,4 @@
+import { scoreLine } from '@pickleball/core/replays/snapshot';
 import type { Match } from '@pickleball/core/scoring/match';
 import { other, TEAMS } from '@pickleball/core/scoring/teams';
 import type { MatchState } from '@pickleball/core/scoring/types';
@@ -43,7 +44,7 @@ export function ShareResultSheet({
   const format = formatText(match.setup);
   const text = [
     `${teamNames(match, 0)} – ${teamNames(match, 1)}`,
-    games.map(({ a, b }) => `${a}–${b}`).join(', '),
+    scoreLine(games),
     outcome,
     retirement,
     format,

@@ -1,4 +1,5 @@
 import type { MatchStats, Tally } from '@pickleball/core/analysis/matchStats';
+import type { Match } from '@pickleball/core/scoring/match';
 import { byTeam } from '@pickleball/core/scoring/teams';
 import type { ByTeam } from '@pickleball/core/scoring/types';
 import type { ReactElement } from 'react';
@@ -8,11 +9,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { grow, Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { teamNames, type Lineup } from '@/lib/matchText';
+import { teamNames } from '@/lib/matchText';
 
 const tallyText = ({ won, played }: Tally): string => (played === 0 ? '–' : `${won}/${played}`);
 
-export function StatsSection({ match, stats }: { match: Lineup; stats: MatchStats }): ReactElement {
+export function StatsSection({ match, stats }: { match: Match; stats: MatchStats }): ReactElement {
   const { t } = useTranslation();
   const seconds = stats.durationMs === null ? null : Math.round(stats.durationMs / 1000);
   return (
@@ -29,6 +30,9 @@ export function StatsSection({ match, stats }: { match: Lineup; stats: MatchStat
         <StatRow name="longestRun" values={byTeam((team) => String(stats.longestRun[team]))} />
         <StatRow name="serve" values={byTeam((team) => tallyText(stats.serve[team]))} />
         <StatRow name="receive" values={byTeam((team) => tallyText(stats.receive[team]))} />
+        {(match.mode === 'analysis' || stats.thirdShotDrops.some(({ played }) => played > 0)) && (
+          <StatRow name="thirdShotDrops" values={byTeam((team) => tallyText(stats.thirdShotDrops[team]))} />
+        )}
         {seconds !== null && (
           <AppText variant="caption" muted centered testID="duration">
             {t('summary.duration', { minutes: Math.floor(seconds / 60), seconds: seconds % 60 })}
@@ -43,7 +47,7 @@ function StatRow({
   name,
   values,
 }: {
-  name: 'longestRun' | 'serve' | 'receive';
+  name: 'longestRun' | 'serve' | 'receive' | 'thirdShotDrops';
   values: ByTeam<string>;
 }): ReactElement {
   const { t } = useTranslation();

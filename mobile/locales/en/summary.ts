@@ -8,6 +8,7 @@ export const summary = {
   longestRun: 'Longest run',
   serve: 'Rallies won on serve',
   receive: 'Rallies won on receive',
+  thirdShotDrops: 'Third-shot drops made',
   duration: 'Duration: {{minutes}} min {{seconds}} s',
   comebacks: 'Comebacks',
   comeback: 'Won from {{deficit}} points down',

@@ -1,3 +1,41 @@
 import type { Strings } from '../types';
 
-export const replay: Strings<'replay'> = {};
+export const replay: Strings<'replay'> = {
+  title: 'Tayangan ulang',
+  play: 'Putar',
+  pause: 'Jeda',
+  rally: 'Reli',
+  rallyOf: 'Reli {{number}} dari {{total}}',
+  court: 'Pemain dan bola di lapangan',
+  commentary: 'Komentar',
+  noRalliesDetail: 'Catat satu reli untuk memutarnya di sini.',
+  say_dropMade: 'Third-shot drop oleh {{name}}',
+  say_dropFailed: 'Third-shot drop {{name}} tersangkut net',
+  say_dinks_other: '{{count}} dink',
+  say_winner: 'Winner oleh {{name}}',
+  say_out: 'Pukulan {{name}} keluar',
+  say_net: 'Pukulan {{name}} tersangkut net',
+  say_serviceFault: 'Fault servis oleh {{name}}',
+  say_doubleBounce: 'Pukulan {{name}} memantul dua kali',
+  say_kitchenFault: 'Fault kitchen oleh {{name}}',
+  publish: 'Terbitkan',
+  update: 'Perbarui',
+  published: 'Diterbitkan',
+  updated: 'Tayangan ulang diperbarui',
+  signInReason: 'Masuk untuk menerbitkan pertandingan ini dan membagikan tautannya.',
+  titleField: 'Judul',
+  privacy:
+    'Siapa pun bisa menontonnya lewat tautan atau feed. Mereka melihat judul dan nama tampilan Anda. Pemain tampil sebagai A1 sampai B2.',
+  shareLink: 'Bagikan tautan',
+  copyFailed: 'Gagal menyalin. Pilih tautan lalu salin sendiri.',
+  view: 'Lihat halaman publik',
+  unpublish: 'Batal terbitkan',
+  unpublishTitle: 'Batalkan penerbitan tayangan ulang ini?',
+  unpublishDetail:
+    'Tautannya tidak berlaku lagi dan sukanya dihapus. Pertandingan tetap ada di riwayat Anda.',
+  gone: 'Tayangan ulang ini tidak tersedia',
+  goneDetail: 'Sudah diturunkan, atau tautannya tidak lengkap.',
+  error_not_synced: 'Pertandingan gagal diunggah. Periksa koneksi lalu coba lagi.',
+  error_match_not_finished: 'Selesaikan pertandingan sebelum menerbitkannya.',
+  error_replay_hidden: 'Moderator menyembunyikan tayangan ulang ini. Tidak bisa diterbitkan lagi.',
+};

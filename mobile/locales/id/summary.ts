@@ -10,6 +10,7 @@ export const summary: Strings<'summary'> = {
   longestRun: 'Poin beruntun terpanjang',
   serve: 'Reli menang saat servis',
   receive: 'Reli menang saat menerima',
+  thirdShotDrops: 'Third-shot drop berhasil',
   duration: 'Durasi: {{minutes}} mnt {{seconds}} dtk',
   comebacks: 'Membalikkan keadaan',
   comeback: 'Menang setelah tertinggal {{deficit}} poin',

@@ -10,6 +10,7 @@ export const summary: Strings<'summary'> = {
   longestRun: '最多連続得点',
   serve: 'サーブ時のラリー獲得',
   receive: 'レシーブ時のラリー獲得',
+  thirdShotDrops: 'サードショットドロップ成功',
   duration: '試合時間：{{minutes}}分{{seconds}}秒',
   comebacks: '逆転勝ち',
   comeback: '{{deficit}}点差から逆転',

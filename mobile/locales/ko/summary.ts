@@ -10,6 +10,7 @@ export const summary: Strings<'summary'> = {
   longestRun: '최다 연속 득점',
   serve: '서브 시 랠리 승리',
   receive: '리시브 시 랠리 승리',
+  thirdShotDrops: '서드샷 드롭 성공',
   duration: '경기 시간: {{minutes}}분 {{seconds}}초',
   comebacks: '역전승',
   comeback: '{{deficit}}점 차에서 역전',

@@ -10,6 +10,7 @@ export const summary: Strings<'summary'> = {
   longestRun: 'แต้มต่อเนื่องสูงสุด',
   serve: 'ชนะแรลลี่เมื่อเสิร์ฟ',
   receive: 'ชนะแรลลี่เมื่อรับเสิร์ฟ',
+  thirdShotDrops: 'ดรอปลูกที่สามสำเร็จ',
   duration: 'ระยะเวลา: {{minutes}} นาที {{seconds}} วินาที',
   comebacks: 'การพลิกกลับมาชนะ',
   comeback: 'ชนะหลังตามอยู่ {{deficit}} แต้ม',

@@ -10,6 +10,7 @@ export const summary: Strings<'summary'> = {
   longestRun: '最长连续得分',
   serve: '发球回合获胜',
   receive: '接发球回合获胜',
+  thirdShotDrops: '第三拍吊球成功',
   duration: '时长：{{minutes}} 分 {{seconds}} 秒',
   comebacks: '逆转',
   comeback: '落后 {{deficit}} 分后获胜',

@@ -10,6 +10,7 @@ export const summary: Strings<'summary'> = {
   longestRun: '最長連續得分',
   serve: '發球回合獲勝',
   receive: '接發球回合獲勝',
+  thirdShotDrops: '第三拍吊球成功',
   duration: '時間：{{minutes}} 分 {{seconds}} 秒',
   comebacks: '逆轉',
   comeback: '落後 {{deficit}} 分後獲勝',

@@ -1,0 +1,100 @@
+import { recordedMatch } from '@pickleball/core/replays/testing/recordedMatches';
+import { publishMatch } from '../server/src/replays/testing/publishMatch';
+import { expectAccessible } from './support/accessibility';
+import { completeSignIn, expect, test } from './support/members';
+import { openFeed, openStoredMatch, publishAs } from './support/replays';
+import { screenshot } from './support/screenshots';
+
+test.use({ viewport: { width: 360, height: 740 }, permissions: ['clipboard-read', 'clipboard-write'] });
+
+test('a guest signs in and publishes, a visitor watches and likes, and unpublishing ends it', async ({
+  page,
+  newDevice,
+}) => {
+  await openStoredMatch(page, recordedMatch('BBB' + 'A'.repeat(13)));
+  await page.getByTestId('open-publish').click();
+  const owner = await completeSignIn(page, 'Aiko');
+  await expect(page.getByTestId('publish-title')).toHaveValue('11–2');
+  await page.getByTestId('publish-title').fill('x'.repeat(61));
+  await page.getByTestId('publish').click();
+  await expect(page.getByText('Use at most 60 characters')).toBeVisible();
+  await page.getByTestId('publish-screen').getByTestId('back').click();
+  await page.getByTestId('dialog-cancel').click();
+
+  const title = '日曜の決勝 <b>&';
+  const link = await publishAs(page, title);
+  await expectAccessible(page);
+  await screenshot(page, 'publish');
+  for (const button of ['copy-replay', 'share-replay']) {
+    await page.evaluate(() => navigator.clipboard.writeText(''));
+    await page.getByTestId(button).click();
+    await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(link);
+  }
+
+  const visitor = await newDevice({ locale: 'ja-JP' });
+  await visitor.goto(link);
+  await expect(visitor.getByTestId('replay-title')).toHaveText(title);
+  await expect(visitor.getByTestId('replay-owner')).toHaveText('Aiko');
+  await expect(visitor.getByTestId('commentary')).toContainText(/[AB][12]のサードショットドロップ/);
+  await expect(visitor.getByTestId('report')).toBeVisible();
+  expect(await visitor.content()).not.toMatch(/Mika|Kenji|Somchai|Dewi/);
+  await expectAccessible(visitor);
+  await screenshot(visitor, 'replay-public-ja');
+  const image = await visitor.locator('meta[property="og:image"]').getAttribute('content');
+  expect((await visitor.request.get(image)).headers()['content-type']).toBe('image/png');
+
+  await visitor.getByTestId('like').click();
+  await completeSignIn(visitor, 'Fan');
+  await expect(visitor.getByTestId('like')).toBeChecked();
+  await expect(visitor.getByTestId('like-count')).toHaveText('1');
+  await expect
+    .poll(async () => (await owner.get(`/api/replays/${link.split('/').at(-1)}`)).body.likeCount)
+    .toBe(1);
+
+  await page.getByTestId('unpublish').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('replay-link')).toHaveCount(0);
+  await visitor.reload();
+  await expect(visitor.getByTestId('replay-gone')).toBeVisible();
+  expect((await visitor.request.get(image)).status()).toBe(404);
+  expect(await publishAs(page, 'Again')).not.toBe(link);
+});
+
+test('the feed pages, follows a like made on a replay, and says when it is offline', async ({
+  page,
+  server,
+}) => {
+  const long = await server.signIn('Somchai Tangjitpakdeewong-Lee');
+  const short = await server.signIn('김민준');
+  const match = () => recordedMatch('A'.repeat(11), { mode: 'score' });
+  for (let number = 1; number <= 20; number++) await publishMatch(short, `Match ${number}`, match());
+  await publishMatch(long, 'นัดชิงชนะเลิศวันอาทิตย์ที่สนามกลางแจ้งของสโมสรพิกเคิลบอล');
+
+  await openFeed(page);
+  const cards = page.getByTestId('feed-card');
+  await expect(cards.nth(1)).toContainText('Match 20');
+  await cards.first().getByTestId('like').click();
+  await completeSignIn(page, 'Fan');
+  await expect(cards.first().getByTestId('like')).toBeChecked();
+  await expectAccessible(page);
+  await screenshot(page, 'feed');
+
+  await cards.nth(1).getByTestId('open-entry').click();
+  await page.getByTestId('replay').getByTestId('like').click();
+  await page.getByTestId('replay').getByTestId('back').click();
+  await expect(cards.nth(1).getByTestId('like-count')).toHaveText('1');
+  await expect(async () => {
+    await cards.last().scrollIntoViewIfNeeded();
+    await expect(page.getByText('Match 1', { exact: true })).toBeAttached({ timeout: 500 });
+  }).toPass();
+
+  await page.context().setOffline(true);
+  const heart = cards.filter({ has: page.getByText('Match 1', { exact: true }) }).getByTestId('like');
+  await heart.click();
+  await expect(page.getByText('No connection to the server')).toBeVisible();
+  await expect(heart).not.toBeChecked();
+  await expect(page.getByTestId('offline-banner')).toHaveText("You're offline");
+  await expect(page.getByTestId('offline-banner')).toBeInViewport();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await screenshot(page, 'feed-offline-dark');
+});

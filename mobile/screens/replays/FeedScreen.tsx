@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { FeedCard } from '@/components/feed/FeedCard';
+import { QueryStatus } from '@/components/network/QueryStatus';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { pageContent, Screen } from '@/components/ui/Screen';
+import { SPACE } from '@/constants/theme';
+import { useOnline } from '@/hooks/useOnline';
+import { useFeedInfiniteQuery } from '@/slices/replaysApi';
+
+export function FeedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const query = useFeedInfiniteQuery();
+  const { data, refetch, fetchNextPage, hasNextPage, isFetching, isError } = query;
+
+  const refresh = (
+    <IconButton
+      icon="refresh"
+      label={t('feed.refresh')}
+      disabled={isFetching}
+      onPress={() => void refetch()}
+      testID="refresh-feed"
+    />
+  );
+  const empty = (
+    <EmptyState icon="play" title={t('feed.empty')} detail={t('feed.emptyDetail')} testID="feed-empty" />
+  );
+  const more = (
+    <Button
+      variant="outline"
+      label={t('feed.more')}
+      busy={isFetching}
+      onPress={() => void fetchNextPage()}
+      testID="feed-more"
+    />
+  );
+  return (
+    <Screen title={t('feed.title')} actions={refresh} scroll={false} testID="feed">
+      {/* Outside the list, so that it stays in view however far that is scrolled. */}
+      <View style={[pageContent, data && (isOnline && !isError ? styles.noStatus : styles.status)]}>
+        <QueryStatus query={query} />
+      </View>
+      {data && (
+        <FlatList
+          data={data.pages.flatMap(({ entries }) => entries)}
+          keyExtractor={({ slug }) => slug}
+          renderItem={({ item }) => <FeedCard entry={item} />}
+          contentContainerStyle={[pageContent, { gap: SPACE.m }]}
+          ListEmptyComponent={empty}
+          ListFooterComponent={hasNextPage ? more : null}
+          // After a failure it waits for the button, or it would ask again without end.
+          onEndReached={() => hasNextPage && !isFetching && !isError && void fetchNextPage()}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 0, paddingVertical: SPACE.s, gap: SPACE.s },
+  noStatus: { display: 'none' },
+});

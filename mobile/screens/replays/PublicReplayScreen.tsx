@@ -1,0 +1,64 @@
+import { openSnapshot } from '@pickleball/core/replays/snapshot';
+import { replayPath } from '@pickleball/core/schemas/replay';
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Byline } from '@/components/feed/Byline';
+import { ReportButton } from '@/components/moderation/ReportButton';
+import { OfflineBanner } from '@/components/network/OfflineBanner';
+import { QueryStatus } from '@/components/network/QueryStatus';
+import { LazyReplayPlayer } from '@/components/replay/LazyReplayPlayer';
+import { shareReplayLink } from '@/components/replay/shareReplay';
+import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { errorCode } from '@/lib/apiErrors';
+import { usePublicLink } from '@/slices/configApi';
+import { usePublicReplayQuery } from '@/slices/replaysApi';
+
+export function PublicReplayScreen({ slug }: { slug: string }): ReactElement {
+  const { t } = useTranslation();
+  const publicLink = usePublicLink();
+  const query = usePublicReplayQuery(slug);
+  const replay = query.data;
+  const snapshot = replay?.snapshot;
+  const match = useMemo(() => snapshot && openSnapshot(snapshot), [snapshot]);
+  const isGone = ['not_found', 'invalid_request'].includes(errorCode(query.error));
+  const header = { title: t('replay.title'), backTo: '/feed' } as const;
+
+  if (isGone || !replay || !match)
+    return (
+      <Screen {...header}>
+        {isGone ? (
+          <EmptyState
+            icon="eye-off"
+            title={t('replay.gone')}
+            detail={t('replay.goneDetail')}
+            action={{ label: t('feed.title'), onPress: () => router.dismissTo('/feed') }}
+            testID="replay-gone"
+          />
+        ) : (
+          <QueryStatus query={query} />
+        )}
+      </Screen>
+    );
+
+  const share = (
+    <IconButton
+      icon="share-outline"
+      label={t('replay.shareLink')}
+      onPress={() => void shareReplayLink(publicLink(replayPath(slug)))}
+      testID="share-replay"
+    />
+  );
+  return (
+    <LazyReplayPlayer match={match} header={{ ...header, actions: share }}>
+      <OfflineBanner />
+      <AppText variant="heading" role="heading" userText testID="replay-title">
+        {replay.title}
+      </AppText>
+      <Byline entry={replay}>{!replay.isOwn && <ReportButton kind="replay" id={slug} />}</Byline>
+    </LazyReplayPlayer>
+  );
+}

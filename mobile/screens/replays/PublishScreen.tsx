@@ -1,0 +1,162 @@
+import { resultOf, scoreLine } from '@pickleball/core/replays/snapshot';
+import { LIMITS } from '@pickleball/core/schemas/limits';
+import { publishSchema, type Publication, type PublishRequest } from '@pickleball/core/schemas/replay';
+import { cleanLine } from '@pickleball/core/schemas/text';
+import type { Match } from '@pickleball/core/scoring/match';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SignInGate } from '@/components/account/SignInGate';
+import { QueryStatus } from '@/components/network/QueryStatus';
+import { UnopenedRecord } from '@/components/records/UnopenedRecord';
+import { PublishedCard } from '@/components/replay/PublishedCard';
+import { ResultPreview } from '@/components/replay/ResultPreview';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { HeaderProps } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { grow } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { useRecord } from '@/hooks/useRecord';
+import { useRequireSignIn } from '@/hooks/useRequireSignIn';
+import { errorMessage } from '@/lib/apiErrors';
+import { showSuccess } from '@/lib/toast';
+import { matches } from '@/slices/matchesSlice';
+import { usePublicationQuery, useSetPublicationMutation } from '@/slices/replaysApi';
+
+export function PublishScreen({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const opened = useRecord(matches, id);
+  const header: HeaderProps = { title: t('replay.publish'), backTo: `/match/${id}` };
+  return (
+    <SignInGate screen={header} icon="globe-outline" reason={t('replay.signInReason')}>
+      {opened?.status === 'ready' ? (
+        <MatchPublication match={opened.record} header={header} />
+      ) : (
+        <UnopenedRecord status={opened?.status} />
+      )}
+    </SignInGate>
+  );
+}
+
+interface PublicationProps {
+  match: Match;
+  header: HeaderProps;
+}
+
+function MatchPublication({ match, header }: PublicationProps): ReactElement {
+  const { t } = useTranslation();
+  const query = usePublicationQuery(match.id);
+  const status = <QueryStatus query={query} rows={2} />;
+  if (query.data && query.data.status !== 'hidden')
+    return <PublishForm match={match} header={header} publication={query.data} status={status} />;
+  return (
+    <Screen {...header}>
+      {status}
+      {query.data && (
+        <EmptyState icon="eye-off" title={t('replay.error_replay_hidden')} testID="replay-hidden" />
+      )}
+    </Screen>
+  );
+}
+
+function PublishForm({
+  match,
+  header,
+  publication,
+  status,
+}: PublicationProps & { publication: Publication; status: ReactElement }): ReactElement {
+  const { t } = useTranslation();
+  const requireSignIn = useRequireSignIn();
+  const [setPublication, { isLoading, error, originalArgs }] = useSetPublicationMutation();
+  const result = resultOf(match);
+  const published = publication.status === 'published' ? publication : undefined;
+  const [offeredTitle] = useState(published?.title ?? scoreLine(result.games));
+  const [title, setTitle] = useState(offeredTitle);
+  const [savedTitle, setSavedTitle] = useState(offeredTitle);
+  const [titleError, setTitleError] = useState<string>();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function send(body?: PublishRequest): void {
+    requireSignIn(async () => {
+      const { data } = await setPublication({ matchId: match.id, body });
+      if (data?.status !== 'published') return;
+      setSavedTitle(data.title);
+      if (published) showSuccess(t('replay.updated'));
+    });
+  }
+
+  function publish(): void {
+    const { data: body } = publishSchema.safeParse({ title });
+    const problem = cleanLine(title)
+      ? t('common.tooLong', { limit: LIMITS.titleLength })
+      : t('common.required');
+    setTitleError(body ? undefined : problem);
+    if (body) send(body);
+  }
+
+  const footer = (
+    <>
+      {published && (
+        <Button
+          variant="danger"
+          label={t('replay.unpublish')}
+          disabled={isLoading}
+          onPress={() => setIsConfirming(true)}
+          large
+          style={grow}
+          testID="unpublish"
+        />
+      )}
+      <Button
+        variant={published ? 'outline' : 'filled'}
+        label={t(published ? 'replay.update' : 'replay.publish')}
+        busy={isLoading && originalArgs?.body !== undefined}
+        disabled={isLoading}
+        onPress={publish}
+        large
+        style={grow}
+        testID="publish"
+      />
+    </>
+  );
+  return (
+    <Screen {...header} footer={footer} testID="publish-screen">
+      {status}
+      {error !== undefined && (
+        <Notice tone="error" text={errorMessage(error, 'replay')} testID="publish-error" />
+      )}
+      {published && <PublishedCard slug={published.slug} url={published.url} />}
+      <TextField
+        label={t('replay.titleField')}
+        defaultValue={offeredTitle}
+        onChangeText={setTitle}
+        error={titleError}
+        selectTextOnFocus
+        testID="publish-title"
+      />
+      <Card>
+        <ResultPreview result={result} />
+      </Card>
+      <AppText muted>{t('replay.privacy')}</AppText>
+      <DiscardGuard hasEntries={cleanLine(title) !== savedTitle} />
+      {isConfirming && (
+        <ConfirmDialog
+          destructive
+          title={t('replay.unpublishTitle')}
+          detail={t('replay.unpublishDetail')}
+          confirmLabel={t('replay.unpublish')}
+          onCancel={() => setIsConfirming(false)}
+          onConfirm={() => {
+            setIsConfirming(false);
+            send();
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import type {
+  FeedPage,
+  Likes,
+  Publication,
+  PublicReplay,
+  PublishRequest,
+} from '@pickleball/core/schemas/replay';
+import type { AppDispatch } from '@/store';
+import { baseApi } from './baseApi';
+import { syncRecordNow } from './syncActions';
+
+const publicationPath = (matchId: string): string => `/api/matches/${matchId}/replay`;
+
+// Nothing is kept once its screen closes, so a replay that was taken down does not reappear from the cache.
+export const replaysApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    feed: build.infiniteQuery<FeedPage, void, string>({
+      infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.next },
+      query: ({ pageParam }) => ({ url: '/api/feed', params: { after: pageParam || undefined } }),
+      keepUnusedDataFor: 0,
+    }),
+    publicReplay: build.query<PublicReplay, string>({
+      query: (slug) => `/api/replays/${encodeURIComponent(slug)}`,
+      keepUnusedDataFor: 0,
+    }),
+    setLike: build.mutation<Likes, { slug: string; liked: boolean }>({
+      query: ({ slug, liked }) => ({ url: `/api/replays/${slug}/like`, method: liked ? 'PUT' : 'DELETE' }),
+      onQueryStarted: ({ slug }, { dispatch, queryFulfilled }): Promise<void> =>
+        queryFulfilled.then(({ data }) => showLikes(dispatch, slug, data), leaveToCaller),
+    }),
+    publication: build.query<Publication, string>({ query: publicationPath, keepUnusedDataFor: 0 }),
+    /** With no title, unpublishes. */
+    setPublication: build.mutation<Publication, { matchId: string; body?: PublishRequest }>({
+      queryFn: async ({ matchId, body }, { dispatch }, _options, send) => {
+        // The server publishes its own copy, which must be the one on show here.
+        if (body && !(await (dispatch as AppDispatch)(syncRecordNow('match', matchId))))
+          return { error: { status: 'CUSTOM_ERROR', error: 'not_synced' } };
+        const { data, error } = await send({
+          url: publicationPath(matchId),
+          method: body ? 'PUT' : 'DELETE',
+          body,
+        });
+        return error ? { error } : { data: data as Publication };
+      },
+      onQueryStarted: ({ matchId }, { dispatch, queryFulfilled }): Promise<void> =>
+        queryFulfilled.then(
+          ({ data }) => void dispatch(replaysApi.util.updateQueryData('publication', matchId, () => data)),
+          leaveToCaller,
+        ),
+    }),
+  }),
+});
+
+/** The screen that sent the request shows its failure. */
+function leaveToCaller(): void {}
+
+async function showLikes(dispatch: AppDispatch, slug: string, likes: Likes): Promise<void> {
+  const { updateQueryData, getRunningQueryThunk } = replaysApi.util;
+  const show = (): void => {
+    dispatch(updateQueryData('publicReplay', slug, (replay) => void Object.assign(replay, likes)));
+    dispatch(
+      updateQueryData('feed', undefined, ({ pages }) => {
+        const entry = pages.flatMap(({ entries }) => entries).find((each) => each.slug === slug);
+        if (entry) Object.assign(entry, likes);
+      }),
+    );
+  };
+  show();
+  // A read that set off before the like, as one does at sign-in, brings back the old count.
+  await Promise.all([
+    dispatch(getRunningQueryThunk('feed', undefined)),
+    dispatch(getRunningQueryThunk('publicReplay', slug)),
+  ]);
+  show();
+}
+
+export const {
+  useFeedInfiniteQuery,
+  usePublicReplayQuery,
+  useSetLikeMutation,
+  usePublicationQuery,
+  useSetPublicationMutation,
+} = replaysApi;
