@@ -1,10 +1,8 @@
-import { run } from './lib/run.mjs';
+import { run, runTogether } from './lib/run.mjs';
 import { setUp } from './lib/setUp.mjs';
 
 await setUp();
-run('prettier', ['--check', '.']);
-run('npm', ['run', 'lint']);
-run('npm', ['run', 'typecheck']);
+await runTogether(['prettier', '--check', '.'], ['npm', 'run', 'lint'], ['npm', 'run', 'typecheck']);
 run('vitest', ['run']);
 run('jest', [], { cwd: 'mobile' });
 run('node', ['scripts/e2e.mjs']);
