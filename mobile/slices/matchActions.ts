@@ -32,3 +32,7 @@ export function scoreRally(id: string, rally: Omit<RallyEvent, 'kind'>): AppThun
     return betweenGames || ending ? match : withEvent(match, { kind: 'rally', ...rally });
   });
 }
+
+export function switchToAnalysis(id: string): AppThunk {
+  return matches.update(id, (match) => ({ ...match, mode: 'analysis' }));
+}

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
@@ -9,6 +10,7 @@ import { filesIn, hashOf } from './stale.mjs';
 
 const OUTPUT = path.join(root, 'dist/web');
 const CACHE = path.join(root, '.cache/compressed');
+const QR_DECODER = 'zxing_reader.wasm';
 /** Browsers accept Brotli only over HTTPS or on localhost, so a club's LAN needs gzip too. */
 const COMPRESSORS = { br: promisify(zlib.brotliCompress), gz: promisify(zlib.gzip) };
 
@@ -29,13 +31,23 @@ async function writeIcons() {
       .toFile(path.join(OUTPUT, src));
 }
 
+/** expo-camera would fetch it from a CDN. It is resolved from its loader, whose version it must match. */
+function copyQrDecoder() {
+  const loader = createRequire(import.meta.url).resolve('barcode-detector');
+  fs.copyFileSync(
+    createRequire(loader).resolve(`zxing-wasm/reader/${QR_DECODER}`),
+    path.join(OUTPUT, QR_DECODER),
+  );
+}
+
 async function writeServiceWorker() {
   const { warnings } = await generateSW({
     swDest: path.join(OUTPUT, 'sw.js'),
     globDirectory: OUTPUT,
     globPatterns: ['**/*'],
     // The default ignores node_modules, which is in the path of every packaged font.
-    globIgnores: ['metadata.json'],
+    // The decoder is a megabyte that only a scanning assistant needs, and joining takes a connection anyway.
+    globIgnores: ['metadata.json', QR_DECODER],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
@@ -54,6 +66,7 @@ export async function buildWeb() {
   fs.rmSync(OUTPUT, { recursive: true, force: true });
   run('expo', ['export', '--platform', 'web', '--output-dir', '../dist/web'], { cwd: 'mobile' });
   await writeIcons();
+  copyQrDecoder();
   await writeServiceWorker();
   fs.mkdirSync(CACHE, { recursive: true });
   await Promise.all(

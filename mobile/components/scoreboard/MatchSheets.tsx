@@ -7,8 +7,9 @@ import { LineupSheet } from './LineupSheet';
 import { MenuSheet } from './MenuSheet';
 import { RallyLogSheet } from './RallyLogSheet';
 import { RenameSheet } from './RenameSheet';
+import { SwitchModeSheet } from './SwitchModeSheet';
 
-export type MatchSheet = 'menu' | 'lineup' | 'correct' | 'rename' | 'log' | 'endEarly';
+export type MatchSheet = 'menu' | 'lineup' | 'correct' | 'rename' | 'log' | 'endEarly' | 'invite';
 
 export interface MatchSheetProps {
   match: Match;
@@ -24,6 +25,8 @@ const SHEETS: Record<MatchSheet, (props: MatchSheetProps) => ReactElement> = {
   rename: RenameSheet,
   log: RallyLogSheet,
   endEarly: EndEarlySheet,
+  // The Analysis Court opens the invitation itself.
+  invite: SwitchModeSheet,
 };
 
 /** The match menu, or whichever of its sheets is open. */

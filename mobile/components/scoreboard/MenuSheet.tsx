@@ -34,6 +34,12 @@ export function MenuSheet({ match, state, onClose, onOpen }: MatchSheetProps): R
         testID="open-rename"
       />
       <MenuRow
+        icon="qr-code"
+        title={t('assistant.invite')}
+        onPress={() => onOpen('invite')}
+        testID="open-invite"
+      />
+      <MenuRow
         icon="flag"
         title={t('score.endEarly')}
         onPress={() => onOpen('endEarly')}

@@ -1,3 +1,25 @@
 import type { Strings } from '../types';
 
-export const analysis: Strings<'analysis'> = {};
+export const analysis: Strings<'analysis'> = {
+  mode: 'Mode',
+  mode_score: 'Skor',
+  mode_analysis: 'Analisis',
+  court: 'Lapangan. Ketuk tempat setiap pukulan.',
+  hint: 'Ketuk tiap pukulan. Ketuk dua kali tempat bola terakhir jatuh.',
+  stroke: 'Pukulan {{number}}: {{name}}',
+  strokeBounced: 'Pukulan {{number}}: {{name}}, memantul masuk',
+  bounce: 'Pantulan',
+  doubleBounce: 'Pantulan ganda',
+  kitchenFault: 'Fault kitchen',
+  notHitter: 'Bukan {{name}}',
+  undoShot: 'Urungkan pukulan',
+  undoRally: 'Urungkan reli',
+  ended_winner: 'Reli terakhir: winner',
+  ended_out: 'Reli terakhir: keluar',
+  ended_net: 'Reli terakhir: net',
+  ended_serviceFault: 'Reli terakhir: fault servis',
+  ended_doubleBounce: 'Reli terakhir: pantulan ganda',
+  ended_kitchenFault: 'Reli terakhir: fault kitchen',
+  shotLimit: 'Satu reli memuat paling banyak {{limit}} pukulan. Reli tetap bisa diakhiri.',
+  sizeLimit: 'Pertandingan ini mendekati batas {{megabytes}} MB. Reli dihitung tanpa pukulannya.',
+};

@@ -1,3 +1,25 @@
 import type { Strings } from '../types';
 
-export const analysis: Strings<'analysis'> = {};
+export const analysis: Strings<'analysis'> = {
+  mode: 'モード',
+  mode_score: 'スコア',
+  mode_analysis: '分析',
+  court: 'コート。打った位置をタップします。',
+  hint: '打点をタップ。最後の落下点はダブルタップ。',
+  stroke: '{{number}}打目：{{name}}',
+  strokeBounced: '{{number}}打目：{{name}}（バウンド）',
+  bounce: 'バウンド',
+  doubleBounce: 'ツーバウンド',
+  kitchenFault: 'キッチン\nフォルト',
+  notHitter: '{{name}}ではない',
+  undoShot: '1打戻す',
+  undoRally: 'ラリーを戻す',
+  ended_winner: '前のラリー：ウィナー',
+  ended_out: '前のラリー：アウト',
+  ended_net: '前のラリー：ネット',
+  ended_serviceFault: '前のラリー：サービスフォルト',
+  ended_doubleBounce: '前のラリー：ツーバウンド',
+  ended_kitchenFault: '前のラリー：キッチンフォルト',
+  shotLimit: '1ラリーに記録できるのは{{limit}}ショットまでです。ラリーの終了はできます。',
+  sizeLimit: 'この試合は上限の{{megabytes}} MBに近いため、ショットは保存せず得点のみ記録します。',
+};

@@ -1,3 +1,25 @@
 import type { Strings } from '../types';
 
-export const analysis: Strings<'analysis'> = {};
+export const analysis: Strings<'analysis'> = {
+  mode: '모드',
+  mode_score: '스코어',
+  mode_analysis: '분석',
+  court: '코트. 샷을 친 위치를 탭하세요.',
+  hint: '타점은 탭, 마지막 낙하 지점은 두 번 탭',
+  stroke: '{{number}}구: {{name}}',
+  strokeBounced: '{{number}}구: {{name}}, 바운드',
+  bounce: '바운드',
+  doubleBounce: '투 바운드',
+  kitchenFault: '키친 폴트',
+  notHitter: '{{name}} 아님',
+  undoShot: '샷 취소',
+  undoRally: '랠리 취소',
+  ended_winner: '직전 랠리: 위너',
+  ended_out: '직전 랠리: 아웃',
+  ended_net: '직전 랠리: 네트',
+  ended_serviceFault: '직전 랠리: 서브 폴트',
+  ended_doubleBounce: '직전 랠리: 투 바운드',
+  ended_kitchenFault: '직전 랠리: 키친 폴트',
+  shotLimit: '한 랠리에는 최대 {{limit}}샷까지 기록됩니다. 랠리 종료는 가능합니다.',
+  sizeLimit: '이 경기는 {{megabytes}} MB 한도에 가까워 샷 없이 점수만 기록합니다.',
+};

@@ -1,3 +1,25 @@
 import type { Strings } from '../types';
 
-export const analysis: Strings<'analysis'> = {};
+export const analysis: Strings<'analysis'> = {
+  mode: 'โหมด',
+  mode_score: 'นับคะแนน',
+  mode_analysis: 'วิเคราะห์',
+  court: 'สนาม แตะตำแหน่งที่ตีแต่ละช็อต',
+  hint: 'แตะจุดที่ตี แตะสองครั้งตรงจุดที่ลูกสุดท้ายตก',
+  stroke: 'ช็อตที่ {{number}}: {{name}}',
+  strokeBounced: 'ช็อตที่ {{number}}: {{name}} ลูกตกในสนาม',
+  bounce: 'จุดกระดอน',
+  doubleBounce: 'กระดอนสองครั้ง',
+  kitchenFault: 'ฟอลต์ในคิทเช่น',
+  notHitter: 'ไม่ใช่ {{name}}',
+  undoShot: 'เลิกทำช็อต',
+  undoRally: 'เลิกทำแรลลี่',
+  ended_winner: 'แรลลี่ล่าสุด: วินเนอร์',
+  ended_out: 'แรลลี่ล่าสุด: ออก',
+  ended_net: 'แรลลี่ล่าสุด: ติดเน็ต',
+  ended_serviceFault: 'แรลลี่ล่าสุด: เสิร์ฟเสีย',
+  ended_doubleBounce: 'แรลลี่ล่าสุด: กระดอนสองครั้ง',
+  ended_kitchenFault: 'แรลลี่ล่าสุด: ฟอลต์ในคิทเช่น',
+  shotLimit: 'หนึ่งแรลลี่บันทึกได้สูงสุด {{limit}} ช็อต แต่ยังจบแรลลี่ได้',
+  sizeLimit: 'แมตช์นี้ใกล้ถึงขีดจำกัด {{megabytes}} MB จะนับคะแนนโดยไม่บันทึกช็อต',
+};

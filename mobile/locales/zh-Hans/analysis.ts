@@ -1,3 +1,25 @@
 import type { Strings } from '../types';
 
-export const analysis: Strings<'analysis'> = {};
+export const analysis: Strings<'analysis'> = {
+  mode: '模式',
+  mode_score: '计分',
+  mode_analysis: '分析',
+  court: '球场。点按每次击球的位置。',
+  hint: '点按每次击球，双击最后的落点。',
+  stroke: '第 {{number}} 拍：{{name}}',
+  strokeBounced: '第 {{number}} 拍：{{name}}，已落地',
+  bounce: '落地弹起',
+  doubleBounce: '两次落地',
+  kitchenFault: '厨房区犯规',
+  notHitter: '不是 {{name}}',
+  undoShot: '撤销一拍',
+  undoRally: '撤销回合',
+  ended_winner: '上一回合：制胜球',
+  ended_out: '上一回合：出界',
+  ended_net: '上一回合：下网',
+  ended_serviceFault: '上一回合：发球失误',
+  ended_doubleBounce: '上一回合：两次落地',
+  ended_kitchenFault: '上一回合：厨房区犯规',
+  shotLimit: '每回合最多记录 {{limit}} 拍，仍可结束该回合。',
+  sizeLimit: '本场比赛已接近 {{megabytes}} MB 上限，将只计分，不保存击球。',
+};

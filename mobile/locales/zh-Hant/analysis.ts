@@ -1,3 +1,25 @@
 import type { Strings } from '../types';
 
-export const analysis: Strings<'analysis'> = {};
+export const analysis: Strings<'analysis'> = {
+  mode: '模式',
+  mode_score: '計分',
+  mode_analysis: '分析',
+  court: '球場。點按每次擊球的位置。',
+  hint: '點按每次擊球，點兩下最後的落點。',
+  stroke: '第 {{number}} 拍：{{name}}',
+  strokeBounced: '第 {{number}} 拍：{{name}}，已落地',
+  bounce: '落地彈起',
+  doubleBounce: '兩次落地',
+  kitchenFault: '廚房區犯規',
+  notHitter: '不是 {{name}}',
+  undoShot: '復原一拍',
+  undoRally: '復原回合',
+  ended_winner: '上一回合：致勝球',
+  ended_out: '上一回合：出界',
+  ended_net: '上一回合：掛網',
+  ended_serviceFault: '上一回合：發球失誤',
+  ended_doubleBounce: '上一回合：兩次落地',
+  ended_kitchenFault: '上一回合：廚房區犯規',
+  shotLimit: '每回合最多記錄 {{limit}} 拍，仍可結束該回合。',
+  sizeLimit: '本場比賽已接近 {{megabytes}} MB 上限，將只計分，不儲存擊球。',
+};

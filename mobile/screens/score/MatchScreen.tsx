@@ -1,9 +1,10 @@
 import type { Match } from '@pickleball/core/scoring/match';
 import { scoreMatch } from '@pickleball/core/scoring/scoreMatch';
-import { useMemo, type ReactElement } from 'react';
+import { Suspense, useMemo, useState, type ReactElement } from 'react';
 import { UnopenedRecord } from '@/components/records/UnopenedRecord';
 import { CourtsideMode } from '@/components/scoreboard/CourtsideMode';
 import { useRecord } from '@/hooks/useRecord';
+import { AnalysisMatch } from '@/screens/analysis/lazyScreens';
 import { matches } from '@/slices/matchesSlice';
 import { MatchSummaryScreen } from './MatchSummaryScreen';
 import { Scoreboard } from './Scoreboard';
@@ -20,12 +21,19 @@ export function MatchScreen({ id }: { id: string }): ReactElement {
 
 function OpenMatch({ match }: { match: Match }): ReactElement {
   const state = useMemo(() => scoreMatch(match.setup, match.log), [match.setup, match.log]);
+  // Only "Invite assistant" changes the mode, so a changed mode opens on the invitation.
+  const [firstMode] = useState(match.mode);
   return (
     <CourtsideMode match={match} state={state}>
       {state.ending ? (
         <MatchSummaryScreen match={match} state={state} />
       ) : (
-        <Scoreboard match={match} state={state} />
+        match.mode === 'score' && <Scoreboard match={match} state={state} />
+      )}
+      {match.mode === 'analysis' && (
+        <Suspense fallback={!state.ending && <UnopenedRecord status={undefined} />}>
+          <AnalysisMatch match={match} state={state} firstSheet={firstMode === 'score' ? 'invite' : null} />
+        </Suspense>
       )}
     </CourtsideMode>
   );

@@ -20,7 +20,8 @@ import { preferencesChanged } from '@/slices/preferencesSlice';
 export function NewMatchScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const lastSetup = useAppSelector(({ preferences }) => preferences.lastSetup);
+  const { lastSetup, lastMode } = useAppSelector(({ preferences }) => preferences);
+  const [mode, setMode] = useState(lastMode);
   const [setup, setSetup] = useState<MatchSetup>({ ...lastSetup, firstServingTeam: 0 });
   const form = usePlayerForm(setup.type, [], usePlayerSuggestions());
   const change = (changes: Partial<MatchSetup>): void => setSetup((current) => ({ ...current, ...changes }));
@@ -28,8 +29,8 @@ export function NewMatchScreen(): ReactElement {
   function start(): void {
     const players = form.submit();
     if (!players) return;
-    dispatch(preferencesChanged({ lastSetup: setup }));
-    router.replace(`/match/${dispatch(startMatch({ setup, mode: 'score', players }))}`);
+    dispatch(preferencesChanged({ lastSetup: setup, lastMode: mode }));
+    router.replace(`/match/${dispatch(startMatch({ setup, mode, players }))}`);
   }
 
   return (
@@ -69,6 +70,16 @@ export function NewMatchScreen(): ReactElement {
           value,
           label: t(`score.bestOf${value}`),
           testID: `games-${value}`,
+        }))}
+      />
+      <Segmented
+        label={t('analysis.mode')}
+        value={mode}
+        onChange={setMode}
+        options={(['score', 'analysis'] as const).map((value) => ({
+          value,
+          label: t(`analysis.mode_${value}`),
+          testID: `mode-${value}`,
         }))}
       />
       <Segmented

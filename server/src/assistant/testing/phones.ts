@@ -5,7 +5,7 @@ import { RELAY_PATH } from '@pickleball/core/schemas/assistant';
 
 export const newCode = () => codeFromBytes(randomBytes(RANDOM_BYTES_PER_CODE));
 
-export function nextEvent(socket, event: string): Promise<any> {
+export function nextEvent(socket, event: string) {
   return new Promise((resolve) => socket.once(event, resolve));
 }
 

@@ -1,0 +1,177 @@
+import { judgeRally } from '@pickleball/core/analysis/judgeRally';
+import { standingMarks, type Call, type Mark, type RallyMark } from '@pickleball/core/analysis/marks';
+import { serveOf, type Recording } from '@pickleball/core/analysis/recording';
+import { lastDecisionIndex } from '@pickleball/core/scoring/log';
+import { playerName, type Match } from '@pickleball/core/scoring/match';
+import { TEAMS } from '@pickleball/core/scoring/teams';
+import type { MatchState } from '@pickleball/core/scoring/types';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CourtTools } from '@/components/analysis/CourtTools';
+import { RallyCaption } from '@/components/analysis/RallyCaption';
+import { RallyCourt } from '@/components/analysis/RallyCourt';
+import { TeamTile } from '@/components/analysis/TeamTile';
+import { useCourtTaps } from '@/components/analysis/useCourtTaps';
+import { AssistantBadge } from '@/components/assistant/AssistantBadge';
+import { InviteSheet } from '@/components/assistant/InviteSheet';
+import type { Room } from '@/components/assistant/useRoom';
+import { boardLayout, GUTTER } from '@/components/scoreboard/boardLayout';
+import { CallBar } from '@/components/scoreboard/CallBar';
+import { GameResult } from '@/components/scoreboard/GameResult';
+import { MatchSheets, type MatchSheet } from '@/components/scoreboard/MatchSheets';
+import { ServeInfo } from '@/components/scoreboard/ServeInfo';
+import { StatusLine } from '@/components/scoreboard/StatusLine';
+import { grow, Row } from '@/components/ui/Row';
+import { MIN_TOUCH, SPACE } from '@/constants/theme';
+import { useAppDispatch } from '@/hooks/useStore';
+import { themedStyles } from '@/hooks/useTheme';
+import { newId } from '@/lib/ids';
+import { addMarks, forgetOldRecorders } from '@/slices/recorderSlice';
+
+interface AnalysisCourtProps {
+  match: Match;
+  state: MatchState;
+  rally: Recording['open'];
+  room: Room;
+  sheet: MatchSheet | null;
+  onSheetChange(sheet: MatchSheet | null): void;
+}
+
+export function AnalysisCourt({
+  match,
+  state,
+  rally,
+  room,
+  sheet,
+  onSheetChange,
+}: AnalysisCourtProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const layout = useMemo(() => boardLayout(width, height, insets), [width, height, insets]);
+  const { landscape } = layout;
+  useEffect(() => forgetOldRecorders(match.id), [match.id]);
+
+  const serve = serveOf(match.setup.type, state);
+  const play = judgeRally(serve, rally.marks);
+  const names = match.players.map((_, player) => playerName(match, player));
+  const stamp = <Fields,>(
+    fields: Fields,
+  ): { rallyId: string; mark: Fields & Pick<Mark, 'ts' | 'source'> } => ({
+    rallyId: rally.id,
+    mark: { ...fields, ts: Date.now(), source: 'recorder' },
+  });
+  const record = (mark: RallyMark): void => void dispatch(addMarks(match.id, [mark]));
+  const call = (fields: Call, takesBack?: string): void =>
+    record(stamp({ ...fields, id: newId(), takesBack }));
+  const taps = useCourtTaps(stamp, record);
+
+  const last = match.log[lastDecisionIndex(match.log)];
+  const lastReason = last?.kind === 'rally' && last.endReason !== 'tap' ? last.endReason : undefined;
+  const tiles = (
+    <View style={styles.tiles}>
+      {TEAMS.map((team) => (
+        <TeamTile
+          key={team}
+          match={match}
+          state={state}
+          team={team}
+          onPress={() => call({ kind: 'award', team })}
+        />
+      ))}
+    </View>
+  );
+  const serveInfo = (
+    <ServeInfo
+      name={playerName(match, state.serverPlayer)}
+      side={state.serveSide}
+      serverNumber={state.serverNumber}
+      scale={1}
+    />
+  );
+  // At a game's first rally the line would ask for a tap on the winner, which here is the exception.
+  const status = state.lastOutcome !== null && state.lastOutcome !== 'game' && (
+    <StatusLine match={match} state={state} scale={1} />
+  );
+
+  return (
+    <View
+      style={[
+        styles.page,
+        {
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom + GUTTER,
+          paddingLeft: insets.left + GUTTER,
+          paddingRight: insets.right + GUTTER,
+        },
+      ]}
+      testID="analysis-court"
+    >
+      <CallBar
+        matchId={match.id}
+        call={state.call}
+        layout={layout}
+        onOpenSheet={onSheetChange}
+        before={landscape && serveInfo}
+        after={landscape && status}
+      />
+      <View style={grow}>
+        {state.betweenGames ? (
+          <GameResult match={match} state={state} onChooseServers={() => onSheetChange('lineup')} />
+        ) : (
+          <>
+            {!landscape && tiles}
+            {!landscape && (
+              <Row style={styles.serve}>
+                {serveInfo}
+                {status}
+              </Row>
+            )}
+            <View style={styles.body}>
+              <View style={styles.court}>
+                {landscape && tiles}
+                <RallyCourt serve={serve} play={play} names={names} onTap={taps.onTap} />
+                <Row style={styles.caption}>
+                  <View style={grow}>
+                    <RallyCaption
+                      play={play}
+                      names={names}
+                      before={lastReason ? t(`analysis.ended_${lastReason}`) : t('analysis.hint')}
+                    />
+                  </View>
+                  <AssistantBadge room={room} onPress={() => onSheetChange('invite')} />
+                </Row>
+              </View>
+              <CourtTools
+                match={match}
+                play={play}
+                taps={taps}
+                lastMarkId={standingMarks(rally.marks).at(-1)?.id}
+                wide={landscape}
+                onCall={call}
+              />
+            </View>
+          </>
+        )}
+      </View>
+      {sheet === 'invite' ? (
+        <InviteSheet match={match} state={state} room={room} onClose={() => onSheetChange(null)} />
+      ) : (
+        sheet && <MatchSheets sheet={sheet} onChange={onSheetChange} match={match} state={state} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  page: { flex: 1, backgroundColor: theme.page, overflow: 'hidden' },
+  tiles: { height: 52, flexDirection: 'row', gap: GUTTER },
+  serve: { height: 52, justifyContent: 'space-between', paddingHorizontal: SPACE.xs },
+  body: { flex: 1, flexDirection: 'row', gap: GUTTER },
+  court: { flex: 1, minWidth: 0, gap: GUTTER },
+  caption: { height: MIN_TOUCH },
+}));

@@ -1,0 +1,21 @@
+import { parseCode } from '@pickleball/core/assistant/code';
+import type { ReactElement } from 'react';
+import { useAssisting } from '@/components/assistant/useAssisting';
+import { UnopenedRecord } from '@/components/records/UnopenedRecord';
+import { AssistantCourt } from './AssistantCourt';
+import { AssistantJoin } from './AssistantJoin';
+
+export function AssistScreen({ linkedCode }: { linkedCode: string | undefined }): ReactElement {
+  const assistant = useAssisting(parseCode(linkedCode ?? '') ?? undefined);
+  const { stage } = assistant;
+  if (stage.name === 'loading') return <UnopenedRecord status={undefined} />;
+  if (stage.name === 'linked') return <AssistantCourt assistant={assistant} link={stage.link} />;
+  return (
+    <AssistantJoin
+      linkedCode={linkedCode}
+      isJoining={stage.name === 'joining'}
+      refusal={stage.name === 'unlinked' ? stage.refusal : undefined}
+      onJoin={assistant.join}
+    />
+  );
+}
