@@ -14,6 +14,8 @@ export const WHOLE_WORLD: Viewport = { view: { ...WORLD, zoom: 0 }, centre: { la
 const REASONS = ['allVenues', 'lastSearch', 'userLocation', 'asked'] as const;
 type Reason = (typeof REASONS)[number];
 
+export type MapStart = Spot & { zoom: number };
+
 export interface MapCamera {
   focus: MapFocus | null;
   viewport: Viewport;
@@ -25,7 +27,7 @@ export interface MapCamera {
 }
 
 /** Opens at `start`, else at the user if they have allowed that before, else at the last search. */
-export function useMapCamera(start?: Spot & { zoom: number }): MapCamera {
+export function useMapCamera(start?: MapStart): MapCamera {
   const [focus, setFocus] = useState<(MapFocus & { reason: Reason }) | null>(
     start ? { serial: 0, area: areaAround(start), maxZoom: start.zoom, reason: 'asked' } : null,
   );

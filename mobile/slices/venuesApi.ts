@@ -62,6 +62,5 @@ export const {
   useSaveReviewMutation,
   useDeleteReviewMutation,
   useFavoritesQuery,
-  useSetFavoriteMutation,
   useRequestVenueMutation,
 } = venuesApi;

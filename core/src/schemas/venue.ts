@@ -69,17 +69,25 @@ export type Pin = { count: number; area: Area; venue: Venue | null };
 const inQuery = (schema: z.ZodNumber): z.ZodType<number, string> =>
   z.string().trim().min(1).transform(Number).pipe(schema);
 
+const zoomInQuery = inQuery(intBetween(0, MAX_ZOOM));
+
+/** Where a link opens a map. */
+export const mapStartSchema = z.object({
+  zoom: zoomInQuery,
+  lat: inQuery(latSchema),
+  lng: inQuery(lngSchema),
+});
+
 export const pinsQuerySchema = z.object({
-  zoom: inQuery(intBetween(0, MAX_ZOOM)),
+  zoom: zoomInQuery,
   south: inQuery(latSchema),
   north: inQuery(latSchema),
   west: inQuery(lngSchema),
   east: inQuery(lngSchema),
 });
 
-export const searchTextSchema = lineSchema(0, VENUE_LIMITS.searchLength);
 export const venueListQuerySchema = z.object({
-  q: searchTextSchema.default(''),
+  q: lineSchema(0, VENUE_LIMITS.searchLength).default(''),
   lat: inQuery(latSchema).default(0),
   lng: inQuery(lngSchema).default(0),
 });
@@ -109,8 +117,7 @@ export type VenueDetail = Venue & {
   ownReview: ReviewFields | 'hidden' | null;
 };
 
-export const VENUE_REQUEST_STATUSES = ['pending', 'approved', 'rejected'] as const;
-export type VenueRequestStatus = (typeof VENUE_REQUEST_STATUSES)[number];
+export type VenueRequestStatus = 'pending' | 'approved' | 'rejected';
 
 /** The device chooses the id, so that a retry makes no second request. */
 export const venueRequestSchema = venueFieldsSchema

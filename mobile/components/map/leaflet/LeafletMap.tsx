@@ -1,6 +1,5 @@
 'use dom';
 
-import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { createMap, type CourtMap } from './createMap';
 import { mapStyle } from './mapStyle';

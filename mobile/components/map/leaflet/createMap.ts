@@ -8,7 +8,8 @@ const WORLD_BOUNDS: [number, number][] = [
   [-85.06, -180],
   [85.06, 180],
 ];
-const FOCUS_MARGIN = 44;
+/** Keeps fitted pins whole, and clear of the buttons in the corners. */
+const FOCUS_MARGIN = { x: 76, y: 48 };
 
 type Events = Pick<LeafletMapProps, 'onMove' | 'onMarkerPress' | 'onStreets'>;
 
@@ -67,13 +68,13 @@ export function createMap(element: HTMLElement, events: Events): CourtMap {
     if (!waitingFocus) return;
     const { area, maxZoom } = waitingFocus;
     waitingFocus = null;
-    const margin = Math.min(FOCUS_MARGIN, element.clientHeight / 4);
+    const margin = Math.min(FOCUS_MARGIN.y, element.clientHeight / 4);
     map.fitBounds(
       [
         [area.south, area.west],
         [area.north, area.east],
       ],
-      { maxZoom, padding: [margin, margin], animate: false },
+      { maxZoom, padding: [FOCUS_MARGIN.x, margin], animate: false },
     );
   }
   const resizes = new ResizeObserver(layOut);

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Row } from '@/components/ui/Row';
+import { SheetTitle, type SheetProps } from '@/components/ui/SheetTitle';
+import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+
+/** A sheet that fills the screen and cannot be dragged, for content that takes drags itself. */
+export function FullSheet({
+  children,
+  footer,
+  testID,
+  ...title
+}: SheetProps & { footer?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={title.onClose}
+      aria-label={title.title}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
+        <View
+          style={[
+            styles.page,
+            { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right },
+          ]}
+        >
+          <View style={styles.bar}>
+            <SheetTitle {...title} />
+          </View>
+          {children}
+          {Boolean(footer) && <Row style={[styles.bar, styles.footer]}>{footer}</Row>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  page: { flex: 1, backgroundColor: theme.page },
+  bar: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+  },
+  footer: { justifyContent: 'space-between' },
+}));

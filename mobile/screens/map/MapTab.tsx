@@ -1,0 +1,58 @@
+import type { Venue } from '@pickleball/core/schemas/venue';
+import { useIsFocused } from '@react-navigation/native';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { VenueBrowser } from '@/components/map/VenueBrowser';
+import { VenueSheet } from '@/components/map/VenueSheet';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { useMapCamera } from '@/hooks/useMapCamera';
+
+export function MapTab(): ReactElement {
+  const { t } = useTranslation();
+  const camera = useMapCamera();
+  // The open venue is in the address, so its sheet is back after a reload, a sign-in or a review.
+  const { venue: venueId } = useLocalSearchParams<{ venue?: string }>();
+  const [chosen, setChosen] = useState<Venue>();
+  // A sheet would cover the screens that it opens.
+  const isFocused = useIsFocused();
+
+  function open(venue: Venue): void {
+    setChosen(venue);
+    router.setParams({ venue: venue.id });
+  }
+
+  const { centre, view } = camera.viewport;
+  const request = {
+    label: t('map.requestVenue'),
+    icon: 'add-circle-outline',
+    onPress: () => router.push({ pathname: '/venue/request', params: { ...centre, zoom: view.zoom } }),
+  } as const;
+
+  return (
+    <Screen
+      tab
+      title={t('common.tab_map')}
+      scroll={false}
+      actions={<IconButton {...request} testID="request-venue" />}
+    >
+      <VenueBrowser
+        camera={camera}
+        selectedId={chosen?.id}
+        onSelect={open}
+        footer={<Button variant="soft" {...request} testID="request-venue-from-list" />}
+      />
+      {isFocused && venueId ? (
+        <VenueSheet
+          key={venueId}
+          venueId={venueId}
+          known={chosen?.id === venueId ? chosen : undefined}
+          footer={<Button variant="text" {...request} testID="request-venue-from-sheet" />}
+          onClose={() => router.setParams({ venue: undefined })}
+        />
+      ) : null}
+    </Screen>
+  );
+}
