@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MatchCard } from '@/components/match/MatchCard';
 import { NoMatches } from '@/components/match/NoMatches';
 import { ListStatus } from '@/components/records/ListStatus';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useRecentMatches } from '@/hooks/useRecentMatches';
@@ -21,6 +23,24 @@ export function ScoreTab(): ReactElement {
         large
         testID="new-match"
       />
+      <Row wrap>
+        <Button
+          variant="soft"
+          icon="albums"
+          label={t('feed.title')}
+          onPress={() => router.push('/feed')}
+          style={styles.shortcut}
+          testID="open-feed"
+        />
+        <Button
+          variant="soft"
+          icon="qr-code"
+          label={t('assistant.title')}
+          onPress={() => router.push('/assist')}
+          style={styles.shortcut}
+          testID="open-assist"
+        />
+      </Row>
       <ListStatus list={list} empty={<NoMatches />} />
       {live.length > 0 && (
         <Section title={t('score.inProgress')} testID="live-matches">
@@ -40,3 +60,5 @@ export function ScoreTab(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ shortcut: { flexGrow: 1 } });
