@@ -37,6 +37,7 @@ export function usePlan(id: string | undefined): SeenQuery<Plan> {
   const query = usePlanQuery(id !== undefined && isSignedIn ? { id } : skipToken, KEPT_FRESH);
   const seen = useSeenPlans()?.find((plan) => plan.id === id);
   // A link can name a plan too old for the list, which then drops it from those seen.
-  const data = errorCode(query.error) === 'not_found' || !isSignedIn ? undefined : (seen ?? query.currentData);
+  const data =
+    errorCode(query.error) === 'not_found' || !isSignedIn ? undefined : (seen ?? query.currentData);
   return { ...query, data };
 }

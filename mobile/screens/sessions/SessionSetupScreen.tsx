@@ -1,5 +1,6 @@
 import { roundCapacity } from '@pickleball/core/pairing/capacity';
 import type { RosterEntry } from '@pickleball/core/pairing/types';
+import { attendingRoster } from '@pickleball/core/plans/plan';
 import { sessionFormatSchema } from '@pickleball/core/schemas/session';
 import { completePairs } from '@pickleball/core/sessions/assignPairs';
 import { planSession, type SessionSetup } from '@pickleball/core/sessions/planSession';
@@ -8,6 +9,8 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormatChoices } from '@/components/match/FormatChoices';
+import { QueryStatus } from '@/components/network/QueryStatus';
+import { FromPlan } from '@/components/plans/FromPlan';
 import { AddPlayers } from '@/components/sessions/AddPlayers';
 import { CourtCount } from '@/components/sessions/CourtCount';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
@@ -22,31 +25,42 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
 import { SPACE } from '@/constants/theme';
+import { useAccount } from '@/hooks/useAccount';
+import { usePlan } from '@/hooks/usePlans';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { newId } from '@/lib/ids';
 import { sessions } from '@/slices/sessionsSlice';
 
 const SEED_RANGE = 2 ** 31;
 
-export function SessionSetupScreen(): ReactElement {
+type Choices = Omit<SessionSetup, 'roster' | 'planId'>;
+
+export function SessionSetupScreen({ initialPlanId }: { initialPlanId?: string }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { target, scoring } = useAppSelector(({ preferences }) => preferences.lastSetup);
-  const [setup, setSetup] = useState<SessionSetup>({
+  const [choices, setChoices] = useState<Choices>({
     format: 'rotating',
     courts: 2,
     mixGroups: false,
     target,
     scoring,
-    roster: [],
   });
+  const { isSignedIn } = useAccount();
+  const [planId, setPlanId] = useState(initialPlanId);
+  const planQuery = usePlan(planId);
+  const plan = planQuery.data;
+  // The roster follows the plan's answers until it is changed by hand.
+  const [changedRoster, setChangedRoster] = useState<RosterEntry[]>();
+  const roster = changedRoster ?? completePairs(plan ? attendingRoster(plan) : []);
+  const hasEntries = Boolean(changedRoster?.length);
+  const setup: SessionSetup = { ...choices, roster, planId: plan?.id };
   const [hasDraft, setHasDraft] = useState(false);
   const hasStarted = useRef(false);
-  const { roster, format, courts, mixGroups } = setup;
+  const { format, courts, mixGroups } = choices;
   const { courtsUsed, restingCount, canMixGroups } = roundCapacity(setup);
-  const change = (changes: Partial<SessionSetup>): void =>
-    setSetup((current) => ({ ...current, ...changes }));
-  const changeRoster = (players: RosterEntry[]): void => change({ roster: completePairs(players) });
+  const change = (changes: Partial<Choices>): void => setChoices((current) => ({ ...current, ...changes }));
+  const changeRoster = (players: RosterEntry[]): void => setChangedRoster(completePairs(players));
 
   function start(): void {
     if (hasStarted.current) return;
@@ -80,14 +94,24 @@ export function SessionSetupScreen(): ReactElement {
         </View>
       }
     >
+      {planId !== undefined && isSignedIn && <QueryStatus query={planQuery} feature="plans" rows={1} />}
+      <FromPlan
+        plan={plan}
+        hasEntries={hasEntries}
+        onPick={(id) => {
+          setPlanId(id);
+          setChangedRoster(undefined);
+        }}
+      />
+      <AddPlayers
+        onDraftChange={setHasDraft}
+        existing={roster.map(({ name }) => name)}
+        existingUserIds={roster.map(({ userId }) => userId)}
+        onAdd={(names, userId) =>
+          changeRoster([...roster, ...names.map((name) => ({ id: newId(), name, userId, active: true }))])
+        }
+      />
       <Section title={t('sessions.players', { number: roster.length })}>
-        <AddPlayers
-          onDraftChange={setHasDraft}
-          existing={roster.map(({ name }) => name)}
-          onAdd={(names) =>
-            changeRoster([...roster, ...names.map((name) => ({ id: newId(), name, active: true }))])
-          }
-        />
         <RosterChips
           roster={roster}
           onRemove={(removed) => changeRoster(roster.filter(({ id }) => id !== removed))}
@@ -123,7 +147,7 @@ export function SessionSetupScreen(): ReactElement {
         />
       )}
       <FormatChoices format={setup} onChange={change} />
-      <DiscardGuard hasEntries={roster.length > 0 || hasDraft} />
+      <DiscardGuard hasEntries={hasEntries || hasDraft} />
     </Screen>
   );
 }

@@ -98,15 +98,13 @@ test('at the limit of upcoming plans, one can be edited but none added', async (
   const { id, startsAt, endsAt } = await createPlan(owner);
   const row = { ownerId: owner.id, title: 'Weekly', placeText: '', note: '' };
   const times = { startsAt: new Date(startsAt), endsAt: new Date(endsAt) };
-  await server.db
-    .insert(plans)
-    .values(
-      Array.from({ length: PLAN_LIMITS.upcomingPerOwner - 1 }, () => ({
-        ...row,
-        ...times,
-        id: randomUUID(),
-      })),
-    );
+  await server.db.insert(plans).values(
+    Array.from({ length: PLAN_LIMITS.upcomingPerOwner - 1 }, () => ({
+      ...row,
+      ...times,
+      id: randomUUID(),
+    })),
+  );
   expect((await owner.put(`/api/plans/${id}`, planFields())).status).toBe(200);
   expect(refusal(await owner.put(`/api/plans/${randomUUID()}`, planFields()))).toBe('409 too_many_plans');
 });

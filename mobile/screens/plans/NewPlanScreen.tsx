@@ -1,0 +1,38 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SignInGate } from '@/components/account/SignInGate';
+import { PlanEditor } from '@/components/plans/PlanEditor';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { newDraft, type PlanDraft } from '@/hooks/usePlanForm';
+import { useVenueQuery } from '@/slices/venuesApi';
+
+export type NewPlanParams = { venueId?: string; invite?: string };
+
+export function NewPlanScreen({ venueId, invite }: NewPlanParams): ReactElement {
+  const { t } = useTranslation();
+  const header = { title: t('plans.newPlan'), backTo: '/plans' };
+  const [initial, setInitial] = useState<PlanDraft>();
+  // Settled once, so that reading the venue again never restarts the form.
+  const venue = useVenueQuery(venueId && !initial ? venueId : skipToken);
+  if (!initial && !venue.isFetching)
+    setInitial(newDraft({ venue: venue.data ?? null, inviteeIds: invite ? [invite] : [] }));
+
+  return (
+    <SignInGate icon="calendar" reason={t('plans.signInReason')} screen={header}>
+      {initial ? (
+        <PlanEditor
+          header={header}
+          initial={initial}
+          notice={Boolean(venueId) && !initial.venue && <Notice text={t('plans.venueNotLoaded')} />}
+        />
+      ) : (
+        <Screen {...header}>
+          <Skeleton />
+        </Screen>
+      )}
+    </SignInGate>
+  );
+}

@@ -1,0 +1,86 @@
+import type { Plan } from '@pickleball/core/schemas/plan';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryStatus } from '@/components/network/QueryStatus';
+import { AnswerChoice } from '@/components/plans/AnswerChoice';
+import { CalendarButtons } from '@/components/plans/CalendarButtons';
+import { CancelPlanButton } from '@/components/plans/CancelPlanButton';
+import { DetailLine, PlaceLine } from '@/components/plans/DetailLine';
+import { PeopleSection } from '@/components/plans/PeopleSection';
+import { WithPlan } from '@/components/plans/WithPlan';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { grow } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { useAccount } from '@/hooks/useAccount';
+import { formatSpan } from '@/lib/planText';
+
+function Details({ plan }: { plan: Plan }): ReactElement {
+  return (
+    <Card testID="plan-details">
+      <AppText variant="title" role="heading" userText>
+        {plan.title}
+      </AppText>
+      <DetailLine icon="time-outline" text={formatSpan(plan)} testID="plan-when" />
+      <PlaceLine plan={plan} />
+      {plan.note !== '' && <DetailLine icon="document-text-outline" text={plan.note} />}
+    </Card>
+  );
+}
+
+export function PlanScreen({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const header = { title: t('plans.plan'), backTo: '/plans' };
+  const canChange = (plan: Plan): boolean => !plan.cancelled && plan.ownerId === user?.id;
+  return (
+    <WithPlan id={id} header={header}>
+      {(plan, query) => (
+        <Screen
+          {...header}
+          testID="plan-screen"
+          actions={
+            canChange(plan) && (
+              <IconButton
+                icon="create-outline"
+                label={t('plans.editPlan')}
+                onPress={() => router.push(`/plan/${id}/edit`)}
+                testID="edit-plan"
+              />
+            )
+          }
+          footer={
+            !plan.cancelled && (
+              <Button
+                label={t('plans.startSession')}
+                icon="play"
+                onPress={() => router.push(`/session/new?planId=${id}`)}
+                large
+                style={grow}
+                testID="start-plan-session"
+              />
+            )
+          }
+        >
+          <QueryStatus query={query} feature="plans" />
+          {plan.cancelled && (
+            <Notice tone="error" text={t('plans.error_plan_cancelled')} testID="plan-cancelled" />
+          )}
+          <Details plan={plan} />
+          {!plan.cancelled && (
+            <>
+              <AnswerChoice plan={plan} />
+              <CalendarButtons plan={plan} />
+            </>
+          )}
+          <PeopleSection plan={plan} />
+          {canChange(plan) && <CancelPlanButton id={id} />}
+        </Screen>
+      )}
+    </WithPlan>
+  );
+}

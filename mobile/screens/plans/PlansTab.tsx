@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SignInGate } from '@/components/account/SignInGate';
+import { NotificationOffer } from '@/components/plans/NotificationOffer';
+import { PlanList } from '@/components/plans/PlanList';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+
+export function PlansTab(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen tab title={t('common.tab_plans')}>
+      <SignInGate icon="calendar" reason={t('plans.signInReason')}>
+        <Button
+          label={t('plans.newPlan')}
+          icon="add-circle"
+          onPress={() => router.push('/plan/new')}
+          large
+          testID="new-plan"
+        />
+        <NotificationOffer />
+        <PlanList onPress={({ id }) => router.push(`/plan/${id}`)} />
+      </SignInGate>
+    </Screen>
+  );
+}
