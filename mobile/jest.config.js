@@ -17,6 +17,7 @@ module.exports = {
     const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
     return {
       ...preset,
+      displayName: platform,
       rootDir: __dirname,
       testMatch: ['**/*.test.ts?(x)'],
       setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.js'],

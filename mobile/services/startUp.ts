@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 import { loadNumeralFont } from '@/lib/fonts';
-import { activateLanguage, deviceLanguage } from '@/lib/i18n';
+import { activateLanguage } from '@/lib/i18n';
 import { showError } from '@/lib/toast';
 import '@/slices/keepLiveResults';
 import { listen } from '@/slices/listeners';
-import { preferencesLoaded } from '@/slices/preferencesSlice';
+import { preferencesLoaded, selectLanguage } from '@/slices/preferencesSlice';
 import type { AppStore, RootState } from '@/store';
 import { followProfile } from './account/followProfile';
 import { restoreAccount } from './account/restoreAccount';
@@ -14,10 +14,8 @@ import { watchConnection } from './watchConnection';
 
 const MAX_WAIT_FOR_FILES_MS = 1500;
 
-function applyLanguage({ preferences }: RootState): Promise<void> {
-  return activateLanguage(preferences.language ?? deviceLanguage()).catch(() =>
-    showError(t('common.languageNotLoaded')),
-  );
+function applyLanguage(state: RootState): Promise<void> {
+  return activateLanguage(selectLanguage(state)).catch(() => showError(t('common.languageNotLoaded')));
 }
 
 listen({

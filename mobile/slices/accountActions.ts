@@ -1,6 +1,5 @@
 import type { Provider } from '@pickleball/core/schemas/account';
 import { t } from 'i18next';
-import { currentLanguage } from '@/lib/i18n';
 import type { Credential } from '@/lib/identity/types';
 import { showError } from '@/lib/toast';
 import { eraseAccount, writeAccount } from '@/services/account/accountStorage';
@@ -8,6 +7,7 @@ import { forgetAppleName, recallAppleName } from '@/services/account/appleName';
 import type { AppThunk } from '@/store';
 import { accountApi } from './accountApi';
 import { selectToken, signedIn, signedOut } from './accountSlice';
+import { selectLanguage } from './preferencesSlice';
 import { forgetOwner } from './syncActions';
 
 const { exchangeCredential, revokeToken, deleteAccount: deleteOnServer } = accountApi.endpoints;
@@ -15,10 +15,10 @@ const UNTRACKED = { track: false };
 
 /** Rejects with the request's failure. */
 export function signIn(provider: Provider, credential: Credential, nonce: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const isApple = provider === 'apple';
     const name = isApple ? ((await recallAppleName(credential)) ?? t('account.defaultName')) : undefined;
-    const request = { ...credential, provider, nonce, name, locale: currentLanguage() };
+    const request = { ...credential, provider, nonce, name, locale: selectLanguage(getState()) };
     const { user, token } = await dispatch(exchangeCredential.initiate(request, UNTRACKED)).unwrap();
     await Promise.all([writeAccount(user, token), isApple && forgetAppleName(credential)]).catch(() =>
       showError(t('account.notRemembered')),
@@ -28,8 +28,8 @@ export function signIn(provider: Provider, credential: Credential, nonce: string
 }
 
 const leaveAccount: AppThunk<Promise<void>> = async (dispatch) => {
-  await eraseAccount().catch(() => showError(t('common.settingNotSaved')));
   dispatch(signedOut());
+  await eraseAccount().catch(() => showError(t('common.settingNotSaved')));
 };
 
 /** Works offline. The token is then gone from the device, and the server lets it expire. */

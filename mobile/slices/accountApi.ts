@@ -6,16 +6,28 @@ import type {
   User,
 } from '@pickleball/core/schemas/account';
 import type { Dispatch } from '@reduxjs/toolkit';
+import type { FetchArgs } from '@reduxjs/toolkit/query';
 import { writeUser } from '@/services/account/accountStorage';
-import { userUpdated } from './accountSlice';
+import type { RootState } from '@/store';
+import { selectUser, userUpdated } from './accountSlice';
 import { baseApi } from './baseApi';
 
+interface Lifecycle {
+  dispatch: Dispatch;
+  getState(): unknown;
+  queryFulfilled: Promise<{ data: User }>;
+}
+
 async function keepUser(
-  _input: unknown,
-  { dispatch, queryFulfilled }: { dispatch: Dispatch; queryFulfilled: Promise<{ data: User }> },
+  change: ProfileChange | void,
+  { dispatch, getState, queryFulfilled }: Lifecycle,
 ): Promise<void> {
+  const shownUser = (): User | null => selectUser(getState() as RootState);
+  const before = shownUser();
   try {
     const { data } = await queryFulfilled;
+    // A read that a save overtook is out of date.
+    if (!change && shownUser() !== before) return;
     dispatch(userUpdated(data));
     await writeUser(data);
   } catch {
@@ -23,7 +35,7 @@ async function keepUser(
   }
 }
 
-const patchProfile = (body: ProfileChange) => ({ url: '/api/me', method: 'PATCH', body });
+const patchProfile = (body: ProfileChange): FetchArgs => ({ url: '/api/me', method: 'PATCH', body });
 const background = { background: true };
 
 export const accountApi = baseApi.injectEndpoints({

@@ -1,7 +1,8 @@
+import { GUEST } from '@pickleball/core/records/device';
 import type { Middleware } from '@reduxjs/toolkit';
 import { signedIn, signedOut } from './accountSlice';
 import { baseApi, refetchShownQueries } from './baseApi';
-import { GUEST, ownerChanged } from './ownerSlice';
+import { ownerChanged } from './ownerSlice';
 
 /** Swaps the records and empties the server cache before anything hears of another user. */
 export const followAccount: Middleware<object, { owner: string }> =

@@ -1,6 +1,5 @@
+import { GUEST } from '@pickleball/core/records/device';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
-export const GUEST = 'guest';
 
 /** Whose matches and sessions the device shows: a user's id, or the guest. */
 export const ownerSlice = createSlice({

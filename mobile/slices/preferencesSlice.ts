@@ -1,7 +1,10 @@
+import type { Language } from '@pickleball/core/schemas/language';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { t } from 'i18next';
+import { deviceLanguage } from '@/lib/i18n';
 import { showError } from '@/lib/toast';
 import { DEFAULT_PREFERENCES, writePreferences, type Preferences } from '@/services/preferenceStorage';
+import type { RootState } from '@/store';
 import { listen } from './listeners';
 
 export const preferencesSlice = createSlice({
@@ -17,6 +20,10 @@ export const preferencesSlice = createSlice({
 });
 
 export const { preferencesLoaded, preferencesChanged } = preferencesSlice.actions;
+
+export function selectLanguage({ preferences }: RootState): Language {
+  return preferences.language ?? deviceLanguage();
+}
 
 let lastWrite = Promise.resolve();
 

@@ -11,6 +11,8 @@ jest.mock(
 jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
   getRandomBytes: (count) => new Uint8Array(require('node:crypto').randomBytes(count)),
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (name, text) => require('node:crypto').createHash(name).update(text).digest('hex'),
 }));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),

@@ -3,9 +3,14 @@ import { NavigationContainer } from '@react-navigation/native';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { activateLanguage } from '@/lib/i18n';
 import { createStore } from '@/store';
+import { releaseStore } from './releaseStore';
+
+const stores = [];
+afterEach(() => Promise.all(stores.splice(0).map(releaseStore)));
 
 /** Renders a screen inside the app's real providers and store. */
 export async function renderScreen(screen, store = createStore()) {
+  stores.push(store);
   await activateLanguage('en');
   render(
     <AppProviders store={store}>

@@ -1,31 +1,36 @@
 import type { Language } from '@pickleball/core/schemas/language';
 import { AppState } from 'react-native';
-import { deviceLanguage } from '@/lib/i18n';
 import { accountApi } from '@/slices/accountApi';
 import { selectToken, selectUser } from '@/slices/accountSlice';
 import { listen } from '@/slices/listeners';
-import { preferencesChanged } from '@/slices/preferencesSlice';
+import { preferencesChanged, selectLanguage } from '@/slices/preferencesSlice';
 import type { AppStore, AppThunk, RootState } from '@/store';
 
 const { ownProfile, saveLanguage } = accountApi.endpoints;
 
-const languageOf = ({ preferences }: RootState): Language => preferences.language ?? deviceLanguage();
 const hasUnsavedLanguage = (state: RootState): boolean =>
   state.preferences.languageUnsavedFor === state.owner;
 
-/** Sends a language that the account lacks, or else fetches what changed on other devices. */
+const exchangeProfile: AppThunk<Promise<void>> = async (dispatch, getState) => {
+  if (!selectToken(getState())) return;
+  if (!hasUnsavedLanguage(getState())) {
+    await dispatch(ownProfile.initiate(undefined, { subscribe: false, forceRefetch: true }));
+    return;
+  }
+  const { data } = await dispatch(
+    saveLanguage.initiate({ locale: selectLanguage(getState()) }, { track: false }),
+  );
+  if (data?.locale === selectLanguage(getState())) dispatch(preferencesChanged({ languageUnsavedFor: null }));
+};
+
+let lastExchange = Promise.resolve();
+
+/**
+ * Sends a language that the account lacks, or else fetches what changed on other devices.
+ * One at a time, so that a slow answer cannot undo a later choice.
+ */
 export function refreshProfile(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    if (!selectToken(getState())) return;
-    if (!hasUnsavedLanguage(getState())) {
-      await dispatch(ownProfile.initiate(undefined, { subscribe: false, forceRefetch: true }));
-      return;
-    }
-    const { data } = await dispatch(
-      saveLanguage.initiate({ locale: languageOf(getState()) }, { track: false }),
-    );
-    if (data?.locale === languageOf(getState())) dispatch(preferencesChanged({ languageUnsavedFor: null }));
-  };
+  return (dispatch) => (lastExchange = lastExchange.then(() => dispatch(exchangeProfile)));
 }
 
 /** Null follows the device. It applies at once, and reaches the account when the server can be reached. */
@@ -43,7 +48,7 @@ export function followProfile({ dispatch, getState }: AppStore): void {
     effect: () => {
       const state = getState();
       const language = selectUser(state)?.locale;
-      if (language && language !== languageOf(state) && !hasUnsavedLanguage(state))
+      if (language && language !== selectLanguage(state) && !hasUnsavedLanguage(state))
         dispatch(preferencesChanged({ language }));
     },
   });
