@@ -61,6 +61,32 @@ test('a guest’s records move to the account, and undo and delete reach a secon
   await expect(laptop.getByTestId('record-missing')).toBeVisible();
 });
 
+test('a board that is only watched on a second browser follows it and changes nothing', async ({
+  page: phone,
+  newDevice,
+}) => {
+  const member = await signIn(phone, 'Mika');
+  await startSession(phone, ['Aki', 'Ben', 'Cho', 'Dao']);
+  const boardUrl = phone.url();
+  await phone.getByTestId('score-live').click();
+  await expectOnServer(member, [0]);
+  const laptop = await newDevice();
+  await signIn(laptop, member);
+  const uploads = [];
+  laptop.on('request', (request) => {
+    if (request.url().endsWith('/api/sync')) uploads.push(...request.postDataJSON().uploads);
+  });
+  await laptop.goto(boardUrl);
+  await expect(laptop.getByTestId('session-board')).toBeVisible();
+
+  await play(phone, 'A'.repeat(11));
+  await expectOnServer(member, [11]);
+  await bringToFront(laptop);
+  await expect(laptop.getByTestId('points')).toHaveText(['11', '0']);
+  await Promise.all([laptop.waitForResponse('**/api/sync'), bringToFront(laptop)]);
+  expect(uploads).toEqual([]);
+});
+
 for (const [clock, error, later] of [
   ['fast', HOUR_MS, 'laptop'],
   ['slow', -HOUR_MS, 'phone'],

@@ -35,7 +35,7 @@ export function useListedRecords<Value extends RecordBase, Summary extends Recor
         ...entries.flatMap(([, entry]) =>
           entry.status === 'ready' ? [records.kind.summarize(entry.record)] : [],
         ),
-      ].sort((a, b) => b.createdAt - a.createdAt || b.updatedAt - a.updatedAt),
+      ].sort((a, b) => b.createdAt - a.createdAt || Number(!b.copyOf) - Number(!a.copyOf)),
       damagedIds: [
         ...stored.damagedIds.filter(isCurrent),
         ...entries.flatMap(([id, entry]) => (entry.status === 'damaged' ? [id] : [])),

@@ -62,7 +62,8 @@ export function createSyncEngine(parts: EngineParts): SyncEngine {
   const changed = new Map<string, RecordReference>();
   const refusals = new Map<string, { updatedAt: number; refusal: Refusal }>();
   let obstacle: Obstacle | null = null;
-  let needsReview = true;
+  let reviewsAsked = 1;
+  let reviewsDone = 0;
   let hasLookedForFormerAccounts = false;
   let isStopped = false;
 
@@ -76,6 +77,7 @@ export function createSyncEngine(parts: EngineParts): SyncEngine {
   }
 
   async function review(): Promise<void> {
+    const asked = reviewsAsked;
     obstacle = null;
     await ledger.catchUp();
     for (const kind of Object.values(KINDS)) {
@@ -84,6 +86,7 @@ export function createSyncEngine(parts: EngineParts): SyncEngine {
         obstacle = 'storageFull';
       for (const id of await replica.findPending(kind.name)) noteChange({ kind: kind.name, id });
     }
+    reviewsDone = asked;
   }
 
   async function takeBatch(): Promise<Upload[]> {
@@ -156,39 +159,37 @@ export function createSyncEngine(parts: EngineParts): SyncEngine {
 
   /** One request. True if the server has more to say. */
   async function step(uploads: Upload[]): Promise<boolean> {
-    let progress = await ledger.readProgress();
-    if (!progress) {
-      const first = (progress = { deviceId: parts.newId(), cursor: 0, seen: 0 });
-      await inTurn(() => ledger.writeProgress(first));
-    }
+    const saved = await ledger.readProgress();
+    const progress = saved ?? { deviceId: parts.newId(), cursor: 0, seen: 0 };
+    if (!saved) await inTurn(() => ledger.writeProgress(progress));
     const { deviceId } = progress;
     const response = await exchange(progress, uploads);
     const { identity, cursor, latest } = response;
     if (isStopped) return false;
 
-    if (!hasLookedForFormerAccounts && (await settleFormerAccounts(identity))) return (needsReview = true);
     if (response.isRewound) {
       for (const kind of Object.values(KINDS)) await ledger.unacknowledgeAll(kind.name);
       await inTurn(() => ledger.writeProgress({ deviceId, identity, cursor: 0, seen: 0 }));
-      return (needsReview = true);
+    }
+    if (response.isRewound || (!hasLookedForFormerAccounts && (await settleFormerAccounts(identity)))) {
+      reviewsAsked++;
+      return true;
     }
     await takeIn(response);
     await inTurn(() => ledger.writeProgress({ deviceId, identity, cursor, seen: latest }));
     return cursor < latest;
   }
 
+  /** A change made during the last request waits for the next run, by when a burst of them has settled. */
   async function runToTheEnd(): Promise<void> {
-    for (let hasMore = true; !isStopped && (hasMore || changed.size > 0);) {
+    for (let hasMore = true; hasMore && !isStopped;) {
       let uploads: Upload[] = [];
-      let isReviewing = needsReview;
       try {
-        needsReview = false;
-        if (isReviewing) await review();
-        isReviewing = false;
+        if (reviewsDone < reviewsAsked) await review();
         uploads = await takeBatch();
-        if (!isStopped && (hasMore || uploads.length > 0)) hasMore = await step(uploads);
+        const isBatchPartial = changed.size > 0;
+        hasMore = !isStopped && ((await step(uploads)) || isBatchPartial);
       } catch (error) {
-        needsReview ||= isReviewing;
         uploads.forEach(noteChange);
         throw error;
       } finally {
@@ -200,7 +201,7 @@ export function createSyncEngine(parts: EngineParts): SyncEngine {
   return {
     noteChange,
     reviewAll() {
-      needsReview = true;
+      reviewsAsked++;
     },
     run: () => oneRunAtATime(runToTheEnd),
     async stateOf(reference, updatedAt) {

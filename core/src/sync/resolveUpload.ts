@@ -4,8 +4,8 @@ import { contentBytes, isTooLarge, nextVersionTime, openVersion, toVersion } fro
 /** How far ahead of the server a corrected clock may honestly be. */
 const CLOCK_TOLERANCE_MS = 5000;
 
-/** A device's latest upload of a record, by which its retries and stragglers are known. */
-export type LastUpload = [deviceId: string, base: number, updatedAt: number];
+/** A device's last upload of a record and the highest stamp it ever sent, by which retries and stragglers are known. */
+export type LastUpload = [deviceId: string, base: number, updatedAt: number, highest: number];
 
 /** A record as the server holds it. */
 export interface ServerRecord extends Version {
@@ -39,9 +39,12 @@ export function resolveUpload(
   deviceId: string,
   now: number,
 ): Resolution {
-  const time = upload.updatedAt > now + CLOCK_TOLERANCE_MS ? now : upload.updatedAt;
+  const isAhead = upload.updatedAt > now + CLOCK_TOLERANCE_MS;
+  const time = isAhead ? now : upload.updatedAt;
+  const [, lastBase = -1, lastTime = -1, highest = -1] =
+    stored?.lastUploads.find(([id]) => id === deviceId) ?? [];
   const lastUploads: LastUpload[] = [
-    [deviceId, base, upload.updatedAt],
+    [deviceId, base, upload.updatedAt, Math.max(highest, upload.updatedAt)],
     ...(stored?.lastUploads ?? []).filter(([id]) => id !== deviceId).slice(0, SYNC_LIMITS.devicesPerAccount),
   ];
   const taken: ServerRecord = {
@@ -53,9 +56,8 @@ export function resolveUpload(
   if (!stored) return { record: taken, isTaken: true };
 
   const isSame = JSON.stringify(upload.content) === JSON.stringify(stored.content);
-  const isRepeat = stored.lastUploads.some(
-    ([id, lastBase, lastTime]) => id === deviceId && base <= lastBase && upload.updatedAt <= lastTime,
-  );
+  // A straggler from before a fast clock was corrected has a later stamp than its successors.
+  const isRepeat = base <= lastBase && upload.updatedAt <= (isAhead && base < lastBase ? highest : lastTime);
   // After a restore, devices offer versions that they have not changed. An old one is only old.
   const isOutdated = upload.updatedAt === base && base <= stored.updatedAt;
   if (isRepeat || isOutdated) return { record: stored, isTaken: isSame };

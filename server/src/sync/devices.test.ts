@@ -141,6 +141,19 @@ test('a request that arrives after its successor changes nothing', async () => {
   await expectEverywhere([phone, laptop], ['A']);
 });
 
+test('so does one that was stamped before a fast clock was corrected', async () => {
+  const phone = simulateDevice(await server.signIn(), { clockError: HOUR_MS });
+  let deliverLate;
+  phone.network = (send) => ((deliverLate = send), Promise.reject(new Error('Timed out')));
+  const id = await phone.startMatch();
+  await phone.trySync();
+  await syncAll(phone);
+  await phone.play(id, 'A');
+  await phone.sync();
+  await deliverLate();
+  await expectEverywhere([phone], ['A']);
+});
+
 test('a rally scored while a request is in flight is neither lost nor called synced', async () => {
   const { phone, laptop, id } = await twoDevices('A');
   await phone.play(id, 'A');
