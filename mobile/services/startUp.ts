@@ -8,6 +8,7 @@ import { preferencesLoaded, selectLanguage } from '@/slices/preferencesSlice';
 import type { AppStore, RootState } from '@/store';
 import { followProfile } from './account/followProfile';
 import { restoreAccount } from './account/restoreAccount';
+import { startNotifier } from './notifications/startNotifier';
 import { DEFAULT_PREFERENCES, readPreferences } from './preferenceStorage';
 import { startSync } from './sync/startSync';
 import { watchConnection } from './watchConnection';
@@ -40,4 +41,5 @@ export function startBackgroundWork(store: AppStore): void {
   watchConnection(store);
   followProfile(store);
   startSync(store);
+  startNotifier(store);
 }

@@ -30,5 +30,6 @@ export const account = {
   error_too_large: 'That is too large to send.',
   error_rate_limited: 'Too many tries. Wait a minute and try again.',
   error_not_a_photo: 'That file could not be read as a photo. Choose a JPEG, PNG or WebP.',
+  error_media_unavailable: 'That photo is no longer available. Choose it again.',
   error_photo_too_large: 'Choose a photo of at most 15 MB and 50 megapixels.',
 } as const;

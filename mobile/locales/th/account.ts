@@ -29,5 +29,6 @@ export const account: Strings<'account'> = {
   error_too_large: 'ขนาดใหญ่เกินกว่าจะส่งได้',
   error_rate_limited: 'ทำรายการบ่อยเกินไป รอหนึ่งนาทีแล้วลองอีกครั้ง',
   error_not_a_photo: 'อ่านไฟล์นี้เป็นรูปภาพไม่ได้ เลือกไฟล์ JPEG, PNG หรือ WebP',
+  error_media_unavailable: 'รูปนี้ใช้ไม่ได้แล้ว โปรดเลือกใหม่',
   error_photo_too_large: 'เลือกรูปขนาดไม่เกิน 15 MB และ 50 ล้านพิกเซล',
 };
