@@ -65,7 +65,7 @@ test('the feed pages, follows a like made on a replay, and says when it is offli
   server,
 }) => {
   const long = await server.signIn('Somchai Tangjitpakdeewong-Lee');
-  const short = await server.signIn('김민준');
+  const short = await server.signIn('Dewi');
   const match = () => recordedMatch('A'.repeat(11), { mode: 'score' });
   for (let number = 1; number <= 20; number++) await publishMatch(short, `Match ${number}`, match());
   await publishMatch(long, 'นัดชิงชนะเลิศวันอาทิตย์ที่สนามกลางแจ้งของสโมสรพิกเคิลบอล');

@@ -88,8 +88,9 @@ test('a score-mode match replays its calls and flow, and the scrubber drags', as
   await page.getByTestId('replay-play').click();
   await expect(page.getByTestId('commentary')).toContainText('Match · B1 / B2');
   await expect(page.getByTestId('replay-play')).toBeVisible();
-  await expectAccessible(page);
+  await expect(page.getByTestId('replay-score')).toBeInViewport({ ratio: 1 });
   await screenshot(page, 'replay-score-dark');
+  await expectAccessible(page);
   await page.getByTestId('replay-play').click();
   await expect(scrubber).not.toHaveAttribute('aria-valuenow', '13');
 });

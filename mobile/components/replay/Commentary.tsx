@@ -2,7 +2,7 @@ import { remarksBy } from '@pickleball/core/replays/commentary';
 import type { Scene } from '@pickleball/core/replays/script';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { Lineup } from '@/lib/matchText';
@@ -31,7 +31,7 @@ export function Commentary({ match, scene, time, lines }: CommentaryProps): Reac
         testID="commentary"
       >
         {remarks.map((remark, index) => (
-          <AppText key={remark.kind} userText muted={index < remarks.length - 1} style={styles.line}>
+          <AppText key={remark.kind} variant="strong" muted={index < remarks.length - 1}>
             {remarkText(match, scene.rally, remark)}
           </AppText>
         ))}
@@ -39,5 +39,3 @@ export function Commentary({ match, scene, time, lines }: CommentaryProps): Reac
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ line: { lineHeight: LINE_HEIGHT, fontWeight: '600' } });

@@ -9,7 +9,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { CourtSurface } from '@/components/court/CourtSurface';
 import { fitCourt } from '@/components/court/courtView';
 import { AppText } from '@/components/ui/AppText';
-import { useTheme } from '@/hooks/useTheme';
+import { THEMES } from '@/constants/theme';
 import { initials } from '@/lib/initials';
 import type { Lineup } from '@/lib/matchText';
 import { Marker } from './Marker';
@@ -17,6 +17,8 @@ import { Marker } from './Marker';
 /** On its side the court leaves room for the commentary, on a phone held either way. */
 const HEIGHT = { ofWidth: 0.58, ofWindow: 0.45 };
 const SIZE = { player: 28, ball: 11, bounceMark: 22 };
+/** The court is dark in every theme, and the light theme's blue would vanish on it. */
+const { court, teams } = THEMES.dark;
 
 const StillCourt = memo(CourtSurface);
 
@@ -32,7 +34,6 @@ export const ReplayCourt = memo(function ReplayCourt({
   clock,
 }: ReplayCourtProps): ReactElement {
   const { t } = useTranslation();
-  const { court, teams } = useTheme();
   const [width, setWidth] = useState(0);
   const height = Math.min(width * HEIGHT.ofWidth, useWindowDimensions().height * HEIGHT.ofWindow);
   const view = useMemo(() => fitCourt(width, height), [width, height]);

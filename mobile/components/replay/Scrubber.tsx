@@ -69,7 +69,7 @@ export const Scrubber = memo(function Scrubber({ index, count, onSeek }: Scrubbe
       style={styles.slider}
       testID="scrubber"
     >
-      <AppText variant="label" muted numberOfLines={1} selectable={false} style={styles.label}>
+      <AppText variant="label" muted numberOfLines={1} style={styles.label}>
         {text}
       </AppText>
       <View style={styles.rail}>
@@ -88,6 +88,7 @@ const useStyles = themedStyles((theme) => ({
     justifyContent: 'center',
     pointerEvents: 'box-only',
     touchAction: 'none',
+    userSelect: 'none',
   },
   label: { marginLeft: THUMB / 2 },
   rail: { height: 6, margin: THUMB / 2, borderRadius: RADIUS.pill, backgroundColor: theme.border },
