@@ -10,6 +10,7 @@ test.use({ viewport: { width: 360, height: 740 }, permissions: ['clipboard-read'
 test('a guest signs in and publishes, a visitor watches and likes, and unpublishing ends it', async ({
   page,
   newDevice,
+  server,
 }) => {
   await openStoredMatch(page, recordedMatch('BBB' + 'A'.repeat(13)));
   await page.getByTestId('open-publish').click();
@@ -57,7 +58,16 @@ test('a guest signs in and publishes, a visitor watches and likes, and unpublish
   await visitor.reload();
   await expect(visitor.getByTestId('replay-gone')).toBeVisible();
   expect((await visitor.request.get(image)).status()).toBe(404);
-  expect(await publishAs(page, 'Again')).not.toBe(link);
+
+  const secondLink = await publishAs(page, 'Again');
+  expect(secondLink).not.toBe(link);
+  const moderator = await server.signIn('Moderator');
+  await server.runCommand('add-moderator', moderator.id);
+  await moderator.put(`/api/moderation/content/replay/${secondLink.split('/').at(-1)}`, { hidden: true });
+  await page.getByTestId('publish').click();
+  await expect(page.getByTestId('publish-error')).toContainText('A moderator has hidden this replay');
+  await page.reload();
+  await expect(page.getByTestId('replay-hidden')).toBeVisible();
 });
 
 test('the feed pages, follows a like made on a replay, and says when it is offline', async ({

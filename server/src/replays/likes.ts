@@ -1,4 +1,4 @@
-import { and, eq, exists, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Likes } from '@pickleball/core/schemas/replay';
 import type { Database } from '../db/database';
 import { notFound } from '../http/errors';
@@ -11,15 +11,9 @@ export function likeColumns(
   viewerId: string | undefined,
 ): { likeCount: SQL<number>; liked: SQL<boolean> } {
   const ofReplay = eq(likes.slug, replays.slug);
-  const liked = viewerId
-    ? exists(
-        db
-          .select()
-          .from(likes)
-          .where(and(ofReplay, eq(likes.userId, viewerId))),
-      )
-    : sql`false`;
-  return { likeCount: db.$count(likes, ofReplay), liked: liked.mapWith(Boolean) };
+  // Counted too, since PostgreSQL answers an `exists` here by reading every like that the viewer ever gave.
+  const own = db.$count(likes, and(ofReplay, viewerId ? eq(likes.userId, viewerId) : sql`false`));
+  return { likeCount: db.$count(likes, ofReplay), liked: sql<boolean>`${own} > 0` };
 }
 
 /** Sets the like rather than toggling it, so a retry changes nothing. */
