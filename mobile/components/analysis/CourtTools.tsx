@@ -9,6 +9,7 @@ import { GUTTER } from '@/components/scoreboard/boardLayout';
 import { useAppDispatch } from '@/hooks/useStore';
 import { swapLastHitter } from '@/slices/recorderSlice';
 import { undoLast } from '@/slices/undoSlice';
+import { BounceButton } from './BounceButton';
 import { ToolButton } from './ToolButton';
 import type { CourtTaps } from './useCourtTaps';
 
@@ -29,13 +30,7 @@ export function CourtTools({ match, play, taps, lastMarkId, wide, onCall }: Cour
   return (
     <View style={wide ? styles.twoColumns : styles.oneColumn}>
       <View style={styles.group}>
-        <ToolButton
-          icon="pickleball"
-          label={t('analysis.bounce')}
-          on={taps.isBounceNext}
-          onPress={taps.toggleBounce}
-          testID="mark-bounce"
-        />
+        <BounceButton taps={taps} />
         <ToolButton
           icon="pulse"
           label={t('analysis.doubleBounce')}

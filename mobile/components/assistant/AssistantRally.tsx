@@ -5,6 +5,7 @@ import type { AssistantMark, Board, Link } from '@pickleball/core/schemas/assist
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BounceButton } from '@/components/analysis/BounceButton';
 import { RallyCaption } from '@/components/analysis/RallyCaption';
 import { RallyCourt } from '@/components/analysis/RallyCourt';
 import { ToolButton } from '@/components/analysis/ToolButton';
@@ -71,13 +72,7 @@ export function AssistantRally({
         <RallyCourt serve={serve} play={play} names={names} side={side} onTap={taps.onTap} />
       </View>
       <View style={width > height ? styles.toolColumn : styles.toolRow}>
-        <ToolButton
-          icon="pickleball"
-          label={t('analysis.bounce')}
-          on={taps.isBounceNext}
-          onPress={taps.toggleBounce}
-          testID="mark-bounce"
-        />
+        <BounceButton taps={taps} />
         <View style={[grow, styles.caption]}>
           {play.ending ? (
             <BoardText size={13} numberOfLines={4} centered testID="rally-caption">

@@ -1,3 +1,4 @@
+import { CODE_LIFETIME_MS } from '@pickleball/core/schemas/assistant';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
@@ -25,6 +26,7 @@ const SETUP = { type: 'doubles', target: 11, bestOf: 1, scoring: 'sideout', firs
 const BOX = { width: 300, height: 600 };
 
 beforeEach(() => AsyncStorage.clear());
+afterEach(() => jest.useRealTimers());
 
 /** Both phones in one tree, joined by the stand-in relay. */
 async function openPhones(mode = 'analysis') {
@@ -122,4 +124,18 @@ test('a denied camera leaves code entry', async () => {
   fireEvent.changeText(screen.getByTestId('assist-code'), 'abcdef');
   await press('join');
   expect(await screen.findByText(/No match has this code/, {}, patient)).toBeOnTheScreen();
+});
+
+test('after ten minutes both phones say "Code expired"', async () => {
+  await openPhones();
+  await find('analysis-court');
+  await press('match-menu');
+  await find('open-invite');
+  jest.useFakeTimers();
+  await press('open-invite');
+  fireEvent.changeText(screen.getByTestId('assist-code'), (await find('invite-code')).props.children);
+  await act(async () => jest.advanceTimersByTime(CODE_LIFETIME_MS));
+  await press('join');
+  expect(screen.getByTestId('code-expired')).toHaveTextContent('Code expired');
+  expect(await phone('assistant-phone').findByText('Code expired')).toBeOnTheScreen();
 });
