@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { publishMatch } from '../server/src/replays/testing/publishMatch';
 import { expectAccessible } from './support/accessibility';
+import { findVenue, importVenues, openVenue } from './support/map';
 import { expect, signIn, test } from './support/members';
-import { giveVerdict, openModeration, openReportSheet } from './support/moderation';
+import { giveVerdict, openModeration, openReportSheet, signInModerator } from './support/moderation';
 import { makePartners, openPartner } from './support/partners';
 import { screenshot } from './support/screenshots';
 
@@ -39,9 +41,9 @@ test('a member appointed by their id decides requests and reports', async ({ pag
   await screenshot(page, 'moderation-requests');
   await giveVerdict(page, 'Quay Hall', 'approve');
   await giveVerdict(page, 'Nowhere Dome', 'reject');
-  expect((await server.guest.get('/api/venues?q=nowhere')).body.venues).toEqual([]);
+  expect(await findVenue(server, 'Nowhere Dome')).toBeUndefined();
 
-  const [venue] = (await server.guest.get('/api/venues?q=quay hall')).body.venues;
+  const venue = await findVenue(server, 'Quay Hall');
   const photoKeys = [await author.uploadPhoto(), await author.uploadPhoto()];
   const review = await author.put(`/api/venues/${venue.id}/review`, {
     rating: 1,
@@ -62,4 +64,28 @@ test('a member appointed by their id decides requests and reports', async ({ pag
   await page.getByTestId('list-hidden').click();
   await giveVerdict(page, 'Buy paddles', 'restore');
   expect(await photoStatus()).toBe(200);
+});
+
+test('blocking or hiding from the flag takes the content off the open screen', async ({ page, server }) => {
+  await importVenues(server, ['Flag Court,-20,-30,,,']);
+  const venue = await findVenue(server, 'Flag Court');
+  const [bore, troll] = [await server.signIn('Bore'), await server.signIn('Troll')];
+  await bore.put(`/api/venues/${venue.id}/review`, { rating: 2, text: 'A long story' });
+  const { slug } = await publishMatch(troll, 'A rude title');
+  await signInModerator(page, server);
+
+  await openVenue(page, 'Flag Court');
+  await openReportSheet(page);
+  await screenshot(page, 'moderation-review-sheet');
+  await page.getByTestId('block').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('no-reviews')).toBeVisible();
+  expect((await server.guest.get(`/api/venues/${venue.id}`)).body.reviewCount).toBe(1);
+
+  await page.goto(`/replay/${slug}`);
+  await openReportSheet(page);
+  await page.getByTestId('hide-now').click();
+  await expect(page.getByTestId('replay-gone')).toBeVisible();
+  await openModeration(page, 'hidden');
+  await expect(page.getByTestId('moderated-replay')).toContainText('A rude title');
 });

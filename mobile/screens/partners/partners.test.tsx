@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { Share } from 'react-native';
+import { signedIn } from '@/slices/accountSlice';
+import { forgetOwner } from '@/slices/syncActions';
+import { createStore } from '@/store';
+import { renderScreen } from '@/testing/renderScreen';
+import { InviteScreen } from './InviteScreen';
+import { PartnersScreen } from './PartnersScreen';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+const WAIT = { timeout: 30_000 };
+const TOKEN = 'a'.repeat(22);
+const AYA = {
+  id: randomUUID(),
+  displayName: 'Aya',
+  avatarUrl: null,
+  locale: 'en',
+  isModerator: false,
+  createdAt: 1,
+};
+const KEN = { id: randomUUID(), displayName: 'Ken', avatarUrl: null, since: 1 };
+
+function serve(answer) {
+  global.fetch = async (request) => {
+    const [body, status = 200] = await answer(new URL(request.url).pathname, request);
+    return new Response(JSON.stringify(body), { status });
+  };
+}
+
+function storeOfAya() {
+  const store = createStore();
+  store.dispatch(signedIn({ user: AYA, token: 'token' }));
+  return store;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test("an invite goes to the phone's share sheet and clipboard, and a refused copy is shown", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  let url;
+  serve(async (path, request) => {
+    if (path !== '/api/invites') return [path === '/api/partners' ? [] : { status: 'open' }];
+    url = `https://club.example/invite/${(await request.json()).token}`;
+    return [{ url, expiresAt: 1 }];
+  });
+  await renderScreen(<PartnersScreen />, storeOfAya());
+  fireEvent.press(await screen.findByTestId('invite-partner', {}, WAIT));
+
+  fireEvent.press(await screen.findByTestId('share-invite', {}, WAIT));
+  expect(url).toMatch(/\/[A-Za-z\d]{22}$/);
+  expect(share).toHaveBeenCalledWith({ message: `Be my pickleball partner: ${url}` });
+
+  setStringAsync.mockResolvedValue(false);
+  fireEvent.press(screen.getByTestId('copy-invite-link'));
+  expect(await screen.findByText(/Could not copy/, {}, WAIT)).toBeOnTheScreen();
+  expect(setStringAsync).toHaveBeenCalledWith(url);
+});
+
+test.each([
+  ['a guest', createStore, [{ status: 'expired' }]],
+  ['a member', storeOfAya, [{ code: 'invite_expired', message: '' }, 410]],
+])('%s is told that an invite has expired', async (_who, makeStore, answer) => {
+  serve((path) => (path === '/api/partners' ? [[]] : answer));
+  await renderScreen(<InviteScreen token={TOKEN} />, makeStore());
+  expect(await screen.findByText('This invite has expired', {}, WAIT)).toBeOnTheScreen();
+});
+
+test('accepting stores the new partner for offline use, until the account is deleted', async () => {
+  const stored = () => AsyncStorage.getItem(`${AYA.id}/partners`);
+  serve((path) => [path === '/api/partners' ? [KEN] : KEN]);
+  const store = await renderScreen(<InviteScreen token={TOKEN} />, storeOfAya());
+  await screen.findByTestId('now-partners', {}, WAIT);
+  await waitFor(async () => expect(await stored()).toContain(KEN.id), WAIT);
+
+  await store.dispatch(forgetOwner(AYA.id));
+  expect(await stored()).toBeNull();
+});
