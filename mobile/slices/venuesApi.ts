@@ -32,6 +32,10 @@ export const venuesApi = baseApi.enhanceEndpoints({ addTagTypes: ['Reviews', 'Fa
       }),
       providesTags: ['Reviews'],
     }),
+    venueToReview: build.query<VenueDetail, string>({
+      query: (venueId) => `${venuePath(venueId)}/review`,
+      keepUnusedDataFor: 0,
+    }),
     saveReview: build.mutation<{ id: string }, ReviewFields & { venueId: string }>({
       query: ({ venueId, ...body }) => ({ url: `${venuePath(venueId)}/review`, method: 'PUT', body }),
       invalidatesTags: unlessFailed('Reviews'),
@@ -40,7 +44,11 @@ export const venuesApi = baseApi.enhanceEndpoints({ addTagTypes: ['Reviews', 'Fa
       query: (venueId) => ({ url: `${venuePath(venueId)}/review`, method: 'DELETE' }),
       invalidatesTags: unlessFailed('Reviews'),
     }),
-    favorites: build.query<Venue[], void>({ query: () => '/api/favorites', providesTags: ['Favorites'] }),
+    favorites: build.query<Venue[], void>({
+      query: () => '/api/favorites',
+      providesTags: ['Favorites'],
+      extraOptions: { background: true },
+    }),
     setFavorite: build.mutation<void, { venueId: string; isFavorite: boolean }>({
       query: ({ venueId, isFavorite }) => ({
         url: `/api/favorites/${venueId}`,
@@ -59,6 +67,7 @@ export const {
   useVenueListQuery,
   useVenueQuery,
   useReviewsInfiniteQuery,
+  useVenueToReviewQuery,
   useSaveReviewMutation,
   useDeleteReviewMutation,
   useFavoritesQuery,

@@ -20,7 +20,7 @@ import { useLeaveWhenDone } from '@/hooks/useLeaveWhenDone';
 import { useReviewDraft } from '@/hooks/useReviewDraft';
 import { showRequestError } from '@/lib/apiErrors';
 import { showSuccess } from '@/lib/toast';
-import { useDeleteReviewMutation, useVenueQuery } from '@/slices/venuesApi';
+import { useDeleteReviewMutation, useVenueToReviewQuery } from '@/slices/venuesApi';
 
 const sheetOf = (venueId: string): string => `/map?venue=${encodeURIComponent(venueId)}`;
 
@@ -108,7 +108,7 @@ function ReviewForm({ venue, saved }: { venue: Venue; saved: ReviewFields | null
 
 function LoadedReview({ venueId }: { venueId: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useVenueQuery(venueId);
+  const query = useVenueToReviewQuery(venueId);
   // The form keeps the answer it started from, so that no later one disturbs the draft.
   const [detail, setDetail] = useState<typeof query.data>();
   if (!detail && query.data && !query.isFetching) setDetail(query.data);

@@ -13,8 +13,8 @@ import { venueColumns, venues } from './tables';
 
 /** One more than a list shows, to learn whether there are more. */
 const ROWS = VENUE_LIMITS.venuesPerList + 1;
-/** About 25 km. */
-const NEARBY_DEGREES = 0.25;
+/** About 15 km. */
+const NEARBY_DEGREES = 0.15;
 
 function nearestVenues(db: Database, centre: Spot): Promise<Venue[]> {
   return db.select(venueColumns).from(venues).orderBy(degreesFrom(centre)).limit(ROWS);

@@ -6,8 +6,8 @@ import type { Database } from '../db/database';
 import { degreesFrom, liesIn } from './spots';
 import { venueCells, venueColumns, venues } from './tables';
 
-/** From the next zoom on, a phone shows about 15 km, and pins are made from the venues themselves. */
-const LAST_STORED_ZOOM = 11;
+/** From the next zoom on, a phone shows about 4 km, and pins are made from the venues themselves. */
+const LAST_STORED_ZOOM = 13;
 const ROWS_PER_VIEW = 1000;
 
 export async function addToCells(tx: Database, added: Venue[]): Promise<void> {

@@ -38,6 +38,11 @@ export async function venueRoutes(app: App): Promise<void> {
     (request) => listReviews(db, request.params.id, request.member?.id, request.query.after),
   );
 
+  // The review form starts from this. The open route would take an expired token for a guest with no review.
+  app.get('/api/venues/:id/review', { ...forMembers, schema: { params } }, (request) =>
+    readVenueDetail(db, request.params.id, memberOf(request).id),
+  );
+
   app.put(
     '/api/venues/:id/review',
     { ...forMembers, schema: { params, body: reviewFieldsSchema } },

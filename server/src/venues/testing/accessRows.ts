@@ -36,6 +36,11 @@ export const venueAccessRows: AccessRow[] = [
     prepare: atVenue((id) => ({ url: `/api/venues/${id}/reviews` })),
   },
   {
+    route: 'GET /api/venues/:id/review',
+    ...members(200),
+    prepare: atVenue((id) => ({ url: `/api/venues/${id}/review` })),
+  },
+  {
     route: 'PUT /api/venues/:id/review',
     ...members(200),
     prepare: atVenue((id) => ({
