@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,14 +12,17 @@ export function SearchBar({ onSearch }: { onSearch(text: string): void }): React
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [clearings, setClearings] = useState(0);
-  const search = useEffectEvent(onSearch);
-  useEffect(() => {
-    const timer = setTimeout(() => search(typed), typed === '' ? 0 : TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(pause.current), []);
+
+  function search(text: string, delayMs: number): void {
+    setTyped(text);
+    clearTimeout(pause.current);
+    pause.current = setTimeout(() => onSearch(text), delayMs);
+  }
 
   function clear(): void {
-    setTyped('');
+    search('', 0);
     setClearings(clearings + 1);
   }
 
@@ -34,8 +37,8 @@ export function SearchBar({ onSearch }: { onSearch(text: string): void }): React
           returnKeyType="search"
           autoCapitalize="none"
           autoCorrect={false}
-          onChangeText={setTyped}
-          onSubmitEditing={() => onSearch(typed)}
+          onChangeText={(text) => search(text, TYPING_PAUSE_MS)}
+          onSubmitEditing={({ nativeEvent }) => search(nativeEvent.text, 0)}
           testID="venue-search"
         />
       </View>
