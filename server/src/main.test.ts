@@ -81,6 +81,7 @@ test('a backup of the running server restores into a new DATA_DIR, and overwrite
   await expect(server.runCommand('backup', file)).rejects.toThrow('already exists');
 
   const settings = { DATA_DIR: path.join(folder, 'restored') };
+  await expect(runBuiltCommand(settings, 'backup', `${file}.2`)).rejects.toThrow('There is no database');
   await expect(runBuiltCommand(settings, 'restore', import.meta.filename)).rejects.toThrow(
     'could not be restored',
   );

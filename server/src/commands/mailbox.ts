@@ -4,6 +4,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Connection } from '../db/database';
+import { stateOfHolder } from '../db/lock';
 import { repeatWhileOpen } from '../http/repeat';
 import type { App } from '../http/types';
 import { runCommand, type Invocation, type Outcome } from './runCommand';
@@ -49,6 +50,8 @@ export async function handToServer(dataDir: string, invocation: Invocation): Pro
       await fs.rm(`${stem}.waiting`, { force: true });
       throw new Error('DATA_DIR is in use, but no server took the command. Try again.');
     }
+    if ((await stateOfHolder(dataDir)) === 'dead')
+      throw new Error('The server was killed before the command finished. Run it again.');
     await sleep(POLL_MS);
   }
   const outcome: Outcome = JSON.parse(await fs.readFile(`${stem}.done`, 'utf8'));

@@ -3,6 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import lockfile from 'proper-lockfile';
 
+const HOLDER_FILE = 'lock-holder';
 const HEARTBEAT_MS = 2000;
 const STALE_MS = 10_000;
 /** A long query stops a live holder's heartbeat. Not for ever, since a reboot can reuse its process id. */
@@ -21,8 +22,8 @@ export class DataDirInUse extends Error {
 export async function lockDataDir(dataDir: string): Promise<() => Promise<void>> {
   await fs.mkdir(dataDir, { recursive: true, mode: 0o700 });
   const lockfilePath = path.join(dataDir, 'lock');
-  const holderFile = path.join(dataDir, 'lock-holder');
-  const holder = await stateOfHolder(holderFile);
+  const holderFile = path.join(dataDir, HOLDER_FILE);
+  const holder = await stateOfHolder(dataDir);
   if (holder === 'dead') {
     await fs.rm(holderFile, { force: true });
     await fs.rm(lockfilePath, { recursive: true, force: true });
@@ -41,8 +42,10 @@ export async function lockDataDir(dataDir: string): Promise<() => Promise<void>>
 }
 
 /** Lets a killed server restart at once. For a holder in another container, only the heartbeat tells. */
-async function stateOfHolder(holderFile: string): Promise<'alive' | 'dead' | 'unknown'> {
-  const [host, pid] = (await fs.readFile(holderFile, 'utf8').catch(() => '')).split('\n');
+export async function stateOfHolder(dataDir: string): Promise<'alive' | 'dead' | 'unknown'> {
+  const [host, pid] = (await fs.readFile(path.join(dataDir, HOLDER_FILE), 'utf8').catch(() => '')).split(
+    '\n',
+  );
   if (host !== os.hostname() || Number(pid) === process.pid) return 'unknown';
   try {
     process.kill(Number(pid), 0);
