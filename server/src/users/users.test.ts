@@ -56,9 +56,12 @@ test.each(ACCESS_ROWS.filter(({ route }) => /^(POST|PUT|PATCH) \/(api|media)/.te
   'deleting an account leaves nothing of it after $route',
   async (row) => {
     const { callers, method, url, body } = await prepareRow(server, row);
-    await callers.owner.request(method, url, body);
-    expect((await callers.owner.delete('/api/me')).status).toBe(204);
-    expect(await tablesThatMention(callers.owner.id)).toEqual([]);
+    const members = [callers.stranger, callers.moderator, callers.owner];
+    for (const member of members) await member.request(method, url, body);
+    for (const member of members) {
+      expect((await member.delete('/api/me')).status).toBe(204);
+      expect(await tablesThatMention(member.id)).toEqual([]);
+    }
   },
 );
 
