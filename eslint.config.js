@@ -75,6 +75,16 @@ export default defineConfig([
     ),
   },
   {
+    files: ['server/src/**'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['**/testing/**'], message: 'Stand-ins never ship in the server.' }] },
+      ],
+    },
+  },
+  {
     files: [...TESTS, 'bench/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },

@@ -10,8 +10,11 @@ const stopped = new Promise((resolve) => {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
 });
 // A new port each time gives the browser fresh storage, apart from that of a real server.
-const { PORT = '0', TILE_URL = '', TILE_ATTRIBUTION = '' } = process.env;
-const server = await startBuiltServer({ PORT, TILE_URL, TILE_ATTRIBUTION });
+const server = await startBuiltServer({
+  PORT: process.env.PORT || '0',
+  TILE_URL: process.env.TILE_URL ?? '',
+  TILE_ATTRIBUTION: process.env.TILE_ATTRIBUTION ?? '',
+});
 try {
   const { organizer, moderator } = await addSamples(server);
   console.log(`
