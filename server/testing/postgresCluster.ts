@@ -17,7 +17,7 @@ export function postgresBin(): string | undefined {
     .find((bin) => fs.existsSync(path.join(bin, 'initdb')));
 }
 
-export async function freePort(): Promise<number> {
+async function freePort(): Promise<number> {
   const probe = net.createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address() as AddressInfo;

@@ -5,7 +5,7 @@ import type { FastifyReply } from 'fastify';
 /** Plain text, escaped here. `meta` is keyed by name, such as `og:image` or `twitter:card`. */
 export type PageHead = { title?: string; meta?: Record<string, string> };
 
-export function escapeHtml(text: string): string {
+function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
