@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import linkedPaths from '../core/src/linkedPaths.json';
 import { blockedPermissions, permissionLocales, permissionPlugins } from './plugins/permissions';
+import { signInPlugins } from './plugins/signIn';
 
 const APP_ID = process.env.APP_ID ?? 'org.example.pickleballscoreboard';
 const NAVY = '#0A1834';
@@ -45,6 +46,7 @@ const config: ExpoConfig = {
     './plugins/withLargerStorage',
     './plugins/withoutRemotePush',
     ...permissionPlugins,
+    ...signInPlugins,
   ],
 };
 

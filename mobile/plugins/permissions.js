@@ -24,6 +24,8 @@ const permissionPlugins = [
 ];
 
 const blockedPermissions = [
+  'READ_CALENDAR',
+  'WRITE_CALENDAR',
   'READ_EXTERNAL_STORAGE',
   'WRITE_EXTERNAL_STORAGE',
   'RECEIVE_BOOT_COMPLETED',

@@ -22,7 +22,10 @@ async function subset(language, weight) {
     `node_modules/dayjs/locale/${DAYJS_LOCALES[language]}.js`,
   ];
   const text = sources.flatMap(filesIn).map((file) => fs.readFileSync(file, 'utf8'));
-  const characters = [...new Set(`${ASCII}–·×${text.join('')}`)].sort().join('');
+  // Text shaping draws Thai ำ from its two parts.
+  const used = `${ASCII}–·×${text.join('')}`;
+  const parts = language === 'th' ? used.normalize('NFKD') : '';
+  const characters = [...new Set(used + parts)].sort().join('');
   const cached = path.join(CACHE, hashOf([family, style, characters]));
   if (!fs.existsSync(cached)) {
     const whole = path.join(

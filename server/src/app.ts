@@ -1,6 +1,7 @@
 import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { LIMITS } from '@pickleball/core/schemas/limits';
+import { appLinkRoutes } from './appLinks/routes';
 import { assistantRoutes } from './assistant/routes';
 import { authRoutes } from './auth/routes';
 import { configRoutes } from './config/routes';
@@ -61,6 +62,7 @@ export function buildApp(settings: Settings, { db, pool }: Connection, webRoot: 
   app.addHook('onResponse', logResponse);
 
   app.register(healthRoutes);
+  app.register(appLinkRoutes);
   app.register(webRoutes);
   app.register(featureRoutes);
   return app;

@@ -25,6 +25,14 @@ const settingsSchema = authSettingsSchema.safeExtend({
     .regex(/^none$|^https?:\/\/(?=.*\{z\})(?=.*\{x\})(?=.*\{-?y\})/, 'must hold {z}, {x} and {y}, or be none')
     .default('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
   TILE_ATTRIBUTION: z.string().default('© OpenStreetMap contributors'),
+  ANDROID_PACKAGE: z.string().optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim().toUpperCase()))
+    .pipe(
+      z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be 32 hex pairs joined by colons')),
+    )
+    .default([]),
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(600),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });

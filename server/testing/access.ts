@@ -34,6 +34,8 @@ const open = { guest: 200, stranger: 200, owner: 200 };
 export const ACCESS_ROWS: AccessRow[] = [
   { route: 'GET /health', ...open },
   { route: 'GET /api/config', ...open },
+  { route: 'GET /.well-known/apple-app-site-association', ...open },
+  { route: 'GET /.well-known/assetlinks.json', ...open },
   { route: 'GET /*', ...open, prepare: async () => ({ url: '/index.html' }) },
   ...authAccessRows,
   ...userAccessRows,

@@ -20,5 +20,20 @@ export function lineSchema(min: number, max: number): z.ZodString {
     .refine((text) => characterCount(text) <= max, `must be at most ${max} characters`);
 }
 
+/** Cleaned text that keeps its line breaks, its length counted in characters. */
+export function linesSchema(max: number): z.ZodString {
+  return z
+    .string()
+    .overwrite((text) =>
+      text
+        .split('\n')
+        .map(cleanLine)
+        .join('\n')
+        .replace(/\n{3,}/g, '\n\n')
+        .trim(),
+    )
+    .refine((text) => characterCount(text) <= max, `must be at most ${max} characters`);
+}
+
 export const nameSchema = lineSchema(1, LIMITS.nameLength);
 export const optionalNameSchema = lineSchema(0, LIMITS.nameLength);

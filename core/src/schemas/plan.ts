@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { publicUserSchema } from './account';
-import { idSchema, lineSchema, timestampSchema } from './common';
+import { idSchema, lineSchema, linesSchema, timestampSchema } from './common';
 import { LIMITS } from './limits';
-import { VENUE_LIMITS, venueRequestSchema } from './venue';
+import { VENUE_LIMITS } from './venue';
 
 export const PLAN_LIMITS = {
   titleLength: LIMITS.titleLength,
@@ -30,7 +30,7 @@ export const planFieldsSchema = z
     endsAt: timestampSchema,
     venueId: idSchema.nullable().default(null),
     placeText: lineSchema(0, PLAN_LIMITS.placeLength).default(''),
-    note: venueRequestSchema.shape.note,
+    note: linesSchema(PLAN_LIMITS.noteLength).default(''),
     inviteeIds: z.array(idSchema.toLowerCase()).max(PLAN_LIMITS.invitees).default([]),
   })
   .refine(({ startsAt, endsAt }) => endsAt > startsAt, { path: ['endsAt'], error: 'must be after the start' })

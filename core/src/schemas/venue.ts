@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { MAX_ZOOM, type Area } from '../venues/geo';
 import type { PublicUser } from './account';
-import { idSchema, intBetween, lineSchema } from './common';
+import { idSchema, intBetween, lineSchema, linesSchema } from './common';
 import { LIMITS } from './limits';
 import { mediaKeySchema } from './media';
-import { characterCount, cleanLine } from './text';
 
 export const VENUE_LIMITS = {
   nameLength: 120,
@@ -20,21 +19,6 @@ export const VENUE_LIMITS = {
 } as const;
 
 export const RATINGS = [1, 2, 3, 4, 5] as const;
-
-/** Cleaned text that keeps its line breaks, its length counted in characters. */
-function linesSchema(max: number): z.ZodString {
-  return z
-    .string()
-    .overwrite((text) =>
-      text
-        .split('\n')
-        .map(cleanLine)
-        .join('\n')
-        .replace(/\n{3,}/g, '\n\n')
-        .trim(),
-    )
-    .refine((text) => characterCount(text) <= max, `must be at most ${max} characters`);
-}
 
 function degreesSchema(limit: number): z.ZodNumber {
   const error = `must be a number from -${limit} to ${limit}`;

@@ -36,7 +36,10 @@ export function linkMatch(session: Session, place: GamePlace, matchId: string): 
   return changeGame(session, place, { matchId });
 }
 
-export function addPlayers(session: Session, players: readonly Pick<RosterEntry, 'id' | 'name'>[]): Session {
+export function addPlayers(
+  session: Session,
+  players: readonly Pick<RosterEntry, 'id' | 'name' | 'userId'>[],
+): Session {
   return {
     ...session,
     roster: [...session.roster, ...players.map((player) => ({ ...player, active: true }))],

@@ -23,11 +23,11 @@ export function PlayersView({ board }: { board: Board }): ReactElement {
   const games = gamesPlayed(session);
   const unpaired = withoutPartner(session);
 
-  function add(names: readonly string[]): void {
+  function add(names: readonly string[], userId?: string): void {
     change((latest) =>
       addPlayers(
         latest,
-        names.map((name) => ({ id: newId(), name })),
+        names.map((name) => ({ id: newId(), name, userId })),
       ),
     );
   }
@@ -37,7 +37,7 @@ export function PlayersView({ board }: { board: Board }): ReactElement {
       <AppText variant="caption" muted>
         {t('board.laterRounds')}
       </AppText>
-      <AddPlayers existing={session.roster.map(({ name }) => name)} onAdd={add} />
+      <AddPlayers roster={session.roster} onAdd={add} />
       <CourtCount value={session.courts} onChange={(courts) => change((latest) => ({ ...latest, courts }))} />
       {roundCapacity(session).canMixGroups && (
         <MenuRow

@@ -57,7 +57,10 @@ export function useBoard(stored: Session): Board {
           firstServingTeam: 0,
         },
         mode: 'score',
-        players: [...teamA, ...teamB].map((player) => ({ name: matchName(player) })),
+        players: [...teamA, ...teamB].map((player) => ({
+          name: matchName(player),
+          userId: roster.find((entry) => entry.id === player)?.userId,
+        })),
         sessionId: id,
       }),
     );

@@ -21,6 +21,9 @@ export function LineupSheet({ match, state, onClose }: MatchSheetProps): ReactEl
   const panels = usePanelOrder(match.id, state.firstEndTeam);
   const [tossWinner, setTossWinner] = useState<Team | null>(null);
   const { type } = match.setup;
+  const isAnalysis = match.mode === 'analysis';
+  // The Analysis Court draws the physical ends, however the panels are swapped or pinned.
+  const shownFirst = isAnalysis ? state.firstEndTeam : panels.firstTeam;
   const choose = (choices: Omit<LineupEvent, 'kind'>): void =>
     dispatch(appendEvent(match.id, { kind: 'lineup', ...choices }));
   const teamOptions = (testID: string): Option<Team>[] =>
@@ -33,7 +36,7 @@ export function LineupSheet({ match, state, onClose }: MatchSheetProps): ReactEl
   }
 
   function putFirst(team: Team): void {
-    if (team === panels.firstTeam) return;
+    if (team === shownFirst) return;
     choose({ firstEndTeam: other(state.firstEndTeam) });
     if (panels.isPinned) panels.swap();
   }
@@ -58,10 +61,10 @@ export function LineupSheet({ match, state, onClose }: MatchSheetProps): ReactEl
             onChange={(firstServingTeam) => choose({ firstServingTeam })}
           />
           <Segmented
-            label={t('score.firstEnd')}
+            label={t(isAnalysis ? 'assistant.end0' : 'score.firstEnd')}
             userText
             options={teamOptions('lineup-end')}
-            value={panels.firstTeam}
+            value={shownFirst}
             onChange={putFirst}
           />
         </>

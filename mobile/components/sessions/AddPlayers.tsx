@@ -1,3 +1,4 @@
+import type { RosterEntry } from '@pickleball/core/pairing/types';
 import { LIMITS } from '@pickleball/core/schemas/limits';
 import { cleanLine } from '@pickleball/core/schemas/text';
 import { findNamesProblem, parseNames, type NamesProblem } from '@pickleball/core/sessions/parseNames';
@@ -17,10 +18,7 @@ import { useRecentNames } from '@/hooks/useRecentNames';
 const RECENT_SHOWN = 16;
 
 interface AddPlayersProps {
-  /** Every name on the roster. */
-  existing: string[];
-  /** The `userId` of each, where the roster keeps them. Without them a member is recognised by name. */
-  existingUserIds?: (string | undefined)[];
+  roster: readonly Pick<RosterEntry, 'name' | 'userId'>[];
   /** `userId` comes with the one name of a picked member, and belongs on their roster entry. */
   onAdd(names: string[], userId?: string): void;
   /** Reports whether text was entered but not yet added. */
@@ -47,18 +45,11 @@ function ChipGroup({ title, children }: { title: string; children: ReactElement[
   );
 }
 
-export function AddPlayers({
-  existing,
-  existingUserIds,
-  onAdd,
-  onDraftChange,
-}: AddPlayersProps): ReactElement {
+export function AddPlayers({ roster, onAdd, onDraftChange }: AddPlayersProps): ReactElement {
   const { t } = useTranslation();
   const members = useMemberSuggestions();
-  const absentMembers = members.filter(({ name, userId }) =>
-    existingUserIds ? !existingUserIds.includes(userId) : !existing.includes(name),
-  );
-  const recent = useRecentNames([...existing, ...members.map(({ name }) => name)]).slice(0, RECENT_SHOWN);
+  const absentMembers = members.filter(({ userId }) => !roster.some((entry) => entry.userId === userId));
+  const recent = useRecentNames([...roster, ...members].map(({ name }) => name)).slice(0, RECENT_SHOWN);
   const [isPasting, setPasting] = useState(false);
   const [typed, setTyped] = useState('');
   const [pasted, setPasted] = useState('');
@@ -70,7 +61,7 @@ export function AddPlayers({
   useEffect(() => onDraftChange?.(hasDraft), [hasDraft, onDraftChange]);
 
   function add(names: string[], userId?: string): boolean {
-    const found = findNamesProblem(names, existing.length);
+    const found = findNamesProblem(names, roster.length);
     setProblem(found);
     if (!found) onAdd(names, userId);
     return !found;

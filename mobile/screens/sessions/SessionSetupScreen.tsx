@@ -105,8 +105,7 @@ export function SessionSetupScreen({ initialPlanId }: { initialPlanId?: string }
       />
       <AddPlayers
         onDraftChange={setHasDraft}
-        existing={roster.map(({ name }) => name)}
-        existingUserIds={roster.map(({ userId }) => userId)}
+        roster={roster}
         onAdd={(names, userId) =>
           changeRoster([...roster, ...names.map((name) => ({ id: newId(), name, userId, active: true }))])
         }

@@ -3,6 +3,7 @@ const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID || 'unset
 /**
  * Neither can be left out while its package is installed: Google's also adds the pods that its library
  * needs to compile, and Expo applies Apple's by itself. The server's settings decide which is offered.
+ * @type {(string | [string, object])[]}
  */
 exports.signInPlugins = [
   ['react-native-nitro-google-signin', { iosUrlScheme: googleIosClientId.split('.').reverse().join('.') }],
