@@ -19,6 +19,7 @@ export const common = {
   shareFailed: 'Could not share',
   copy: 'Copy',
   copied: 'Copied',
+  copyFailed: 'Could not copy',
   offline: "You're offline",
   openSettings: 'Open settings',
   required: 'Fill this in',

@@ -9,7 +9,6 @@ export const partners = {
   inviteTerms: 'Works once, for one person, until {{date}}.',
   qrLabel: 'QR code of the invite link',
   shareMessage: 'Be my pickleball partner: {{url}}',
-  copyFailed: 'Could not copy. Select the text and copy it yourself.',
   inviteAnother: 'Invite someone else',
   inviteAccepted: 'Your invite was accepted',
   inviteTitle: 'Partner invite',

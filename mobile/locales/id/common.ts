@@ -21,6 +21,7 @@ export const common: Strings<'common'> = {
   shareFailed: 'Gagal membagikan',
   copy: 'Salin',
   copied: 'Disalin',
+  copyFailed: 'Gagal menyalin',
   offline: 'Anda sedang offline',
   openSettings: 'Buka pengaturan',
   required: 'Wajib diisi',

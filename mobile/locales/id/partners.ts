@@ -11,7 +11,6 @@ export const partners: Strings<'partners'> = {
   inviteTerms: 'Berlaku sekali untuk satu orang, hingga {{date}}.',
   qrLabel: 'Kode QR tautan undangan',
   shareMessage: 'Jadilah partner pickleball saya: {{url}}',
-  copyFailed: 'Gagal menyalin. Pilih teksnya lalu salin sendiri.',
   inviteAnother: 'Undang orang lain',
   inviteAccepted: 'Undangan Anda diterima',
   inviteTitle: 'Undangan partner',

@@ -21,6 +21,7 @@ export const common: Strings<'common'> = {
   shareFailed: '共有できませんでした',
   copy: 'コピー',
   copied: 'コピーしました',
+  copyFailed: 'コピーできません',
   offline: 'オフラインです',
   openSettings: '設定を開く',
   required: '入力してください',

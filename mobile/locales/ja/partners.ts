@@ -11,7 +11,6 @@ export const partners: Strings<'partners'> = {
   inviteTerms: '1人が1回だけ使えます。有効期限：{{date}}',
   qrLabel: '招待リンクのQRコード',
   shareMessage: 'ピックルボールのパートナーになりませんか？ {{url}}',
-  copyFailed: 'コピーできませんでした。テキストを選択してコピーしてください。',
   inviteAnother: '別の人を招待',
   inviteAccepted: '招待が承認されました',
   inviteTitle: 'パートナーへの招待',

@@ -21,6 +21,7 @@ export const common: Strings<'common'> = {
   shareFailed: '공유하지 못했습니다',
   copy: '복사',
   copied: '복사했습니다',
+  copyFailed: '복사 실패',
   offline: '오프라인 상태입니다',
   openSettings: '설정 열기',
   required: '입력해 주세요',

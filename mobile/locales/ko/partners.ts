@@ -11,7 +11,6 @@ export const partners: Strings<'partners'> = {
   inviteTerms: '한 사람이 한 번만 사용할 수 있습니다. 유효 기간: {{date}}',
   qrLabel: '초대 링크 QR 코드',
   shareMessage: '제 피클볼 파트너가 되어 주세요: {{url}}',
-  copyFailed: '복사하지 못했습니다. 텍스트를 선택해 직접 복사하세요.',
   inviteAnother: '다른 사람 초대',
   inviteAccepted: '초대가 수락되었습니다',
   inviteTitle: '파트너 초대',

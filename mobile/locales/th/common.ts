@@ -21,6 +21,7 @@ export const common: Strings<'common'> = {
   shareFailed: 'แชร์ไม่สำเร็จ',
   copy: 'คัดลอก',
   copied: 'คัดลอกแล้ว',
+  copyFailed: 'คัดลอกไม่ได้',
   offline: 'คุณออฟไลน์อยู่',
   openSettings: 'เปิดการตั้งค่า',
   required: 'กรุณากรอกข้อมูล',

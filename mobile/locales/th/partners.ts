@@ -11,7 +11,6 @@ export const partners: Strings<'partners'> = {
   inviteTerms: 'ใช้ได้คนเดียว ครั้งเดียว จนถึง {{date}}',
   qrLabel: 'คิวอาร์โค้ดของลิงก์คำเชิญ',
   shareMessage: 'มาเป็นพาร์ตเนอร์พิกเคิลบอลกัน: {{url}}',
-  copyFailed: 'คัดลอกไม่ได้ โปรดเลือกข้อความแล้วคัดลอกเอง',
   inviteAnother: 'เชิญคนอื่น',
   inviteAccepted: 'มีคนตอบรับคำเชิญแล้ว',
   inviteTitle: 'คำเชิญเป็นพาร์ตเนอร์',

@@ -21,6 +21,7 @@ export const common: Strings<'common'> = {
   shareFailed: '无法分享',
   copy: '复制',
   copied: '已复制',
+  copyFailed: '无法复制',
   offline: '你已离线',
   openSettings: '打开设置',
   required: '请填写此项',

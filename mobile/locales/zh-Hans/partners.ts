@@ -11,7 +11,6 @@ export const partners: Strings<'partners'> = {
   inviteTerms: '仅限一人使用一次，有效期至{{date}}。',
   qrLabel: '邀请链接的二维码',
   shareMessage: '来做我的匹克球球友吧： {{url}}',
-  copyFailed: '无法复制。请选中文字后手动复制。',
   inviteAnother: '邀请其他人',
   inviteAccepted: '对方已接受邀请',
   inviteTitle: '球友邀请',

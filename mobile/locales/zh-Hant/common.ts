@@ -21,6 +21,7 @@ export const common: Strings<'common'> = {
   shareFailed: '無法分享',
   copy: '複製',
   copied: '已複製',
+  copyFailed: '無法複製',
   offline: '你目前離線',
   openSettings: '開啟設定',
   required: '請填寫此欄',

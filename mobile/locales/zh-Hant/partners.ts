@@ -11,7 +11,6 @@ export const partners: Strings<'partners'> = {
   inviteTerms: '僅限一人使用一次，有效期限至{{date}}。',
   qrLabel: '邀請連結的 QR 碼',
   shareMessage: '來當我的匹克球球友吧： {{url}}',
-  copyFailed: '無法複製。請選取文字後手動複製。',
   inviteAnother: '邀請其他人',
   inviteAccepted: '對方已接受邀請',
   inviteTitle: '球友邀請',
