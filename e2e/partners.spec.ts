@@ -9,7 +9,7 @@ import {
   openPartners,
   sendInvite,
 } from './support/partners';
-import { screenshot } from './support/screenshots';
+import { startSession } from './support/sessions';
 
 test.use({ viewport: { width: 360, height: 740 }, permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -28,7 +28,6 @@ test('opening an invite and signing in makes both partners, once', async ({ page
   const link = await openInviteSheet(page);
   const token = link.match(/\/invite\/([A-Za-z\d]{22})\b/)[1];
   await expectAccessible(page);
-  await screenshot(page, 'partners-invite-sheet');
   await page.getByTestId('share-invite').click();
   await expect.poll(() => clipboardOf(page)).toBe(`Be my pickleball partner: ${link}`);
   await page.getByTestId('copy-invite-link').click();
@@ -37,12 +36,10 @@ test('opening an invite and signing in makes both partners, once', async ({ page
   const invitee = await newDevice({ colorScheme: 'dark' });
   await invitee.goto(link);
   await expect(invitee.getByTestId('invite-open')).toBeVisible();
-  await screenshot(invitee, 'partners-invitation');
   await invitee.getByTestId('sign-in').click();
   await completeSignIn(invitee, 'Ken');
   await expect(invitee.getByTestId('portrait-name')).toHaveText('Aya');
   await expectAccessible(invitee);
-  await screenshot(invitee, 'partners-accepted');
   await invitee.reload();
   await invitee.getByTestId('see-partners').click();
   await expect(invitee.getByTestId('person-name')).toHaveText(['Aya']);
@@ -69,12 +66,10 @@ test('the pickers offer partners, also offline, and never to the next user', asy
   await openPartners(page);
   await expect(page.getByTestId('person-name')).toHaveText(['Ken', 'Ken (2)']);
   await expectAccessible(page);
-  await screenshot(page, 'partners-list');
 
   await page.route('**/api/**', (route) => route.abort());
   await page.goto('/match/new');
   await expect(page.getByTestId('suggested-name')).toContainText(['Aya (you)', 'Ken', 'Ken (2)']);
-  await screenshot(page, 'partners-new-match');
   await page.getByTestId('suggested-name').last().click();
   await expect(page.getByTestId('player-a1')).toHaveValue('Ken');
   await page.getByTestId('suggested-name').first().click();
@@ -91,7 +86,6 @@ test('the pickers offer partners, also offline, and never to the next user', asy
 
   await page.goto('/session/new');
   await expect(page.getByTestId('partner-name')).toContainText(['Aya (you)', 'Ken', 'Ken (2)']);
-  await screenshot(page, 'partners-session-setup');
   for (const place of [2, 1]) await page.getByTestId('partner-name').nth(place).click();
   await expect(page.getByTestId('attendee')).toHaveCount(2);
   await expect(page.getByTestId('partner-name')).toHaveCount(1);
@@ -106,6 +100,26 @@ test('the pickers offer partners, also offline, and never to the next user', asy
   await page.goto('/session/new');
   await expect(page.getByTestId('partner-name')).toHaveCount(1);
   await expect(page.getByTestId('partner-name')).toContainText('Mei (you)');
+});
+
+test('a partner who joins a session late is scored live under their account', async ({ page, server }) => {
+  const id = (name) => page.getByTestId(name);
+  const ken = await server.signIn('Ken');
+  await makePartners(await signIn(page, 'Aya'), ken);
+  await startSession(page, ['Bo', 'Cy'], ['format-singles']);
+  await id('view-players').click();
+  await id('partner-name').filter({ hasText: 'Ken' }).click();
+  await expect(id('partner-name')).toHaveText([/Aya/]);
+  await id('view-rounds').click();
+  await id('next-round').click();
+  await id('score-live').click();
+  await expect
+    .poll(() => storedText(page, '/match/'))
+    .toContain(JSON.stringify({ name: 'Ken', userId: ken.id }));
+
+  await page.goto('/sessions');
+  await id('delete-session').click();
+  await expect(page.getByRole('dialog')).toContainText('your other devices too');
 });
 
 test('a profile invites to practice, removes and blocks', async ({ page, server }) => {
@@ -125,7 +139,6 @@ test('a profile invites to practice, removes and blocks', async ({ page, server 
   await page.getByTestId('partner').click();
   await expect(page.getByTestId('portrait-name')).toBeVisible();
   await expectAccessible(page);
-  await screenshot(page, 'partners-profile');
   await openReportSheet(page);
   await page.getByTestId('block').click();
   await page.getByTestId('dialog-confirm').click();
@@ -135,7 +148,6 @@ test('a profile invites to practice, removes and blocks', async ({ page, server 
 
   await openBlocked(page);
   await expectAccessible(page);
-  await screenshot(page, 'partners-blocked');
   await page.getByTestId('unblock').click();
   await expect(page.getByTestId('no-blocked')).toBeVisible();
 });

@@ -6,7 +6,6 @@ import { expectAccessible } from './support/accessibility';
 import { chooseVenue, findVenue, importVenues } from './support/map';
 import { completeSignIn, expect, signIn, signOut, test } from './support/members';
 import { fillPlan, openNewPlan, openPlan, openPlanPicker, openPlans, savePlan } from './support/plans';
-import { screenshot } from './support/screenshots';
 
 test.use({ timezoneId: 'America/New_York' });
 
@@ -46,12 +45,10 @@ test('acceptance 11: a session from a plan holds exactly the five attending', as
   await id('plan-card').click();
   await expect(id('plan-person').first()).toContainText(/Zoe.*No answer yet/);
   await expectAccessible(page);
-  await screenshot(page, 'plan');
 
   await id('start-plan-session').click();
   await expect(id('attendee')).toHaveText(['Ana', 'Bo', 'Cy', 'Ken', 'Ken (2)']);
   await expect(id('partner-name')).toHaveText([/Zoe/, /Di/, /Ed/, /Flo/]);
-  await screenshot(page, 'plan-session');
   await id('start-session').click();
   await expect(page).toHaveURL(/\/session\/[\da-f-]{36}/);
 
@@ -136,7 +133,6 @@ test('the editor takes a venue and a partner from its link, refuses bad times an
   await id('save-plan').click();
   await expect(page.getByText('The end must be after the start')).toBeVisible();
   await expectAccessible(page);
-  await screenshot(page, 'plan-editor');
   await fillPlan(page, { end: '2031-03-10T11:00' });
   await id('choose-venue').click();
   await chooseVenue(page, 'Plan Test Park');
@@ -197,10 +193,6 @@ test('an invitee in another zone is notified once, in their language, and answer
   expect(await page.evaluate(() => Notification.permission)).toBe('default');
   await expect(id('plan-card')).toHaveCount(1);
   await expectAccessible(page);
-  await screenshot(page, 'plans-ja-dark');
-  await openNewPlan(page);
-  await screenshot(page, 'plan-editor-ja-dark');
-  await id('back').click();
   await id('allow-notifications').click();
   await expect(id('allow-notifications')).toBeHidden();
 
@@ -214,13 +206,39 @@ test('an invitee in another zone is notified once, in their language, and answer
   await expect(id('edit-plan')).toBeHidden();
   await id('answer-maybe').click();
   await expect(id('plan-person').last()).toContainText('未定');
-  await screenshot(page, 'plan-ja-dark');
   expect((await owner.get(`/api/plans/${plan.id}`)).body.people[1].status).toBe('maybe');
+
+  await owner.put(`/api/plans/${plan.id}`, { ...plan, placeText: 'Gym 2', inviteeIds: [mika.id] });
+  await openPlans(page);
+  await id('plan-card').filter({ hasText: '日時・場所に変更あり' }).click();
+  await expect(id('plan-changed')).toBeVisible();
+  await id('answer-maybe').click();
+  await expect(id('plan-changed')).toBeHidden();
 
   await owner.put(`/api/plans/${plan.id}`, { ...plan, inviteeIds: [] });
   await page.reload();
   await expect(id('query-error')).toBeVisible();
   await expect(id('plan-details')).toBeHidden();
+});
+
+test("the editor starts from the server's plan, not the device's older copy", async ({ page }) => {
+  const owner = await signIn(page);
+  const plan = await createPlan(owner);
+  await openPlan(page, plan.id);
+  await owner.put(`/api/plans/${plan.id}`, { ...plan, placeText: 'Moved on another phone' });
+  await page.route(
+    '**/api/plans/*',
+    async (route) => {
+      await expect(page.getByRole('heading', { name: 'Edit plan' })).toBeVisible();
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await page.goto(`/plan/${plan.id}/edit`);
+  await fillPlan(page, { start: '2031-03-04T18:00' });
+  await expect(page.getByTestId('plan-start-reading')).toHaveText('Tue, Mar 4, 2031 6:00 PM');
+  await savePlan(page);
+  await expect(page.getByTestId('plan-where')).toHaveText('Moved on another phone');
 });
 
 test.describe('with the service worker', () => {
@@ -244,7 +262,6 @@ test.describe('with the service worker', () => {
     await openPlans(page);
     await expect(id('offline-banner')).toHaveText(/You're offline/);
     await expect(id('plans-upcoming')).toContainText('Gym night');
-    await screenshot(page, 'plans-offline');
     await openPlan(page, plan.id);
     await expect(id('offline-banner')).toBeVisible();
     await id('answer-declined').click();
@@ -255,7 +272,6 @@ test.describe('with the service worker', () => {
     await id('player-name').fill('Walk-in');
     await id('add-player').click();
     await openPlanPicker(page);
-    await screenshot(page, 'plan-picker');
     await id('plan-card').first().click();
     await id('dialog-confirm').click();
     await expect(id('attendee')).toHaveText(['Zoe', 'Ana', 'Bo', 'Cy']);

@@ -1,7 +1,6 @@
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { play } from './support/scoreboard';
-import { screenshot } from './support/screenshots';
 import { startSession } from './support/sessions';
 
 const NAMES = ['Ana', 'Ben', 'Cho', 'Dev', 'Eli', 'Fay', 'Gus', 'Hana', 'Ivo', 'Jun'];
@@ -14,10 +13,13 @@ async function addPlayer(page, name) {
   await page.getByTestId('view-rounds').click();
 }
 
+async function pressPad(page, keys) {
+  for (const key of keys) await page.getByTestId(`pad-${key}`).click();
+}
+
 async function enterScore(page, game, a, b) {
   await game.getByTestId('enter-score').click();
-  await page.getByTestId('points-a').fill(a);
-  await page.getByTestId('points-b').fill(b);
+  await pressPad(page, [...a, 'otherTeam', ...b]);
   await page.getByTestId('save-score').click();
 }
 
@@ -32,7 +34,6 @@ test('acceptance 07: with 10 players on 2 courts, 2 rest and games stay level', 
   await page.getByTestId('view-players').click();
   await expect(page.getByTestId('games-played')).toHaveText(NAMES.map(() => 'Games: 4'));
   await expectAccessible(page);
-  await screenshot(page, 'board-players');
 });
 
 test('acceptance 08: a late arrival leaves round 2 alone and joins round 3', async ({ page }) => {
@@ -72,7 +73,6 @@ test('a whole evening offline', async ({ page, context }) => {
   await expect(second.getByTestId('points')).toHaveCount(0);
   await enterScore(page, second, '11', '2');
   await expectAccessible(page);
-  await screenshot(page, 'board-rounds');
 
   await addPlayer(page, 'Zoe');
   await page.getByTestId('next-round').click();
@@ -96,7 +96,6 @@ test('a whole evening offline', async ({ page, context }) => {
   await page.getByTestId('view-standings').click();
   await expect(page.getByTestId('difference')).toHaveText(differences);
   await expectAccessible(page);
-  await screenshot(page, 'board-standings');
 
   await context.setOffline(false);
   await page.reload();
@@ -104,7 +103,6 @@ test('a whole evening offline', async ({ page, context }) => {
   await expect(page.getByTestId('difference')).toHaveText(differences);
   await page.getByTestId('share-board').click();
   await expect(page.getByTestId('share-image')).toBeVisible();
-  await screenshot(page, 'board-share');
 });
 
 test('deleting a match keeps the result that the board has not shown yet', async ({ page }) => {
@@ -135,12 +133,10 @@ test.describe('in Japanese and dark mode', () => {
     await page.getByTestId('view-rounds').click();
     await expect(page.getByTestId('upcoming-round')).toContainText(/Yui \/ Zoe|Zoe \/ Yui/);
     await expectAccessible(page);
-    await screenshot(page, 'board-ja-rounds');
     await page.getByTestId('share-board').click();
     const download = page.waitForEvent('download');
     await page.getByTestId('share-image').click();
     expect((await download).suggestedFilename()).toBe('pairings.png');
-    await screenshot(page, 'board-ja-share');
   });
 });
 
@@ -153,15 +149,20 @@ test('a singles evening mixes groups, opens a court, takes a player back and sha
   await startSession(page, NAMES.slice(0, 4), ['format-singles', 'courts-1']);
   const current = page.getByTestId('current-round');
   const upcoming = page.getByTestId('upcoming-round');
-  await enterScore(page, current, '１１', '4');
+  await current.getByTestId('enter-score').click();
+  await expect(page.getByTestId('points-a')).toBeFocused();
+  await page.keyboard.type('１１');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('๔');
+  await page.keyboard.press('Enter');
   await expect(current.getByTestId('points')).toHaveText(['11', '4']);
   await current.getByTestId('enter-score').click();
   await page.getByTestId('clear-score').click();
   await expect(current.getByTestId('points')).toHaveCount(0);
 
   await page.getByTestId('view-players').click();
-  await page.getByTestId('board-mix-groups').click();
-  await expect(page.getByTestId('board-mix-groups')).toBeChecked();
+  await page.getByTestId('mix-groups').click();
+  await expect(page.getByTestId('mix-groups')).toBeChecked();
   await page.getByTestId('courts-2').click();
   for (const teams of [2, 4]) {
     await page.getByTestId('view-players').click();
@@ -180,4 +181,40 @@ test('a singles evening mixes groups, opens a court, takes a player back and sha
   await page.clock.pauseAt(Date.now() + 60_000);
   await page.getByTestId('next-round').dblclick();
   await expect(current).toContainText('round 2');
+});
+
+test('slips cost nothing: a closed score sheet, a round started early, a name not yet added', async ({
+  page,
+}) => {
+  const id = (name) => page.getByTestId(name);
+  await startSession(page, NAMES.slice(0, 5), ['courts-1']);
+  const promised = await teamsOf(id('upcoming-round'));
+  await expect(id('take-back-round')).toBeHidden();
+  await id('next-round').click();
+  await id('take-back-round').click();
+  await id('dialog-confirm').click();
+  await expect(id('current-round')).toContainText('round 1');
+  await expect(id('upcoming-round').getByTestId('team')).toHaveText(promised);
+  await id('next-round').click();
+
+  await id('enter-score').click();
+  await pressPad(page, [...'01179', 'erase']);
+  await id('close-sheet').click();
+  await id('dialog-cancel').click();
+  await expect(id('points-a')).toHaveValue('11');
+  await id('save-score').click();
+  await expect(id('score-sheet')).toContainText('Enter both scores');
+  await expectAccessible(page);
+  await pressPad(page, ['7']);
+  await id('save-score').click();
+  await expect(id('points')).toHaveText(['11', '7']);
+  await expect(id('take-back-round')).toBeHidden();
+
+  await id('view-players').click();
+  await id('player-name').fill('Zoe');
+  await id('view-rounds').click();
+  await id('back').click();
+  await id('dialog-cancel').click();
+  await id('view-players').click();
+  await expect(id('player-name')).toHaveValue('Zoe');
 });

@@ -1,6 +1,5 @@
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { screenshot } from './support/screenshots';
 import { setUpSession, startSession } from './support/sessions';
 
 test('setup counts who rests, assigns pairs and keeps what was entered', async ({ page }) => {
@@ -19,19 +18,20 @@ test('setup counts who rests, assigns pairs and keeps what was entered', async (
   }
   await expect(id('resting-count')).toHaveText('Resting each round: 1');
   await expect(id('mix-groups')).toBeHidden();
-  await screenshot(page, 'session-setup');
 
   await id('format-fixed').click();
   for (const name of ['Bo', 'Ken']) await id('pairs').getByRole('checkbox', { name, exact: true }).click();
   await expect(id('pair')).toHaveText([/Ken.*Bo/, /Ken \(2\).*Needs a partner/, /Mary Ann.*Ana/]);
   await expectAccessible(page);
-  await screenshot(page, 'session-pairs');
 
   await id('format-singles').click();
   await id('courts-1').click();
   await id('remove-attendee').first().click();
   await expect(id('mix-groups')).toBeVisible();
 
+  await id('player-name').fill('Not added');
+  await id('start-session').click();
+  await id('dialog-cancel').click();
   await id('back').click();
   await id('dialog-cancel').click();
   await expect(id('attendee')).toHaveCount(4);
@@ -47,7 +47,6 @@ test('a started session is listed, offers its names again and can be deleted', a
   await page.goto('/sessions');
   await expect(id('session-card')).toContainText('Players: 4 · Courts: 1 · Round 1');
   await expectAccessible(page);
-  await screenshot(page, 'session-list');
 
   await id('new-session').click();
   await expect(id('recent-name')).toHaveCount(4);

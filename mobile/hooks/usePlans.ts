@@ -36,8 +36,9 @@ export function usePlan(id: string | undefined): SeenQuery<Plan> {
   const { isSignedIn } = useAccount();
   const query = usePlanQuery(id !== undefined && isSignedIn ? { id } : skipToken, KEPT_FRESH);
   const seen = useSeenPlans()?.find((plan) => plan.id === id);
-  // A link can name a plan too old for the list, which then drops it from those seen.
-  const data =
-    errorCode(query.error) === 'not_found' || !isSignedIn ? undefined : (seen ?? query.currentData);
+  const fetched = query.currentData;
+  // Those seen follow the server a moment later, and lack a plan too old for the list.
+  const latest = seen && seen.revision >= (fetched?.revision ?? 0) ? seen : fetched;
+  const data = errorCode(query.error) === 'not_found' || !isSignedIn ? undefined : latest;
   return { ...query, data };
 }

@@ -1,5 +1,5 @@
 import type { RosterEntry } from '../pairing/types';
-import type { Attendance, Plan } from '../schemas/plan';
+import type { Attendance, Plan, PlanFields } from '../schemas/plan';
 
 const HOUR_MS = 3_600_000;
 export const USUAL_LENGTH_MS = 2 * HOUR_MS;
@@ -13,6 +13,12 @@ export function attendingRoster({ people }: Pick<Plan, 'people'>): RosterEntry[]
 
 export function attendanceOf({ people }: Pick<Plan, 'people'>, userId: string | undefined): Attendance {
   return people.find(({ id }) => id === userId)?.status ?? 'invited';
+}
+
+/** Whether an edit changes when or where people should turn up. */
+export function movesPlan(plan: Plan, { startsAt, endsAt, venueId, placeText }: PlanFields): boolean {
+  const isSamePlace = venueId?.toLowerCase() === plan.venue?.id && placeText === plan.placeText;
+  return !isSamePlace || startsAt !== plan.startsAt || endsAt !== plan.endsAt;
 }
 
 /** A plan is upcoming until it ends. Each half starts with the plan nearest to now. */

@@ -51,6 +51,8 @@ export const planSchema = z.object({
   placeText: z.string(),
   note: z.string(),
   cancelled: z.boolean(),
+  /** Whether the time or place has changed since the reader answered. */
+  changedSinceAnswer: z.boolean().default(false),
   /** Rises with each edit, so that a calendar prefers the newer of two copies. */
   revision: z.int(),
   /** The owner first. */

@@ -33,6 +33,6 @@ export function groupByPair(roster: readonly RosterEntry[]): RosterEntry[][] {
   return [...groups.values()];
 }
 
-function unusedPairId(roster: readonly RosterEntry[]): number {
+export function unusedPairId(roster: readonly RosterEntry[]): number {
   return Math.max(0, ...roster.map(({ pairId }) => pairId ?? 0)) + 1;
 }

@@ -2,11 +2,13 @@ import { expect, test } from 'vitest';
 import {
   addPlayers,
   linkMatch,
-  pairPlayers,
+  formPair,
+  pairingInputOf,
   setActive,
   setScore,
   startNextRound,
   substitute,
+  takeBackRound,
   withoutPartner,
 } from './boardChanges';
 import { isUnlikelyScore, parsePoints, withLiveResults } from './gameScores';
@@ -45,7 +47,8 @@ test('a draw is no win, full ties share a rank and a blank is not 0', () => {
 });
 
 test('typed scores', () => {
-  expect(['１１', ' 0 ', '', '-1', '1.5'].map(parsePoints)).toEqual([11, 0, undefined, undefined, undefined]);
+  expect(['１１', '๑๕', ' 0 ', '999'].map(parsePoints)).toEqual([11, 15, 0, 999]);
+  for (const text of ['', '-1', '1.5', '1000']) expect(parsePoints(text)).toBeUndefined();
   expect(
     [
       [111, 7],
@@ -77,7 +80,26 @@ test('a leaver is replaced and never paired again', () => {
 });
 
 test('in fixed pairs, a late arrival and a leaver’s partner need one', () => {
-  const paired = pairPlayers({ ...singles(), format: 'fixed' }, ['a', 'b']);
+  const paired = formPair({ ...singles(), format: 'fixed' }, ['a', 'b']);
   const session = addPlayers(setActive(paired, 'a', false), [{ id: 'd', name: 'd' }]);
   expect(withoutPartner(session).map(({ id }) => id)).toEqual([...'bcd']);
+});
+
+test('a round is taken back only while it has no score or match', () => {
+  const second = startNextRound(singles());
+  expect(takeBackRound(second)).toEqual(singles());
+  const place = { round: 2, court: 1 };
+  for (const kept of [
+    singles(),
+    setScore(second, place, { scoreA: 0, scoreB: 0 }),
+    linkMatch(second, place, 'm'),
+  ])
+    expect(takeBackRound(kept)).toBe(kept);
+});
+
+test('scores and matches leave the input of the next draw as it was', () => {
+  const scored = linkMatch(setScore(singles(), FIRST_GAME, { scoreA: 11, scoreB: 3 }), FIRST_GAME, 'm');
+  expect(pairingInputOf({ ...scored, updatedAt: 9 })).toEqual(pairingInputOf(singles()));
+  const replaced = substitute(setActive(scored, 'a', false), 'a', 'c');
+  expect(pairingInputOf(replaced).rounds[0].substitutions).toEqual([{ out: 'a', in: 'c' }]);
 });

@@ -1,7 +1,8 @@
 import { roundCapacity } from '../pairing/capacity';
 import { nextRound } from '../pairing/nextRound';
-import type { RosterEntry } from '../pairing/types';
-import type { Score } from './gameScores';
+import type { PairingInput, RosterEntry } from '../pairing/types';
+import { unusedPairId } from './assignPairs';
+import { isScored, type Score } from './gameScores';
 import type { Session, SessionGame } from './session';
 
 /** A game, by its round's number and its court. */
@@ -10,9 +11,29 @@ export interface GamePlace {
   court: number;
 }
 
+/** All that the next round depends on. Scores and matches are left out, so entering one needs no new draw. */
+export function pairingInputOf({ format, courts, seed, mixGroups, roster, rounds }: Session): PairingInput {
+  const drawn = rounds.map((round) => ({
+    ...round,
+    courts: round.courts.map(({ court, teamA, teamB }) => ({ court, teamA, teamB })),
+  }));
+  return { format, courts, seed, mixGroups, roster, rounds: drawn };
+}
+
 export function startNextRound(session: Session): Session {
   const round = nextRound(session);
   return round.courts.length === 0 ? session : { ...session, rounds: [...session.rounds, round] };
+}
+
+/** True while the current round is not the first and nothing would be lost with it. */
+export function canTakeBackRound({ rounds }: Session): boolean {
+  return (
+    rounds.length > 1 && rounds.at(-1)!.courts.every((game) => game.matchId === undefined && !isScored(game))
+  );
+}
+
+export function takeBackRound(session: Session): Session {
+  return canTakeBackRound(session) ? { ...session, rounds: session.rounds.slice(0, -1) } : session;
 }
 
 function changeGame(session: Session, place: GamePlace, change: Partial<SessionGame>): Session {
@@ -59,8 +80,9 @@ export function withoutPartner(session: Session): RosterEntry[] {
   return session.roster.filter(({ id }) => needingPartner.includes(id));
 }
 
-export function pairPlayers(session: Session, ids: readonly [string, string]): Session {
-  const pairId = Math.max(0, ...session.roster.map((entry) => entry.pairId ?? 0)) + 1;
+/** Unlike in setup, nobody else is paired up as a result. */
+export function formPair(session: Session, ids: readonly [string, string]): Session {
+  const pairId = unusedPairId(session.roster);
   return {
     ...session,
     roster: session.roster.map((entry) => (ids.includes(entry.id) ? { ...entry, pairId } : entry)),

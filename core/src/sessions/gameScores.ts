@@ -1,3 +1,4 @@
+import { parseWholeNumber } from '../schemas/text';
 import { isFinalScore } from '../scoring/format';
 import type { MatchSummary } from '../scoring/match';
 import { leaderOf } from '../scoring/teams';
@@ -7,16 +8,18 @@ import type { Session, SessionGame } from './session';
 export type Score = Pick<SessionGame, 'scoreA' | 'scoreB'>;
 export type LiveMatch = Pick<MatchSummary, 'status' | 'games' | 'winner'>;
 
+const MOST_POINTS = 999;
+
 export const NO_SCORE: Score = { scoreA: undefined, scoreB: undefined };
 
 export function isScored<Game extends Score>(game: Game): game is Game & Required<Score> {
   return game.scoreA !== undefined && game.scoreB !== undefined;
 }
 
-/** Reads 0 to 999, also in full-width digits. Anything else, a blank included, is no score. */
+/** Reads 0 to 999. Anything else, a blank included, is no score. */
 export function parsePoints(text: string): number | undefined {
-  const digits = text.normalize('NFKC').trim();
-  return /^\d{1,3}$/.test(digits) ? Number(digits) : undefined;
+  const points = parseWholeNumber(text);
+  return points !== null && points <= MOST_POINTS ? points : undefined;
 }
 
 /** A timed game can stop anywhere up to the target, so only a score past the end of a game is doubted. */

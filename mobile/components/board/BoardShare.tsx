@@ -42,14 +42,13 @@ export function BoardShare({ board, subject, onClose }: BoardShareProps): ReactE
     <ShareSheet title={title} fileName={subject} text={text} width={WIDTH} height={height} onClose={onClose}>
       <Rect width={WIDTH} height={height} fill={light.card} />
       <Rect width={WIDTH} height={BANNER} fill={light.primary} />
-      <Text x={MARGIN} y={55} fontSize={30} fontWeight="bold" fontFamily="sans-serif" fill={light.onPrimary}>
+      <Text x={MARGIN} y={55} fontSize={30} fontWeight="bold" fill={light.onPrimary}>
         {banner}
       </Text>
       {lines.map(({ text: label, cells = [], heading }, index) => {
         const top = BANNER + index * LINE;
         const font = {
           y: top + 30,
-          fontFamily: 'sans-serif',
           fontWeight: heading ? 'bold' : 'normal',
           fill: light.text,
         };

@@ -1,22 +1,27 @@
 import { roundCapacity } from '@pickleball/core/pairing/capacity';
-import { addPlayers, pairPlayers, setActive, withoutPartner } from '@pickleball/core/sessions/boardChanges';
+import { addPlayers, formPair, setActive, withoutPartner } from '@pickleball/core/sessions/boardChanges';
 import { gamesPlayed } from '@pickleball/core/sessions/standings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddPlayers } from '@/components/sessions/AddPlayers';
 import { CourtCount } from '@/components/sessions/CourtCount';
+import { MixGroups } from '@/components/sessions/MixGroups';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { MenuRow } from '@/components/ui/MenuRow';
 import { grow, Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { newId } from '@/lib/ids';
 import { PlayerPicker } from './PlayerPicker';
 import type { Board } from './useBoard';
 
-export function PlayersView({ board }: { board: Board }): ReactElement {
+interface PlayersViewProps {
+  board: Board;
+  onDraftChange(hasDraft: boolean): void;
+}
+
+export function PlayersView({ board, onDraftChange }: PlayersViewProps): ReactElement {
   const { t } = useTranslation();
   const { session, change } = board;
   const [seeker, setSeeker] = useState<string>();
@@ -37,16 +42,12 @@ export function PlayersView({ board }: { board: Board }): ReactElement {
       <AppText variant="caption" muted>
         {t('board.laterRounds')}
       </AppText>
-      <AddPlayers roster={session.roster} onAdd={add} />
+      <AddPlayers roster={session.roster} onAdd={add} onDraftChange={onDraftChange} />
       <CourtCount value={session.courts} onChange={(courts) => change((latest) => ({ ...latest, courts }))} />
       {roundCapacity(session).canMixGroups && (
-        <MenuRow
-          icon="shuffle"
-          title={t('board.mixGroups')}
-          detail={t('board.mixGroupsDetail')}
-          on={session.mixGroups}
-          onPress={() => change((latest) => ({ ...latest, mixGroups: !latest.mixGroups }))}
-          testID="board-mix-groups"
+        <MixGroups
+          value={session.mixGroups}
+          onChange={(mixGroups) => change((latest) => ({ ...latest, mixGroups }))}
         />
       )}
       <Section title={t('board.players')}>
@@ -85,7 +86,7 @@ export function PlayersView({ board }: { board: Board }): ReactElement {
           board={board}
           title={t('board.choosePartner')}
           players={unpaired.filter(({ id }) => id !== seeker)}
-          onPick={(id) => change((latest) => pairPlayers(latest, [seeker, id]))}
+          onPick={(id) => change((latest) => formPair(latest, [seeker, id]))}
           onClose={() => setSeeker(undefined)}
         />
       )}

@@ -72,7 +72,7 @@ export function RoundsView({ board }: { board: Board }): ReactElement {
           )}
         />
       )}
-      {unpaired.length > 0 && <Notice text={`${t('board.needsPartner')}: ${unpaired.join(', ')}`} />}
+      {unpaired.length > 0 && <Notice text={`${t('sessions.needsPartner')}: ${unpaired.join(', ')}`} />}
       {next.courts.length > 0 ? (
         <RoundSection
           board={board}

@@ -1,18 +1,21 @@
-import {
-  isScored,
-  isUnlikelyScore,
-  NO_SCORE,
-  parsePoints,
-  type Score,
-} from '@pickleball/core/sessions/gameScores';
+import { TEAMS } from '@pickleball/core/scoring/teams';
+import { isScored, isUnlikelyScore, NO_SCORE, type Score } from '@pickleball/core/sessions/gameScores';
 import type { SessionGame } from '@pickleball/core/sessions/session';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/DiscardGuard';
+import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
+import { RADIUS } from '@/constants/theme';
+import { useLeaveWarning } from '@/hooks/useLeaveWarning';
+import { themedStyles } from '@/hooks/useTheme';
+import { NumberPad } from './NumberPad';
+import { TeamLine } from './TeamLine';
 import type { Board } from './useBoard';
+import { useScoreEntry } from './useScoreEntry';
 
 interface ScoreSheetProps {
   board: Board;
@@ -22,12 +25,16 @@ interface ScoreSheetProps {
 }
 
 export function ScoreSheet({ board, game, onSave, onClose }: ScoreSheetProps): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
-  const [typed, setTyped] = useState({ A: String(game.scoreA ?? ''), B: String(game.scoreB ?? '') });
-  const [showsErrors, setShowsErrors] = useState(false);
-  const [isAsking, setAsking] = useState(false);
-  const score = { scoreA: parsePoints(typed.A), scoreB: parsePoints(typed.B) };
+  const entry = useScoreEntry(game);
+  const [wasSubmitted, setSubmitted] = useState(false);
+  const [question, setQuestion] = useState<'discard' | 'unlikely'>();
+  const { score, isChanged } = entry;
   const { target } = board.session;
+  const names = [board.teamName(game.teamA), board.teamName(game.teamB)] as const;
+  const resume = (): void => setQuestion(undefined);
+  useLeaveWarning(isChanged);
 
   function save(value: Score): void {
     onSave(value);
@@ -35,27 +42,40 @@ export function ScoreSheet({ board, game, onSave, onClose }: ScoreSheetProps): R
   }
 
   function submit(): void {
-    if (!isScored(score)) setShowsErrors(true);
-    else if (isUnlikelyScore(target, score.scoreA, score.scoreB)) setAsking(true);
+    setSubmitted(true);
+    if (!isScored(score)) entry.activate(score.scoreA === undefined ? 0 : 1);
+    else if (isUnlikelyScore(target, score.scoreA, score.scoreB)) setQuestion('unlikely');
     else save(score);
   }
 
+  // A phone's sheet has already slid away when it reports closing, so the question takes its place.
+  if (question === 'discard') return <DiscardDialog onConfirm={onClose} onCancel={resume} />;
   return (
-    <Sheet title={t('board.court', { number: game.court })} onClose={onClose} testID="score-sheet">
-      {(['A', 'B'] as const).map((side) => (
-        <TextField
-          key={side}
-          label={board.teamName(game[`team${side}`])}
-          defaultValue={String(game[`score${side}`] ?? '')}
-          onChangeText={(text) => setTyped((before) => ({ ...before, [side]: text }))}
-          onSubmitEditing={submit}
-          keyboardType="number-pad"
-          selectTextOnFocus
-          autoFocus={side === 'A'}
-          error={showsErrors && score[`score${side}`] === undefined ? t('board.invalidScore') : undefined}
-          testID={`points-${side.toLowerCase()}`}
-        />
+    <Sheet
+      title={t('board.court', { number: game.court })}
+      onClose={isChanged ? () => setQuestion('discard') : onClose}
+      testID="score-sheet"
+    >
+      {TEAMS.map((team) => (
+        <TeamLine key={team} team={team} name={names[team]}>
+          {/* Real fields, for hardware keyboards and screen readers. The pad stands in for the phone's keyboard. */}
+          <TextInput
+            aria-label={names[team]}
+            inputMode="none"
+            value={entry.texts[team]}
+            onChangeText={(text) => entry.write(team, text)}
+            onFocus={() => entry.activate(team)}
+            onPressIn={() => entry.activate(team)}
+            onSubmitEditing={submit}
+            autoFocus={team === entry.active}
+            selectTextOnFocus
+            style={[styles.points, team === entry.active && styles.active]}
+            testID={team ? 'points-b' : 'points-a'}
+          />
+        </TeamLine>
       ))}
+      <FieldError text={wasSubmitted && !isScored(score) ? t('board.invalidScore') : undefined} />
+      <NumberPad onPress={entry.press} />
       <Button label={t('common.save')} onPress={submit} large testID="save-score" />
       {isScored(game) && (
         <Button
@@ -65,15 +85,33 @@ export function ScoreSheet({ board, game, onSave, onClose }: ScoreSheetProps): R
           testID="clear-score"
         />
       )}
-      {isAsking && (
+      {question === 'unlikely' && (
         <ConfirmDialog
           title={t('board.unlikely', { score: `${score.scoreA}-${score.scoreB}` })}
           detail={t('board.unlikelyDetail', { target })}
           confirmLabel={t('common.save')}
           onConfirm={() => save(score)}
-          onCancel={() => setAsking(false)}
+          onCancel={resume}
         />
       )}
     </Sheet>
   );
 }
+
+const useStyles = themedStyles((theme) => ({
+  points: {
+    width: 88,
+    minHeight: 52,
+    padding: 0,
+    fontSize: 28,
+    fontWeight: '800',
+    textAlign: 'center',
+    color: theme.text,
+    borderRadius: RADIUS.control,
+    borderWidth: 2,
+    borderColor: theme.border,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  active: { borderColor: theme.primary, backgroundColor: theme.tints.info.fill },
+}));

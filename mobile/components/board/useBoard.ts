@@ -1,7 +1,7 @@
 import { nextRound } from '@pickleball/core/pairing/nextRound';
-import type { Round } from '@pickleball/core/pairing/types';
+import type { PairingInput, Round } from '@pickleball/core/pairing/types';
 import { LIMITS } from '@pickleball/core/schemas/limits';
-import { linkMatch } from '@pickleball/core/sessions/boardChanges';
+import { linkMatch, pairingInputOf } from '@pickleball/core/sessions/boardChanges';
 import { withLiveResults } from '@pickleball/core/sessions/gameScores';
 import { displayNames, type Session, type SessionGame } from '@pickleball/core/sessions/session';
 import { router } from 'expo-router';
@@ -36,7 +36,9 @@ export function useBoard(stored: Session): Board {
   );
   // A match scored on another device can arrive ahead of its session.
   const session = useMemo(() => withLiveResults(stored, liveMatches), [stored, liveMatches]);
-  const next = useMemo(() => nextRound(stored), [stored]);
+  // Compared as text, since every change makes new objects and a draw can take a phone several frames.
+  const pairingInput = JSON.stringify(pairingInputOf(stored));
+  const next = useMemo(() => nextRound(JSON.parse(pairingInput) as PairingInput), [pairingInput]);
   const names = useMemo(() => displayNames(roster), [roster]);
 
   const nameOf: Board['nameOf'] = (player) => names[player] ?? '';

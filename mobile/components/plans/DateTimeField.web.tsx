@@ -1,8 +1,10 @@
 import { timestampSchema } from '@pickleball/core/schemas/common';
 import dayjs from 'dayjs';
 import { useEffect, useRef, type ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { formatMoment } from '@/lib/planText';
 import { DateTimeFrame, type DateTimeFieldProps, type PickedTime } from './DateTimeFrame';
 
 function toWallClock(time: number): string {
@@ -47,6 +49,12 @@ export function DateTimeField({ label, value, onChange, error, testID }: DateTim
           borderRadius: RADIUS.control,
         }}
       />
+      {/* A page cannot choose the picker's language, and 03/04 reads two ways. */}
+      {typeof value === 'number' && (
+        <AppText variant="caption" muted testID={`${testID}-reading`}>
+          {formatMoment(value)}
+        </AppText>
+      )}
     </DateTimeFrame>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/FieldError';
 import { FieldLabel } from '@/components/ui/FieldLabel';
 import { SPACE } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
 
 /** An instant, or why what was typed names none. */
 export type PickedTime = number | 'incomplete' | 'skipped';
@@ -22,16 +21,11 @@ export function DateTimeFrame({
   error,
   children,
 }: Pick<DateTimeFieldProps, 'label' | 'error'> & { children: ReactNode }): ReactElement {
-  const theme = useTheme();
   return (
     <View style={{ gap: SPACE.xs }}>
       <FieldLabel>{label}</FieldLabel>
       {children}
-      {Boolean(error) && (
-        <AppText variant="caption" role="alert" color={theme.danger}>
-          {error}
-        </AppText>
-      )}
+      <FieldError text={error} />
     </View>
   );
 }

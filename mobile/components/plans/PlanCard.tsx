@@ -32,6 +32,7 @@ export function PlanCard({ plan, onPress }: { plan: Plan; onPress(): void }): Re
               tone="info"
               icon="people"
             />
+            {plan.changedSinceAnswer && <Badge label={t('plans.changed')} tone="warning" icon="warning" />}
           </>
         )}
       </Row>

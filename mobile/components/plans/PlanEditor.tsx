@@ -10,6 +10,7 @@ import type { HeaderProps } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { grow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { TextField } from '@/components/ui/TextField';
 import { SPACE } from '@/constants/theme';
 import { useInvitable } from '@/hooks/useInvitable';
@@ -24,13 +25,29 @@ import { PlaceField } from './PlaceField';
 
 interface PlanEditorProps {
   header: HeaderProps;
-  initial: PlanDraft;
+  /** Undefined while it loads. */
+  initial: PlanDraft | undefined;
   /** Left out for a new one. */
   plan?: Plan;
   notice?: ReactNode;
 }
 
-export function PlanEditor({ header, initial, plan, notice }: PlanEditorProps): ReactElement {
+export function PlanEditor({ initial, ...props }: PlanEditorProps): ReactElement {
+  return initial ? (
+    <DraftEditor {...props} initial={initial} />
+  ) : (
+    <Screen {...props.header}>
+      <Skeleton />
+    </Screen>
+  );
+}
+
+function DraftEditor({
+  header,
+  initial,
+  plan,
+  notice,
+}: PlanEditorProps & { initial: PlanDraft }): ReactElement {
   const { t } = useTranslation();
   const [id] = useState(() => plan?.id ?? newId());
   const form = usePlanForm(initial);

@@ -22,7 +22,7 @@ interface AddPlayersProps {
   /** `userId` comes with the one name of a picked member, and belongs on their roster entry. */
   onAdd(names: string[], userId?: string): void;
   /** Reports whether text was entered but not yet added. */
-  onDraftChange?(hasDraft: boolean): void;
+  onDraftChange(hasDraft: boolean): void;
 }
 
 function problemText(problem: NamesProblem): string {
@@ -58,7 +58,7 @@ export function AddPlayers({ roster, onAdd, onDraftChange }: AddPlayersProps): R
   const error = problem ? problemText(problem) : undefined;
   const preview = parseNames(pasted);
   const hasDraft = cleanLine(typed + pasted) !== '';
-  useEffect(() => onDraftChange?.(hasDraft), [hasDraft, onDraftChange]);
+  useEffect(() => onDraftChange(hasDraft), [hasDraft, onDraftChange]);
 
   function add(names: string[], userId?: string): boolean {
     const found = findNamesProblem(names, roster.length);

@@ -13,7 +13,7 @@ export const DRAWING_FONT = Platform.select({ web: 'system-ui, sans-serif' });
 
 interface ShareSheetProps {
   title: string;
-  /** The extension is added where it is missing. */
+  /** Without an extension. */
   fileName: string;
   text: string;
   /** The size of the drawing's view box. */
@@ -36,7 +36,6 @@ export function ShareSheet({
   const { t } = useTranslation();
   const drawing = useRef<Svg>(null);
   const [busy, setBusy] = useState(false);
-  const baseName = fileName.replace(/\.png$/, '').replace(/[\\/:*?"<>|#%]/g, '-');
 
   async function share(send: () => Promise<ShareOutcome>): Promise<void> {
     setBusy(true);
@@ -65,7 +64,7 @@ export function ShareSheet({
         icon="image-outline"
         label={t('common.shareImage')}
         disabled={busy}
-        onPress={() => void share(() => shareImage(drawing.current!, baseName))}
+        onPress={() => void share(() => shareImage(drawing.current!, fileName))}
         testID="share-image"
       />
       <Button
@@ -73,7 +72,7 @@ export function ShareSheet({
         icon="text-outline"
         label={t('common.shareText')}
         disabled={busy}
-        onPress={() => void share(() => shareText({ text, fileName: baseName }))}
+        onPress={() => void share(() => shareText({ text, fileName }))}
         testID="share-text"
       />
     </Sheet>

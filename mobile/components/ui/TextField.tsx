@@ -3,7 +3,7 @@ import { View, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { TextInputContext } from '@/context/TextInputContext';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
-import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 
 /**
@@ -29,11 +29,7 @@ export function TextField({ label, hideLabel, error, ...props }: TextFieldProps)
         placeholderTextColor={theme.muted}
         style={[styles.input, props.multiline && styles.multiline, Boolean(error) && styles.invalid]}
       />
-      {Boolean(error) && (
-        <AppText variant="caption" role="alert" color={theme.danger}>
-          {error}
-        </AppText>
-      )}
+      <FieldError text={error} />
     </View>
   );
 }

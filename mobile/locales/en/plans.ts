@@ -32,6 +32,8 @@ export const plans = {
   people: 'People ({{number}})',
   organizer: 'Organizer',
   cancelled: 'Cancelled',
+  changed: 'Time or place changed',
+  changedDetail: 'The time or place changed after you answered. Tap your answer to confirm it.',
   cancelPlan: 'Call off this plan',
   cancelTitle: 'Call off this plan?',
   cancelDetail: 'Everyone invited will see it as cancelled. This cannot be undone.',

@@ -5,6 +5,7 @@ export const sessions = {
   summary: 'Players: {{players}} · Courts: {{courts}} · Round {{round}}',
   deleteTitle: 'Delete this session?',
   deleteDetail: 'Its rounds and standings will be lost.',
+  deleteEverywhere: 'It is deleted from your account and your other devices too.',
   players: 'Players ({{number}})',
   playerName: 'Player name',
   add: 'Add',
@@ -31,4 +32,5 @@ export const sessions = {
   mixGroups: 'Mix groups',
   mixGroupsDetail: 'Everyone gets to meet, but someone may rest twice in a row.',
   start: 'Start session',
+  draftTitle: 'Start without the names you have not added?',
 } as const;

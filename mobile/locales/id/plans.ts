@@ -34,6 +34,8 @@ export const plans: Strings<'plans'> = {
   people: 'Peserta ({{number}})',
   organizer: 'Penyelenggara',
   cancelled: 'Dibatalkan',
+  changed: 'Waktu atau tempat berubah',
+  changedDetail: 'Waktu atau tempat berubah setelah Anda menjawab. Ketuk jawaban Anda untuk memastikannya.',
   cancelPlan: 'Batalkan jadwal ini',
   cancelTitle: 'Batalkan jadwal ini?',
   cancelDetail: 'Semua yang diundang akan melihatnya dibatalkan. Ini tidak dapat diurungkan.',

@@ -7,6 +7,7 @@ export const sessions: Strings<'sessions'> = {
   summary: '{{players}} pemain · {{courts}} lapangan · Ronde {{round}}',
   deleteTitle: 'Hapus sesi ini?',
   deleteDetail: 'Ronde dan klasemennya akan hilang.',
+  deleteEverywhere: 'Sesi ini juga dihapus dari akun dan perangkat Anda yang lain.',
   players: 'Pemain ({{number}})',
   playerName: 'Nama pemain',
   add: 'Tambah',
@@ -32,4 +33,5 @@ export const sessions: Strings<'sessions'> = {
   mixGroups: 'Campur grup',
   mixGroupsDetail: 'Semua bisa bertemu, tetapi ada yang mungkin istirahat dua kali berturut-turut.',
   start: 'Mulai sesi',
+  draftTitle: 'Mulai tanpa nama yang belum ditambahkan?',
 };

@@ -34,6 +34,8 @@ export const plans: Strings<'plans'> = {
   people: 'メンバー（{{number}}）',
   organizer: '主催者',
   cancelled: '中止',
+  changed: '日時・場所に変更あり',
+  changedDetail: '回答後に日時または場所が変更されました。もう一度回答をタップしてください。',
   cancelPlan: 'この予定を中止する',
   cancelTitle: 'この予定を中止しますか？',
   cancelDetail: '招待した全員に中止と表示されます。元には戻せません。',

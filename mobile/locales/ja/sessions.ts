@@ -7,6 +7,7 @@ export const sessions: Strings<'sessions'> = {
   summary: '{{players}}人 · {{courts}}面 · ラウンド{{round}}',
   deleteTitle: 'この組み合わせを削除しますか？',
   deleteDetail: 'ラウンドと順位表は失われます。',
+  deleteEverywhere: 'アカウントとほかの端末からも削除されます。',
   players: 'プレーヤー（{{number}}）',
   playerName: 'プレーヤー名',
   add: '追加',
@@ -32,4 +33,5 @@ export const sessions: Strings<'sessions'> = {
   mixGroups: 'グループを混ぜる',
   mixGroupsDetail: '全員と当たれますが、2回続けて休むことがあります。',
   start: '開始する',
+  draftTitle: '未追加の名前を含めずに開始しますか？',
 };

@@ -34,6 +34,8 @@ export const plans: Strings<'plans'> = {
   people: '멤버 ({{number}})',
   organizer: '주최자',
   cancelled: '취소됨',
+  changed: '시간·장소 변경됨',
+  changedDetail: '응답한 뒤 시간이나 장소가 바뀌었습니다. 응답을 다시 눌러 확인하세요.',
   cancelPlan: '이 일정 취소하기',
   cancelTitle: '이 일정을 취소할까요?',
   cancelDetail: '초대받은 모두에게 취소됨으로 표시되며 되돌릴 수 없습니다.',

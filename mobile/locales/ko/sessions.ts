@@ -7,6 +7,7 @@ export const sessions: Strings<'sessions'> = {
   summary: '{{players}}명 · 코트 {{courts}}면 · {{round}}라운드',
   deleteTitle: '이 대진표를 삭제할까요?',
   deleteDetail: '라운드와 순위가 사라집니다.',
+  deleteEverywhere: '계정과 다른 기기에서도 삭제됩니다.',
   players: '선수 ({{number}})',
   playerName: '선수 이름',
   add: '추가',
@@ -32,4 +33,5 @@ export const sessions: Strings<'sessions'> = {
   mixGroups: '그룹 섞기',
   mixGroupsDetail: '모두와 만날 수 있지만 두 번 연속 쉴 수도 있습니다.',
   start: '시작하기',
+  draftTitle: '추가하지 않은 이름을 빼고 시작할까요?',
 };

@@ -34,6 +34,8 @@ export const plans: Strings<'plans'> = {
   people: 'สมาชิก ({{number}})',
   organizer: 'ผู้จัด',
   cancelled: 'ยกเลิกแล้ว',
+  changed: 'เวลาหรือสถานที่เปลี่ยน',
+  changedDetail: 'เวลาหรือสถานที่เปลี่ยนหลังจากที่คุณตอบ แตะคำตอบอีกครั้งเพื่อยืนยัน',
   cancelPlan: 'ยกเลิกนัดนี้',
   cancelTitle: 'ยกเลิกนัดนี้ไหม',
   cancelDetail: 'ทุกคนที่ได้รับเชิญจะเห็นว่ายกเลิกแล้ว และย้อนกลับไม่ได้',

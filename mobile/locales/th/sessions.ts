@@ -7,6 +7,7 @@ export const sessions: Strings<'sessions'> = {
   summary: '{{players}} คน · {{courts}} คอร์ต · รอบที่ {{round}}',
   deleteTitle: 'ลบการจัดคู่นี้ไหม',
   deleteDetail: 'รอบและอันดับทั้งหมดจะหายไป',
+  deleteEverywhere: 'จะถูกลบจากบัญชีและเครื่องอื่นของคุณด้วย',
   players: 'ผู้เล่น ({{number}})',
   playerName: 'ชื่อผู้เล่น',
   add: 'เพิ่ม',
@@ -32,4 +33,5 @@ export const sessions: Strings<'sessions'> = {
   mixGroups: 'คละกลุ่ม',
   mixGroupsDetail: 'ทุกคนจะได้เจอกัน แต่บางคนอาจพักสองรอบติดกัน',
   start: 'เริ่มจัดคู่',
+  draftTitle: 'เริ่มโดยไม่รวมชื่อที่ยังไม่ได้เพิ่มไหม',
 };

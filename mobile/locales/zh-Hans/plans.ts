@@ -34,6 +34,8 @@ export const plans: Strings<'plans'> = {
   people: '成员（{{number}}）',
   organizer: '组织者',
   cancelled: '已取消',
+  changed: '时间或地点有变',
+  changedDetail: '你回复后，时间或地点有变。请再次点按你的回复以确认。',
   cancelPlan: '取消此计划',
   cancelTitle: '要取消此计划吗？',
   cancelDetail: '所有受邀者都会看到计划已取消，且无法恢复。',

@@ -7,6 +7,7 @@ export const sessions: Strings<'sessions'> = {
   summary: '{{players}}人 · {{courts}}片场地 · 第{{round}}轮',
   deleteTitle: '删除此活动？',
   deleteDetail: '轮次和排名将会丢失。',
+  deleteEverywhere: '也会从你的账号和其他设备中删除。',
   players: '球员（{{number}}）',
   playerName: '球员姓名',
   add: '添加',
@@ -32,4 +33,5 @@ export const sessions: Strings<'sessions'> = {
   mixGroups: '混合分组',
   mixGroupsDetail: '大家都能相遇，但可能有人连续休息两轮。',
   start: '开始活动',
+  draftTitle: '还有名字未添加，仍要开始吗？',
 };

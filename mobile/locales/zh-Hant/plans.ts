@@ -34,6 +34,8 @@ export const plans: Strings<'plans'> = {
   people: '成員（{{number}}）',
   organizer: '主辦人',
   cancelled: '已取消',
+  changed: '時間或地點有變',
+  changedDetail: '你回覆後，時間或地點有變。請再次點按你的回覆以確認。',
   cancelPlan: '取消此計畫',
   cancelTitle: '要取消此計畫嗎？',
   cancelDetail: '所有受邀者都會看到計畫已取消，且無法復原。',

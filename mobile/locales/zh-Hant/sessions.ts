@@ -7,6 +7,7 @@ export const sessions: Strings<'sessions'> = {
   summary: '{{players}}人 · {{courts}}面場地 · 第{{round}}輪',
   deleteTitle: '刪除此活動？',
   deleteDetail: '輪次和排名將會遺失。',
+  deleteEverywhere: '也會從你的帳號和其他裝置中刪除。',
   players: '球員（{{number}}）',
   playerName: '球員姓名',
   add: '加入',
@@ -32,4 +33,5 @@ export const sessions: Strings<'sessions'> = {
   mixGroups: '混合分組',
   mixGroupsDetail: '大家都能相遇，但可能有人連續休息兩輪。',
   start: '開始活動',
+  draftTitle: '還有名字未加入，仍要開始嗎？',
 };

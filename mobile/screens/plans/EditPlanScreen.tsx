@@ -1,10 +1,12 @@
+import type { Plan } from '@pickleball/core/schemas/plan';
 import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlanEditor } from '@/components/plans/PlanEditor';
 import { WithPlan } from '@/components/plans/WithPlan';
+import type { HeaderProps } from '@/components/ui/Header';
 import { useAccount } from '@/hooks/useAccount';
-import { draftOf } from '@/hooks/usePlanForm';
+import { draftOf, type PlanDraft } from '@/hooks/usePlanForm';
 
 export function EditPlanScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
@@ -12,13 +14,21 @@ export function EditPlanScreen({ id }: { id: string }): ReactElement {
   const header = { title: t('plans.editPlan'), backTo: `/plan/${id}` };
   return (
     <WithPlan id={id} header={header}>
-      {(plan) =>
-        plan.ownerId === user?.id ? (
-          <PlanEditor header={header} plan={plan} initial={draftOf(plan)} />
+      {(plan, { isFetching }) =>
+        plan.ownerId === user?.id && !plan.cancelled ? (
+          <LatestPlanEditor header={header} plan={plan} isFetching={isFetching} />
         ) : (
           <Redirect href={header.backTo} />
         )
       }
     </WithPlan>
   );
+}
+
+/** Waits for the server once, since saving the device's older copy would undo edits made elsewhere. */
+function LatestPlanEditor(props: { header: HeaderProps; plan: Plan; isFetching: boolean }): ReactElement {
+  const { header, plan, isFetching } = props;
+  const [initial, setInitial] = useState<PlanDraft>();
+  if (!initial && !isFetching) setInitial(draftOf(plan));
+  return <PlanEditor header={header} plan={plan} initial={initial} />;
 }

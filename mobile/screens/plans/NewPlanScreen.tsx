@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { SignInGate } from '@/components/account/SignInGate';
 import { PlanEditor } from '@/components/plans/PlanEditor';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { newDraft, type PlanDraft } from '@/hooks/usePlanForm';
 import { useVenueQuery } from '@/slices/venuesApi';
 
@@ -22,17 +20,11 @@ export function NewPlanScreen({ venueId, invite }: NewPlanParams): ReactElement 
 
   return (
     <SignInGate icon="calendar" reason={t('plans.signInReason')} screen={header}>
-      {initial ? (
-        <PlanEditor
-          header={header}
-          initial={initial}
-          notice={Boolean(venueId) && !initial.venue && <Notice text={t('plans.venueNotLoaded')} />}
-        />
-      ) : (
-        <Screen {...header}>
-          <Skeleton />
-        </Screen>
-      )}
+      <PlanEditor
+        header={header}
+        initial={initial}
+        notice={Boolean(venueId) && !initial?.venue && <Notice text={t('plans.venueNotLoaded')} />}
+      />
     </SignInGate>
   );
 }

@@ -73,6 +73,7 @@ export function PlanScreen({ id }: { id: string }): ReactElement {
           <Details plan={plan} />
           {!plan.cancelled && (
             <>
+              {plan.changedSinceAnswer && <Notice text={t('plans.changedDetail')} testID="plan-changed" />}
               <AnswerChoice plan={plan} />
               <CalendarButtons plan={plan} />
             </>

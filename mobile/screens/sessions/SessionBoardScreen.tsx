@@ -1,17 +1,20 @@
 import type { Session } from '@pickleball/core/sessions/session';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BoardShare } from '@/components/board/BoardShare';
-import { NextRoundButton } from '@/components/board/NextRoundButton';
 import { PlayersView } from '@/components/board/PlayersView';
+import { RoundButtons } from '@/components/board/RoundButtons';
 import { RoundsView } from '@/components/board/RoundsView';
 import { StandingsView } from '@/components/board/StandingsView';
 import { useBoard } from '@/components/board/useBoard';
 import { UnopenedRecord } from '@/components/records/UnopenedRecord';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
+import { SPACE } from '@/constants/theme';
 import { useRecord } from '@/hooks/useRecord';
 import { sessions } from '@/slices/sessionsSlice';
 
@@ -31,6 +34,7 @@ function OpenSession({ stored }: { stored: Session }): ReactElement {
   const board = useBoard(stored);
   const [view, setView] = useState<(typeof VIEWS)[number]>('rounds');
   const [isSharing, setSharing] = useState(false);
+  const [hasDraft, setHasDraft] = useState(false);
   return (
     <Screen
       title={t('board.title')}
@@ -46,7 +50,7 @@ function OpenSession({ stored }: { stored: Session }): ReactElement {
           />
         )
       }
-      footer={view === 'rounds' && <NextRoundButton board={board} />}
+      footer={view === 'rounds' && <RoundButtons board={board} />}
     >
       <Segmented
         label={t('board.title')}
@@ -57,7 +61,12 @@ function OpenSession({ stored }: { stored: Session }): ReactElement {
       />
       {board.isUnsaved && <Notice tone="error" text={t('common.notSavedDetail')} />}
       {view === 'rounds' && <RoundsView board={board} />}
-      {view === 'players' && <PlayersView board={board} />}
+      {/* Names not yet added wait while another view is open. */}
+      {(view === 'players' || hasDraft) && (
+        <View style={{ gap: SPACE.l, display: view === 'players' ? 'flex' : 'none' }}>
+          <PlayersView board={board} onDraftChange={setHasDraft} />
+        </View>
+      )}
       {view === 'standings' && <StandingsView board={board} />}
       {isSharing && (
         <BoardShare
@@ -66,6 +75,7 @@ function OpenSession({ stored }: { stored: Session }): ReactElement {
           onClose={() => setSharing(false)}
         />
       )}
+      <DiscardGuard hasEntries={hasDraft} />
     </Screen>
   );
 }

@@ -13,12 +13,13 @@ import { QueryStatus } from '@/components/network/QueryStatus';
 import { FromPlan } from '@/components/plans/FromPlan';
 import { AddPlayers } from '@/components/sessions/AddPlayers';
 import { CourtCount } from '@/components/sessions/CourtCount';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { MixGroups } from '@/components/sessions/MixGroups';
 import { PairAssignment } from '@/components/sessions/PairAssignment';
 import { RosterChips } from '@/components/sessions/RosterChips';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Notice } from '@/components/ui/Notice';
 import { grow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -56,6 +57,7 @@ export function SessionSetupScreen({ initialPlanId }: { initialPlanId?: string }
   const hasEntries = Boolean(changedRoster?.length);
   const setup: SessionSetup = { ...choices, roster, planId: plan?.id };
   const [hasDraft, setHasDraft] = useState(false);
+  const [isAsking, setAsking] = useState(false);
   const hasStarted = useRef(false);
   const { format, courts, mixGroups } = choices;
   const { courtsUsed, restingCount, canMixGroups } = roundCapacity(setup);
@@ -65,6 +67,7 @@ export function SessionSetupScreen({ initialPlanId }: { initialPlanId?: string }
   function start(): void {
     if (hasStarted.current) return;
     hasStarted.current = true;
+    setAsking(false);
     const session = planSession(setup, Math.floor(Math.random() * SEED_RANGE));
     router.replace(`/session/${dispatch(sessions.create(session))}`);
   }
@@ -86,7 +89,7 @@ export function SessionSetupScreen({ initialPlanId }: { initialPlanId?: string }
           <Button
             label={t('sessions.start')}
             icon="play"
-            onPress={start}
+            onPress={hasDraft ? () => setAsking(true) : start}
             disabled={courtsUsed === 0}
             large
             testID="start-session"
@@ -135,17 +138,16 @@ export function SessionSetupScreen({ initialPlanId }: { initialPlanId?: string }
         }))}
       />
       {format === 'fixed' && roster.length > 0 && <PairAssignment roster={roster} onChange={changeRoster} />}
-      {canMixGroups && (
-        <MenuRow
-          icon="shuffle"
-          title={t('sessions.mixGroups')}
-          detail={t('sessions.mixGroupsDetail')}
-          on={mixGroups}
-          onPress={() => change({ mixGroups: !mixGroups })}
-          testID="mix-groups"
+      {canMixGroups && <MixGroups value={mixGroups} onChange={(value) => change({ mixGroups: value })} />}
+      <FormatChoices format={setup} onChange={change} />
+      {isAsking && (
+        <ConfirmDialog
+          title={t('sessions.draftTitle')}
+          confirmLabel={t('sessions.start')}
+          onConfirm={start}
+          onCancel={() => setAsking(false)}
         />
       )}
-      <FormatChoices format={setup} onChange={change} />
       <DiscardGuard hasEntries={hasEntries || hasDraft} />
     </Screen>
   );

@@ -9,6 +9,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { pageContent, Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/theme';
+import { useAccount } from '@/hooks/useAccount';
 import { useRecordList } from '@/hooks/useRecordList';
 import { useAppDispatch } from '@/hooks/useStore';
 import { sessions } from '@/slices/sessionsSlice';
@@ -17,6 +18,7 @@ export function SessionsTab(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const list = useRecordList(sessions);
+  const { isSignedIn } = useAccount();
   const [deletingId, setDeletingId] = useState<string>();
   return (
     <Screen tab title={t('common.tab_sessions')} scroll={false}>
@@ -51,7 +53,9 @@ export function SessionsTab(): ReactElement {
       {deletingId !== undefined && (
         <ConfirmDialog
           title={t('sessions.deleteTitle')}
-          detail={t('sessions.deleteDetail')}
+          detail={[t('sessions.deleteDetail'), ...(isSignedIn ? [t('sessions.deleteEverywhere')] : [])].join(
+            '\n',
+          )}
           confirmLabel={t('common.delete')}
           destructive
           onConfirm={() => {

@@ -1,4 +1,5 @@
 import { and, eq, gt, ne, notInArray } from 'drizzle-orm';
+import { movesPlan } from '@pickleball/core/plans/plan';
 import { PLAN_LIMITS, type Answer, type Plan, type PlanFields } from '@pickleball/core/schemas/plan';
 import type { Database } from '../db/database';
 import { ApiError, forbidden } from '../http/errors';
@@ -51,6 +52,15 @@ async function setInvitees(tx: Database, plan: Plan, inviteeIds: string[]): Prom
   await keepInvitations(tx, invites);
 }
 
+/** An answer stands when its plan moves, but whoever gave it is asked to look again. */
+async function flagAnswers(tx: Database, { id, ownerId }: Plan): Promise<void> {
+  const hasAnswered = and(ne(planInvites.status, 'invited'), ne(planInvites.userId, ownerId));
+  await tx
+    .update(planInvites)
+    .set({ changedSinceAnswer: true })
+    .where(and(eq(planInvites.planId, id), hasAnswered));
+}
+
 /** Creates or edits. The device chooses the id, so a retry makes no second plan and no second invitation. */
 export function savePlan(db: Database, userId: string, id: string, fields: PlanFields): Promise<Plan> {
   const { inviteeIds, startsAt, endsAt, ...details } = fields;
@@ -74,6 +84,7 @@ export function savePlan(db: Database, userId: string, id: string, fields: PlanF
         .update(plans)
         .set({ ...columns, revision: plan.revision + 1 })
         .where(eq(plans.id, id));
+    if (movesPlan(plan, fields)) await flagAnswers(tx, plan);
     await setInvitees(tx, plan, inviteeIds);
     return readPlan(tx, userId, id);
   });
@@ -92,7 +103,7 @@ export function answerPlan(db: Database, userId: string, id: string, status: Ans
     requireOpen(await lockPlan(tx, userId, id));
     await tx
       .update(planInvites)
-      .set({ status })
+      .set({ status, changedSinceAnswer: false })
       .where(and(eq(planInvites.planId, id), eq(planInvites.userId, userId)));
     return readPlan(tx, userId, id);
   });

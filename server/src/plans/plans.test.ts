@@ -55,6 +55,28 @@ test('an edit keeps the answers, and whoever is taken off loses the plan', async
   expect([(await bo.get('/api/plans')).body, await inbox(bo)]).toEqual([[], []]);
 });
 
+test('whoever has answered learns that the time or place changed, until they answer again', async () => {
+  const [owner, ana, bo] = await members('Zoe', 'Ana', 'Bo');
+  const plan = await createPlan(owner, [ana, bo]);
+  const url = `/api/plans/${plan.id}`;
+  const flags = () =>
+    Promise.all([owner, ana, bo].map(async (one) => (await one.get(url)).body.changedSinceAnswer));
+  let fields = { ...plan, inviteeIds: [ana.id, bo.id] };
+  const venue = await addTestVenue(server.db);
+  for (const [edit, isNews] of [
+    [{ endsAt: plan.endsAt + 1 }, true],
+    [{ startsAt: plan.startsAt + 1 }, true],
+    [{ placeText: 'Park' }, true],
+    [{ placeText: '', venueId: venue.id }, true],
+    [{ title: 'Renamed', note: 'Bring balls' }, false],
+  ]) {
+    for (const member of [owner, ana]) await member.put(`${url}/answer`, { status: 'attending' });
+    fields = { ...fields, ...edit };
+    expect((await owner.put(url, fields)).status).toBe(200);
+    expect(await flags()).toEqual([false, isNews, false]);
+  }
+});
+
 test('a refused plan names its cause and leaves nothing behind', async () => {
   const [owner, stranger] = await members('Zoe', 'Sam');
   const venue = await addTestVenue(server.db);
@@ -137,6 +159,15 @@ test('a plan that was answered, was cancelled or has ended is not announced', as
   await ana.put(`/api/plans/${answered.id}/answer`, { status: 'declined' });
   await owner.post(`/api/plans/${cancelled.id}/cancel`);
   expect(await inbox(ana)).toEqual([]);
+});
+
+test('someone whom the owner blocks no longer sees where they will be', async () => {
+  const [owner, ana, bo] = await members('Zoe', 'Ana', 'Bo');
+  const url = `/api/plans/${(await createPlan(owner, [ana, bo])).id}`;
+  await block(server.db, owner.id, ana.id);
+  expect((await ana.get(url)).status).toBe(404);
+  expect([(await ana.get('/api/plans')).body, await inbox(ana)]).toEqual([[], []]);
+  expect(answers((await bo.get(url)).body)).toEqual(['Zoe invited', 'Bo invited']);
 });
 
 test('blocking its owner hides a plan and its invitation', async () => {

@@ -1,16 +1,21 @@
-import { and, asc, desc, eq, gt, inArray, lte, ne, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
 import { PLAN_LIMITS, type Plan } from '@pickleball/core/schemas/plan';
 import type { Database } from '../db/database';
 import { notFound } from '../http/errors';
 import { notBlocked } from '../moderation/blocks';
+import { blocks } from '../moderation/tables';
 import { publicUserColumns } from '../users/profile';
 import { users } from '../users/tables';
 import { venues } from '../venues/tables';
 import { planInvites, plans } from './tables';
 
+const isOwnersBlock = and(eq(blocks.blockerId, plans.ownerId), eq(blocks.blockedId, planInvites.userId));
+/** A plan says where its owner will be, so an invite lapses while the owner blocks its holder. */
+const inviteStands = sql`not exists (select 1 from ${blocks} where ${isOwnersBlock})`;
+
 /** For a join of plans and their invites. */
 export function isVisibleTo(viewerId: string): SQL | undefined {
-  return and(eq(planInvites.userId, viewerId), notBlocked(viewerId, plans.ownerId));
+  return and(eq(planInvites.userId, viewerId), inviteStands, notBlocked(viewerId, plans.ownerId));
 }
 
 async function selectPlans(
@@ -19,7 +24,11 @@ async function selectPlans(
   { which, order = asc(plans.startsAt), limit }: { which: SQL; order?: SQL; limit: number },
 ): Promise<Plan[]> {
   const rows = await db
-    .select({ plan: plans, venue: { id: venues.id, name: venues.name, address: venues.address } })
+    .select({
+      plan: plans,
+      changedSinceAnswer: planInvites.changedSinceAnswer,
+      venue: { id: venues.id, name: venues.name, address: venues.address },
+    })
     .from(plans)
     .innerJoin(planInvites, eq(planInvites.planId, plans.id))
     .leftJoin(venues, eq(venues.id, plans.venueId))
@@ -32,14 +41,14 @@ async function selectPlans(
     .from(planInvites)
     .innerJoin(users, eq(users.id, planInvites.userId))
     .innerJoin(plans, eq(plans.id, planInvites.planId))
-    .where(inArray(planInvites.planId, [...people.keys()]))
+    .where(and(inArray(planInvites.planId, [...people.keys()]), inviteStands))
     .orderBy(ne(users.id, plans.ownerId), users.displayName, users.createdAt);
   for (const { planId, ...person } of invites) people.get(planId)!.push(person);
-  return rows.map(({ plan: { venueId: _venueId, ...plan }, venue }) => ({
+  return rows.map(({ plan: { venueId: _venueId, ...plan }, ...joined }) => ({
     ...plan,
+    ...joined,
     startsAt: plan.startsAt.getTime(),
     endsAt: plan.endsAt.getTime(),
-    venue,
     people: people.get(plan.id)!,
   }));
 }

@@ -36,6 +36,7 @@ export const planInvites = pgTable(
       .references(() => plans.id, { onDelete: 'cascade' }),
     userId: userReference(),
     status: text().$type<Attendance>().notNull().default('invited'),
+    changedSinceAnswer: boolean().notNull().default(false),
   },
   (table) => [unique().on(table.planId, table.userId), index().on(table.userId)],
 );
