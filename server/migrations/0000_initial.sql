@@ -94,6 +94,7 @@ CREATE TABLE "plan_invites" (
 	"plan_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"status" text DEFAULT 'invited' NOT NULL,
+	"changed_since_answer" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "plan_invites_planId_userId_unique" UNIQUE("plan_id","user_id")
 );
 --> statement-breakpoint
