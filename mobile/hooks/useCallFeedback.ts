@@ -1,6 +1,7 @@
 import type { Match } from '@pickleball/core/scoring/match';
 import type { MatchState, Outcome } from '@pickleball/core/scoring/types';
 import { useEffect, useRef } from 'react';
+import { afterPaint } from '@/lib/afterPaint';
 import { playHaptic, type Haptic } from '@/lib/haptics';
 import { currentLanguage } from '@/lib/i18n';
 import { serveText, spokenCall } from '@/lib/matchText';
@@ -32,13 +33,10 @@ export function useCallFeedback(match: Match, state: MatchState): void {
 
     const wasRally = match.log.length > before.match.log.length && match.log.at(-1)?.kind === 'rally';
     playHaptic(wasRally && state.lastOutcome ? HAPTICS[state.lastOutcome] : 'selection');
-    // Words are put together after the new score is painted.
-    requestAnimationFrame(() =>
-      setTimeout(() => {
-        const call = spokenCall(match, state);
-        announce(state.ending || state.betweenGames ? call : `${call}. ${serveText(match, state)}`);
-        if (speakCall) speak(call, currentLanguage());
-      }),
-    );
+    afterPaint(() => {
+      const call = spokenCall(match, state);
+      announce(state.ending || state.betweenGames ? call : `${call}. ${serveText(match, state)}`);
+      if (speakCall) speak(call, currentLanguage());
+    });
   }, [match, state, speakCall]);
 }

@@ -1,10 +1,11 @@
 import { playerName } from '@pickleball/core/scoring/match';
 import { other, playersOf, TEAMS } from '@pickleball/core/scoring/teams';
 import type { MatchState, PlayerIndex, Team } from '@pickleball/core/scoring/types';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
+import { afterPaint } from '@/lib/afterPaint';
 import { initials } from '@/lib/initials';
 import { serveText, type Lineup } from '@/lib/matchText';
 
@@ -24,7 +25,9 @@ interface CourtDiagramProps {
 export function CourtDiagram({ match, state, ...view }: CourtDiagramProps): ReactElement {
   const { setup, players } = match;
   // Drawn just after the numerals, so that it never delays them.
-  return <Drawing {...view} setup={setup} players={players} state={useDeferredValue(state)} />;
+  const [drawn, setDrawn] = useState(state);
+  useEffect(() => afterPaint(() => setDrawn(state)), [state]);
+  return <Drawing {...view} setup={setup} players={players} state={drawn} />;
 }
 
 const Drawing = memo(function Drawing({

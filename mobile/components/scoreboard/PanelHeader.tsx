@@ -14,7 +14,6 @@ import { Countdown } from './Countdown';
 export interface PanelHeaderProps {
   team: Team;
   names: string;
-  isServing: boolean;
   gamesWon: number;
   gamesToWin: number;
   stake?: 'gamePoint' | 'matchPoint';
@@ -22,11 +21,10 @@ export interface PanelHeaderProps {
   layout: BoardLayout;
 }
 
-/** The band in the team's colour. A ball marks the servers, so that colour alone never does. */
+/** The band in the team's colour. It leaves a square at its start for the serving ball. */
 export const PanelHeader = memo(function PanelHeader({
   team,
   names,
-  isServing,
   gamesWon,
   gamesToWin,
   stake,
@@ -43,10 +41,15 @@ export const PanelHeader = memo(function PanelHeader({
     <View
       style={[
         styles.band,
-        { height: layout.nameLine, backgroundColor: color, gap: 6 * scale, paddingHorizontal: 6 * scale },
+        {
+          height: layout.nameLine,
+          backgroundColor: color,
+          gap: 6 * scale,
+          paddingLeft: layout.nameLine,
+          paddingRight: 6 * scale,
+        },
       ]}
     >
-      <Icon name="pickleball" size={22 * scale} color={isServing ? onColor : 'transparent'} />
       <BoardText size={17 * scale} color={onColor} userText style={grow}>
         {names}
       </BoardText>

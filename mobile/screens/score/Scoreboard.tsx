@@ -3,7 +3,7 @@ import { currentTimeout, lastDecisionIndex } from '@pickleball/core/scoring/log'
 import { playerName, type Match } from '@pickleball/core/scoring/match';
 import { other } from '@pickleball/core/scoring/teams';
 import type { MatchState, Team } from '@pickleball/core/scoring/types';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { createContext, memo, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { boardLayout, GUTTER } from '@/components/scoreboard/boardLayout';
@@ -13,7 +13,7 @@ import { GameResult } from '@/components/scoreboard/GameResult';
 import { MatchSheets, type MatchSheet } from '@/components/scoreboard/MatchSheets';
 import { ServeInfo } from '@/components/scoreboard/ServeInfo';
 import { StatusLine } from '@/components/scoreboard/StatusLine';
-import { TeamPanel } from '@/components/scoreboard/TeamPanel';
+import { TeamPanel, type TeamPanelProps } from '@/components/scoreboard/TeamPanel';
 import { UndoButton } from '@/components/scoreboard/UndoButton';
 import { usePanelOrder } from '@/hooks/usePanelOrder';
 import { useScoringKeys } from '@/hooks/useScoringKeys';
@@ -23,48 +23,66 @@ import { teamNames } from '@/lib/matchText';
 import { scoreRally } from '@/slices/matchActions';
 import { undoLast } from '@/slices/undoSlice';
 
-export function Scoreboard({ match, state }: { match: Match; state: MatchState }): ReactElement {
+interface LiveMatch {
+  match: Match;
+  state: MatchState;
+}
+
+const LiveContext = createContext<LiveMatch | null>(null);
+
+/** A part of the board that follows the score. */
+function Live({ children }: { children(live: LiveMatch): ReactNode }): ReactNode {
+  return children(useContext(LiveContext)!);
+}
+
+export function Scoreboard({ match, state }: LiveMatch): ReactElement {
+  const { firstTeam } = usePanelOrder(match.id, state.firstEndTeam);
+  useScoringKeys(match.id, state);
+  return (
+    <LiveContext value={{ match, state }}>
+      <Board matchId={match.id} firstTeam={firstTeam} betweenGames={state.betweenGames} />
+    </LiveContext>
+  );
+}
+
+/** Drawn again only when the arrangement changes, so that a tap redraws just the `Live` parts. */
+const Board = memo(function Board({
+  matchId,
+  firstTeam,
+  betweenGames,
+}: {
+  matchId: string;
+  firstTeam: Team;
+  betweenGames: boolean;
+}): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const layout = useMemo(() => boardLayout(width, height, insets), [width, height, insets]);
-  const { firstTeam } = usePanelOrder(match.id, state.firstEndTeam);
   const [sheet, setSheet] = useState<MatchSheet | null>(null);
-  const onRallyWon = useCallback(
-    (winnerTeam: Team) => dispatch(scoreRally(match.id, { winnerTeam })),
-    [dispatch, match.id],
-  );
-  const onUndo = useCallback(() => dispatch(undoLast(match.id)), [dispatch, match.id]);
-
-  useScoringKeys(match.id, state);
-
+  const layout = boardLayout(width, height, insets);
   const { landscape, scale } = layout;
-  const timeout = currentTimeout(match.log);
+  const onRallyWon = (winnerTeam: Team): void => dispatch(scoreRally(matchId, { winnerTeam }));
+  const onUndo = (): void => dispatch(undoLast(matchId));
+
   const panel = (team: Team): ReactElement => (
-    <TeamPanel
-      key={team}
-      team={team}
-      names={teamNames(match, team)}
-      points={state.points[team]}
-      isServing={state.servingTeam === team}
-      gamesWon={state.gamesWon[team]}
-      gamesToWin={gamesToWin(match.setup)}
-      stake={state.gamePointTeam === team ? (state.isMatchPoint ? 'matchPoint' : 'gamePoint') : undefined}
-      timeoutEndsAt={timeout?.team === team ? (timeout.at ?? 0) + TIMEOUT_SECONDS * 1000 : undefined}
-      layout={layout}
-      onRallyWon={onRallyWon}
-    />
+    <Live key={team}>
+      {(live) => <TeamPanel {...panelContent(live, team)} layout={layout} onRallyWon={onRallyWon} />}
+    </Live>
   );
   const serveInfo = (
-    <ServeInfo
-      name={playerName(match, state.serverPlayer)}
-      side={state.serveSide}
-      serverNumber={state.serverNumber}
-      scale={scale}
-    />
+    <Live>
+      {({ match, state }) => (
+        <ServeInfo
+          name={playerName(match, state.serverPlayer)}
+          side={state.serveSide}
+          serverNumber={state.serverNumber}
+          scale={scale}
+        />
+      )}
+    </Live>
   );
-  const status = <StatusLine match={match} state={state} scale={scale} />;
+  const status = <Live>{(live) => <StatusLine {...live} scale={scale} />}</Live>;
   const centre = (
     <View
       key="centre"
@@ -72,8 +90,12 @@ export function Scoreboard({ match, state }: { match: Match; state: MatchState }
         landscape ? [styles.column, { width: layout.centre }] : [styles.strip, { height: layout.centre }]
       }
     >
-      {!state.betweenGames && (
-        <UndoButton onPress={onUndo} disabled={lastDecisionIndex(match.log) < 0} scale={scale} />
+      {!betweenGames && (
+        <Live>
+          {({ match }) => (
+            <UndoButton onPress={onUndo} disabled={lastDecisionIndex(match.log) < 0} scale={scale} />
+          )}
+        </Live>
       )}
       {!landscape && (
         <View style={styles.lines}>
@@ -81,13 +103,16 @@ export function Scoreboard({ match, state }: { match: Match; state: MatchState }
           {status}
         </View>
       )}
-      <CourtDiagram
-        match={match}
-        state={state}
-        firstTeam={firstTeam}
-        sideways={landscape}
-        length={(landscape ? 108 : 84) * scale}
-      />
+      <Live>
+        {(live) => (
+          <CourtDiagram
+            {...live}
+            firstTeam={firstTeam}
+            sideways={landscape}
+            length={(landscape ? 108 : 84) * scale}
+          />
+        )}
+      </Live>
     </View>
   );
 
@@ -103,25 +128,46 @@ export function Scoreboard({ match, state }: { match: Match; state: MatchState }
         },
       ]}
     >
-      <CallBar
-        matchId={match.id}
-        call={state.call}
-        layout={layout}
-        onOpenSheet={setSheet}
-        before={landscape && serveInfo}
-        after={landscape && status}
-      />
+      <Live>
+        {({ state }) => (
+          <CallBar
+            matchId={matchId}
+            call={state.call}
+            layout={layout}
+            onOpenSheet={setSheet}
+            before={landscape && serveInfo}
+            after={landscape && status}
+          />
+        )}
+      </Live>
       <View style={styles.body}>
-        <View style={[styles.body, landscape && styles.sideBySide]} aria-hidden={state.betweenGames}>
+        <View style={[styles.body, landscape && styles.sideBySide]} aria-hidden={betweenGames}>
           {[panel(firstTeam), centre, panel(other(firstTeam))]}
         </View>
-        {state.betweenGames && (
-          <GameResult match={match} state={state} onChooseServers={() => setSheet('lineup')} />
+        {betweenGames && (
+          <Live>{(live) => <GameResult {...live} onChooseServers={() => setSheet('lineup')} />}</Live>
         )}
       </View>
-      {sheet && <MatchSheets sheet={sheet} onChange={setSheet} match={match} state={state} />}
+      {sheet && <Live>{(live) => <MatchSheets {...live} sheet={sheet} onChange={setSheet} />}</Live>}
     </View>
   );
+});
+
+function panelContent(
+  { match, state }: LiveMatch,
+  team: Team,
+): Omit<TeamPanelProps, 'layout' | 'onRallyWon'> {
+  const timeout = currentTimeout(match.log);
+  return {
+    team,
+    names: teamNames(match, team),
+    points: state.points[team],
+    isServing: state.servingTeam === team,
+    gamesWon: state.gamesWon[team],
+    gamesToWin: gamesToWin(match.setup),
+    stake: state.gamePointTeam === team ? (state.isMatchPoint ? 'matchPoint' : 'gamePoint') : undefined,
+    timeoutEndsAt: timeout?.team === team ? (timeout.at ?? 0) + TIMEOUT_SECONDS * 1000 : undefined,
+  };
 }
 
 const useStyles = themedStyles((theme) => ({
