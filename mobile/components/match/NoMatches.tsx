@@ -4,5 +4,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 
 export function NoMatches(): ReactElement {
   const { t } = useTranslation();
-  return <EmptyState icon="pickleball" title={t('score.noMatches')} detail={t('score.noMatchesDetail')} />;
+  return (
+    <EmptyState
+      icon="pickleball"
+      title={t('score.noMatches')}
+      detail={t('score.noMatchesDetail')}
+      testID="no-matches"
+    />
+  );
 }
