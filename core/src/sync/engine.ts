@@ -1,4 +1,4 @@
-import { createQueue, eraseOwner, GUEST, type Device, type Workspaces } from '../records/device';
+import { createQueue, GUEST, type Device, type Workspaces } from '../records/device';
 import { KINDS } from '../records/kinds';
 import { moveRecords } from '../records/moveRecords';
 import {
@@ -11,7 +11,7 @@ import {
   type SyncResponse,
   type Upload,
 } from '../schemas/sync';
-import { findFormerOwners, inheritRecords } from './formerAccounts';
+import { dropAcknowledgedRecords, findFormerOwners, inheritRecords } from './formerAccounts';
 import { createLedger, type Progress } from './ledger';
 import { createReplica, type Obstacle, type Outcome } from './replica';
 import { contentBytes, isTooLarge } from './versions';
@@ -128,8 +128,8 @@ export function createSyncEngine(parts: EngineParts): SyncEngine {
     for (const former of formerOwners) {
       const { wasDeleted } = await transport.askAboutFormerAccount(former);
       if (isStopped) break;
-      if (wasDeleted) await eraseOwner(device, former);
-      else await inheritRecords(device, former, owner, workspaces);
+      if (wasDeleted) await dropAcknowledgedRecords(device, former);
+      await inheritRecords(device, former, owner, workspaces);
     }
     hasLookedForFormerAccounts = true;
     return formerOwners.length > 0;

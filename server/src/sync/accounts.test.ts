@@ -142,3 +142,19 @@ test('a deleted account’s records do not come back from its other device', asy
   await laptop.sync();
   expect([...laptop.storage.items.keys()].filter((key) => key.includes('/match'))).toEqual([]);
 });
+
+test('what a device scored before it heard of the deletion joins the new account', async () => {
+  const member = await server.signIn();
+  const phone = simulateDevice(member);
+  await phone.play(await phone.startMatch(), 'AA');
+  await phone.sync();
+  await member.delete('/api/me');
+  await phone.play(await phone.startMatch(), 'B');
+
+  const returned = await server.signIn('Member', member.subject);
+  phone.signIn(returned);
+  const laptop = simulateDevice(returned);
+  await syncAll(phone, laptop);
+  expect([await phone.scores(), await laptop.scores()]).toEqual([['B'], ['B']]);
+  expect([...phone.storage.items.keys()].filter((key) => key.startsWith(member.id))).toEqual([]);
+});
