@@ -23,9 +23,9 @@ export const me: Strings<'me'> = {
   account: '账号',
   signOut: '退出登录',
   signOutTitle: '要退出登录吗？',
-  signOutDetail: '再次登录前，你的比赛和活动会在本机隐藏。尚未同步的记录也不会丢失。',
+  signOutDetail: '再次登录前，你的比赛和活动会在此设备隐藏。尚未同步的记录也不会丢失。',
   deleteAccount: '删除账号',
   deleteAccountTitle: '要删除账号吗？',
-  deleteAccountDetail: '你的比赛、活动、球友、计划、评价、照片和回放将从服务器和本机删除，且无法恢复。',
+  deleteAccountDetail: '你的比赛、活动、球友、计划、评价、照片和回放将从服务器和此设备删除，且无法恢复。',
   accountDeleted: '账号已删除',
 };

@@ -23,9 +23,9 @@ export const me: Strings<'me'> = {
   account: '帳號',
   signOut: '登出',
   signOutTitle: '要登出嗎？',
-  signOutDetail: '再次登入前，你的比賽和活動會在本機隱藏。尚未同步的紀錄也不會遺失。',
+  signOutDetail: '再次登入前，你的比賽和活動會在此裝置隱藏。尚未同步的紀錄也不會遺失。',
   deleteAccount: '刪除帳號',
   deleteAccountTitle: '要刪除帳號嗎？',
-  deleteAccountDetail: '你的比賽、活動、球友、計畫、評論、照片和重播將從伺服器和本機刪除，且無法復原。',
+  deleteAccountDetail: '你的比賽、活動、球友、計畫、評論、照片和重播將從伺服器和此裝置刪除，且無法復原。',
   accountDeleted: '帳號已刪除',
 };
