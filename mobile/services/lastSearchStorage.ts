@@ -1,15 +1,14 @@
 import { areaSchema } from '@pickleball/core/schemas/venue';
 import type { Area } from '@pickleball/core/venues/geo';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { readStored } from './readStored';
 
 // Losing this only changes where the map opens, so failures pass in silence.
 const KEY = 'map/lastSearch';
 
 /** Where the last search that found something took the map. */
-export function loadLastSearch(): Promise<Area | null> {
-  return AsyncStorage.getItem(KEY)
-    .then((stored) => areaSchema.parse(JSON.parse(stored ?? 'null')))
-    .catch(() => null);
+export async function loadLastSearch(): Promise<Area | null> {
+  return (await readStored(KEY, areaSchema)) ?? null;
 }
 
 export function saveLastSearch(area: Area): void {

@@ -1,14 +1,14 @@
 import { partnerSchema, type Partner } from '@pickleball/core/schemas/partners';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { readStored } from './readStored';
 
-/** Under the owner's prefix, so that it is erased with a deleted account's records. */
-function keyOf(userId: string): string {
-  return `${userId}/partners`;
-}
+const keyOf = (userId: string): string => `${userId}/partners`;
 
 /** Rejects when there is no readable list. */
 export async function readPartners(userId: string): Promise<Partner[]> {
-  return partnerSchema.array().parse(JSON.parse((await AsyncStorage.getItem(keyOf(userId))) ?? 'null'));
+  const partners = await readStored(keyOf(userId), partnerSchema.array());
+  if (!partners) throw new Error('No partners are stored');
+  return partners;
 }
 
 export function writePartners(userId: string, partners: Partner[]): Promise<void> {

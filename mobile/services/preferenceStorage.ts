@@ -2,6 +2,7 @@ import { LANGUAGES } from '@pickleball/core/schemas/language';
 import { matchModeSchema, matchSetupSchema } from '@pickleball/core/schemas/match';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
+import { readStored } from './readStored';
 
 const KEY = 'preferences';
 
@@ -32,11 +33,10 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 export const DEFAULT_PREFERENCES = preferencesSchema.parse({});
 
 export async function readPreferences(): Promise<Preferences> {
-  return preferencesSchema.parse(JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}'));
+  return (await readStored(KEY, preferencesSchema)) ?? DEFAULT_PREFERENCES;
 }
 
 /** Merges into what is stored, which another browser tab may have changed. */
 export async function writePreferences(changes: Partial<Preferences>): Promise<void> {
-  const stored = await readPreferences().catch(() => ({}));
-  await AsyncStorage.setItem(KEY, JSON.stringify({ ...stored, ...changes }));
+  await AsyncStorage.setItem(KEY, JSON.stringify({ ...(await readPreferences()), ...changes }));
 }

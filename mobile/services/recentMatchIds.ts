@@ -1,6 +1,6 @@
-import { parseStored } from '@pickleball/core/records/device';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
-import { device } from './recordStorage';
+import { readStored } from './readStored';
 
 /*
  * The matches that the Score tab needs at start-up, so that it need not read the whole history first.
@@ -11,12 +11,12 @@ const MOST_IDS = 30;
 const idsSchema = z.array(z.string());
 const keyOf = (owner: string): string => `${owner}/recent-matches`;
 
-export async function readRecentMatchIds(owner: string): Promise<string[] | undefined> {
-  return idsSchema.safeParse(parseStored(await device.storage.getItem(keyOf(owner)).catch(() => null))).data;
+export function readRecentMatchIds(owner: string): Promise<string[] | undefined> {
+  return readStored(keyOf(owner), idsSchema);
 }
 
 export async function writeRecentMatchIds(owner: string, ids: string[]): Promise<void> {
-  await device.storage.setItem(keyOf(owner), JSON.stringify(ids.slice(0, MOST_IDS))).catch(() => undefined);
+  await AsyncStorage.setItem(keyOf(owner), JSON.stringify(ids.slice(0, MOST_IDS))).catch(() => undefined);
 }
 
 export async function addRecentMatchId(owner: string, id: string): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Recording } from '@pickleball/core/analysis/recording';
+import { keysAfter } from '@pickleball/core/records/device';
 import { idSchema } from '@pickleball/core/schemas/common';
 import { recordingSchema } from '@pickleball/core/schemas/mark';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -40,4 +41,12 @@ export async function pruneRecorders(matchId: string): Promise<void> {
   );
   dated.sort((first, second) => second.savedAt - first.savedAt);
   await AsyncStorage.multiRemove(dated.slice(RECORDINGS_KEPT - 1).map(({ key }) => key));
+}
+
+/** These keys name no owner, so that an open rally outlives a guest's sign-in. They go once their match has. */
+export async function eraseOrphanedRecorders(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  for (const matchId of keysAfter(PREFIX, keys))
+    if (!keys.some((key) => key.endsWith(`/match/${matchId}`)))
+      await AsyncStorage.removeItem(PREFIX + matchId);
 }

@@ -1,15 +1,12 @@
 import { planSchema, type Plan } from '@pickleball/core/schemas/plan';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { readStored } from './readStored';
 
-const keyOf = (userId: string): string => `plans.seen.${userId}`;
+const keyOf = (userId: string): string => `${userId}/plans`;
 
 /** Only a copy of what the server holds, so one that cannot be read counts as none. */
-export async function readSeenPlans(userId: string): Promise<Plan[] | undefined> {
-  try {
-    return planSchema.array().parse(JSON.parse((await AsyncStorage.getItem(keyOf(userId))) ?? ''));
-  } catch {
-    return undefined;
-  }
+export function readSeenPlans(userId: string): Promise<Plan[] | undefined> {
+  return readStored(keyOf(userId), planSchema.array());
 }
 
 export function writeSeenPlans(userId: string, plans: Plan[]): Promise<void> {

@@ -9,7 +9,7 @@ import type { AppStore, RootState } from '@/store';
 import { followProfile } from './account/followProfile';
 import { restoreAccount } from './account/restoreAccount';
 import { startNotifier } from './notifications/startNotifier';
-import { DEFAULT_PREFERENCES, readPreferences } from './preferenceStorage';
+import { readPreferences } from './preferenceStorage';
 import { startSync } from './sync/startSync';
 import { watchConnection } from './watchConnection';
 
@@ -28,7 +28,7 @@ listen({
 export async function startUp(store: AppStore): Promise<void> {
   const numerals = loadNumeralFont();
   const account = restoreAccount(store);
-  store.dispatch(preferencesLoaded(await readPreferences().catch(() => DEFAULT_PREFERENCES)));
+  store.dispatch(preferencesLoaded(await readPreferences()));
   await Promise.race([
     Promise.allSettled([numerals, applyLanguage(store.getState())]),
     new Promise((resolve) => setTimeout(resolve, MAX_WAIT_FOR_FILES_MS)),

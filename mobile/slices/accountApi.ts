@@ -7,7 +7,7 @@ import type {
 } from '@pickleball/core/schemas/account';
 import type { Dispatch } from '@reduxjs/toolkit';
 import type { FetchArgs } from '@reduxjs/toolkit/query';
-import { writeUser } from '@/services/account/accountStorage';
+import { updateStoredUser } from '@/services/account/accountStorage';
 import type { RootState } from '@/store';
 import { selectUser, userUpdated } from './accountSlice';
 import { baseApi } from './baseApi';
@@ -29,7 +29,7 @@ async function keepUser(
     // A read that a save overtook is out of date.
     if (!change && shownUser() !== before) return;
     dispatch(userUpdated(data));
-    await writeUser(data);
+    await updateStoredUser(data);
   } catch {
     // The caller shows a failed request, and the stored copy is only a cache.
   }

@@ -1,9 +1,11 @@
 import { eraseOwner } from '@pickleball/core/records/device';
 import type { KindName } from '@pickleball/core/records/recordKind';
+import { eraseOrphanedRecorders } from '@/services/recordingStorage';
 import { device } from '@/services/recordStorage';
 import { activeSync, stopSync } from '@/services/sync/activeSync';
 import type { AppThunk } from '@/store';
 import { matches } from './matchesSlice';
+import { preferencesChanged } from './preferencesSlice';
 import { sessions } from './sessionsSlice';
 
 /** Uploads a record without waiting. True once the server holds it as this device shows it. */
@@ -20,10 +22,13 @@ export function syncRecordNow(kind: KindName, id: string): AppThunk<Promise<bool
   };
 }
 
-/** Erases a deleted account's records from the device. */
+/** Erases a deleted account from the device. Whatever is stored for a member is under their id, or named here. */
 export function forgetOwner(userId: string): AppThunk<Promise<void>> {
-  return () => {
+  return async (dispatch, getState) => {
     if (activeSync.current?.owner === userId) stopSync();
-    return eraseOwner(device, userId);
+    if (getState().preferences.languageUnsavedFor === userId)
+      dispatch(preferencesChanged({ languageUnsavedFor: null }));
+    await eraseOwner(device, userId);
+    await eraseOrphanedRecorders();
   };
 }

@@ -2,6 +2,7 @@ import { userSchema, type User } from '@pickleball/core/schemas/account';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { readSecret, writeSecret } from '@/lib/secrets';
+import { readStored } from '@/services/readStored';
 import type { Account } from '@/slices/accountSlice';
 
 const USER_KEY = 'account.user';
@@ -11,24 +12,21 @@ export const ACCOUNT_KEYS = [USER_KEY, TOKEN_KEY];
 /** The token names its user, because the two keys are not written at the same instant. */
 const storedTokenSchema = z.object({ userId: z.string(), token: z.string() });
 
-async function parsed<Value>(schema: z.ZodType<Value>, text: Promise<string | null>): Promise<Value | null> {
-  try {
-    return schema.parse(JSON.parse((await text) ?? 'null'));
-  } catch {
-    return null;
-  }
-}
-
 /** A token that is missing or unreadable counts as expired, so the user's records still show. */
 export async function readAccount(): Promise<Account | null> {
-  const user = await parsed(userSchema, AsyncStorage.getItem(USER_KEY));
+  const user = await readStored(USER_KEY, userSchema);
   if (!user) return null;
-  const stored = await parsed(storedTokenSchema, readSecret(TOKEN_KEY));
+  const stored = await readStored(TOKEN_KEY, storedTokenSchema, readSecret);
   return { user, token: stored?.userId === user.id ? stored.token : null };
 }
 
-export function writeUser(user: User): Promise<void> {
+function writeUser(user: User): Promise<void> {
   return AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
+}
+
+/** Never signs anyone in: another tab may have signed this user out since the request was sent. */
+export async function updateStoredUser(user: User): Promise<void> {
+  if ((await readStored(USER_KEY, userSchema))?.id === user.id) await writeUser(user);
 }
 
 export function eraseToken(): Promise<void> {

@@ -1,16 +1,14 @@
 import type { Invitation } from '@pickleball/core/notifications/notifier';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { t } from 'i18next';
 import { notifier } from '@/lib/notifier';
 import { formatMoment } from '@/lib/planText';
 import { showSuccess } from '@/lib/toast';
+import { readAnnouncedIds, writeAnnouncedIds } from '@/services/announcedStorage';
 import { notificationsApi } from '@/slices/notificationsApi';
 import { plansApi } from '@/slices/plansApi';
 import type { AppThunk } from '@/store';
 
 const { waitingInvitations, dismissInvitation } = notificationsApi.endpoints;
-/** The ids last announced, so that a dismissal which never reached the server announces nothing twice. */
-const ANNOUNCED_KEY = 'notifications.announced';
 
 async function announce(userId: string, invitation: Invitation): Promise<void> {
   const { id, planId, fromName, startsAt } = invitation;
@@ -31,14 +29,14 @@ export function announceInvitations(): AppThunk<Promise<void>> {
       waitingInvitations.initiate(undefined, { subscribe: false, forceRefetch: true }),
     ).unwrap();
     if (waiting.length === 0) return;
-    const announced = (await AsyncStorage.getItem(ANNOUNCED_KEY)) ?? '';
+    const announced = await readAnnouncedIds(owner);
     if (getState().owner !== owner) return;
     for (const invitation of waiting)
       if (!announced.includes(invitation.id)) await announce(owner, invitation);
     const ids = waiting.map(({ id }) => id);
     dispatch(plansApi.util.invalidateTags(['Plans']));
     await Promise.all([
-      AsyncStorage.setItem(ANNOUNCED_KEY, ids.join()),
+      writeAnnouncedIds(owner, ids),
       ...ids.map((id) => dispatch(dismissInvitation.initiate(id, { track: false }))),
     ]);
   };

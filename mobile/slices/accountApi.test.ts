@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { eraseAccount, readAccount, writeAccount } from '@/services/account/accountStorage';
+import { createStore } from '@/store';
+import { releaseStore } from '@/testing/releaseStore';
+import { accountApi } from './accountApi';
+import { signedIn } from './accountSlice';
+
+const user = {
+  id: randomUUID(),
+  displayName: 'Mei',
+  avatarUrl: null,
+  locale: 'en',
+  isModerator: false,
+  createdAt: 1,
+};
+const renamed = { ...user, displayName: 'Mei Ling' };
+
+async function storedAfterFetchingProfile(meanwhile) {
+  const store = createStore();
+  await writeAccount(user, 'token');
+  store.dispatch(signedIn({ user, token: 'token' }));
+  global.fetch = async () => (await meanwhile(), Response.json(renamed));
+  await store.dispatch(accountApi.endpoints.ownProfile.initiate());
+  await releaseStore(store);
+  return readAccount();
+}
+
+test('a fetched profile is stored, unless another tab signed out meanwhile', async () => {
+  expect(await storedAfterFetchingProfile(() => {})).toEqual({ user: renamed, token: 'token' });
+  expect(await storedAfterFetchingProfile(eraseAccount)).toBeNull();
+});
