@@ -41,4 +41,9 @@ test("the browser's own Back and closing the tab ask too", async ({ page }) => {
   expect((await asked).type()).toBe('beforeunload');
   await (await asked).dismiss();
   await expect(id('player-name')).toHaveValue('Aiko');
+
+  await page.goBack();
+  await id('dialog-confirm').click();
+  await expect(id('no-sessions')).toBeVisible();
+  await expect(page).toHaveURL('/sessions');
 });

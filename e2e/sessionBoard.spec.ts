@@ -175,6 +175,9 @@ test('a singles evening mixes groups, opens a court, takes a player back and sha
   await page.getByTestId('share-board').click();
   await page.getByTestId('share-text').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain('Ana');
+  // Hit testing skips whatever takes no touches, so the toast is given them for a moment.
+  await page.addStyleTag({ content: '[data-testid=toast] { pointer-events: auto !important }' });
+  await page.getByTestId('toast').hover();
 
   await page.reload();
   await expect(current).toContainText('round 1');

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryStatus } from '@/components/network/QueryStatus';
 import { QrCode } from '@/components/share/QrCode';
+import { reportShare } from '@/components/share/reportShare';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,7 +12,6 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAppDispatch } from '@/hooks/useStore';
 import { newInviteToken } from '@/lib/inviteToken';
 import { shareText } from '@/lib/share';
-import { showError, showSuccess } from '@/lib/toast';
 import { partnersApi, useInviteLinkQuery, useInviteStatusQuery } from '@/slices/partnersApi';
 import { CopyableText } from './CopyableText';
 
@@ -48,12 +48,8 @@ function Invite({ token }: { token: string }): ReactElement {
     if (isUsed) dispatch(partnersApi.util.invalidateTags(['Partners']));
   }, [isUsed, dispatch]);
 
-  function share(url: string): void {
-    shareText({ text: t('partners.shareMessage', { url }), fileName: 'invite' }).then(
-      (outcome) => outcome === 'copied' && showSuccess(t('common.copied')),
-      () => showError(t('common.shareFailed')),
-    );
-  }
+  const share = (url: string): void =>
+    void reportShare(shareText({ text: t('partners.shareMessage', { url }), fileName: 'invite' }));
 
   if (isUsed)
     return <EmptyState icon="checkmark" title={t('partners.inviteAccepted')} testID="invite-accepted" />;

@@ -11,11 +11,12 @@ interface PersonRowProps {
   detail?: string;
   /** Goes at the end of the row. */
   children?: ReactNode;
+  testID?: string;
 }
 
-export function PersonRow({ user, detail, children }: PersonRowProps): ReactElement {
+export function PersonRow({ user, detail, children, testID }: PersonRowProps): ReactElement {
   return (
-    <Row style={{ gap: SPACE.m }}>
+    <Row style={{ gap: SPACE.m }} testID={testID}>
       <Avatar user={user} />
       <View style={grow}>
         <AppText variant="strong" userText numberOfLines={2} testID="person-name">

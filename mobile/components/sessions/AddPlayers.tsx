@@ -101,6 +101,7 @@ export function AddPlayers({ roster, onAdd, onDraftChange }: AddPlayersProps): R
             variant="soft"
             label={t('sessions.addCount', { count: preview.length })}
             onPress={addPasted}
+            disabled={preview.length === 0}
             testID="add-pasted"
           />
         </>

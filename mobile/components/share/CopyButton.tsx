@@ -9,7 +9,7 @@ interface CopyButtonProps {
   testID: string;
 }
 
-/** Says on the button itself how it went, since a toast would open behind a sheet. */
+/** Says on the button itself how it went, until the text changes. */
 export function CopyButton({ text, label, testID }: CopyButtonProps): ReactElement {
   const { t } = useTranslation();
   const [attempt, setAttempt] = useState<{ text: string; succeeded: boolean }>();

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { RADIUS } from '@/constants/theme';
 import { shareImage, shareText, type ShareOutcome } from '@/lib/share';
-import { showError, showSuccess } from '@/lib/toast';
+import { reportShare } from './reportShare';
 
 /** An exported image cannot load the app's fonts, and a browser's default is a serif. */
 export const DRAWING_FONT = Platform.select({ web: 'system-ui, sans-serif' });
@@ -37,13 +37,9 @@ export function ShareSheet({
   const drawing = useRef<Svg>(null);
   const [busy, setBusy] = useState(false);
 
-  async function share(send: () => Promise<ShareOutcome>): Promise<void> {
+  async function share(sharing: Promise<ShareOutcome>): Promise<void> {
     setBusy(true);
-    try {
-      if ((await send()) === 'copied') showSuccess(t('common.copied'));
-    } catch {
-      showError(t('common.shareFailed'));
-    }
+    await reportShare(sharing);
     setBusy(false);
   }
 
@@ -64,7 +60,7 @@ export function ShareSheet({
         icon="image-outline"
         label={t('common.shareImage')}
         disabled={busy}
-        onPress={() => void share(() => shareImage(drawing.current!, fileName))}
+        onPress={() => void share(shareImage(drawing.current!, fileName))}
         testID="share-image"
       />
       <Button
@@ -72,7 +68,7 @@ export function ShareSheet({
         icon="text-outline"
         label={t('common.shareText')}
         disabled={busy}
-        onPress={() => void share(() => shareText({ text, fileName }))}
+        onPress={() => void share(shareText({ text, fileName }))}
         testID="share-text"
       />
     </Sheet>

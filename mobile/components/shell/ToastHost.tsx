@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/theme';
+import { TopLayer } from './TopLayer';
 
 const drawToast: (tone: 'success' | 'error') => ToastConfig[string] = (tone) =>
   function ToastBody({ text1, text2, isVisible }) {
@@ -21,9 +22,11 @@ const CONFIG: ToastConfig = { success: drawToast('success'), error: drawToast('e
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View pointerEvents="none" style={styles.host}>
-      <Toast config={CONFIG} swipeable={false} topOffset={insets.top + 56} />
-    </View>
+    <TopLayer>
+      <View pointerEvents="none" style={styles.host}>
+        <Toast config={CONFIG} swipeable={false} topOffset={insets.top + 56} />
+      </View>
+    </TopLayer>
   );
 }
 

@@ -27,7 +27,14 @@ export function Chip({ label, selected, icon, userText, ...props }: ChipProps): 
       style={[styles.chip, selected && styles.selected]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText variant="label" color={color} userText={userText} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="label"
+        color={color}
+        userText={userText}
+        numberOfLines={2}
+        centered
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

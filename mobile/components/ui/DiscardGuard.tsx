@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLeaveWarning } from '@/hooks/useLeaveWarning';
+import { undoBrowserBack, useLeaveWarning } from '@/lib/browserLeaving';
 import { ConfirmDialog } from './ConfirmDialog';
 
 export function DiscardDialog(props: { onConfirm(): void; onCancel(): void }): ReactElement {
@@ -24,6 +24,13 @@ export function DiscardGuard({ hasEntries }: { hasEntries: boolean }): ReactElem
   usePreventRemove(hasEntries, ({ data: { action } }) =>
     action.type === 'REPLACE' ? navigation.dispatch(action) : setHeld(action),
   );
+
+  function stay(): void {
+    // The router turns the browser's Back into a reset.
+    if (held?.type === 'RESET') undoBrowserBack();
+    setHeld(undefined);
+  }
+
   if (!held) return null;
-  return <DiscardDialog onConfirm={() => navigation.dispatch(held)} onCancel={() => setHeld(undefined)} />;
+  return <DiscardDialog onConfirm={() => navigation.dispatch(held)} onCancel={stay} />;
 }

@@ -1,4 +1,5 @@
 import type { Session } from '@pickleball/core/sessions/session';
+import { standings } from '@pickleball/core/sessions/standings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,13 +36,14 @@ function OpenSession({ stored }: { stored: Session }): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]>('rounds');
   const [isSharing, setSharing] = useState(false);
   const [hasDraft, setHasDraft] = useState(false);
+  const canShare = view === 'rounds' || (view === 'standings' && standings(board.session).length > 0);
   return (
     <Screen
       title={t('board.title')}
       backTo="/sessions"
       testID="session-board"
       actions={
-        view !== 'players' && (
+        canShare && (
           <IconButton
             icon="share-outline"
             label={t('common.share')}

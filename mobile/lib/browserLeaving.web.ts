@@ -8,3 +8,7 @@ export function useLeaveWarning(hasEntries: boolean): void {
     return () => window.removeEventListener('beforeunload', warn);
   }, [hasEntries]);
 }
+
+export function undoBrowserBack(): void {
+  history.forward();
+}
