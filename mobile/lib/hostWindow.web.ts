@@ -4,6 +4,8 @@ import type { Theme } from '@/constants/theme';
 export function describeToHost(theme: Theme, language: Language): void {
   document.documentElement.lang = language;
   document.documentElement.style.colorScheme = theme.dark ? 'dark' : 'light';
+  // Browsers otherwise wrap Korean in the middle of a word.
+  document.body.style.wordBreak = language === 'ko' ? 'keep-all' : 'normal';
   document.body.style.background = theme.page;
   document.querySelector('meta[name=theme-color]')?.setAttribute('content', theme.surface);
 }

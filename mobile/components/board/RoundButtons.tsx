@@ -50,7 +50,7 @@ export function RoundButtons({ board }: { board: Board }): ReactElement {
         <ConfirmDialog
           title={t('board.takeBackTitle', { number: current - 1 })}
           detail={t('board.takeBackDetail', { number: current })}
-          confirmLabel={t('score.undo')}
+          confirmLabel={t('board.takeBack')}
           onConfirm={takeBack}
           onCancel={() => setAsking(false)}
         />

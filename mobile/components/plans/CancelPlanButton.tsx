@@ -30,6 +30,7 @@ export function CancelPlanButton({ id }: { id: string }): ReactElement {
           title={t('plans.cancelTitle')}
           detail={t('plans.cancelDetail')}
           confirmLabel={t('plans.cancelConfirm')}
+          cancelLabel={t('plans.keepPlan')}
           destructive
           onConfirm={() => void cancel()}
           onCancel={() => setAsking(false)}

@@ -11,6 +11,8 @@ interface ConfirmDialogProps {
   title: string;
   detail?: string;
   confirmLabel: string;
+  /** For a question to which "Cancel" would read as a yes. */
+  cancelLabel?: string;
   destructive?: boolean;
   onConfirm(): void;
   onCancel(): void;
@@ -21,6 +23,7 @@ export function ConfirmDialog({
   title,
   detail,
   confirmLabel,
+  cancelLabel,
   destructive,
   onConfirm,
   onCancel,
@@ -43,7 +46,7 @@ export function ConfirmDialog({
           <Row>
             <Button
               variant="outline"
-              label={t('common.cancel')}
+              label={cancelLabel ?? t('common.cancel')}
               onPress={onCancel}
               style={grow}
               testID="dialog-cancel"

@@ -10,6 +10,7 @@ export const board = {
   nextRound: 'Next round',
   takeBackTitle: 'Go back to round {{number}}?',
   takeBackDetail: 'Round {{number}} will be up next again.',
+  takeBack: 'Go back',
   earlierRounds: 'Earlier rounds',
   court: 'Court {{number}}',
   resting: 'Resting',

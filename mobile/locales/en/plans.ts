@@ -38,6 +38,7 @@ export const plans = {
   cancelTitle: 'Call off this plan?',
   cancelDetail: 'Everyone invited will see it as cancelled. This cannot be undone.',
   cancelConfirm: 'Call off',
+  keepPlan: 'Keep plan',
   addToCalendar: 'Add to calendar',
   googleCalendar: 'Open in Google Calendar',
   calendarSaved: 'Added to your calendar',

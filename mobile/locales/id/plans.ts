@@ -1,7 +1,7 @@
 import type { Strings } from '../types';
 
 export const plans: Strings<'plans'> = {
-  signInReason: 'Buat jadwal latihan, undang rekan, dan lihat siapa yang hadir.',
+  signInReason: 'Buat jadwal latihan, undang partner, dan lihat siapa yang hadir.',
   plan: 'Jadwal',
   newPlan: 'Jadwal baru',
   editPlan: 'Ubah jadwal',
@@ -19,10 +19,10 @@ export const plans: Strings<'plans'> = {
   chooseOnMap: 'Pilih di peta',
   removeVenue: 'Hapus lokasi ini',
   venueNotLoaded: 'Tempat itu tidak dapat dimuat. Pilih lagi atau ketik lokasi.',
-  invitees: 'Rekan yang diundang ({{number}})',
-  noPartners: 'Tambahkan rekan untuk mengundang mereka.',
-  addPartners: 'Tambah rekan',
-  tooManyInvitees: 'Undang paling banyak {{limit}} rekan',
+  invitees: 'Partner yang diundang ({{number}})',
+  noPartners: 'Tambahkan partner untuk mengundang mereka.',
+  addPartners: 'Tambah partner',
+  tooManyInvitees: 'Undang paling banyak {{limit}} partner',
   note: 'Catatan',
   checkFields: 'Perbaiki isian yang ditandai untuk menyimpan',
   yourAnswer: 'Apakah Anda hadir?',
@@ -40,6 +40,7 @@ export const plans: Strings<'plans'> = {
   cancelTitle: 'Batalkan jadwal ini?',
   cancelDetail: 'Semua yang diundang akan melihatnya dibatalkan. Ini tidak dapat diurungkan.',
   cancelConfirm: 'Ya, batalkan',
+  keepPlan: 'Pertahankan',
   addToCalendar: 'Tambahkan ke kalender',
   googleCalendar: 'Buka di Google Kalender',
   calendarSaved: 'Ditambahkan ke kalender',
@@ -55,7 +56,7 @@ export const plans: Strings<'plans'> = {
   channel: 'Undangan',
   invitation: '{{name}} mengundang Anda berlatih',
   error_plan_cancelled: 'Jadwal ini sudah dibatalkan.',
-  error_not_a_partner: 'Ada pilihan yang bukan rekan Anda lagi. Periksa daftar lalu simpan lagi.',
+  error_not_a_partner: 'Ada pilihan yang bukan partner Anda lagi. Periksa daftar lalu simpan lagi.',
   error_no_such_venue: 'Tempat itu tidak ada lagi di peta. Pilih lokasi lain.',
   error_too_many_plans: 'Jadwal mendatang paling banyak 100. Batalkan salah satu dulu.',
 };

@@ -1,7 +1,7 @@
 import type { Strings } from '../types';
 
 export const board: Strings<'board'> = {
-  title: 'セッションボード',
+  title: '組み合わせボード',
   rounds: 'ラウンド',
   players: 'プレーヤー',
   standings: '順位表',
@@ -12,6 +12,7 @@ export const board: Strings<'board'> = {
   nextRound: '次のラウンド',
   takeBackTitle: 'ラウンド{{number}}に戻しますか？',
   takeBackDetail: 'ラウンド{{number}}は開始前に戻ります。',
+  takeBack: '戻す',
   earlierRounds: '過去のラウンド',
   court: 'コート{{number}}',
   resting: '休憩',

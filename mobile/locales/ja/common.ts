@@ -20,7 +20,7 @@ export const common: Strings<'common'> = {
   shareText: 'テキストで共有',
   shareFailed: '共有できませんでした',
   copy: 'コピー',
-  copied: 'コピーしました',
+  copied: 'コピー済み',
   copyFailed: 'コピーできません',
   offline: 'オフラインです',
   openSettings: '設定を開く',

@@ -40,6 +40,7 @@ export const plans: Strings<'plans'> = {
   cancelTitle: 'この予定を中止しますか？',
   cancelDetail: '招待した全員に中止と表示されます。元には戻せません。',
   cancelConfirm: '中止する',
+  keepPlan: '予定を残す',
   addToCalendar: 'カレンダーに追加',
   googleCalendar: 'Google カレンダーで開く',
   calendarSaved: 'カレンダーに追加しました',

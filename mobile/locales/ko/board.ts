@@ -1,7 +1,7 @@
 import type { Strings } from '../types';
 
 export const board: Strings<'board'> = {
-  title: '세션 보드',
+  title: '대진 보드',
   rounds: '라운드',
   players: '선수',
   standings: '순위',
@@ -12,6 +12,7 @@ export const board: Strings<'board'> = {
   nextRound: '다음 라운드',
   takeBackTitle: '{{number}}라운드로 돌아갈까요?',
   takeBackDetail: '{{number}}라운드는 다시 다음 라운드가 됩니다.',
+  takeBack: '돌아가기',
   earlierRounds: '이전 라운드',
   court: '{{number}}번 코트',
   resting: '휴식',

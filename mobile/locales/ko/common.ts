@@ -20,7 +20,7 @@ export const common: Strings<'common'> = {
   shareText: '텍스트로 공유',
   shareFailed: '공유하지 못했습니다',
   copy: '복사',
-  copied: '복사했습니다',
+  copied: '복사됨',
   copyFailed: '복사 실패',
   offline: '오프라인 상태입니다',
   openSettings: '설정 열기',

@@ -40,6 +40,7 @@ export const plans: Strings<'plans'> = {
   cancelTitle: '이 일정을 취소할까요?',
   cancelDetail: '초대받은 모두에게 취소됨으로 표시되며 되돌릴 수 없습니다.',
   cancelConfirm: '일정 취소',
+  keepPlan: '일정 유지',
   addToCalendar: '캘린더에 추가',
   googleCalendar: 'Google 캘린더에서 열기',
   calendarSaved: '캘린더에 추가했습니다',

@@ -1,7 +1,7 @@
 import type { Strings } from '../types';
 
 export const board: Strings<'board'> = {
-  title: 'กระดานเซสชัน',
+  title: 'กระดานจัดคู่',
   rounds: 'รอบ',
   players: 'ผู้เล่น',
   standings: 'อันดับ',
@@ -10,8 +10,9 @@ export const board: Strings<'board'> = {
   currentRound: 'ตอนนี้: รอบ {{number}}',
   upNext: 'ถัดไป: รอบ {{number}}',
   nextRound: 'รอบถัดไป',
-  takeBackTitle: 'กลับไปรอบที่ {{number}} ไหม',
-  takeBackDetail: 'รอบที่ {{number}} จะกลับไปเป็นรอบถัดไป',
+  takeBackTitle: 'กลับไปรอบ {{number}} ไหม',
+  takeBackDetail: 'รอบ {{number}} จะกลับไปเป็นรอบถัดไป',
+  takeBack: 'ย้อนกลับ',
   earlierRounds: 'รอบก่อนหน้า',
   court: 'คอร์ต {{number}}',
   resting: 'พัก',

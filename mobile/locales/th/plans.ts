@@ -1,7 +1,7 @@
 import type { Strings } from '../types';
 
 export const plans: Strings<'plans'> = {
-  signInReason: 'นัดซ้อม ชวนคู่ซ้อม และดูว่าใครจะมา',
+  signInReason: 'นัดซ้อม ชวนพาร์ตเนอร์ และดูว่าใครจะมา',
   plan: 'นัดซ้อม',
   newPlan: 'นัดซ้อมใหม่',
   editPlan: 'แก้ไขนัดซ้อม',
@@ -19,9 +19,9 @@ export const plans: Strings<'plans'> = {
   chooseOnMap: 'เลือกจากแผนที่',
   removeVenue: 'นำสถานที่นี้ออก',
   venueNotLoaded: 'โหลดสนามไม่ได้ เลือกอีกครั้งหรือพิมพ์สถานที่',
-  invitees: 'คู่ซ้อมที่เชิญ ({{number}})',
-  noPartners: 'เพิ่มคู่ซ้อมเพื่อเชิญเข้าร่วมนัด',
-  addPartners: 'เพิ่มคู่ซ้อม',
+  invitees: 'พาร์ตเนอร์ที่เชิญ ({{number}})',
+  noPartners: 'เพิ่มพาร์ตเนอร์เพื่อเชิญเข้าร่วมนัด',
+  addPartners: 'เพิ่มพาร์ตเนอร์',
   tooManyInvitees: 'เชิญได้ไม่เกิน {{limit}} คน',
   note: 'หมายเหตุ',
   checkFields: 'แก้ไขช่องที่ระบุก่อนบันทึก',
@@ -40,6 +40,7 @@ export const plans: Strings<'plans'> = {
   cancelTitle: 'ยกเลิกนัดนี้ไหม',
   cancelDetail: 'ทุกคนที่ได้รับเชิญจะเห็นว่ายกเลิกแล้ว และย้อนกลับไม่ได้',
   cancelConfirm: 'ยืนยันยกเลิกนัด',
+  keepPlan: 'เก็บนัดไว้',
   addToCalendar: 'เพิ่มในปฏิทิน',
   googleCalendar: 'เปิดใน Google ปฏิทิน',
   calendarSaved: 'เพิ่มในปฏิทินแล้ว',
@@ -55,7 +56,7 @@ export const plans: Strings<'plans'> = {
   channel: 'คำเชิญ',
   invitation: '{{name}} ชวนคุณไปซ้อม',
   error_plan_cancelled: 'นัดนี้ถูกยกเลิกแล้ว',
-  error_not_a_partner: 'บางคนที่เลือกไม่ได้เป็นคู่ซ้อมแล้ว ตรวจรายชื่อแล้วบันทึกอีกครั้ง',
+  error_not_a_partner: 'บางคนที่เลือกไม่ได้เป็นพาร์ตเนอร์แล้ว ตรวจรายชื่อแล้วบันทึกอีกครั้ง',
   error_no_such_venue: 'สนามนี้ไม่อยู่ในแผนที่แล้ว โปรดเลือกที่อื่น',
   error_too_many_plans: 'มีนัดล่วงหน้าได้ไม่เกิน 100 นัด โปรดยกเลิกบางนัดก่อน',
 };

@@ -4,7 +4,7 @@ export const sessions: Strings<'sessions'> = {
   newSession: 'จัดคู่ใหม่',
   empty: 'ยังไม่มีการจัดคู่',
   emptyDetail: 'เพิ่มผู้เล่นที่มา แล้วจัดคู่อย่างยุติธรรมได้ทุกรอบแม้ออฟไลน์',
-  summary: '{{players}} คน · {{courts}} คอร์ต · รอบที่ {{round}}',
+  summary: '{{players}} คน · {{courts}} คอร์ต · รอบ {{round}}',
   deleteTitle: 'ลบการจัดคู่นี้ไหม',
   deleteDetail: 'รอบและอันดับทั้งหมดจะหายไป',
   deleteEverywhere: 'จะถูกลบจากบัญชีและเครื่องอื่นของคุณด้วย',

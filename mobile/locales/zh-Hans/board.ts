@@ -12,6 +12,7 @@ export const board: Strings<'board'> = {
   nextRound: '下一轮',
   takeBackTitle: '回到第{{number}}轮？',
   takeBackDetail: '第{{number}}轮将重新成为下一轮。',
+  takeBack: '回到上一轮',
   earlierRounds: '之前的轮次',
   court: '{{number}}号场',
   resting: '休息',

@@ -40,6 +40,7 @@ export const plans: Strings<'plans'> = {
   cancelTitle: '要取消此计划吗？',
   cancelDetail: '所有受邀者都会看到计划已取消，且无法恢复。',
   cancelConfirm: '确认取消',
+  keepPlan: '保留计划',
   addToCalendar: '添加到日历',
   googleCalendar: '在 Google 日历中打开',
   calendarSaved: '已添加到日历',

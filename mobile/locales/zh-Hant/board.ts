@@ -12,6 +12,7 @@ export const board: Strings<'board'> = {
   nextRound: '下一輪',
   takeBackTitle: '回到第{{number}}輪？',
   takeBackDetail: '第{{number}}輪將重新成為下一輪。',
+  takeBack: '回到上一輪',
   earlierRounds: '先前的輪次',
   court: '{{number}}號場',
   resting: '休息',

@@ -40,6 +40,7 @@ export const plans: Strings<'plans'> = {
   cancelTitle: '要取消此計畫嗎？',
   cancelDetail: '所有受邀者都會看到計畫已取消，且無法復原。',
   cancelConfirm: '確認取消',
+  keepPlan: '保留計畫',
   addToCalendar: '加入行事曆',
   googleCalendar: '在 Google 日曆中開啟',
   calendarSaved: '已加入行事曆',

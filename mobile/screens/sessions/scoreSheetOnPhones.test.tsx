@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScoreSheet } from '@/components/board/ScoreSheet';
 import { renderScreen } from '@/testing/renderScreen';
 
@@ -6,7 +6,10 @@ const board = { session: { target: 11 }, teamName: (ids) => ids.join(' / ') };
 const game = { court: 1, teamA: ['Ana'], teamB: ['Bo'], scoreA: 11, scoreB: 4 };
 
 async function press(...testIDs) {
-  for (const testID of testIDs) fireEvent.press(await screen.findByTestId(testID));
+  for (const testID of testIDs) {
+    const control = await screen.findByTestId(testID);
+    await act(async () => fireEvent.press(control));
+  }
 }
 
 test('the pad corrects a score without the keyboard, and a closed sheet comes back with its digits', async () => {
