@@ -137,6 +137,24 @@ test('wrong guesses are limited by address, even sent at once, and the limit pas
   expect((await connectAssistant(code, undefined, from('203.0.113.7'))).greeting).toBe(0);
 });
 
+test('right codes and late ones from one network are not guesses, even sent at once', async () => {
+  const codes = [];
+  for (let court = 0; court < 2 * WRONG_CODES_PER_MINUTE; court++)
+    codes.push(await invite(await connectRecorder()));
+  const joinAll = () =>
+    Promise.all(
+      codes.map((code) =>
+        connectAssistant(code).then(
+          () => 'seated',
+          ({ message }) => message,
+        ),
+      ),
+    );
+  expect(await joinAll()).toEqual(codes.map(() => 'seated'));
+  for (const code of codes) await setSeat(code, { expiresAt: ago(1) });
+  expect(await joinAll()).toEqual(codes.map(() => 'codeExpired'));
+});
+
 test('rooms unused for a day and old counts are swept', async () => {
   const [old, resumed] = [await openRoom(), await openRoom()];
   for (const { code } of [old, resumed]) await setSeat(code, { usedAt: ago(25 * 3_600_000) });

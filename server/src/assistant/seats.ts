@@ -79,25 +79,23 @@ export async function takeSeat(
   const assistant = hashKey(key);
   const isCode = eq(assistSessions.code, code);
   const isOwn = eq(assistSessions.assistant, assistant);
-  const sit = async (isAllowed: SQL | undefined): Promise<Place | undefined> => {
+  const sit = async (tx: Database, isAllowed: SQL | undefined): Promise<Place | undefined> => {
     const changes = { assistant, device, usedAt: new Date() };
-    return (await db.update(assistSessions).set(changes).where(and(isCode, isAllowed)).returning(PLACE))[0];
+    return (await tx.update(assistSessions).set(changes).where(and(isCode, isAllowed)).returning(PLACE))[0];
   };
 
-  const own = await sit(isOwn);
+  const own = await sit(db, isOwn);
   if (own) return own;
   const guesser = `guess ${address}`;
-  if (!(await takeTry(db, guesser, WRONG_CODES_PER_MINUTE))) return 'tooManyTries';
-  const taken = await sit(
-    or(isOwn, and(isNull(assistSessions.assistant), gt(assistSessions.expiresAt, new Date()))),
-  );
-  if (taken) {
-    await returnTry(db, guesser);
-    return taken;
-  }
-  const [row] = await db.select().from(assistSessions).where(isCode);
-  if (!row) return 'codeUnknown';
-  return row.expiresAt > new Date() ? 'codeTaken' : 'codeExpired';
+  // The try stays locked until it is kept or returned, so right codes from one network never count against each other.
+  return db.transaction(async (tx) => {
+    if (!(await takeTry(tx, guesser, WRONG_CODES_PER_MINUTE))) return 'tooManyTries';
+    const [seat] = await tx.select().from(assistSessions).where(isCode);
+    if (!seat) return 'codeUnknown';
+    await returnTry(tx, guesser);
+    const isOpen = and(isNull(assistSessions.assistant), gt(assistSessions.expiresAt, new Date()));
+    return (await sit(tx, or(isOwn, isOpen))) ?? (seat.expiresAt > new Date() ? 'codeTaken' : 'codeExpired');
+  });
 }
 
 export async function markRoomUsed(db: Database, room: string): Promise<void> {
