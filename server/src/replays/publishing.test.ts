@@ -112,6 +112,11 @@ describe('taking down', () => {
     ['deleting the match', ({ owner, match }) => deleteMatch(owner, match), 0],
     ['deleting the account', ({ owner }) => owner.delete('/api/me'), 0],
     ['hiding', ({ slug }) => hide(slug), 1],
+    [
+      'hiding, then deleting the match',
+      ({ slug, owner, match }) => hide(slug).then(() => deleteMatch(owner, match)),
+      0,
+    ],
   ])('%s ends the page, the image and the feed entry at once', async (_, takeDown, rowsKept) => {
     const [owner, fan] = [await server.signIn(), await server.signIn()];
     const published = await publishMatch(owner);

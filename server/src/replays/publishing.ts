@@ -7,7 +7,7 @@ import type { Database } from '../db/database';
 import { ApiError, notFound } from '../http/errors';
 import { readStoredMatch } from '../sync/queries';
 import { syncAccounts } from '../sync/tables';
-import { replays } from './tables';
+import { likes, replayImages, replays } from './tables';
 
 const SLUG_BYTES = 8;
 
@@ -58,5 +58,17 @@ export function publish(db: Database, ownerId: string, matchId: string, title: s
       })
       .returning({ slug: replays.slug });
     if (written.length === 0) throw new ApiError(403, 'replay_hidden', 'A moderator has hidden this replay');
+  });
+}
+
+/** Takes the replay down with its likes. */
+export function unpublish(db: Database, ownerId: string, matchId: string): Promise<void> {
+  const ofMatch = and(eq(replays.ownerId, ownerId), eq(replays.matchId, matchId));
+  return db.transaction(async (tx) => {
+    await tx.delete(replays).where(and(ofMatch, not(replays.hidden)));
+    // A hidden replay is emptied instead, so that publishing it afresh cannot undo the hiding.
+    const [emptied] = await tx.update(replays).set({ snapshot: null }).where(ofMatch).returning();
+    if (!emptied) return;
+    for (const table of [likes, replayImages]) await tx.delete(table).where(eq(table.slug, emptied.slug));
   });
 }

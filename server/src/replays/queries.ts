@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { likes, replayImages, replays } from './tables';
+import { replays } from './tables';
 
 /** The one test of whether the public may see a replay. The feed's index repeats it. */
 export const isPublic: SQL = sql`${not(replays.hidden)} and ${isNotNull(replays.snapshot)}`;
@@ -15,22 +15,11 @@ export async function holdPublicReplay(tx: Database, slug: string): Promise<bool
   return held.length > 0;
 }
 
-/** Takes down the matches' replays, with their likes. Call it inside a transaction. */
+/** Leaves nothing of deleted matches' replays, hidden or not. */
 export async function removeReplaysOfMatches(
-  tx: Database,
+  db: Database,
   ownerId: string,
   matchIds: readonly string[],
 ): Promise<void> {
-  if (matchIds.length === 0) return;
-  const ofMatches = and(eq(replays.ownerId, ownerId), inArray(replays.matchId, matchIds));
-  await tx.delete(replays).where(and(ofMatches, not(replays.hidden)));
-  // A hidden replay is emptied instead, so that publishing it afresh cannot undo the hiding.
-  const emptied = await tx
-    .update(replays)
-    .set({ snapshot: null })
-    .where(ofMatches)
-    .returning({ slug: replays.slug });
-  if (emptied.length === 0) return;
-  const slugs = emptied.map(({ slug }) => slug);
-  for (const table of [likes, replayImages]) await tx.delete(table).where(inArray(table.slug, slugs));
+  await db.delete(replays).where(and(eq(replays.ownerId, ownerId), inArray(replays.matchId, matchIds)));
 }

@@ -17,8 +17,7 @@ import type { App } from '../http/types';
 import { readFeed, readReplay } from './feed';
 import { setLike } from './likes';
 import { previewRoutes } from './preview/routes';
-import { publish, readPublication } from './publishing';
-import { removeReplaysOfMatches } from './queries';
+import { publish, readPublication, unpublish } from './publishing';
 
 const PUBLISHES_PER_MINUTE = 20;
 const matchParams = z.object({ id: idSchema });
@@ -51,7 +50,7 @@ export async function replayRoutes(app: App): Promise<void> {
   );
 
   app.delete('/api/matches/:id/replay', ofOwnMatch, async (request) => {
-    await app.db.transaction((tx) => removeReplaysOfMatches(tx, memberOf(request).id, [request.params.id]));
+    await unpublish(app.db, memberOf(request).id, request.params.id);
     return publicationOf(request, request.params.id);
   });
 
