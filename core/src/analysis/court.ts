@@ -105,7 +105,3 @@ export function startingPoints(type: MatchType, state: ServeState): CourtPoint[]
 function isInServe({ serverPlayer, receiverPlayer }: ServeState, player: PlayerIndex): boolean {
   return player === serverPlayer || player === receiverPlayer;
 }
-
-export function inchesBetween(from: CourtPoint, to: CourtPoint): number {
-  return Math.hypot((from.x - to.x) * COURT.width, (from.y - to.y) * COURT.length);
-}

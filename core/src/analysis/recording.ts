@@ -33,7 +33,7 @@ export interface Recorded {
   limit?: 'shotsPerRally' | 'bytesPerMatch' | 'eventsPerMatch';
 }
 
-export const ENDED_RALLIES_KEPT = 20;
+const ENDED_RALLIES_KEPT = 20;
 /** No next rally ends this soon after the last. */
 const ECHO_MS = 2500;
 /** A rally without shots as stored, with room to spare. */

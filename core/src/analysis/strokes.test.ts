@@ -34,6 +34,12 @@ test.each([
   }
 });
 
+// prettier-ignore
+test("a stroke from the receivers' end is no third shot", () => {
+  for (const end of [0, 1])
+    expect(thirdShotDrop(strokes(end, [['hit', 170], ['land', 264]], 'net'))).toBeUndefined();
+});
+
 test('a netted return is no third shot', () => {
   expect(thirdShotDrop(strokes(0, [['land', 264]], 'net'))).toBeUndefined();
 });

@@ -40,7 +40,9 @@ export function strokesOf({ shots = [], endReason }: RallyEvent): Stroke[] {
 /** The third stroke if it was made (it reached the kitchen) or failed (it was netted). Any other is a drive or a lob. */
 export function thirdShotDrop(strokes: readonly Stroke[]): Stroke | undefined {
   const third = strokes[THIRD];
-  return third?.reachesKitchen || third?.isNetted ? third : undefined;
+  // After a return that nobody tapped, the third stroke on record is the receivers'.
+  if (!third || endOf(third.shot) !== endOf(strokes[0]!.shot)) return undefined;
+  return third.reachesKitchen || third.isNetted ? third : undefined;
 }
 
 export function dinksOf(strokes: readonly Stroke[]): Stroke[] {

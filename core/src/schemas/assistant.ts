@@ -57,7 +57,7 @@ export const reportSchema = z.object({
 export type Report = z.infer<typeof reportSchema>;
 
 /** What an assistant is shown of the match. */
-export const boardSchema = z
+const boardSchema = z
   .object({
     phase: z.enum(['play', 'break', 'over']),
     call: z.string().regex(/^[\d-]{3,16}$/),

@@ -9,7 +9,7 @@ const SETUP: MatchSetup = { type: 'doubles', target: 11, bestOf: 1, scoring: 'si
 const START = Date.UTC(2025, 5, 1);
 
 /** A serve, a return, a made drop, three dinks, and then a winner or an out ball by the servers. */
-export function dinkRally(setup: MatchSetup, state: MatchState, winnerTeam: Team): RallyEvent {
+function dinkRally(setup: MatchSetup, state: MatchState, winnerTeam: Team): RallyEvent {
   const { serverPlayer: server, receiverPlayer: receiver, servingTeam, serveSide } = state;
   const partnerOf = (player: number) =>
     playersOf(setup.type, teamOf(setup.type, player)).find((each) => each !== player) ?? player;
