@@ -16,7 +16,18 @@ function wordsOf(text: string): string[] {
 
 function gramsOf(word: string, length: number): string[] {
   const characters = [...word];
-  return characters.slice(length - 1).map((_, start) => characters.slice(start, start + length).join(''));
+  const grams: string[] = [];
+  for (let start = 0; start + length <= characters.length; start++) {
+    let gram = '';
+    for (let at = start; at < start + length; at++) gram += characters[at];
+    grams.push(gram);
+  }
+  return grams;
+}
+
+/** No word holds a space, so this is never one of the grams. */
+function nameKeyOf(words: string[]): string {
+  return ` ${words.join('')}`;
 }
 
 export interface SearchEntry {
@@ -27,23 +38,25 @@ export interface SearchEntry {
 }
 
 export function searchEntryOf({ name, address }: { name: string; address: string }): SearchEntry {
-  const fields = [wordsOf(name), wordsOf(address)];
-  const joined = fields.map((words) => words.join(''));
-  const keys = [
-    ...joined.flatMap((field) => gramsOf(field, GRAM)),
+  const nameWords = wordsOf(name);
+  const fields = [nameWords, wordsOf(address)];
+  const keys = new Set([nameKeyOf(nameWords)]);
+  for (const words of fields) {
+    const joined = words.join('');
+    for (const gram of gramsOf(joined, GRAM)) keys.add(gram);
     // One or two Latin letters match only the start of a word. Other short text, such as 公園, matches anywhere.
-    ...[1, 2].flatMap((length) => [
-      ...fields.flat().flatMap((word) => gramsOf(word, length).slice(0, 1)),
-      ...joined.flatMap((field) => gramsOf(field, length)).filter((gram) => !/^[a-z]+$/.test(gram)),
-    ]),
-  ];
-  return { text: joined.join(' '), keys: [...new Set(keys)] };
+    for (const [first = '', second = ''] of words) keys.add(first).add(first + second);
+    for (const gram of [...joined, ...gramsOf(joined, 2)]) if (!/^[a-z]+$/.test(gram)) keys.add(gram);
+  }
+  return { text: fields.map((words) => words.join('')).join(' '), keys: [...keys] };
 }
 
 /** An entry matches when it has every key and its text holds every word. */
 export interface Search {
   words: string[];
   keys: string[];
+  /** The key of a venue whose whole name was typed. */
+  nameKey: string;
 }
 
 export function parseSearch(typed: string): Search {
@@ -53,7 +66,7 @@ export function parseSearch(typed: string): Search {
     // Grams that do not overlap narrow the search as well, for a third of the index work.
     return grams.length === 0 ? word : grams.filter((_, at) => at % GRAM === 0 || at === grams.length - 1);
   });
-  return { words, keys: [...new Set(keys)] };
+  return { words, keys: [...new Set(keys)], nameKey: nameKeyOf(words) };
 }
 
 export function matches(entry: SearchEntry, { words, keys }: Search): boolean {

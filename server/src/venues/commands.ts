@@ -1,27 +1,8 @@
 import fs from 'node:fs/promises';
-import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
-import { sql } from 'drizzle-orm';
-import type { Venue } from '@pickleball/core/schemas/venue';
 import type { Command } from '../commands/command';
-import type { Database } from '../db/database';
-import { createVenues } from './createVenue';
 import { readVenues } from './csv/readVenues';
-import { venueCells, venues } from './tables';
-
-/** Each batch is its own transaction, so a running server keeps answering. */
-const ROWS_PER_BATCH = 500;
-
-async function importVenues(db: Database, candidates: Omit<Venue, 'id'>[]): Promise<number> {
-  let added = 0;
-  for (let start = 0; start < candidates.length; start += ROWS_PER_BATCH) {
-    added += (await createVenues(db, candidates.slice(start, start + ROWS_PER_BATCH))).length;
-    await letRequestsRun();
-  }
-  // The embedded database has no autovacuum to merge the search index and renew the statistics.
-  await db.execute(sql`vacuum analyze ${venues}, ${venueCells}`);
-  return added;
-}
+import { importVenues } from './importVenues';
 
 export const venueCommands: Command[] = [
   {

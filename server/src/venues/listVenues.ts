@@ -1,4 +1,4 @@
-import { and, arrayContains, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, not, sql, type SQL } from 'drizzle-orm';
 import {
   VENUE_LIMITS,
   type Venue,
@@ -16,25 +16,36 @@ const ROWS = VENUE_LIMITS.venuesPerList + 1;
 /** About 15 km. */
 const NEARBY_DEGREES = 0.15;
 
-function nearestVenues(db: Database, centre: Spot): Promise<Venue[]> {
-  return db.select(venueColumns).from(venues).orderBy(degreesFrom(centre)).limit(ROWS);
+async function nearestVenues(db: Database, centre: Spot): Promise<Venue[]> {
+  const found = await db.select(venueColumns).from(venues).orderBy(degreesFrom(centre)).limit(ROWS);
+  return nearestFirst(found, centre);
 }
 
-/** Takes the matches nearby and then any others, because sorting them all would take longer as venues grow. */
-async function matchingVenues(db: Database, { words, keys }: Search, centre: Spot): Promise<Venue[]> {
-  const isMatch = and(
-    arrayContains(venues.searchKeys, keys),
-    ...words.map((word) => sql`strpos(${venues.searchText}, ${word}) > 0`),
+/**
+ * Takes the venues of that very name, then the matches nearby and then any others, because sorting them all
+ * would take longer as venues grow.
+ */
+async function matchingVenues(db: Database, search: Search, centre: Spot): Promise<Venue[]> {
+  const isNamed = arrayContains(venues.searchKeys, [search.nameKey]);
+  const isOtherMatch = and(
+    arrayContains(venues.searchKeys, search.keys),
+    ...search.words.map((word) => sql`strpos(${venues.searchText}, ${word}) > 0`),
+    not(isNamed),
   );
   const isNearby = liesIn(areaAround(centre, NEARBY_DEGREES));
-  const select = (where: SQL): SQL =>
-    sql`select id, name, lat, lng, address, indoor, courts_count as "courtsCount" from ${venues} where ${isMatch} and ${where}`;
+  const select = (...where: (SQL | undefined)[]): SQL =>
+    sql`select id, name, lat, lng, address, indoor, courts_count as "courtsCount", ${degreesFrom(centre)} as degrees
+      from ${venues} where ${and(...where)}`;
   // Materialized hides the limit from the planner, which would bet on finding enough rows without the index.
-  const { rows } = await db.execute<Venue>(sql`
-    with nearby as materialized (${select(isNearby)} order by ${degreesFrom(centre)} limit ${ROWS}),
-      elsewhere as materialized (${select(sql`not ${isNearby}`)})
-    select * from nearby union all select * from elsewhere limit ${ROWS}`);
-  return rows;
+  const { rows } = await db.execute<Venue & { degrees: number; named: boolean }>(sql`
+    with named as materialized (${select(isNamed)}),
+      nearby as materialized (${select(isOtherMatch, isNearby)} order by degrees limit ${ROWS}),
+      elsewhere as materialized (${select(isOtherMatch, not(isNearby))})
+    (select *, true as named from named order by degrees limit ${ROWS})
+    union all select *, false from nearby union all select *, false from elsewhere limit ${ROWS}`);
+  return nearestFirst(rows, centre)
+    .sort((a, b) => Number(b.named) - Number(a.named))
+    .map(({ degrees, named, ...venue }) => venue);
 }
 
 export async function listVenues(db: Database, { q, ...centre }: VenueListQuery): Promise<VenueList> {
@@ -42,8 +53,5 @@ export async function listVenues(db: Database, { q, ...centre }: VenueListQuery)
   const found = await (search.words.length > 0
     ? matchingVenues(db, search, centre)
     : nearestVenues(db, centre));
-  return {
-    venues: nearestFirst(found, centre).slice(0, VENUE_LIMITS.venuesPerList),
-    hasMore: found.length === ROWS,
-  };
+  return { venues: found.slice(0, VENUE_LIMITS.venuesPerList), hasMore: found.length === ROWS };
 }

@@ -3,6 +3,7 @@ import type { Pin, Venue } from '@pickleball/core/schemas/venue';
 import { middleOf, type MapView } from '@pickleball/core/venues/geo';
 import { cellOf, pinsOf } from '@pickleball/core/venues/pins';
 import type { Database } from '../db/database';
+import { jsonRows } from '../db/jsonRows';
 import { degreesFrom, liesIn } from './spots';
 import { venueCells, venueColumns, venues } from './tables';
 
@@ -22,10 +23,7 @@ export async function addToCells(tx: Database, added: Venue[]): Promise<void> {
   ).flat();
   await tx
     .insert(venueCells)
-    // One parameter, since a large import has more values than a statement can take.
-    .select(
-      sql`select * from json_populate_recordset(null::${venueCells}, ${JSON.stringify(cells)}::text::json)`,
-    )
+    .select(jsonRows(venueCells, cells))
     .onConflictDoUpdate({
       target: [venueCells.zoom, venueCells.x, venueCells.y],
       set: {

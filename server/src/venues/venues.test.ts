@@ -60,6 +60,17 @@ test('a common word puts the nearby matches first and says that there are more',
   expect(body.hasMore).toBe(true);
 });
 
+test('a venue typed by its whole name comes first, however many nearer ones hold the same words', async () => {
+  // Park 1, Park 10 to 19 and Park 100 to 199 all match, among others.
+  for (const lat of [-40, -24, 17]) {
+    const names = await namesFound({ q: 'ＰＡＲＫ  1', lat, lng: -170 });
+    expect(names[0]).toBe('Park 1');
+    expect(new Set(names).size).toBe(VENUE_LIMITS.venuesPerList);
+  }
+  const { body } = await get('/api/venues', { q: 'gor melati' });
+  expect(body.venues).toEqual([await addTestVenue(server.db, { name: 'GOR Melati', lat: -6.2, lng: 106.8 })]);
+});
+
 test('with no search the list starts at the nearest venue', async () => {
   expect((await namesFound({ lat: 35.69, lng: 139.7 })).slice(0, 3)).toEqual([
     '青葉ピックルボール場',
