@@ -1,31 +1,26 @@
-import { randomUUID } from 'node:crypto';
 import { publishMatch } from '../server/src/replays/testing/publishMatch';
 import { expectAccessible } from './support/accessibility';
 import { findVenue, importVenues, openVenue } from './support/map';
-import { expect, signIn, test } from './support/members';
-import { giveVerdict, openModeration, openReportSheet, signInModerator } from './support/moderation';
+import { completeSignIn, expect, signIn, test } from './support/members';
+import {
+  giveVerdict,
+  openModeration,
+  openReportSheet,
+  requestVenue,
+  signInModerator,
+} from './support/moderation';
 import { makePartners, openPartner } from './support/partners';
-import { screenshot } from './support/screenshots';
 
 test.use({ viewport: { width: 360, height: 740 } });
 
 test('a member appointed by their id decides requests and reports', async ({ page, server }) => {
   const author = await server.signIn('Spammer');
-  for (const name of ['Quay Hall', 'Nowhere Dome'])
-    await author.post('/api/venue-requests', {
-      id: randomUUID(),
-      name,
-      lat: 1.5,
-      lng: 2.5,
-      address: '3 Quay Road',
-      note: 'Open on Sundays',
-    });
+  for (const name of ['Quay Hall', 'Nowhere Dome']) await requestVenue(author, name);
   const member = await signIn(page, 'Mei');
   await makePartners(member, author);
   await openPartner(page, 'Spammer');
   await openReportSheet(page);
   await expectAccessible(page);
-  await screenshot(page, 'moderation-report-sheet');
   await page.route('**/api/reports', (route) => route.abort(), { times: 1 });
   await page.getByTestId('report-abuse').click();
   await expect(page.getByTestId('report-error')).toBeVisible();
@@ -34,11 +29,9 @@ test('a member appointed by their id decides requests and reports', async ({ pag
 
   await page.goto('/moderation');
   await server.runCommand('add-moderator', await page.getByTestId('member-id').innerText());
-  await screenshot(page, 'moderation-not-appointed');
   await page.getByTestId('refresh').click();
   await expect(page.getByTestId('approve').first()).toBeVisible();
   await expectAccessible(page);
-  await screenshot(page, 'moderation-requests');
   await giveVerdict(page, 'Quay Hall', 'approve');
   await giveVerdict(page, 'Nowhere Dome', 'reject');
   expect(await findVenue(server, 'Nowhere Dome')).toBeUndefined();
@@ -57,7 +50,6 @@ test('a member appointed by their id decides requests and reports', async ({ pag
   await openModeration(page, 'reports');
   await expect(page.getByTestId('moderated-user')).toContainText('Harassment or hate');
   await expectAccessible(page);
-  await screenshot(page, 'moderation-reports');
   await giveVerdict(page, 'Buy paddles', 'hide');
   expect(await photoStatus()).toBe(404);
   await giveVerdict(page, 'Spammer', 'dismiss');
@@ -76,7 +68,6 @@ test('blocking or hiding from the flag takes the content off the open screen', a
 
   await openVenue(page, 'Flag Court');
   await openReportSheet(page);
-  await screenshot(page, 'moderation-review-sheet');
   await page.getByTestId('block').click();
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('no-reviews')).toBeVisible();
@@ -88,4 +79,45 @@ test('blocking or hiding from the flag takes the content off the open screen', a
   await expect(page.getByTestId('replay-gone')).toBeVisible();
   await openModeration(page, 'hidden');
   await expect(page.getByTestId('moderated-replay')).toContainText('A rude title');
+});
+
+test("a guest's flag opens once they have signed in", async ({ page, server }) => {
+  await importVenues(server, ['Pennant Court,-21,-31,,,']);
+  const venue = await findVenue(server, 'Pennant Court');
+  await (await server.signIn()).put(`/api/venues/${venue.id}/review`, { rating: 1, text: 'Rude words' });
+  await openVenue(page, 'Pennant Court');
+  await page.getByTestId('report').click();
+  await completeSignIn(page);
+  await page.getByTestId('block').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('no-reviews')).toBeVisible();
+  await expect(page.getByTestId('report-sheet')).toHaveCount(0);
+});
+
+test('a moderator reads a long list page by page, and watches a reported replay', async ({
+  page,
+  server,
+}) => {
+  const authors = [await server.signIn(), await server.signIn()];
+  for (let number = 1; number <= 22; number++) await requestVenue(authors[number % 2], `Queued ${number}.`);
+  const { slug } = await publishMatch(authors[0], 'A doubtful replay');
+  await authors[1].post('/api/reports', { target: { kind: 'replay', id: slug }, reason: 'other' });
+  await signInModerator(page, server);
+  const queued = page.getByTestId('venue-request').filter({ hasText: 'Queued' });
+
+  await openModeration(page);
+  await expect(page.getByTestId('venue-request')).toHaveCount(20);
+  await page.getByTestId('show-more').click();
+  await expect(queued).toHaveCount(22);
+  await expect(page.getByTestId('show-more')).toHaveCount(0);
+  await giveVerdict(page, 'Queued 1.', 'reject');
+  await expect(queued).toHaveCount(21);
+
+  await page.getByTestId('list-reports').click();
+  await page.getByTestId('watch-replay').click();
+  await expect(page).toHaveURL(`/replay/${slug}`);
+  await page.goBack();
+  await giveVerdict(page, 'A doubtful replay', 'dismiss');
+  // Other tests share this server, and look for their requests on the first page.
+  for (const author of authors) await author.delete('/api/me');
 });

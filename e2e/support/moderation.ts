@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { signIn } from './members';
 
@@ -6,6 +7,11 @@ export async function signInModerator(page, server, name = 'Moderator') {
   const member = await server.signIn(name);
   await server.runCommand('add-moderator', member.id);
   return signIn(page, member);
+}
+
+export function requestVenue(member, name: string) {
+  const details = { lat: 1.5, lng: 2.5, address: '3 Quay Road', note: 'Open on Sundays' };
+  return member.post('/api/venue-requests', { id: randomUUID(), name, ...details });
 }
 
 export async function openModeration(page, list: 'requests' | 'reports' | 'hidden' = 'requests') {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/account/Avatar';
-import { ReportButton } from '@/components/moderation/ReportButton';
+import { ReportFlag } from '@/components/moderation/ReportFlag';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { grow, Row } from '@/components/ui/Row';
@@ -12,10 +12,10 @@ import { useAccount } from '@/hooks/useAccount';
 import { PhotoStrip } from './PhotoStrip';
 import { Stars } from './Stars';
 
-export function ReviewCard({ review }: { review: Review }): ReactElement {
+export function ReviewCard({ review, onReport }: { review: Review; onReport(): void }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const { id, author, rating, text, photoKeys, createdAt } = review;
+  const { author, rating, text, photoKeys, createdAt } = review;
   const isOwn = author !== null && author.id === user?.id;
   return (
     <Card testID="review">
@@ -32,7 +32,7 @@ export function ReviewCard({ review }: { review: Review }): ReactElement {
             </AppText>
           </Row>
         </View>
-        {!isOwn && <ReportButton kind="review" id={id} />}
+        {!isOwn && <ReportFlag onPress={onReport} />}
       </Row>
       {text !== '' && <AppText userText>{text}</AppText>}
       <PhotoStrip photoKeys={photoKeys} size={68} testID="review-photo" />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { QueryStatus } from '@/components/network/QueryStatus';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -7,7 +8,14 @@ import { Section } from '@/components/ui/Section';
 import { useReviewsInfiniteQuery } from '@/slices/venuesApi';
 import { ReviewCard } from './ReviewCard';
 
-export function ReviewList({ venueId }: { venueId: string }): ReactElement {
+interface ReviewListProps {
+  venueId: string;
+  /** The review whose report sheet is open. */
+  flaggedId: string | undefined;
+  onFlag(reviewId: string | undefined): void;
+}
+
+export function ReviewList({ venueId, flaggedId, onFlag }: ReviewListProps): ReactElement {
   const { t } = useTranslation();
   const query = useReviewsInfiniteQuery(venueId, { refetchOnMountOrArgChange: true });
   const reviews = query.data?.pages.flatMap((page) => page.reviews);
@@ -20,7 +28,7 @@ export function ReviewList({ venueId }: { venueId: string }): ReactElement {
         </AppText>
       )}
       {reviews?.map((review) => (
-        <ReviewCard key={review.id} review={review} />
+        <ReviewCard key={review.id} review={review} onReport={() => onFlag(review.id)} />
       ))}
       {query.hasNextPage && (
         <Button
@@ -30,6 +38,9 @@ export function ReviewList({ venueId }: { venueId: string }): ReactElement {
           onPress={() => void query.fetchNextPage()}
           testID="more-reviews"
         />
+      )}
+      {reviews && flaggedId !== undefined && (
+        <ReportSheet target={{ kind: 'review', id: flaggedId }} onClose={() => onFlag(undefined)} />
       )}
     </Section>
   );

@@ -1,6 +1,7 @@
 import type { Venue, VenueDetail } from '@pickleball/core/schemas/venue';
+import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryStatus } from '@/components/network/QueryStatus';
 import { AppText } from '@/components/ui/AppText';
@@ -54,10 +55,15 @@ interface VenueSheetProps {
   onClose(): void;
 }
 
-export function VenueSheet({ venueId, known, footer, onClose }: VenueSheetProps): ReactElement {
+export function VenueSheet({ venueId, known, footer, onClose }: VenueSheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const query = useVenueQuery(venueId, { refetchOnMountOrArgChange: true });
-  const detail = query.data;
+  // A sheet would cover the screens that it opens, so it steps aside, and keeps the flag that a guest pressed.
+  const isCovered = !useIsFocused();
+  const [flaggedId, setFlaggedId] = useState<string>();
+  const query = useVenueQuery(venueId, { skip: isCovered, refetchOnMountOrArgChange: true });
+  if (isCovered) return null;
+
+  const detail = query.currentData;
   const venue = detail ?? known;
   const isOwnHidden = detail?.ownReview === 'hidden';
   return (
@@ -89,7 +95,7 @@ export function VenueSheet({ venueId, known, footer, onClose }: VenueSheetProps)
             )}
           </Row>
           {isOwnHidden && <Notice text={t('map.error_review_hidden')} testID="own-review-hidden" />}
-          <ReviewList venueId={venue.id} />
+          <ReviewList venueId={venue.id} flaggedId={flaggedId} onFlag={setFlaggedId} />
         </>
       ) : (
         <QueryStatus query={query} feature="map" rows={2} />

@@ -1,4 +1,5 @@
 import type { Content, ReportedContent } from '@pickleball/core/schemas/moderation';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
@@ -6,6 +7,7 @@ import { PersonRow } from '@/components/partners/PersonRow';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RADIUS } from '@/constants/theme';
@@ -31,6 +33,16 @@ export function ContentCard({ content }: { content: Content | ReportedContent })
         </AppText>
       )}
       {Boolean(text) && <AppText userText>{text}</AppText>}
+      {kind === 'replay' && !hidden && (
+        <Row>
+          <Chip
+            icon="play"
+            label={t('moderation.watch')}
+            onPress={() => router.push(`/replay/${id}`)}
+            testID="watch-replay"
+          />
+        </Row>
+      )}
       {photoKeys.length > 0 && (
         <Row wrap>
           {photoKeys.map((key, index) => (

@@ -38,6 +38,7 @@ export function ModerationList<Item extends { id: string }>({
           label={t('moderation.more')}
           busy={query.isFetching}
           onPress={() => void query.fetchNextPage()}
+          testID="show-more"
         />
       )}
     </>

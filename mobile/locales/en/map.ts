@@ -30,7 +30,6 @@ export const map = {
   courts_other: '{{count}} courts',
   useAsPlace: 'Use as place',
   chooseVenue: 'Choose a venue',
-  photos: 'Photos',
   photo: 'Photo {{number}} of {{total}}',
   previousPhoto: 'Previous photo',
   nextPhoto: 'Next photo',

@@ -34,6 +34,7 @@ export const moderation = {
   kind_user: 'Member',
   photo: 'Photo {{number}}',
   reportCount: 'Reports: {{number}}',
+  watch: 'Watch replay',
   dismiss: 'Dismiss',
   dismissDone: 'Report dismissed',
   hide: 'Hide',

@@ -31,7 +31,6 @@ export const map: Strings<'map'> = {
   courts_other: '{{count}} lapangan',
   useAsPlace: 'Jadikan lokasi',
   chooseVenue: 'Pilih tempat',
-  photos: 'Foto',
   photo: 'Foto {{number}} dari {{total}}',
   previousPhoto: 'Foto sebelumnya',
   nextPhoto: 'Foto berikutnya',

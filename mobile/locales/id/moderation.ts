@@ -36,6 +36,7 @@ export const moderation: Strings<'moderation'> = {
   kind_user: 'Anggota',
   photo: 'Foto {{number}}',
   reportCount: 'Laporan: {{number}}',
+  watch: 'Tonton tayangan ulang',
   dismiss: 'Abaikan',
   dismissDone: 'Laporan diabaikan',
   hide: 'Sembunyikan',

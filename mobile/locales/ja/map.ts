@@ -31,7 +31,6 @@ export const map: Strings<'map'> = {
   courts_other: '{{count}}面',
   useAsPlace: '練習場所にする',
   chooseVenue: '施設を選ぶ',
-  photos: '写真',
   photo: '写真 {{number}}/{{total}}',
   previousPhoto: '前の写真',
   nextPhoto: '次の写真',

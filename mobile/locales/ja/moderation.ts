@@ -36,6 +36,7 @@ export const moderation: Strings<'moderation'> = {
   kind_user: 'メンバー',
   photo: '写真{{number}}',
   reportCount: '報告：{{number}}件',
+  watch: 'リプレイを見る',
   dismiss: '問題なし',
   dismissDone: '報告を閉じました',
   hide: '非表示にする',

@@ -31,7 +31,6 @@ export const map: Strings<'map'> = {
   courts_other: '코트 {{count}}면',
   useAsPlace: '장소로 사용',
   chooseVenue: '시설 선택',
-  photos: '사진',
   photo: '사진 {{number}}/{{total}}',
   previousPhoto: '이전 사진',
   nextPhoto: '다음 사진',

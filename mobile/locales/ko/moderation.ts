@@ -36,6 +36,7 @@ export const moderation: Strings<'moderation'> = {
   kind_user: '회원',
   photo: '사진 {{number}}',
   reportCount: '신고: {{number}}건',
+  watch: '리플레이 보기',
   dismiss: '기각',
   dismissDone: '신고를 기각했습니다',
   hide: '숨기기',

@@ -31,7 +31,6 @@ export const map: Strings<'map'> = {
   courts_other: '{{count}} คอร์ต',
   useAsPlace: 'ใช้เป็นสถานที่',
   chooseVenue: 'เลือกสนาม',
-  photos: 'รูปภาพ',
   photo: 'รูปที่ {{number}} จาก {{total}}',
   previousPhoto: 'รูปก่อนหน้า',
   nextPhoto: 'รูปถัดไป',

@@ -35,6 +35,7 @@ export const moderation: Strings<'moderation'> = {
   kind_user: 'สมาชิก',
   photo: 'รูปที่ {{number}}',
   reportCount: 'รายงาน: {{number}}',
+  watch: 'ดูรีเพลย์',
   dismiss: 'ปิดรายงาน',
   dismissDone: 'ปิดรายงานแล้ว',
   hide: 'ซ่อน',

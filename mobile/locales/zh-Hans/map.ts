@@ -31,7 +31,6 @@ export const map: Strings<'map'> = {
   courts_other: '{{count}}片场地',
   useAsPlace: '设为地点',
   chooseVenue: '选择场馆',
-  photos: '照片',
   photo: '照片 {{number}}/{{total}}',
   previousPhoto: '上一张',
   nextPhoto: '下一张',

@@ -35,6 +35,7 @@ export const moderation: Strings<'moderation'> = {
   kind_user: '成员',
   photo: '照片 {{number}}',
   reportCount: '举报：{{number}} 次',
+  watch: '观看回放',
   dismiss: '忽略',
   dismissDone: '已忽略举报',
   hide: '隐藏',

@@ -31,7 +31,6 @@ export const map: Strings<'map'> = {
   courts_other: '{{count}}面場地',
   useAsPlace: '設為地點',
   chooseVenue: '選擇場館',
-  photos: '照片',
   photo: '照片 {{number}}/{{total}}',
   previousPhoto: '上一張',
   nextPhoto: '下一張',

@@ -35,6 +35,7 @@ export const moderation: Strings<'moderation'> = {
   kind_user: '成員',
   photo: '照片 {{number}}',
   reportCount: '檢舉：{{number}} 次',
+  watch: '觀看重播',
   dismiss: '略過',
   dismissDone: '已略過檢舉',
   hide: '隱藏',

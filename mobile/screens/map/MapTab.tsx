@@ -1,5 +1,4 @@
 import type { Venue } from '@pickleball/core/schemas/venue';
-import { useIsFocused } from '@react-navigation/native';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +15,6 @@ export function MapTab(): ReactElement {
   // The open venue is in the address, so its sheet is back after a reload, a sign-in or a review.
   const { venue: venueId } = useLocalSearchParams<{ venue?: string }>();
   const [chosen, setChosen] = useState<Venue>();
-  // A sheet would cover the screens that it opens.
-  const isFocused = useIsFocused();
 
   function open(venue: Venue): void {
     setChosen(venue);
@@ -44,7 +41,7 @@ export function MapTab(): ReactElement {
         onSelect={open}
         footer={<Button variant="soft" {...request} testID="request-venue-from-list" />}
       />
-      {isFocused && venueId ? (
+      {venueId ? (
         <VenueSheet
           key={venueId}
           venueId={venueId}
