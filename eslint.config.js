@@ -4,8 +4,29 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
-const forbidImports = (message, ...group) => ({
-  'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
+const OUTSIDE_CORE = ['^(?!zod$|\\.)', 'core imports only itself and zod.'];
+const FROM_APP = [
+  '^@/|^@pickleball/mobile|/mobile(/|$)',
+  'Only the app imports the app. Share through core.',
+];
+const FROM_SERVER = [
+  '^@pickleball/server|/server/(src|testing)(/|$)',
+  'Only the server imports the server. Share through core.',
+];
+const FROM_TESTS = [
+  '/testing(/|$)|\\.test$|\\.\\./(e2e|bench|scripts)/',
+  'Test helpers and tools never ship.',
+];
+
+/** Unlike `no-restricted-imports`, this also sees `import()`. */
+const forbidImports = (...sources) => ({
+  'no-restricted-syntax': [
+    'error',
+    ...sources.map(([pattern, message]) => ({
+      selector: `Literal.source[value=/${pattern.replaceAll('/', '\\x2f')}/]`,
+      message,
+    })),
+  ],
 });
 
 export default defineConfig([
@@ -41,14 +62,7 @@ export default defineConfig([
     files: ['core/**'],
     ignores: TESTS,
     rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            { regex: '^(?!zod$|\\.)|/(mobile|server)/', message: 'core imports only itself and zod.' },
-          ],
-        },
-      ],
+      ...forbidImports(OUTSIDE_CORE, FROM_APP, FROM_SERVER, FROM_TESTS),
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'core has no clock.' },
@@ -56,34 +70,9 @@ export default defineConfig([
       ],
     },
   },
-  {
-    files: ['mobile/**'],
-    ignores: TESTS,
-    rules: forbidImports(
-      'The app shares code with the server through core.',
-      '@pickleball/server*',
-      '**/server/src/**',
-    ),
-  },
-  {
-    files: ['server/**'],
-    rules: forbidImports(
-      'The server shares code with the app through core.',
-      '@pickleball/mobile*',
-      '@/*',
-      '**/mobile/**',
-    ),
-  },
-  {
-    files: ['server/src/**'],
-    ignores: TESTS,
-    rules: {
-      '@typescript-eslint/no-restricted-imports': [
-        'error',
-        { patterns: [{ group: ['**/testing/**'], message: 'Stand-ins never ship in the server.' }] },
-      ],
-    },
-  },
+  { files: ['mobile/**'], ignores: TESTS, rules: forbidImports(FROM_SERVER, FROM_TESTS) },
+  { files: ['server/**'], rules: forbidImports(FROM_APP) },
+  { files: ['server/**'], ignores: TESTS, rules: forbidImports(FROM_APP, FROM_TESTS) },
   {
     files: [...TESTS, 'bench/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },

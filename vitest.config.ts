@@ -9,6 +9,7 @@ export default defineConfig({
     hookTimeout: 120_000,
     projects: [
       { extends: true, test: { name: 'core', include: ['core/src/**/*.test.ts'] } },
+      { extends: true, test: { name: 'scripts', include: ['scripts/*.test.mjs'] } },
       { extends: true, test: { name: 'server', include: SERVER_TESTS, env: { TEST_DATABASE_URL: '' } } },
       ...(process.env.TEST_DATABASE_URL
         ? [
