@@ -10,11 +10,7 @@ const stopped = new Promise((resolve) => {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
 });
 // A new port each time gives the browser fresh storage, apart from that of a real server.
-const server = await startBuiltServer({
-  PORT: process.env.PORT || '0',
-  TILE_URL: process.env.TILE_URL ?? '',
-  TILE_ATTRIBUTION: process.env.TILE_ATTRIBUTION ?? '',
-});
+const server = await startBuiltServer({ PORT: process.env.PORT || '0' });
 try {
   const { organizer, moderator } = await addSamples(server);
   console.log(`
@@ -24,7 +20,7 @@ Everything in it is a sample, and is erased when you press Ctrl-C.
 Open Me, sign in with Google, and choose a member on the stand-in page:
   ${organizer.user.displayName} has partners, a practice plan, a review and a published replay.
   ${moderator.user.displayName} has a venue request and a report to decide.
-A private window acts as a second phone.`);
+A private window acts as a second phone. The map has no streets, since the demo contacts no tile server.`);
   await stopped;
 } finally {
   await server.stop();

@@ -6,3 +6,9 @@ await runTogether(['prettier', '--check', '.'], ['npm', 'run', 'lint'], ['npm', 
 run('vitest', ['run']);
 run('jest', [], { cwd: 'mobile' });
 run('node', ['scripts/e2e.mjs']);
+
+if (!process.env.TEST_DATABASE_URL)
+  console.log(
+    "\nSkipped: the server's tests on PostgreSQL, because TEST_DATABASE_URL is not set." +
+      '\nWith PostgreSQL installed, `node scripts/withPostgres.mjs npm test` runs them too.',
+  );

@@ -14,5 +14,6 @@ test("the demo's samples reach every signed-in feature, labelled as samples", as
     [moderator, '/api/moderation/venue-requests', 'Sample School Gym'],
     [moderator, '/api/moderation/reports', 'Sample replay'],
   ] as const;
+  expect((await server.guest.get('/api/config')).body.tileUrl, 'no tile host is ever named').toBeNull();
   for (const [client, path, label] of shown) expect((await client.get(path)).text, path).toContain(label);
 });

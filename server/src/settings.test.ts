@@ -16,6 +16,7 @@ test.each([
   ['TRUSTED_PROXIES', 'true'],
   ['TILE_URL', 'https://tiles.example/{z}.png'],
   ['GOOGLE_KEYS_URL', 'keys'],
+  ['ANDROID_PACKAGE', 'org.example.without.certificate'],
   ['LOG_LEVEL', 'loud'],
 ])('%s refuses %s', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(name);

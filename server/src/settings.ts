@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { authSettingsSchema } from './auth/settings';
 
-const settingsSchema = authSettingsSchema.safeExtend({
+const fieldsSchema = authSettingsSchema.safeExtend({
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
@@ -36,6 +36,11 @@ const settingsSchema = authSettingsSchema.safeExtend({
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(600),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
+
+const settingsSchema = fieldsSchema.refine(
+  ({ ANDROID_PACKAGE, ANDROID_CERT_SHA256 }) => Boolean(ANDROID_PACKAGE) === ANDROID_CERT_SHA256.length > 0,
+  'ANDROID_PACKAGE and ANDROID_CERT_SHA256 must be set together',
+);
 export type Settings = z.infer<typeof settingsSchema>;
 
 /** An empty value counts as unset, as container tools pass one for a variable left blank. */
