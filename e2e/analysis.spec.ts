@@ -6,10 +6,11 @@ import {
   startAnalysis,
   storedRallies,
   tapCourt,
+  topOf,
   windowPoint,
 } from './support/analysis';
 import { expect, test } from './support/fixtures';
-import { expectServe, play } from './support/scoreboard';
+import { chooseFromMenu, expectServe, play } from './support/scoreboard';
 import { screenshot } from './support/screenshots';
 
 test('acceptance 09: a double tap outside the far baseline after a hit by team A gives B the rally', async ({
@@ -103,4 +104,16 @@ test('outcomes stay right after ends switch and on a turned phone, through to th
 
   await page.goto('/match/new');
   await expect(page.getByTestId('mode-analysis')).toBeChecked();
+});
+
+test('"Near end" puts a team nearest the recorder, and the serve with it', async ({ page }) => {
+  await startAnalysis(page);
+  await chooseFromMenu(page, 'open-lineup');
+  const nearEnd = page.getByRole('radiogroup', { name: 'Near end' });
+  await expect(nearEnd.getByTestId('lineup-end-a')).toBeChecked();
+  await nearEnd.getByTestId('lineup-end-b').click();
+  await page.getByTestId('lineup-done').click();
+  expect(await topOf(page, 2)).toBeGreaterThan(await topOf(page, 0));
+  await tapCourt(page, SPOTS.nearRight);
+  await expectCaption(page, 'Shot 2: B1');
 });

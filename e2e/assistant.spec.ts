@@ -6,6 +6,7 @@ import {
   startAnalysis,
   storedRallies,
   tapCourt,
+  topOf,
 } from './support/analysis';
 import { closeInvitation, enterCode, joinAsAssistant, openInvitation, signalOf } from './support/assistant';
 import { test as base, expect } from './support/fixtures';
@@ -27,7 +28,6 @@ const test = base.extend({
 
 const fullWidth = (code) =>
   code.toLowerCase().replace(/./g, (each) => String.fromCharCode(each.charCodeAt(0) + 0xfee0));
-const topOf = async (page, player) => (await page.getByTestId(`court-player-${player}`).boundingBox()).y;
 
 test('acceptance 10: a second phone enters the code, joins with its side nearest, and its taps reach the rally', async ({
   page,
@@ -170,4 +170,17 @@ test('score mode offers to switch, and the QR code is read by the decoder that t
   await assistant.getByTestId('dialog-confirm').click();
   await expect(assistant.getByTestId('assistant-join')).toBeVisible();
   await expect(page.getByTestId('new-code')).toBeVisible();
+});
+
+test('after an outdated link, the code that was typed survives a reload', async ({ page, assistant }) => {
+  await startAnalysis(page);
+  const outdated = await openInvitation(page);
+  await page.getByTestId('new-code').click();
+  await expect(page.getByTestId('invite-code')).not.toHaveText(outdated);
+  await assistant.goto(`/assist?code=${outdated}`);
+  await expect(assistant.getByRole('alert')).toHaveText('Code expired');
+  await enterCode(assistant, await page.getByTestId('invite-code').innerText());
+  await expectServe(assistant, '0-0-2');
+  await assistant.reload();
+  await expect(assistant.getByTestId('link-up')).toBeVisible();
 });

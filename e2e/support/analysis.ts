@@ -69,3 +69,8 @@ export async function storedRallies(page) {
       return [`${'AB'[winnerTeam]} ${endReason}:`, ...kinds].join(' ');
     });
 }
+
+/** How far down the window a player is drawn. */
+export async function topOf(page, player) {
+  return (await page.getByTestId(`court-player-${player}`).boundingBox()).y;
+}

@@ -1,6 +1,7 @@
 import type { Match } from '@pickleball/core/scoring/match';
 import type { MatchState } from '@pickleball/core/scoring/types';
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { switchedHere } from '@/components/assistant/switchedHere';
 import { useRoom } from '@/components/assistant/useRoom';
 import { UnopenedRecord } from '@/components/records/UnopenedRecord';
 import type { MatchSheet } from '@/components/scoreboard/MatchSheets';
@@ -21,7 +22,7 @@ export function AnalysisMatch({
   const dispatch = useAppDispatch();
   const recorder = useAppSelector((root) => selectRecorder(root, match.id));
   const room = useRoom(match, recorder);
-  const [sheet, setSheet] = useState(firstSheet);
+  const [sheet, setSheet] = useState(switchedHere.has(match.id) ? firstSheet : null);
   useEffect(() => void dispatch(openRecorder(match.id)), [dispatch, match.id]);
   // Before the paint, so that an undone rally's marks never show under the new call.
   useLayoutEffect(() => void dispatch(currentRecorder(match.id)), [dispatch, match.id, match.log]);
