@@ -156,3 +156,12 @@ test.describe('on a device set to Taiwan', () => {
     await expectAccessible(page);
   });
 });
+
+test('going back from New Match asks before dropping typed names', async ({ page }) => {
+  await page.goto('/match/new');
+  await page.getByTestId('player-a1').fill('Mika');
+  await page.getByTestId('back').click();
+  await page.getByTestId('dialog-cancel').click();
+  await page.getByTestId('start-match').click();
+  await expectServe(page, '0-0-2', 'Mika');
+});

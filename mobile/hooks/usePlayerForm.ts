@@ -13,6 +13,7 @@ const MAX_SUGGESTIONS = 16;
 
 export interface PlayerForm {
   field(label: string): Partial<TextFieldProps> & { key: string };
+  hasNames: boolean;
   suggestions: PlayerSuggestion[];
   /** Fills the field being typed in, or else the first empty one. */
   pick(player: PlayerRef): void;
@@ -59,6 +60,7 @@ export function usePlayerForm(
       onChangeText: (name) =>
         setEntries((current) => ({ ...current, [label]: { name, picks: current[label]?.picks } })),
     }),
+    hasNames: Object.keys(entries).some((label) => nameAt(label).trim()),
     suggestions: target ? matching(target) : [],
     pick({ name, userId }) {
       if (target)

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormatChoices } from '@/components/match/FormatChoices';
 import { PlayerFields } from '@/components/match/PlayerFields';
 import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { grow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -92,6 +93,7 @@ export function NewMatchScreen(): ReactElement {
           testID: `first-serve-${teamId(value)}`,
         }))}
       />
+      <DiscardGuard hasEntries={form.hasNames} />
     </Screen>
   );
 }
