@@ -13,7 +13,7 @@ export function AssistantBadge({ room, onPress }: { room: Room; onPress(): void 
   const isHeard = taken.every((seat) => seat.isHeard);
   return (
     <IconButton
-      icon={isHeard ? 'phone-portrait' : 'cloud-offline'}
+      icon={isHeard ? 'link' : 'cloud-offline'}
       color={tints[isHeard ? 'success' : 'warning'].text}
       label={`${t('assistant.title')}: ${t(isHeard ? 'assistant.connected' : 'assistant.away')}`}
       onPress={onPress}

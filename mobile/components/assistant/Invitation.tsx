@@ -1,11 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Countdown } from '@/components/scoreboard/Countdown';
+import { CopyButton } from '@/components/share/CopyButton';
 import { QrCode } from '@/components/share/QrCode';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/theme';
 import type { RoomSeat } from '@/services/assistant/host';
@@ -16,7 +15,6 @@ export function Invitation({ seat: { code, expiresAt } }: { seat: RoomSeat }): R
   const { t } = useTranslation();
   const publicLink = usePublicLink();
   const [isExpired, setExpired] = useState(false);
-  const [isCopied, setCopied] = useState<boolean>();
   useEffect(() => {
     const timer = setTimeout(() => setExpired(true), expiresAt - Date.now());
     return () => clearTimeout(timer);
@@ -32,14 +30,7 @@ export function Invitation({ seat: { code, expiresAt } }: { seat: RoomSeat }): R
         </AppText>
         <Countdown label={t('assistant.validFor')} endsAt={expiresAt} size={13} testID="code-clock" />
       </View>
-      <Button
-        variant="soft"
-        icon={isCopied ? 'checkmark' : 'copy'}
-        label={t(isCopied ? 'common.copied' : 'assistant.copyCode')}
-        onPress={() => void setStringAsync(code).then(setCopied, () => setCopied(false))}
-        testID="copy-code"
-      />
-      {isCopied === false && <Notice text={t('assistant.copyFailed')} />}
+      <CopyButton text={code} label={t('assistant.copyCode')} testID="copy-code" />
     </>
   );
 }

@@ -2,12 +2,14 @@ import { replayPath } from '@pickleball/core/schemas/replay';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CopyButton } from '@/components/share/CopyButton';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { grow, Row } from '@/components/ui/Row';
-import { copyReplayLink, shareReplayLink } from './shareReplay';
+import { shareReplayLink } from './shareReplay';
 
 export function PublishedCard({ slug, url }: { slug: string; url: string }): ReactElement {
   const { t } = useTranslation();
@@ -20,21 +22,18 @@ export function PublishedCard({ slug, url }: { slug: string; url: string }): Rea
         {url}
       </AppText>
       <Row>
-        <Button
-          icon="share-outline"
-          label={t('common.share')}
-          onPress={() => void shareReplayLink(url)}
-          style={grow}
-          testID="share-replay"
-        />
-        <Button
-          variant="soft"
-          icon="copy-outline"
-          label={t('common.copy')}
-          onPress={() => void copyReplayLink(url)}
-          style={grow}
-          testID="copy-replay"
-        />
+        <View style={grow}>
+          <Button
+            icon="share-outline"
+            label={t('common.share')}
+            onPress={() => void shareReplayLink(url)}
+
+            testID="share-replay"
+          />
+        </View>
+        <View style={grow}>
+          <CopyButton text={url} testID="copy-replay" />
+        </View>
       </Row>
       <Button
         variant="text"

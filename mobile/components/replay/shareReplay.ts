@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
 import { shareText } from '@/lib/share';
 import { showError, showSuccess } from '@/lib/toast';
@@ -9,9 +8,4 @@ export async function shareReplayLink(url: string): Promise<void> {
   } catch {
     showError(t('common.shareFailed'));
   }
-}
-
-export async function copyReplayLink(url: string): Promise<void> {
-  if (await setStringAsync(url).catch(() => false)) showSuccess(t('common.copied'));
-  else showError(t('replay.copyFailed'));
 }

@@ -87,22 +87,18 @@ export function CorrectionSheet({ match, state, onClose }: MatchSheetProps): Rea
           }))}
         />
       )}
-      {type === 'doubles' && (
-        <Row style={{ alignItems: 'flex-end' }}>
-          {TEAMS.map((team) => (
-            <View key={team} style={grow}>
-              <PlayerChoice
-                label={t('score.onTheRight', { team: teamTitle(team) })}
-                match={match}
-                players={playersOf(type, team)}
-                value={form.rightPlayer(team)}
-                onChange={(player) => form.setRightPlayer(team, player)}
-                testID="correct-right"
-              />
-            </View>
-          ))}
-        </Row>
-      )}
+      {type === 'doubles' &&
+        TEAMS.map((team) => (
+          <PlayerChoice
+            key={team}
+            label={t('score.onTheRight', { team: teamTitle(team) })}
+            match={match}
+            players={playersOf(type, team)}
+            value={form.rightPlayer(team)}
+            onChange={(player) => form.setRightPlayer(team, player)}
+            testID="correct-right"
+          />
+        ))}
       {form.problem && (
         <Notice tone="error" text={t(`score.problem_${form.problem}`)} testID="correct-problem" />
       )}

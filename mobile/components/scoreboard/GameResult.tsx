@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StrayTapGuard } from '@/components/match/StrayTapGuard';
+import { UndoResultButton } from '@/components/match/UndoResultButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { grow, Row } from '@/components/ui/Row';
@@ -15,7 +16,6 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { teamNames } from '@/lib/matchText';
 import { appendEvent } from '@/slices/matchActions';
-import { undoLast } from '@/slices/undoSlice';
 import { Countdown } from './Countdown';
 import { Numerals } from './Numerals';
 
@@ -59,15 +59,7 @@ export function GameResult({
           />
         </ScrollView>
         <Row wrap style={styles.actions}>
-          <Button
-            variant="warning"
-            icon="arrow-undo"
-            label={t('score.undo')}
-            onPress={() => dispatch(undoLast(match.id))}
-            large
-            style={styles.action}
-            testID="undo"
-          />
+          <UndoResultButton matchId={match.id} style={styles.action} />
           <Button
             variant="outline"
             label={t('score.lineup')}

@@ -10,7 +10,7 @@ import { grow, Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useTheme } from '@/hooks/useTheme';
 import { teamNames, type Lineup } from '@/lib/matchText';
-import { CHART, FlowChart, TeamLine } from './FlowChart';
+import { FlowChart, TeamLine } from './FlowChart';
 
 interface FlowSectionProps {
   match: Lineup;
@@ -41,11 +41,7 @@ export function FlowSection({ match, flow, upTo = Infinity }: FlowSectionProps):
           return (
             <View key={gameIndex} accessible role="img" aria-label={title} testID="flow-chart">
               <AppText variant="label">{title}</AppText>
-              <View style={{ aspectRatio: CHART.width / CHART.height }}>
-                <Svg width="100%" height="100%" viewBox={`0 0 ${CHART.width} ${CHART.height}`}>
-                  <FlowChart points={points} upTo={upTo} theme={theme} />
-                </Svg>
-              </View>
+              <FlowChart points={points} upTo={upTo} theme={theme} />
             </View>
           );
         })}

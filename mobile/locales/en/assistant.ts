@@ -12,7 +12,6 @@ export const assistant = {
   qrLabel: 'QR code for the assistant',
   validFor: 'Valid for',
   copyCode: 'Copy the code',
-  copyFailed: 'Could not copy',
   newCode: 'New code',
   device_ios: 'iPhone or iPad',
   device_android: 'Android device',

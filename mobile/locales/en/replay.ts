@@ -26,7 +26,6 @@ export const replay = {
   privacy:
     'Anyone can watch it, from the link or in the feed. They see the title and your display name. Players appear as A1 to B2.',
   shareLink: 'Share link',
-  copyFailed: 'Could not copy. Select the link and copy it by hand.',
   view: 'View the public page',
   unpublish: 'Unpublish',
   unpublishTitle: 'Unpublish this replay?',

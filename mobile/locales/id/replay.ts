@@ -27,10 +27,9 @@ export const replay: Strings<'replay'> = {
   privacy:
     'Siapa pun bisa menontonnya lewat tautan atau feed. Mereka melihat judul dan nama tampilan Anda. Pemain tampil sebagai A1 sampai B2.',
   shareLink: 'Bagikan tautan',
-  copyFailed: 'Gagal menyalin. Pilih tautan lalu salin sendiri.',
   view: 'Lihat halaman publik',
-  unpublish: 'Batal terbitkan',
-  unpublishTitle: 'Batalkan penerbitan tayangan ulang ini?',
+  unpublish: 'Turunkan',
+  unpublishTitle: 'Turunkan tayangan ulang ini?',
   unpublishDetail:
     'Tautannya tidak berlaku lagi dan sukanya dihapus. Pertandingan tetap ada di riwayat Anda.',
   gone: 'Tayangan ulang ini tidak tersedia',

@@ -5,7 +5,7 @@ export const analysis: Strings<'analysis'> = {
   mode_score: 'スコア',
   mode_analysis: '分析',
   court: 'コート。打った位置をタップします。',
-  hint: '打点をタップ。最後の落下点はダブルタップ。',
+  hint: '打点をタップ。\n最後の落下点はダブルタップ。',
   stroke: '{{number}}打目：{{name}}',
   strokeBounced: '{{number}}打目：{{name}}（バウンド）',
   bounce: 'バウンド',

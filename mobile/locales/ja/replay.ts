@@ -27,7 +27,6 @@ export const replay: Strings<'replay'> = {
   privacy:
     'リンクやフィードから誰でも見られます。公開されるのはタイトルとあなたの表示名で、選手はA1からB2と表示されます。',
   shareLink: 'リンクを共有',
-  copyFailed: 'コピーできませんでした。リンクを選択してコピーしてください。',
   view: '公開ページを見る',
   unpublish: '公開をやめる',
   unpublishTitle: 'このリプレイの公開をやめますか？',

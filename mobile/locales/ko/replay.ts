@@ -27,10 +27,9 @@ export const replay: Strings<'replay'> = {
   privacy:
     '링크나 피드에서 누구나 볼 수 있습니다. 제목과 내 표시 이름이 공개되며, 선수는 A1부터 B2로 표시됩니다.',
   shareLink: '링크 공유',
-  copyFailed: '복사하지 못했습니다. 링크를 선택해 직접 복사해 주세요.',
   view: '공개 페이지 보기',
-  unpublish: '게시 취소',
-  unpublishTitle: '이 리플레이의 게시를 취소할까요?',
+  unpublish: '게시 중단',
+  unpublishTitle: '게시를 중단할까요?',
   unpublishDetail: '링크가 더 이상 열리지 않고 좋아요도 삭제됩니다. 경기는 기록에 남습니다.',
   gone: '이 리플레이를 볼 수 없습니다',
   goneDetail: '게시가 중단되었거나 링크가 잘렸습니다.',

@@ -20,5 +20,5 @@ export const summary: Strings<'summary'> = {
   key_gamePointSaved: '게임 포인트 방어',
   key_matchPointWon: '매치 포인트 획득',
   key_matchPointSaved: '매치 포인트 방어',
-  key_leadChange: '리드 탈환',
+  key_leadChange: '역전',
 };

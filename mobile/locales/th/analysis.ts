@@ -10,7 +10,7 @@ export const analysis: Strings<'analysis'> = {
   strokeBounced: 'ช็อตที่ {{number}}: {{name}} ลูกตกในสนาม',
   bounce: 'จุดกระดอน',
   doubleBounce: 'กระดอนสองครั้ง',
-  kitchenFault: 'ฟอลต์ในคิทเช่น',
+  kitchenFault: 'ฟอลต์\nในคิทเช่น',
   notHitter: 'ไม่ใช่ {{name}}',
   undoShot: 'เลิกทำช็อต',
   undoRally: 'เลิกทำแรลลี่',

@@ -13,7 +13,6 @@ export const assistant: Strings<'assistant'> = {
   qrLabel: 'คิวอาร์โค้ดสำหรับผู้ช่วย',
   validFor: 'ใช้ได้อีก',
   copyCode: 'คัดลอกรหัส',
-  copyFailed: 'คัดลอกไม่ได้',
   newCode: 'รหัสใหม่',
   device_ios: 'iPhone หรือ iPad',
   device_android: 'อุปกรณ์ Android',

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScoreTable } from '@/components/match/ScoreTable';
 import { StrayTapGuard } from '@/components/match/StrayTapGuard';
+import { UndoResultButton } from '@/components/match/UndoResultButton';
 import { MatchReport } from '@/components/summary/MatchReport';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -17,7 +18,6 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { formatText, teamNames } from '@/lib/matchText';
 import { goBack } from '@/lib/navigation';
 import { startMatch } from '@/slices/matchActions';
-import { undoLast } from '@/slices/undoSlice';
 
 export function MatchSummaryScreen({ match, state }: { match: Match; state: MatchState }): ReactElement {
   const { t } = useTranslation();
@@ -25,14 +25,7 @@ export function MatchSummaryScreen({ match, state }: { match: Match; state: Matc
   const { setup, mode, players } = match;
   const footer = (
     <>
-      <Button
-        variant="warning"
-        icon="arrow-undo"
-        label={t('score.undo')}
-        onPress={() => dispatch(undoLast(match.id))}
-        large
-        testID="undo"
-      />
+      <UndoResultButton matchId={match.id} />
       {match.sessionId ? (
         <Button
           label={t('common.done')}
