@@ -53,6 +53,7 @@ test('a guest’s records move to the account, and undo and delete reach a secon
 
   await phone.goto('/match');
   await phone.getByTestId('delete-match').click();
+  await expect(phone.getByRole('dialog')).toContainText('A1 / A2 – B1 / B2');
   await phone.getByTestId('dialog-confirm').click();
   await expectOnServer(member, []);
   await bringToFront(laptop);

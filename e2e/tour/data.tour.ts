@@ -48,7 +48,7 @@ tour('sign-in, Me and history', async ({ page, shoot }) => {
   await startMatch(page, [], { a1: 'Aki', a2: 'Ben', b1: 'Cho', b2: 'Dao' });
   await play(page, 'AAB');
   await page.goto('/match');
-  await shootWhenShown('sync-pending', 'history');
+  await shootWhenShown('sync-paused', 'history');
   await page.getByTestId('delete-match').first().click();
   await shootWhenShown('dialog-confirm', 'history-delete');
   await page.goto('/me');

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExpiredNotice } from '@/components/account/ExpiredNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -7,7 +8,7 @@ import type { RecordList } from '@/hooks/useRecordList';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSync } from '@/slices/syncSlice';
 
-/** Everything a list of stored records says besides its rows: loading, empty, unreadable, damaged, unsaved or incomplete. */
+/** Everything a list of stored records says besides its rows: loading, empty, unreadable, damaged, unsaved or not syncing. */
 export function ListStatus<Summary>({
   list,
   empty,
@@ -19,6 +20,7 @@ export function ListStatus<Summary>({
   const obstacle = useAppSelector((state) => selectSync(state).obstacle);
   return (
     <>
+      <ExpiredNotice />
       {obstacle && <Notice text={t(`sync.${obstacle}`)} testID="sync-notice" />}
       {list.hasUnsaved && <Notice tone="error" text={t('common.notSavedDetail')} testID="unsaved-notice" />}
       {list.damagedIds.length > 0 && (

@@ -2,6 +2,7 @@ export const sync = {
   local: 'On this device',
   pending: 'Waiting to sync',
   synced: 'Synced',
+  paused: 'Sync is paused because your sign-in has expired.',
   refused: 'Not synced',
   invalid: 'The server could not read this record. It is safe on this device.',
   tooLarge: 'This record is over the {{recordMb}} MB limit. It is safe on this device.',

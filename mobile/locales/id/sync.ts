@@ -4,6 +4,7 @@ export const sync: Strings<'sync'> = {
   local: 'Di perangkat ini',
   pending: 'Menunggu sinkron',
   synced: 'Tersinkron',
+  paused: 'Sinkronisasi dijeda karena sesi masuk Anda berakhir.',
   refused: 'Tidak tersinkron',
   invalid: 'Server tidak dapat membaca catatan ini. Catatan tetap aman di perangkat ini.',
   tooLarge: 'Catatan ini melebihi batas {{recordMb}} MB. Catatan tetap aman di perangkat ini.',

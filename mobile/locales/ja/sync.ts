@@ -4,6 +4,7 @@ export const sync: Strings<'sync'> = {
   local: 'この端末のみ',
   pending: '同期待ち',
   synced: '同期済み',
+  paused: 'ログインの有効期限が切れたため、同期を停止しています。',
   refused: '同期できません',
   invalid: 'サーバーがこの記録を読み取れませんでした。この端末には保存されています。',
   tooLarge: 'この記録は上限の{{recordMb}} MBを超えています。この端末には保存されています。',

@@ -4,6 +4,7 @@ export const sync: Strings<'sync'> = {
   local: '이 기기에만',
   pending: '동기화 대기 중',
   synced: '동기화됨',
+  paused: '로그인이 만료되어 동기화가 중지되었습니다.',
   refused: '동기화 안 됨',
   invalid: '서버가 이 기록을 읽지 못했습니다. 이 기기에는 저장되어 있습니다.',
   tooLarge: '이 기록은 {{recordMb}} MB 한도를 넘습니다. 이 기기에는 저장되어 있습니다.',

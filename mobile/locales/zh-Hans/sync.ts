@@ -4,6 +4,7 @@ export const sync: Strings<'sync'> = {
   local: '仅在此设备',
   pending: '等待同步',
   synced: '已同步',
+  paused: '登录已过期，同步已暂停。',
   refused: '未能同步',
   invalid: '服务器无法读取此记录。它仍保存在此设备上。',
   tooLarge: '此记录超过 {{recordMb}} MB 上限。它仍保存在此设备上。',

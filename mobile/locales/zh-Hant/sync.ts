@@ -4,6 +4,7 @@ export const sync: Strings<'sync'> = {
   local: '僅在此裝置',
   pending: '等待同步',
   synced: '已同步',
+  paused: '登入已過期，同步已暫停。',
   refused: '未能同步',
   invalid: '伺服器無法讀取此紀錄。它仍儲存在此裝置上。',
   tooLarge: '此紀錄超過 {{recordMb}} MB 上限。它仍儲存在此裝置上。',

@@ -18,6 +18,7 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { user, isExpired } = useAccount();
   const config = useConfigQuery();
+  const hasFailed = config.isError && !config.data;
   const isDone = user !== null && !isExpired;
   useEffect(() => signInClosed, []);
   useEffect(() => {
@@ -33,11 +34,13 @@ export function SignInScreen(): ReactElement {
       supportedOrientations={['portrait', 'landscape']}
     >
       <Screen title={t('account.signIn')} backTo="/me" testID="sign-in-screen">
-        <EmptyState
-          icon="pickleball"
-          title={t(isExpired ? 'account.error_unauthorized' : 'account.pitch')}
-          detail={t(isExpired ? 'account.expiredDetail' : 'account.pitchDetail')}
-        />
+        {!hasFailed && (
+          <EmptyState
+            icon="pickleball"
+            title={t(isExpired ? 'account.error_unauthorized' : 'account.pitch')}
+            detail={t(isExpired ? 'account.expiredDetail' : 'account.pitchDetail')}
+          />
+        )}
         <QueryStatus query={config} rows={1} />
         {config.data && <ProviderButtons providers={config.data.providers} />}
         <AppText variant="caption" muted centered>

@@ -1,10 +1,12 @@
 import { GUEST } from '@pickleball/core/records/device';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { MatchCard } from '@/components/match/MatchCard';
 import { NoMatches } from '@/components/match/NoMatches';
 import { ListStatus } from '@/components/records/ListStatus';
+import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { grow, Row } from '@/components/ui/Row';
@@ -13,6 +15,7 @@ import { SPACE } from '@/constants/theme';
 import { useRecordList } from '@/hooks/useRecordList';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
+import { teamNames } from '@/lib/matchText';
 import { matches } from '@/slices/matchesSlice';
 
 export function HistoryScreen(): ReactElement {
@@ -22,12 +25,19 @@ export function HistoryScreen(): ReactElement {
   const list = useRecordList(matches);
   const isMember = useAppSelector((state) => state.owner !== GUEST);
   const [idToDelete, setIdToDelete] = useState<string | null>(null);
+  const toDelete = list.summaries.find(({ id }) => id === idToDelete);
+  const empty = (
+    <>
+      <NoMatches />
+      <Button label={t('score.newMatch')} onPress={() => router.push('/match/new')} />
+    </>
+  );
   return (
     <Screen title={t('me.history')} backTo="/me" scroll={false} testID="history">
       <FlatList
         data={list.summaries}
         contentContainerStyle={pageContent}
-        ListHeaderComponent={<ListStatus list={list} empty={<NoMatches />} />}
+        ListHeaderComponent={<ListStatus list={list} empty={empty} />}
         ListHeaderComponentStyle={{ gap: SPACE.m }}
         renderItem={({ item }) => (
           <Row style={{ gap: 0, marginRight: -SPACE.m }}>
@@ -44,15 +54,19 @@ export function HistoryScreen(): ReactElement {
           </Row>
         )}
       />
-      {idToDelete !== null && (
+      {toDelete && (
         <ConfirmDialog
           destructive
           title={t('me.deleteMatchTitle')}
-          detail={[t('me.deleteMatchDetail'), ...(isMember ? [t('sync.deleteEverywhere')] : [])].join('\n')}
+          detail={[
+            `${teamNames(toDelete, 0)} – ${teamNames(toDelete, 1)}`,
+            t('me.deleteMatchDetail'),
+            ...(isMember ? [t('sync.deleteEverywhere')] : []),
+          ].join('\n')}
           confirmLabel={t('common.delete')}
           onCancel={() => setIdToDelete(null)}
           onConfirm={() => {
-            void dispatch(matches.remove(idToDelete));
+            void dispatch(matches.remove(toDelete.id));
             setIdToDelete(null);
           }}
         />

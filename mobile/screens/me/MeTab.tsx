@@ -41,6 +41,14 @@ export function MeTab(): ReactElement {
           onPress={() => router.push('/partners')}
           testID="open-partners"
         />
+        {user && (
+          <MenuRow
+            icon="ban"
+            title={t('me.blocked')}
+            onPress={() => router.push('/blocked')}
+            testID="open-blocked"
+          />
+        )}
         {user?.isModerator && (
           <MenuRow
             icon="shield-checkmark"
@@ -58,14 +66,6 @@ export function MeTab(): ReactElement {
           onPress={() => setChoosingLanguage(true)}
           testID="open-language"
         />
-        {user && (
-          <MenuRow
-            icon="ban"
-            title={t('me.blocked')}
-            onPress={() => router.push('/blocked')}
-            testID="open-blocked"
-          />
-        )}
         <Segmented
           label={t('me.appearance')}
           value={appearance}

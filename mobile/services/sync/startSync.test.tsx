@@ -92,10 +92,12 @@ test('a refused match names the cause, and an expired token only pauses sync', a
   await act(async () => store.dispatch(scoreRally(id, { winnerTeam: 0 })));
   expect(await syncNow(id)).toBe(false);
   expect(await screen.findByText('Waiting to sync', {}, WAIT)).toBeOnTheScreen();
+  expect(screen.getByText(/Sync is paused/)).toBeOnTheScreen();
 
   answer = { status: 200 };
   await signIn({ ...account, token: 'renewed' });
   expect(await screen.findByText('Synced', {}, WAIT)).toBeOnTheScreen();
+  expect(screen.queryByText(/Sync is paused/)).toBeNull();
 });
 
 test('a match that storage had no room for is hidden from the next member, and back for its owner', async () => {
