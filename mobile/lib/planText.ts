@@ -7,6 +7,8 @@ export function formatMoment(time: number): string {
 }
 
 export function formatSpan({ startsAt, endsAt }: Pick<Plan, 'startsAt' | 'endsAt'>): string {
-  const end = dayjs(endsAt).isSame(startsAt, 'day') ? dayjs(endsAt).format('LT') : formatMoment(endsAt);
+  // Kept on one line, so that the hour is not parted from its "PM".
+  const endTime = dayjs(endsAt).format('LT').replace(' ', '\u00A0');
+  const end = dayjs(endsAt).isSame(startsAt, 'day') ? endTime : formatMoment(endsAt);
   return `${formatMoment(startsAt)} – ${end}`;
 }

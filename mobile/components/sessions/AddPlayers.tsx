@@ -3,7 +3,7 @@ import { LIMITS } from '@pickleball/core/schemas/limits';
 import { cleanLine } from '@pickleball/core/schemas/text';
 import { findNamesProblem, parseNames, type NamesProblem } from '@pickleball/core/sessions/parseNames';
 import { t as translate } from 'i18next';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -58,7 +58,8 @@ export function AddPlayers({ roster, onAdd, onDraftChange }: AddPlayersProps): R
   const error = problem ? problemText(problem) : undefined;
   const preview = parseNames(pasted);
   const hasDraft = cleanLine(typed + pasted) !== '';
-  useEffect(() => onDraftChange(hasDraft), [hasDraft, onDraftChange]);
+  // Before the next event, which could be Back.
+  useLayoutEffect(() => onDraftChange(hasDraft), [hasDraft, onDraftChange]);
 
   function add(names: string[], userId?: string): boolean {
     const found = findNamesProblem(names, roster.length);
