@@ -2,7 +2,7 @@ import type { Pin, Venue } from '../schemas/venue';
 import { areaAround, clamp, joinAreas, radians, type Spot } from './geo';
 
 /** A square of the Web Mercator map, 64 pixels wide at its zoom. Venues in one cell share a pin. */
-export interface Cell {
+interface Cell {
   x: number;
   y: number;
 }

@@ -30,7 +30,7 @@ function nameKeyOf(words: string[]): string {
   return ` ${words.join('')}`;
 }
 
-export interface SearchEntry {
+interface SearchEntry {
   /** The words run together, since Korean and Chinese names are spaced at will. */
   text: string;
   /** What an index finds the venue by. */

@@ -61,6 +61,8 @@ export function ReportSheet({ target, onClose, onBlocked }: ReportSheetProps): R
             key={reason}
             icon={ICONS[reason]}
             title={t(`moderation.reason_${reason}`)}
+            // A press sends the report, so no chevron promises another step.
+            trailing={false}
             disabled={isBusy}
             onPress={() => void finish(report({ target, reason }), t('moderation.reportDone'))}
             testID={`report-${reason}`}

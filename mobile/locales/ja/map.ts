@@ -47,7 +47,7 @@ export const map: Strings<'map'> = {
   rating: '評価',
   chooseRating: '評価を選んでください',
   reviewText: 'レビュー本文',
-  reviewHint: 'コートの状態、ネット、照明、駐車場など',
+  reviewHint: '床、ネット、照明、駐車場など',
   photosUpTo: '写真（{{limit}}枚まで）',
   addPhotos: '写真を追加',
   removePhoto: '写真{{number}}を削除',

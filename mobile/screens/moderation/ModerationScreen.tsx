@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { SignInGate } from '@/components/account/SignInGate';
 import { ContentCard } from '@/components/moderation/ContentCard';
 import { ModerationList } from '@/components/moderation/ModerationList';
@@ -57,14 +58,14 @@ function Lists({ memberId }: { memberId: string }): ReactElement {
   // The server's answer decides, since the stored profile may be older than the operator's last command.
   if (errorCode(requests.error) === 'forbidden')
     return (
-      <>
+      <View>
         <EmptyState
           icon="shield-checkmark"
           title={t('moderation.moderatorsOnly')}
           detail={t('moderation.giveId')}
         />
         <CopyableText text={memberId} testID="member-id" />
-      </>
+      </View>
     );
   return (
     <>

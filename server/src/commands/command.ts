@@ -1,7 +1,7 @@
 import type { Connection, Database } from '../db/database';
 import type { Settings } from '../settings';
 
-export type CommandContext = {
+type CommandContext = {
   db: Database;
   embedded: Connection['embedded'];
   print(line: string): void;

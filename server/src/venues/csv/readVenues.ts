@@ -5,7 +5,7 @@ import { isBlank, readTable, type Field, type Table } from './table';
 
 const QUOTED_LENGTH = 40;
 
-export type VenueFile = { venues: Omit<Venue, 'id'>[]; refusals: string[]; ignoredHeadings: string[] };
+type VenueFile = { venues: Omit<Venue, 'id'>[]; refusals: string[]; ignoredHeadings: string[] };
 
 function decode(bytes: Uint8Array, encoding: string): string {
   const decoder = new TextDecoder(encoding, { fatal: true });
