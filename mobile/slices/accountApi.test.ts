@@ -1,24 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import { eraseAccount, readAccount, writeAccount } from '@/services/account/accountStorage';
 import { createStore } from '@/store';
 import { releaseStore } from '@/testing/releaseStore';
+import { USER } from '@/testing/user';
 import { accountApi } from './accountApi';
 import { signedIn } from './accountSlice';
 
-const user = {
-  id: randomUUID(),
-  displayName: 'Mei',
-  avatarUrl: null,
-  locale: 'en',
-  isModerator: false,
-  createdAt: 1,
-};
-const renamed = { ...user, displayName: 'Mei Ling' };
+const renamed = { ...USER, displayName: 'Mei Ling' };
 
 async function storedAfterFetchingProfile(meanwhile) {
   const store = createStore();
-  await writeAccount(user, 'token');
-  store.dispatch(signedIn({ user, token: 'token' }));
+  await writeAccount(USER, 'token');
+  store.dispatch(signedIn({ user: USER, token: 'token' }));
   global.fetch = async () => (await meanwhile(), Response.json(renamed));
   await store.dispatch(accountApi.endpoints.ownProfile.initiate());
   await releaseStore(store);

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
@@ -9,6 +9,7 @@ import { redirectSystemPath } from '@/app/+native-intent';
 import { goBack } from '@/lib/navigation';
 import { readAccount } from '@/services/account/accountStorage';
 import { renderScreen } from '@/testing/renderScreen';
+import { USER } from '@/testing/user';
 import { SignInScreen } from './SignInScreen';
 
 jest.mock('@/lib/navigation');
@@ -30,14 +31,6 @@ const WAIT = { timeout: 30_000 };
 const PROVIDERS = {
   google: { webClientId: 'web-client', iosClientId: 'ios-client', authorizeUrl: 'https://google.example' },
   apple: { bundleId: 'org.club', servicesId: 'org.club.web', authorizeUrl: 'https://apple.example' },
-};
-const USER = {
-  id: randomUUID(),
-  displayName: 'Mei',
-  avatarUrl: null,
-  locale: 'en',
-  isModerator: false,
-  createdAt: 1,
 };
 const ID_TOKEN = `header.${Buffer.from('{"sub":"001.a"}').toString('base64url')}.signature`;
 const sha256 = (text) => createHash('sha256').update(text).digest('hex');
