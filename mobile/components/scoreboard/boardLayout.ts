@@ -1,3 +1,4 @@
+import type { ViewStyle } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 export const PANEL_BORDER = 4;
@@ -7,6 +8,8 @@ export interface BoardLayout {
   landscape: boolean;
   /** 1 on a phone, and more on a tablet or TV, where everything but the numerals grows by it. */
   scale: number;
+  /** Keeps the board clear of notches and the home bar. */
+  padding: ViewStyle;
   topBar: number;
   call: { width: number; height: number };
   /** The height of the strip between the panels, or the width of the column. */
@@ -30,6 +33,12 @@ export function boardLayout(windowWidth: number, windowHeight: number, insets: E
   return {
     landscape,
     scale,
+    padding: {
+      paddingTop: insets.top,
+      paddingBottom: insets.bottom + GUTTER,
+      paddingLeft: insets.left + GUTTER,
+      paddingRight: insets.right + GUTTER,
+    },
     topBar,
     centre,
     nameLine,

@@ -99,18 +99,7 @@ export function AnalysisCourt({
   );
 
   return (
-    <View
-      style={[
-        styles.page,
-        {
-          paddingTop: insets.top,
-          paddingBottom: insets.bottom + GUTTER,
-          paddingLeft: insets.left + GUTTER,
-          paddingRight: insets.right + GUTTER,
-        },
-      ]}
-      testID="analysis-court"
-    >
+    <View style={[styles.page, layout.padding]} testID="analysis-court">
       <CallBar
         matchId={match.id}
         call={state.call}

@@ -6,7 +6,7 @@ import type { MatchState, Team } from '@pickleball/core/scoring/types';
 import { createContext, memo, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { boardLayout, GUTTER } from '@/components/scoreboard/boardLayout';
+import { boardLayout } from '@/components/scoreboard/boardLayout';
 import { CallBar } from '@/components/scoreboard/CallBar';
 import { CourtDiagram } from '@/components/scoreboard/CourtDiagram';
 import { GameResult } from '@/components/scoreboard/GameResult';
@@ -82,7 +82,7 @@ const Board = memo(function Board({
       )}
     </Live>
   );
-  const status = <Live>{(live) => <StatusLine {...live} scale={scale} />}</Live>;
+  const status = !betweenGames && <Live>{(live) => <StatusLine {...live} scale={scale} />}</Live>;
   const centre = (
     <View
       key="centre"
@@ -117,17 +117,7 @@ const Board = memo(function Board({
   );
 
   return (
-    <View
-      style={[
-        styles.page,
-        {
-          paddingTop: insets.top,
-          paddingBottom: insets.bottom + GUTTER,
-          paddingLeft: insets.left + GUTTER,
-          paddingRight: insets.right + GUTTER,
-        },
-      ]}
-    >
+    <View style={[styles.page, layout.padding]}>
       <Live>
         {({ state }) => (
           <CallBar
@@ -176,5 +166,5 @@ const useStyles = themedStyles((theme) => ({
   sideBySide: { flexDirection: 'row' },
   strip: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   column: { flexDirection: 'column-reverse', justifyContent: 'space-between', paddingHorizontal: 6 },
-  lines: { flex: 1, minWidth: 0, alignItems: 'center' },
+  lines: { flex: 1, minWidth: 0, alignItems: 'center', gap: 3 },
 }));
