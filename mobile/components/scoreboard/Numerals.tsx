@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Text } from 'react-native-svg';
 import { NUMERAL_FONT } from '@/lib/fonts';
+import { NumeralDrawing, type NumeralDrawingProps } from './NumeralDrawing';
 
 /** Bebas Neue in ems: every digit has one width, and round ones overshoot the baseline a little. */
 const DIGIT_WIDTH = 0.4;
@@ -10,29 +9,19 @@ const OVERSHOOT = 0.01;
 /** In points, for the rounding of glyphs to pixels. */
 const MARGIN = 2.5;
 
-interface NumeralsProps {
-  text: string;
-  width: number;
-  height: number;
+interface NumeralsProps extends Omit<NumeralDrawingProps, 'glyphs'> {
   color: string;
   /** The size fits at least this many digits, so it does not jump from 9 to 10. */
   reserveDigits: number;
-  heading?: boolean;
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 /** Digits whose ink fills the box. They are SVG because a text line box is far taller than its digits. */
 export const Numerals = memo(function Numerals({
-  text,
-  width,
-  height,
   color,
   reserveDigits,
-  heading,
-  style,
-  testID,
+  ...drawing
 }: NumeralsProps): ReactElement {
+  const { text, width, height } = drawing;
   const fontSize = Math.max(
     1,
     Math.min(
@@ -40,26 +29,11 @@ export const Numerals = memo(function Numerals({
       width / (Math.max(text.length, reserveDigits) * DIGIT_WIDTH),
     ),
   );
+  const y = (height + fontSize * DIGIT_HEIGHT) / 2 - fontSize * OVERSHOOT;
   return (
-    <View
-      testID={testID}
-      style={[styles.box, style]}
-      {...(heading && { accessible: true, role: 'heading', 'aria-label': text })}
-    >
-      <Svg width={width} height={height}>
-        <Text
-          x={width / 2}
-          y={(height + fontSize * DIGIT_HEIGHT) / 2 - fontSize * OVERSHOOT}
-          fontFamily={NUMERAL_FONT}
-          fontSize={fontSize}
-          textAnchor="middle"
-          fill={color}
-        >
-          {text}
-        </Text>
-      </Svg>
-    </View>
+    <NumeralDrawing
+      {...drawing}
+      glyphs={{ x: width / 2, y, fontFamily: NUMERAL_FONT, fontSize, textAnchor: 'middle', fill: color }}
+    />
   );
 });
-
-const styles = StyleSheet.create({ box: { pointerEvents: 'none' } });

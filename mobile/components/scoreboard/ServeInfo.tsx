@@ -1,5 +1,5 @@
 import type { ServerNumber, Side } from '@pickleball/core/scoring/types';
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
@@ -21,18 +21,28 @@ export const ServeInfo = memo(function ServeInfo({
 }: ServeInfoProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  // Made once, since a style written in place is translated again at every tap.
+  const sized = useMemo(
+    () =>
+      StyleSheet.create({
+        row: { gap: 8 * scale },
+        side: {
+          minWidth: 38 * scale,
+          lineHeight: 38 * scale,
+          borderRadius: 10 * scale,
+          backgroundColor: theme.text,
+          overflow: 'hidden',
+          flexShrink: 0,
+          paddingHorizontal: 5,
+        },
+      }),
+    [scale, theme],
+  );
   return (
-    <View style={[styles.row, { gap: 8 * scale }]}>
-      <View
-        style={[
-          styles.side,
-          { minWidth: 38 * scale, height: 38 * scale, borderRadius: 10 * scale, backgroundColor: theme.text },
-        ]}
-      >
-        <BoardText size={24 * scale} color={theme.page} testID="serve-side">
-          {t(`score.sideLetter_${side}`)}
-        </BoardText>
-      </View>
+    <View style={[styles.row, sized.row]}>
+      <BoardText size={24 * scale} color={theme.page} centered style={sized.side} testID="serve-side">
+        {t(`score.sideLetter_${side}`)}
+      </BoardText>
       <View style={styles.names}>
         <BoardText size={17 * scale} userText testID="server-name">
           {name}
@@ -47,6 +57,5 @@ export const ServeInfo = memo(function ServeInfo({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', flexShrink: 1 },
-  side: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 5 },
   names: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,7 +1,7 @@
 import { lastDecisionIndex } from '@pickleball/core/scoring/log';
 import type { Match } from '@pickleball/core/scoring/match';
 import type { MatchState } from '@pickleball/core/scoring/types';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -12,6 +12,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { matches } from '@/slices/matchesSlice';
 import { preferencesChanged } from '@/slices/preferencesSlice';
 import { BoardText } from './BoardText';
+
+const TEXT_SIZE = 15;
 
 /** What the last tap did, or the "ends switched" banner. It has a place of its own, so it covers nothing. */
 export function StatusLine({
@@ -29,7 +31,6 @@ export function StatusLine({
   const dismissedAt = useAppSelector(({ preferences }) => preferences.dismissedBannerAt);
   const isUnsaved = useAppSelector((root) => matches.select(root).unsavedIds.includes(match.id));
   const decidedAt = match.log[lastDecisionIndex(match.log)]?.at ?? match.createdAt;
-  const size = 15 * scale;
 
   if (state.justSwitchedEnds && dismissedAt !== decidedAt) {
     const { fill, border, text } = theme.tints.warning;
@@ -40,29 +41,41 @@ export function StatusLine({
         style={[styles.line, styles.banner, { backgroundColor: fill, borderColor: border }]}
       >
         <Icon name="swap-horizontal" size={18 * scale} color={text} />
-        <BoardText size={size} color={text}>
+        <BoardText size={TEXT_SIZE * scale} color={text}>
           {t('score.endsSwitched')}
         </BoardText>
         <Icon name="close" size={16 * scale} color={text} />
       </Touchable>
     );
   }
-  const isFirstRally = state.lastOutcome === null || state.lastOutcome === 'game';
+  return <LastOutcome outcome={state.lastOutcome} isUnsaved={isUnsaved} scale={scale} />;
+}
+
+const LastOutcome = memo(function LastOutcome({
+  outcome,
+  isUnsaved,
+  scale,
+}: {
+  outcome: MatchState['lastOutcome'];
+  isUnsaved: boolean;
+  scale: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const isFirstRally = outcome === null || outcome === 'game';
   return (
     <View style={styles.line}>
       {isUnsaved && (
-        <BoardText size={size} color={theme.danger} testID="unsaved">
+        <BoardText size={TEXT_SIZE * scale} color={theme.danger} testID="unsaved">
           {t('common.notSaved')}
         </BoardText>
       )}
-      <BoardText size={isFirstRally ? 13 * scale : size} muted={isFirstRally} testID="last-outcome">
-        {state.lastOutcome === null || state.lastOutcome === 'game'
-          ? t('score.tapHint')
-          : t(`score.outcome_${state.lastOutcome}`)}
+      <BoardText size={(isFirstRally ? 13 : TEXT_SIZE) * scale} muted={isFirstRally} testID="last-outcome">
+        {isFirstRally ? t('score.tapHint') : t(`score.outcome_${outcome}`)}
       </BoardText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

@@ -50,7 +50,7 @@ export const TeamPanel = memo(function TeamPanel({
         {...layout.numerals}
         reserveDigits={2}
         color={theme.text}
-        style={styles.numerals}
+        centered
         testID={`score-${letter}`}
       />
     </TapSurface>
@@ -71,5 +71,4 @@ const useStyles = themedStyles(({ teams, tints, surface }) => ({
   serving1: { borderColor: teams[1].color, backgroundColor: teams[1].servingFill },
   ball: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   hidden: { opacity: 0 },
-  numerals: { margin: 'auto' },
 }));

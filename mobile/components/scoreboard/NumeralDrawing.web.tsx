@@ -1,0 +1,27 @@
+import type { CSSProperties, ReactElement } from 'react';
+import type { NumeralDrawingProps } from './NumeralDrawing';
+
+const BOX: CSSProperties = { display: 'flex', flexShrink: 0, margin: 0, pointerEvents: 'none' };
+const CENTERED: CSSProperties = { ...BOX, margin: 'auto' };
+
+/** Plain elements, since translating React Native's props for them would slow every tap. */
+export function NumeralDrawing({
+  text,
+  width,
+  height,
+  glyphs,
+  heading,
+  centered,
+  testID,
+}: NumeralDrawingProps): ReactElement {
+  const Box = heading ? 'h1' : 'div';
+  return (
+    <Box data-testid={testID} aria-label={heading ? text : undefined} style={centered ? CENTERED : BOX}>
+      <svg width={width} height={height}>
+        <text {...glyphs} fontWeight="normal">
+          {text}
+        </text>
+      </svg>
+    </Box>
+  );
+}
