@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// Every checkout shares Metro's cache, and a 'use dom' component compiles to its own absolute path.
+config.cacheVersion = __dirname;
+
 config.resolver.resolveRequest = (context, name, platform) => {
   // Metro keeps unused exports, and zod exports its messages in dozens of languages that the app never shows.
   const isZodLocaleIndex =
