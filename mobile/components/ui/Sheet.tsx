@@ -30,14 +30,17 @@ export function Sheet({ children, testID, ...title }: SheetProps): ReactElement 
 
   useEffect(() => {
     isRendered.current = true;
-    sheet.current?.present();
+    const modal = sheet.current;
+    modal?.present();
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.current?.dismiss();
+      modal?.dismiss();
       return true;
     });
     return () => {
       isRendered.current = false;
       back.remove();
+      // Left to itself, a sheet removed before it starts to open would stay on screen.
+      modal?.dismiss();
     };
   }, []);
 

@@ -18,7 +18,10 @@ test('the pad corrects a score without the keyboard, and a closed sheet comes ba
   const field = await screen.findByTestId('points-b');
   expect(field).toHaveProp('inputMode', 'none');
   fireEvent(field, 'focus');
-  await press('pad-9', 'close-sheet', 'dialog-cancel');
+  await press('pad-9', 'close-sheet');
+  expect(screen.queryByTestId('score-sheet')).toBeNull();
+  await press('dialog-cancel');
+  expect(await screen.findByTestId('points-b')).toHaveDisplayValue('9');
   expect(onClose).not.toHaveBeenCalled();
   await press('save-score');
   expect(onSave.mock.calls).toEqual([[{ scoreA: 11, scoreB: 9 }]]);
