@@ -9,6 +9,8 @@ export interface LocalNotifier extends Notifier {
   canAsk(): Promise<boolean>;
   /** Also reports the tap that launched the app. */
   onOpen(listener: (userId: string, path: string) => void): Promise<void>;
+  /** Takes back every notification still on show. */
+  clear(): Promise<void>;
 }
 
 const CHANNEL = 'invitations';
@@ -68,5 +70,9 @@ export const notifier: LocalNotifier = {
     }
     open(system.getLastNotificationResponse());
     system.addNotificationResponseReceivedListener(open);
+  },
+
+  async clear() {
+    await (await load()).dismissAllNotificationsAsync();
   },
 };

@@ -1,6 +1,7 @@
 import type { LocalNotifier } from './notifier';
 
 let openListener: Parameters<LocalNotifier['onOpen']>[0] | undefined;
+const raised: Notification[] = [];
 
 /** Safari on an iPhone has no notifications outside an installed app. */
 function permission(): NotificationPermission {
@@ -15,6 +16,7 @@ export const notifier: LocalNotifier = {
   async send(userId, { id, title, body, path }) {
     if (permission() !== 'granted') return false;
     const shown = new Notification(title, { body, tag: id });
+    raised.push(shown);
     shown.onclick = () => {
       window.focus();
       shown.close();
@@ -25,5 +27,9 @@ export const notifier: LocalNotifier = {
 
   async onOpen(listener) {
     openListener = listener;
+  },
+
+  async clear() {
+    for (const notification of raised.splice(0)) notification.close();
   },
 };

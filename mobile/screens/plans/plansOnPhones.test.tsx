@@ -24,6 +24,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -115,7 +116,6 @@ test('the system picker changes the time, unless it is dismissed', async () => {
 
 describe('an invitation', () => {
   const userId = randomUUID();
-  const WAIT = { timeout: 30_000 };
   const tapOn = (data) => ({ notification: { request: { content: { data } } } });
   const comeToFront = () =>
     act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
@@ -140,7 +140,7 @@ describe('an invitation', () => {
       store.dispatch(signedIn({ user: { id: userId }, token: 'token' }));
       startNotifier(store);
     });
-    await waitFor(() => expect(dismissals).toBe(1), WAIT);
+    await waitFor(() => expect(dismissals).toBe(1));
   }
 
   afterEach(() => act(async () => void store.dispatch(signedOut())));
@@ -149,7 +149,7 @@ describe('an invitation', () => {
   test('is raised once, and a tap by its own user opens the plan', async () => {
     await launch({ granted: true });
     await comeToFront();
-    await waitFor(() => expect(dismissals).toBe(2), WAIT);
+    await waitFor(() => expect(dismissals).toBe(2));
     const data = { userId, path: `/plan/${plan.id}` };
     expect(Notifications.scheduleNotificationAsync.mock.calls.flat()).toEqual([
       {
@@ -167,6 +167,13 @@ describe('an invitation', () => {
     onTap(tapOn({ userId: randomUUID(), path: '/plan/of-another-user' }));
     onTap(tapOn(data));
     expect(router.navigate.mock.calls).toEqual([[data.path]]);
+  });
+
+  test('leaves the tray when its user signs out', async () => {
+    await launch({ granted: true });
+    expect(Notifications.dismissAllNotificationsAsync).not.toHaveBeenCalled();
+    await act(async () => void store.dispatch(signedOut()));
+    expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
   });
 
   test('opens its plan when the tap launched the app', async () => {

@@ -1,3 +1,4 @@
+import { GUEST } from '@pickleball/core/records/device';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { notifier } from '@/lib/notifier';
@@ -31,6 +32,11 @@ export function startNotifier({ dispatch, getState }: AppStore): void {
     predicate: (_action, state, previous) =>
       selectToken(state) !== selectToken(previous) || (selectIsOnline(state) && !selectIsOnline(previous)),
     effect: check,
+  });
+  // Whoever uses the device next must not read this member's invitations.
+  listen({
+    predicate: (_action, state, previous) => previous.owner !== GUEST && state.owner !== previous.owner,
+    effect: () => notifier.clear(),
   });
   AppState.addEventListener('change', check);
   void notifier.onOpen((userId, path) => userId === getState().owner && router.navigate(path));
