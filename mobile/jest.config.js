@@ -21,7 +21,7 @@ module.exports = {
       displayName: platform,
       rootDir: __dirname,
       testMatch: ['**/*.test.ts?(x)'],
-      setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.js'],
+      setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.js', '<rootDir>/testing/patience.js'],
       transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
       moduleNameMapper: {
         ...preset.moduleNameMapper,

@@ -27,7 +27,6 @@ jest.mock('react-native-nitro-google-signin', () => ({
   },
 }));
 
-const WAIT = { timeout: 30_000 };
 const PROVIDERS = {
   google: { webClientId: 'web-client', iosClientId: 'ios-client', authorizeUrl: 'https://google.example' },
   apple: { bundleId: 'org.club', servicesId: 'org.club.web', authorizeUrl: 'https://apple.example' },
@@ -49,11 +48,11 @@ async function open(providers = PROVIDERS) {
 }
 
 async function press(provider) {
-  const button = await screen.findByTestId(`sign-in-${provider}`, {}, WAIT);
+  const button = await screen.findByTestId(`sign-in-${provider}`);
   await act(async () => fireEvent.press(button));
 }
 
-const signedIn = () => waitFor(() => expect(goBack).toHaveBeenCalledTimes(1), WAIT);
+const signedIn = () => waitFor(() => expect(goBack).toHaveBeenCalledTimes(1));
 
 function answerInBrowser(fields) {
   openAuthSessionAsync.mockImplementation(async (url, returnUrl) => {
@@ -119,7 +118,7 @@ test('backing out is no error, and a failure is shown', async () => {
   }
   google.checkPlayServices.mockRejectedValueOnce(new Error('PLAY_SERVICES_NOT_AVAILABLE'));
   await press('google');
-  expect(await screen.findByText(/could not be completed/, {}, WAIT)).toBeTruthy();
+  expect(await screen.findByText(/could not be completed/)).toBeTruthy();
   expect(sent).toBeUndefined();
 });
 
@@ -127,7 +126,7 @@ test("an answer to someone else's request is refused, and opens no screen", asyn
   answerInBrowser({ id_token: ID_TOKEN, state: 'app.other' });
   await open({ google: null, apple: { ...PROVIDERS.apple, bundleId: null } });
   await press('apple');
-  expect(await screen.findByTestId('sign-in-error', {}, WAIT)).toBeTruthy();
+  expect(await screen.findByTestId('sign-in-error')).toBeTruthy();
   expect(sent).toBeUndefined();
   expect(redirectSystemPath({ path: 'pickleball://sign-in-return#x', initial: false })).toBeNull();
   expect(redirectSystemPath({ path: 'pickleball://invite/x', initial: false })).toBe('pickleball://invite/x');
@@ -136,13 +135,11 @@ test("an answer to someone else's request is refused, and opens no screen", asyn
 test('only what this platform and build can use is offered', async () => {
   delete process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
   await open({ ...PROVIDERS, apple: { ...PROVIDERS.apple, servicesId: null } });
-  expect(
-    await screen.findByTestId(onIos ? 'sign-in-google-off' : 'sign-in-apple-off', {}, WAIT),
-  ).toBeTruthy();
+  expect(await screen.findByTestId(onIos ? 'sign-in-google-off' : 'sign-in-apple-off')).toBeTruthy();
   expect(screen.getByTestId(onIos ? 'sign-in-apple' : 'sign-in-google')).toBeEnabled();
 });
 
 test('a server with no provider says so', async () => {
   await open({ google: null, apple: null });
-  expect(await screen.findByText(/not set up on this server/, {}, WAIT)).toBeTruthy();
+  expect(await screen.findByText(/not set up on this server/)).toBeTruthy();
 });

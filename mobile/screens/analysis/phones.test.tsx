@@ -44,8 +44,7 @@ async function openPhones(mode = 'analysis') {
   return { log: () => matches.selectRecord(store.getState(), id).log };
 }
 
-const patient = { timeout: 30_000 };
-const find = (testId, scope = screen) => scope.findByTestId(testId, {}, patient);
+const find = (testId, scope = screen) => scope.findByTestId(testId);
 const press = async (testId) => {
   const button = await find(testId);
   await act(async () => fireEvent.press(button));
@@ -107,12 +106,12 @@ test('a scanned invitation joins, taps count on its own side only, and removal s
   const tap = await courtOn('assistant-phone', 1);
   await tap(0.5, 0.9);
   await tap(0.25, 0.1, 2);
-  await waitFor(() => expect(log()).toHaveLength(1), patient);
+  await waitFor(() => expect(log()).toHaveLength(1));
   expect(log()[0].shots).toMatchObject([{ kind: 'serve' }, { kind: 'land', x: 0.25, source: 'assistant' }]);
   expect(phone('assistant-phone').getByLabelText('1-0-2')).toBeOnTheScreen();
 
   await press('remove-assistant-1');
-  expect(await screen.findByText(/no longer the match's assistant/, {}, patient)).toBeOnTheScreen();
+  expect(await screen.findByText(/no longer the match's assistant/)).toBeOnTheScreen();
 });
 
 test('a denied camera leaves code entry', async () => {
@@ -123,7 +122,7 @@ test('a denied camera leaves code entry', async () => {
   expect(screen.queryByTestId('scan')).toBeNull();
   fireEvent.changeText(screen.getByTestId('assist-code'), 'abcdef');
   await press('join');
-  expect(await screen.findByText(/No match has this code/, {}, patient)).toBeOnTheScreen();
+  expect(await screen.findByText(/No match has this code/)).toBeOnTheScreen();
 });
 
 test('after ten minutes both phones say "Code expired"', async () => {

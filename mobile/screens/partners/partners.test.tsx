@@ -12,7 +12,6 @@ import { PartnersScreen } from './PartnersScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
-const WAIT = { timeout: 30_000 };
 const TOKEN = 'a'.repeat(22);
 const AYA = {
   id: randomUUID(),
@@ -48,15 +47,15 @@ test("an invite goes to the phone's share sheet and clipboard, and a refused cop
     return [{ url, expiresAt: 1 }];
   });
   await renderScreen(<PartnersScreen />, storeOfAya());
-  fireEvent.press(await screen.findByTestId('invite-partner', {}, WAIT));
+  fireEvent.press(await screen.findByTestId('invite-partner'));
 
-  fireEvent.press(await screen.findByTestId('share-invite', {}, WAIT));
+  fireEvent.press(await screen.findByTestId('share-invite'));
   expect(url).toMatch(/\/[A-Za-z\d]{22}$/);
   expect(share).toHaveBeenCalledWith({ message: `Be my pickleball partner: ${url}` });
 
   setStringAsync.mockResolvedValue(false);
   fireEvent.press(screen.getByTestId('copy-invite-link'));
-  expect(await screen.findByText(/Could not copy/, {}, WAIT)).toBeOnTheScreen();
+  expect(await screen.findByText(/Could not copy/)).toBeOnTheScreen();
   expect(setStringAsync).toHaveBeenCalledWith(url);
 });
 
@@ -66,15 +65,15 @@ test.each([
 ])('%s is told that an invite has expired', async (_who, makeStore, answer) => {
   serve((path) => (path === '/api/partners' ? [[]] : answer));
   await renderScreen(<InviteScreen token={TOKEN} />, makeStore());
-  expect(await screen.findByText('This invite has expired', {}, WAIT)).toBeOnTheScreen();
+  expect(await screen.findByText('This invite has expired')).toBeOnTheScreen();
 });
 
 test('accepting stores the new partner for offline use, until the account is deleted', async () => {
   const stored = () => AsyncStorage.getItem(`${AYA.id}/partners`);
   serve((path) => [path === '/api/partners' ? [KEN] : KEN]);
   const store = await renderScreen(<InviteScreen token={TOKEN} />, storeOfAya());
-  await screen.findByTestId('now-partners', {}, WAIT);
-  await waitFor(async () => expect(await stored()).toContain(KEN.id), WAIT);
+  await screen.findByTestId('now-partners');
+  await waitFor(async () => expect(await stored()).toContain(KEN.id));
 
   await store.dispatch(forgetOwner(AYA.id));
   expect(await stored()).toBeNull();

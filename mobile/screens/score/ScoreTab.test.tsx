@@ -6,7 +6,6 @@ import { createStore } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
 import { ScoreTab } from './ScoreTab';
 
-const WAIT = { timeout: 30_000 };
 const HINT_KEY = 'guest/recent-matches';
 
 function addMatch(name, winners) {
@@ -19,11 +18,11 @@ function addMatch(name, winners) {
 test('the first screen reads a few summaries, however long the history, and a lost hint loses no match', async () => {
   for (let count = 0; count < 150; count++) addMatch('Earlier', 'A'.repeat(11));
   await renderScreen(<ScoreTab />);
-  await waitFor(async () => expect(JSON.parse(await AsyncStorage.getItem(HINT_KEY))).toHaveLength(4), WAIT);
+  await waitFor(async () => expect(JSON.parse(await AsyncStorage.getItem(HINT_KEY))).toHaveLength(4));
   screen.unmount();
 
   const id = addMatch('Just started', 'A');
-  await waitFor(async () => expect(await AsyncStorage.getItem(HINT_KEY)).toContain(id), WAIT);
+  await waitFor(async () => expect(await AsyncStorage.getItem(HINT_KEY)).toContain(id));
   jest.useFakeTimers();
   jest.clearAllMocks();
   await renderScreen(<ScoreTab />);
@@ -36,5 +35,5 @@ test('the first screen reads a few summaries, however long the history, and a lo
 
   await AsyncStorage.setItem(HINT_KEY, '[]');
   await renderScreen(<ScoreTab />);
-  expect(await screen.findByText(/Just started/, {}, WAIT)).toBeOnTheScreen();
+  expect(await screen.findByText(/Just started/)).toBeOnTheScreen();
 });

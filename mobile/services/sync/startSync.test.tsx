@@ -20,7 +20,6 @@ import { startSync } from './startSync';
 const store = createStore();
 const NEW_MATCH = { setup: DOUBLES, mode: 'score', players: ['Mika', '', '', ''].map((name) => ({ name })) };
 const newAccount = () => ({ user: { id: randomUUID() }, token: randomUUID() });
-const WAIT = { timeout: 30_000 };
 
 let requests;
 let answer;
@@ -72,7 +71,7 @@ test('the match on screen stays there through sign-in, and is uploaded when the 
     AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
   );
   expect(now).toHaveBeenCalledTimes(1);
-  await waitFor(() => expect(requests[0]?.uploads[0].content.log).toHaveLength(1), WAIT);
+  await waitFor(() => expect(requests[0]?.uploads[0].content.log).toHaveLength(1));
   expect(await AsyncStorage.getItem(`guest/match/${id}`)).toBeNull();
 
   await act(() => store.dispatch(forgetOwner(account.user.id)));
@@ -86,17 +85,17 @@ test('a refused match names the cause, and an expired token only pauses sync', a
   await renderScreen(<ScoreTab />, store);
   answer.refusal = 'accountFull';
   expect(await syncNow(id)).toBe(false);
-  expect(await screen.findByText(/reached its 50 MB limit/, {}, WAIT)).toBeOnTheScreen();
+  expect(await screen.findByText(/reached its 50 MB limit/)).toBeOnTheScreen();
 
   answer = { status: 401 };
   await act(async () => store.dispatch(scoreRally(id, { winnerTeam: 0 })));
   expect(await syncNow(id)).toBe(false);
-  expect(await screen.findByText('Waiting to sync', {}, WAIT)).toBeOnTheScreen();
+  expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
   expect(screen.getByText(/Sync is paused/)).toBeOnTheScreen();
 
   answer = { status: 200 };
   await signIn({ ...account, token: 'renewed' });
-  expect(await screen.findByText('Synced', {}, WAIT)).toBeOnTheScreen();
+  expect(await screen.findByText('Synced')).toBeOnTheScreen();
   expect(screen.queryByText(/Sync is paused/)).toBeNull();
 });
 
@@ -106,7 +105,7 @@ test('a match that storage had no room for is hidden from the next member, and b
   await signIn(first);
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('Storage is full'));
   const id = store.dispatch(startMatch(NEW_MATCH));
-  await waitFor(() => expect(matches.select(store.getState()).unsavedIds).toEqual([id]), WAIT);
+  await waitFor(() => expect(matches.select(store.getState()).unsavedIds).toEqual([id]));
 
   await signIn(second);
   expect(await syncNow(id)).toBe(false);
