@@ -1,4 +1,4 @@
-import { memo, useCallback, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -7,12 +7,12 @@ import { useTheme } from '@/hooks/useTheme';
 import { goBack } from '@/lib/navigation';
 import { redoLast, selectCanRedo } from '@/slices/undoSlice';
 import type { BoardLayout } from './boardLayout';
+import { Live } from './Live';
 import type { MatchSheet } from './MatchSheets';
 import { Numerals } from './Numerals';
 
 interface CallBarProps {
   matchId: string;
-  call: string;
   layout: Pick<BoardLayout, 'topBar' | 'call'>;
   onOpenSheet(sheet: MatchSheet): void;
   /** Shown on either side of the call, where a wide window has room. */
@@ -20,55 +20,49 @@ interface CallBarProps {
   after?: ReactNode;
 }
 
-const leave = (): void => goBack();
-
-export function CallBar({ matchId, call, layout, onOpenSheet, before, after }: CallBarProps): ReactElement {
+export function CallBar({ matchId, layout, onOpenSheet, before, after }: CallBarProps): ReactElement {
+  const { t } = useTranslation();
   const theme = useTheme();
+  const dispatch = useAppDispatch();
+  const canRedo = useAppSelector((state) => selectCanRedo(state, matchId));
   return (
     <View style={[styles.row, { height: layout.topBar }]}>
-      <BackFlank>{before}</BackFlank>
-      <Numerals text={call} {...layout.call} reserveDigits={7} color={theme.text} heading testID="call" />
-      <MenuFlank matchId={matchId} onOpenSheet={onOpenSheet}>
-        {after}
-      </MenuFlank>
+      <View style={[styles.row, styles.flank]}>
+        <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack()} testID="back" />
+        <View style={styles.extra}>{before}</View>
+      </View>
+      <Live>
+        {({ state }) => (
+          <Numerals
+            text={state.call}
+            {...layout.call}
+            reserveDigits={7}
+            color={theme.text}
+            heading
+            testID="call"
+          />
+        )}
+      </Live>
+      <View style={[styles.row, styles.flank, styles.end]}>
+        <View style={styles.extra}>{after}</View>
+        {canRedo && (
+          <IconButton
+            icon="arrow-redo"
+            label={t('score.redo')}
+            onPress={() => dispatch(redoLast(matchId))}
+            testID="redo"
+          />
+        )}
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('score.menu')}
+          onPress={() => onOpenSheet('menu')}
+          testID="match-menu"
+        />
+      </View>
     </View>
   );
 }
-
-const BackFlank = memo(function BackFlank({ children }: PropsWithChildren): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View style={[styles.row, styles.flank]}>
-      <IconButton icon="chevron-back" label={t('common.back')} onPress={leave} testID="back" />
-      <View style={styles.extra}>{children}</View>
-    </View>
-  );
-});
-
-const MenuFlank = memo(function MenuFlank({
-  matchId,
-  onOpenSheet,
-  children,
-}: PropsWithChildren<Pick<CallBarProps, 'matchId' | 'onOpenSheet'>>): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const canRedo = useAppSelector((state) => selectCanRedo(state, matchId));
-  const openMenu = useCallback(() => onOpenSheet('menu'), [onOpenSheet]);
-  return (
-    <View style={[styles.row, styles.flank, styles.end]}>
-      <View style={styles.extra}>{children}</View>
-      {canRedo && (
-        <IconButton
-          icon="arrow-redo"
-          label={t('score.redo')}
-          onPress={() => dispatch(redoLast(matchId))}
-          testID="redo"
-        />
-      )}
-      <IconButton icon="ellipsis-horizontal" label={t('score.menu')} onPress={openMenu} testID="match-menu" />
-    </View>
-  );
-});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,4 +1,4 @@
-import { useRef, type CSSProperties, type PointerEvent, type ReactElement } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { TapSurfaceProps } from './TapSurface';
 
@@ -21,41 +21,59 @@ const BARE_BUTTON: CSSProperties = {
 };
 
 /** Browsers send no click for a long press or for two fingers, so this follows the first pointer itself. */
-export function TapSurface({ label, onTap, style, children, testID }: TapSurfaceProps): ReactElement {
-  const pointerId = useRef<number | null>(null);
-
-  function press(event: PointerEvent<HTMLElement>): void {
-    if (!event.isPrimary || event.button !== 0) return;
-    pointerId.current = event.pointerId;
-    event.currentTarget.style.opacity = '0.8';
+function listenForTaps(button: HTMLElement, onTap: () => void, signal: AbortSignal): void {
+  let pointerId: number | null = null;
+  function on<Name extends keyof HTMLElementEventMap>(
+    name: Name,
+    listener: (event: HTMLElementEventMap[Name]) => void,
+  ): void {
+    button.addEventListener(name, listener, { signal });
   }
 
-  function release(event: PointerEvent<HTMLElement>): void {
-    if (event.pointerId !== pointerId.current) return;
-    pointerId.current = null;
-    const { left, right, top, bottom } = event.currentTarget.getBoundingClientRect();
-    event.currentTarget.style.opacity = '';
+  function release(event: PointerEvent): void {
+    if (event.pointerId !== pointerId) return;
+    pointerId = null;
+    const { left, right, top, bottom } = button.getBoundingClientRect();
+    button.style.opacity = '';
     const isInside =
       event.clientX >= left && event.clientX <= right && event.clientY >= top && event.clientY <= bottom;
     if (event.type === 'pointerup' && isInside) onTap();
   }
 
+  on('pointerdown', (event) => {
+    if (!event.isPrimary || event.button !== 0) return;
+    pointerId = event.pointerId;
+    button.style.opacity = '0.8';
+  });
+  for (const name of ['pointerup', 'pointercancel', 'pointerleave'] as const) on(name, release);
+  // Stops the mouse events that a browser makes up after a touch, which would hold up the next frame.
+  on('touchend', (event) => event.cancelable && event.preventDefault());
+  // A click with no pointer behind it comes from a keyboard or a screen reader.
+  on('click', (event) => event.detail === 0 && onTap());
+  on('contextmenu', (event) => event.preventDefault());
+  for (const name of [
+    'pointerover',
+    'pointerdown',
+    'touchstart',
+    'gotpointercapture',
+    'pointerup',
+    'lostpointercapture',
+    'pointerout',
+    'touchend',
+  ] as const)
+    on(name, (event) => event.stopPropagation());
+}
+
+export function TapSurface({ label, onTap, style, children, testID }: TapSurfaceProps): ReactElement {
+  const button = useRef<HTMLButtonElement>(null);
+  const tap = useEffectEvent(onTap);
+  useLayoutEffect(() => {
+    const listening = new AbortController();
+    listenForTaps(button.current!, () => tap(), listening.signal);
+    return () => listening.abort();
+  }, []);
   return (
-    <button
-      type="button"
-      aria-description={label}
-      data-testid={testID}
-      style={BARE_BUTTON}
-      onPointerDown={press}
-      onPointerUp={release}
-      onPointerCancel={release}
-      onPointerLeave={release}
-      // Stops the mouse events that a browser makes up after a touch, which would hold up the next frame.
-      onTouchEnd={(event) => event.cancelable && event.preventDefault()}
-      // A click with no pointer behind it comes from a keyboard or a screen reader.
-      onClick={(event) => event.detail === 0 && onTap()}
-      onContextMenu={(event) => event.preventDefault()}
-    >
+    <button ref={button} type="button" aria-description={label} data-testid={testID} style={BARE_BUTTON}>
       <View style={style}>{children}</View>
     </button>
   );

@@ -85,14 +85,7 @@ export function AnalysisCourt({
       ))}
     </View>
   );
-  const serveInfo = (
-    <ServeInfo
-      name={playerName(match, state.serverPlayer)}
-      side={state.serveSide}
-      serverNumber={state.serverNumber}
-      scale={1}
-    />
-  );
+  const serveInfo = <ServeInfo scale={1} />;
   // At a game's first rally the line would ask for a tap on the winner, which here is the exception.
   const status = state.lastOutcome !== null && state.lastOutcome !== 'game' && (
     <StatusLine match={match} state={state} scale={1} />
@@ -102,7 +95,6 @@ export function AnalysisCourt({
     <View style={[styles.page, layout.padding]} testID="analysis-court">
       <CallBar
         matchId={match.id}
-        call={state.call}
         layout={layout}
         onOpenSheet={onSheetChange}
         before={landscape && serveInfo}

@@ -1,15 +1,15 @@
 import { gamesToWin, TIMEOUT_SECONDS } from '@pickleball/core/scoring/format';
 import { currentTimeout, lastDecisionIndex } from '@pickleball/core/scoring/log';
-import { playerName, type Match } from '@pickleball/core/scoring/match';
 import { other } from '@pickleball/core/scoring/teams';
-import type { MatchState, Team } from '@pickleball/core/scoring/types';
-import { createContext, memo, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import type { Team } from '@pickleball/core/scoring/types';
+import { memo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { boardLayout } from '@/components/scoreboard/boardLayout';
 import { CallBar } from '@/components/scoreboard/CallBar';
 import { CourtDiagram } from '@/components/scoreboard/CourtDiagram';
 import { GameResult } from '@/components/scoreboard/GameResult';
+import { Live, type LiveMatch } from '@/components/scoreboard/Live';
 import { MatchSheets, type MatchSheet } from '@/components/scoreboard/MatchSheets';
 import { ServeInfo } from '@/components/scoreboard/ServeInfo';
 import { StatusLine } from '@/components/scoreboard/StatusLine';
@@ -23,26 +23,10 @@ import { teamNames } from '@/lib/matchText';
 import { scoreRally } from '@/slices/matchActions';
 import { undoLast } from '@/slices/undoSlice';
 
-interface LiveMatch {
-  match: Match;
-  state: MatchState;
-}
-
-const LiveContext = createContext<LiveMatch | null>(null);
-
-/** A part of the board that follows the score. */
-function Live({ children }: { children(live: LiveMatch): ReactNode }): ReactNode {
-  return children(useContext(LiveContext)!);
-}
-
 export function Scoreboard({ match, state }: LiveMatch): ReactElement {
   const { firstTeam } = usePanelOrder(match.id, state.firstEndTeam);
   useScoringKeys(match.id, state);
-  return (
-    <LiveContext value={{ match, state }}>
-      <Board matchId={match.id} firstTeam={firstTeam} betweenGames={state.betweenGames} />
-    </LiveContext>
-  );
+  return <Board matchId={match.id} firstTeam={firstTeam} betweenGames={state.betweenGames} />;
 }
 
 /** Drawn again only when the arrangement changes, so that a tap redraws just the `Live` parts. */
@@ -70,18 +54,7 @@ const Board = memo(function Board({
       {(live) => <TeamPanel {...panelContent(live, team)} layout={layout} onRallyWon={onRallyWon} />}
     </Live>
   );
-  const serveInfo = (
-    <Live>
-      {({ match, state }) => (
-        <ServeInfo
-          name={playerName(match, state.serverPlayer)}
-          side={state.serveSide}
-          serverNumber={state.serverNumber}
-          scale={scale}
-        />
-      )}
-    </Live>
-  );
+  const serveInfo = <ServeInfo scale={scale} />;
   const status = !betweenGames && <Live>{(live) => <StatusLine {...live} scale={scale} />}</Live>;
   const centre = (
     <View
@@ -118,18 +91,13 @@ const Board = memo(function Board({
 
   return (
     <View style={[styles.page, layout.padding]}>
-      <Live>
-        {({ state }) => (
-          <CallBar
-            matchId={matchId}
-            call={state.call}
-            layout={layout}
-            onOpenSheet={setSheet}
-            before={landscape && serveInfo}
-            after={landscape && status}
-          />
-        )}
-      </Live>
+      <CallBar
+        matchId={matchId}
+        layout={layout}
+        onOpenSheet={setSheet}
+        before={landscape && serveInfo}
+        after={landscape && status}
+      />
       <View style={styles.body}>
         <View style={[styles.body, landscape && styles.sideBySide]} aria-hidden={betweenGames}>
           {[panel(firstTeam), centre, panel(other(firstTeam))]}
