@@ -1,13 +1,15 @@
-import type { Match } from '@pickleball/core/scoring/match';
-import type { MatchState, Outcome } from '@pickleball/core/scoring/types';
-import { useEffect, useRef } from 'react';
+import { scoreMatch } from '@pickleball/core/scoring/scoreMatch';
+import type { Outcome } from '@pickleball/core/scoring/types';
+import { useEffect } from 'react';
+import type { LiveMatch } from '@/components/scoreboard/Live';
 import { afterPaint } from '@/lib/afterPaint';
 import { playHaptic, type Haptic } from '@/lib/haptics';
 import { currentLanguage } from '@/lib/i18n';
 import { serveText, spokenCall } from '@/lib/matchText';
 import { announce } from '@/lib/screenReader';
 import { speak } from '@/lib/speech';
-import { useAppSelector } from './useStore';
+import { matches } from '@/slices/matchesSlice';
+import { useAppStore } from './useStore';
 
 const HAPTICS: Record<Outcome, Haptic> = {
   point: 'point',
@@ -19,24 +21,34 @@ const HAPTICS: Record<Outcome, Haptic> = {
   correction: 'selection',
 };
 
-/** Lets a player feel and hear what a tap did without looking. */
-export function useCallFeedback(match: Match, state: MatchState): void {
-  const speakCall = useAppSelector(({ preferences }) => preferences.speakCall);
-  const previous = useRef({ match, state });
+/** Lets a player feel and hear what a tap did without looking. It follows the store, since redraws can merge. */
+export function useCallFeedback(matchId: string): void {
+  const store = useAppStore();
   useEffect(() => {
-    const before = previous.current;
-    previous.current = { match, state };
-    const isSameCall = (['call', 'serverPlayer', 'betweenGames', 'ending'] as const).every(
-      (field) => before.state[field] === state[field],
-    );
-    if (isSameCall) return;
+    let previous: LiveMatch | undefined;
+    function follow(): void {
+      const match = matches.selectRecord(store.getState(), matchId);
+      if (!match || match === previous?.match) return;
+      const before = previous;
+      previous = { match, state: scoreMatch(match.setup, match.log) };
+      if (before) giveFeedback(before, previous, store.getState().preferences.speakCall);
+    }
+    follow();
+    return store.subscribe(follow);
+  }, [store, matchId]);
+}
 
-    const wasRally = match.log.length > before.match.log.length && match.log.at(-1)?.kind === 'rally';
-    playHaptic(wasRally && state.lastOutcome ? HAPTICS[state.lastOutcome] : 'selection');
-    afterPaint(() => {
-      const call = spokenCall(match, state);
-      announce(state.ending || state.betweenGames ? call : `${call}. ${serveText(match, state)}`);
-      if (speakCall) speak(call, currentLanguage());
-    });
-  }, [match, state, speakCall]);
+function giveFeedback(before: LiveMatch, { match, state }: LiveMatch, speakCall: boolean): void {
+  const isSameCall = (['call', 'serverPlayer', 'betweenGames', 'ending'] as const).every(
+    (field) => before.state[field] === state[field],
+  );
+  if (isSameCall) return;
+
+  const wasRally = match.log.length > before.match.log.length && match.log.at(-1)?.kind === 'rally';
+  playHaptic(wasRally && state.lastOutcome ? HAPTICS[state.lastOutcome] : 'selection');
+  afterPaint(() => {
+    const call = spokenCall(match, state);
+    announce(state.ending || state.betweenGames ? call : `${call}. ${serveText(match, state)}`);
+    if (speakCall) speak(call, currentLanguage());
+  });
 }

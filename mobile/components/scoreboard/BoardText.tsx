@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { AppText, type AppTextProps } from '@/components/ui/AppText';
 
+export interface BoardTextProps extends AppTextProps {
+  size: number;
+}
+
 /** Text on the scoreboard, sized by the window. The system's text size may not take room from the numerals. */
-export const BoardText = memo(function BoardText({
-  size,
-  style,
-  ...props
-}: AppTextProps & { size: number }): ReactElement {
+export const BoardText = memo(function BoardText({ size, style, ...props }: BoardTextProps): ReactElement {
   return (
     <AppText
       variant="strong"

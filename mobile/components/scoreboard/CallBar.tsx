@@ -7,9 +7,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { goBack } from '@/lib/navigation';
 import { redoLast, selectCanRedo } from '@/slices/undoSlice';
 import type { BoardLayout } from './boardLayout';
-import { Live } from './Live';
+import { LiveNumerals } from './LiveNumerals';
 import type { MatchSheet } from './MatchSheets';
-import { Numerals } from './Numerals';
 
 interface CallBarProps {
   matchId: string;
@@ -31,18 +30,14 @@ export function CallBar({ matchId, layout, onOpenSheet, before, after }: CallBar
         <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack()} testID="back" />
         <View style={styles.extra}>{before}</View>
       </View>
-      <Live>
-        {({ state }) => (
-          <Numerals
-            text={state.call}
-            {...layout.call}
-            reserveDigits={7}
-            color={theme.text}
-            heading
-            testID="call"
-          />
-        )}
-      </Live>
+      <LiveNumerals
+        read={({ state }) => state.call}
+        {...layout.call}
+        reserveDigits={7}
+        color={theme.text}
+        heading
+        testID="call"
+      />
       <View style={[styles.row, styles.flank, styles.end]}>
         <View style={styles.extra}>{after}</View>
         {canRedo && (

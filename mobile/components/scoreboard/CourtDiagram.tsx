@@ -1,20 +1,18 @@
 import { playerName } from '@pickleball/core/scoring/match';
 import { other, playersOf, TEAMS } from '@pickleball/core/scoring/teams';
-import type { MatchState, PlayerIndex, Team } from '@pickleball/core/scoring/types';
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import type { PlayerIndex, Team } from '@pickleball/core/scoring/types';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
-import { afterPaint } from '@/lib/afterPaint';
 import { initials } from '@/lib/initials';
-import { serveText, type Lineup } from '@/lib/matchText';
+import { serveText } from '@/lib/matchText';
+import { useLiveMatch } from './Live';
 
 const LENGTH = 100;
 const WIDTH = 68;
 
 interface CourtDiagramProps {
-  match: Lineup;
-  state: MatchState;
   /** The team drawn at the top, or at the left when `sideways`. */
   firstTeam: Team;
   sideways: boolean;
@@ -22,23 +20,8 @@ interface CourtDiagramProps {
 }
 
 /** Where everyone stands, with the serve drawn from the server to the receiver. */
-export function CourtDiagram({ match, state, ...view }: CourtDiagramProps): ReactElement {
-  const { setup, players } = match;
-  // Drawn just after the numerals, so that it never delays them.
-  const [drawn, setDrawn] = useState(state);
-  useEffect(() => afterPaint(() => setDrawn(state)), [state]);
-  return <Drawing {...view} setup={setup} players={players} state={drawn} />;
-}
-
-const Drawing = memo(function Drawing({
-  setup,
-  players,
-  state,
-  firstTeam,
-  sideways,
-  length,
-}: Lineup & Omit<CourtDiagramProps, 'match'>): ReactElement {
-  const match = { setup, players };
+export function CourtDiagram({ firstTeam, sideways, length }: CourtDiagramProps): ReactElement {
+  const { match, state } = useLiveMatch();
   const theme = useTheme();
   const { type } = match.setup;
 
@@ -108,4 +91,4 @@ const Drawing = memo(function Drawing({
       </Svg>
     </View>
   );
-});
+}

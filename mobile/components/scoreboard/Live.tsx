@@ -7,9 +7,15 @@ export interface LiveMatch {
   state: MatchState;
 }
 
+export type ReadText = (live: LiveMatch) => string;
+
 export const LiveContext = createContext<LiveMatch | null>(null);
+
+export function useLiveMatch(): LiveMatch {
+  return useContext(LiveContext)!;
+}
 
 /** A part that follows the score. Keep it small: a tap redraws these and nothing around them. */
 export function Live({ children }: { children(live: LiveMatch): ReactNode }): ReactNode {
-  return children(useContext(LiveContext)!);
+  return children(useLiveMatch());
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Text } from 'react-native-svg';
 
@@ -11,6 +11,8 @@ export interface NumeralDrawingProps {
   heading?: boolean;
   /** Centres it in the room that its siblings leave. */
   centered?: boolean;
+  /** Used on the web alone. */
+  textRef?: Ref<SVGTextElement>;
   testID?: string;
 }
 

@@ -4,7 +4,7 @@ import type { NumeralDrawingProps } from './NumeralDrawing';
 const BOX: CSSProperties = { display: 'flex', flexShrink: 0, margin: 0, pointerEvents: 'none' };
 const CENTERED: CSSProperties = { ...BOX, margin: 'auto' };
 
-/** Plain elements, since translating React Native's props for them would slow every tap. */
+/** Plain elements, so that a tap can write its text directly. */
 export function NumeralDrawing({
   text,
   width,
@@ -12,13 +12,14 @@ export function NumeralDrawing({
   glyphs,
   heading,
   centered,
+  textRef,
   testID,
 }: NumeralDrawingProps): ReactElement {
   const Box = heading ? 'h1' : 'div';
   return (
     <Box data-testid={testID} aria-label={heading ? text : undefined} style={centered ? CENTERED : BOX}>
       <svg width={width} height={height}>
-        <text {...glyphs} fontWeight="normal">
+        <text ref={textRef} {...glyphs} fontWeight="normal">
           {text}
         </text>
       </svg>

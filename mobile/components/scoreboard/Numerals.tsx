@@ -9,7 +9,7 @@ const OVERSHOOT = 0.01;
 /** In points, for the rounding of glyphs to pixels. */
 const MARGIN = 2.5;
 
-interface NumeralsProps extends Omit<NumeralDrawingProps, 'glyphs'> {
+export interface NumeralsProps extends Omit<NumeralDrawingProps, 'glyphs'> {
   color: string;
   /** The size fits at least this many digits, so it does not jump from 9 to 10. */
   reserveDigits: number;

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { BoardText } from './BoardText';
-import { Live } from './Live';
+import { FirstText } from './scoreFirst';
 
 /** Who serves, from which side, and as which server. */
 export function ServeInfo({ scale }: { scale: number }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const sideLetters = { R: t('score.sideLetter_R'), L: t('score.sideLetter_L') };
-  const roles = [t('score.serving'), t('score.server1'), t('score.server2')];
+  const roles = [t('score.serving'), t('score.server1'), t('score.server2')] as const;
   const side = {
     minWidth: 38 * scale,
     lineHeight: 38 * scale,
@@ -27,14 +27,14 @@ export function ServeInfo({ scale }: { scale: number }): ReactElement {
         style={[styles.side, side]}
         testID="serve-side"
       >
-        <Live>{({ state }) => sideLetters[state.serveSide]}</Live>
+        <FirstText>{({ state }) => sideLetters[state.serveSide]}</FirstText>
       </BoardText>
       <View style={styles.names}>
         <BoardText size={17 * scale} userText testID="server-name">
-          <Live>{({ match, state }) => playerName(match, state.serverPlayer)}</Live>
+          <FirstText>{({ match, state }) => playerName(match, state.serverPlayer)}</FirstText>
         </BoardText>
         <BoardText size={12 * scale} muted testID="server-number">
-          <Live>{({ state }) => roles[state.serverNumber ?? 0]}</Live>
+          <FirstText>{({ state }) => roles[state.serverNumber ?? 0]}</FirstText>
         </BoardText>
       </View>
     </View>

@@ -3,6 +3,7 @@ import { scoreMatch } from '@pickleball/core/scoring/scoreMatch';
 import { Suspense, useMemo, useState, type ReactElement } from 'react';
 import { UnopenedRecord } from '@/components/records/UnopenedRecord';
 import { CourtsideMode } from '@/components/scoreboard/CourtsideMode';
+import { followMatch } from '@/components/scoreboard/scoreFirst';
 import { useRecord } from '@/hooks/useRecord';
 import { AnalysisMatch } from '@/screens/analysis/lazyScreens';
 import { matches } from '@/slices/matchesSlice';
@@ -11,7 +12,7 @@ import { Scoreboard } from './Scoreboard';
 
 /** One address shows a match in play and its summary, so Undo crosses between them at once. */
 export function MatchScreen({ id }: { id: string }): ReactElement {
-  const opened = useRecord(matches, id);
+  const opened = useRecord(matches, id, followMatch);
   return opened?.status === 'ready' ? (
     <OpenMatch key={id} match={opened.record} />
   ) : (

@@ -1,5 +1,4 @@
-import { gamesToWin, TIMEOUT_SECONDS } from '@pickleball/core/scoring/format';
-import { currentTimeout, lastDecisionIndex } from '@pickleball/core/scoring/log';
+import { lastDecisionIndex } from '@pickleball/core/scoring/log';
 import { other } from '@pickleball/core/scoring/teams';
 import type { Team } from '@pickleball/core/scoring/types';
 import { memo, useState, type ReactElement } from 'react';
@@ -13,13 +12,12 @@ import { Live, type LiveMatch } from '@/components/scoreboard/Live';
 import { MatchSheets, type MatchSheet } from '@/components/scoreboard/MatchSheets';
 import { ServeInfo } from '@/components/scoreboard/ServeInfo';
 import { StatusLine } from '@/components/scoreboard/StatusLine';
-import { TeamPanel, type TeamPanelProps } from '@/components/scoreboard/TeamPanel';
+import { TeamPanel } from '@/components/scoreboard/TeamPanel';
 import { UndoButton } from '@/components/scoreboard/UndoButton';
 import { usePanelOrder } from '@/hooks/usePanelOrder';
 import { useScoringKeys } from '@/hooks/useScoringKeys';
 import { useAppDispatch } from '@/hooks/useStore';
 import { themedStyles } from '@/hooks/useTheme';
-import { teamNames } from '@/lib/matchText';
 import { scoreRally } from '@/slices/matchActions';
 import { undoLast } from '@/slices/undoSlice';
 
@@ -50,9 +48,7 @@ const Board = memo(function Board({
   const onUndo = (): void => dispatch(undoLast(matchId));
 
   const panel = (team: Team): ReactElement => (
-    <Live key={team}>
-      {(live) => <TeamPanel {...panelContent(live, team)} layout={layout} onRallyWon={onRallyWon} />}
-    </Live>
+    <TeamPanel key={team} team={team} layout={layout} onRallyWon={onRallyWon} />
   );
   const serveInfo = <ServeInfo scale={scale} />;
   const status = !betweenGames && <Live>{(live) => <StatusLine {...live} scale={scale} />}</Live>;
@@ -76,16 +72,7 @@ const Board = memo(function Board({
           {status}
         </View>
       )}
-      <Live>
-        {(live) => (
-          <CourtDiagram
-            {...live}
-            firstTeam={firstTeam}
-            sideways={landscape}
-            length={(landscape ? 108 : 84) * scale}
-          />
-        )}
-      </Live>
+      <CourtDiagram firstTeam={firstTeam} sideways={landscape} length={(landscape ? 108 : 84) * scale} />
     </View>
   );
 
@@ -110,23 +97,6 @@ const Board = memo(function Board({
     </View>
   );
 });
-
-function panelContent(
-  { match, state }: LiveMatch,
-  team: Team,
-): Omit<TeamPanelProps, 'layout' | 'onRallyWon'> {
-  const timeout = currentTimeout(match.log);
-  return {
-    team,
-    names: teamNames(match, team),
-    points: state.points[team],
-    isServing: state.servingTeam === team,
-    gamesWon: state.gamesWon[team],
-    gamesToWin: gamesToWin(match.setup),
-    stake: state.gamePointTeam === team ? (state.isMatchPoint ? 'matchPoint' : 'gamePoint') : undefined,
-    timeoutEndsAt: timeout?.team === team ? (timeout.at ?? 0) + TIMEOUT_SECONDS * 1000 : undefined,
-  };
-}
 
 const useStyles = themedStyles((theme) => ({
   page: { flex: 1, backgroundColor: theme.page, overflow: 'hidden' },
