@@ -1,10 +1,10 @@
-import { scoreMatch } from '@pickleball/core/scoring/scoreMatch';
 import type { Outcome } from '@pickleball/core/scoring/types';
 import { useEffect } from 'react';
 import type { LiveMatch } from '@/components/scoreboard/Live';
 import { afterPaint } from '@/lib/afterPaint';
 import { playHaptic, type Haptic } from '@/lib/haptics';
 import { currentLanguage } from '@/lib/i18n';
+import { stateOf } from '@/lib/matchState';
 import { serveText, spokenCall } from '@/lib/matchText';
 import { announce } from '@/lib/screenReader';
 import { speak } from '@/lib/speech';
@@ -30,7 +30,7 @@ export function useCallFeedback(matchId: string): void {
       const match = matches.selectRecord(store.getState(), matchId);
       if (!match || match === previous?.match) return;
       const before = previous;
-      previous = { match, state: scoreMatch(match.setup, match.log) };
+      previous = { match, state: stateOf(match) };
       if (before) giveFeedback(before, previous, store.getState().preferences.speakCall);
     }
     follow();

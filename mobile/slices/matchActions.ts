@@ -1,8 +1,8 @@
 import { LIMITS } from '@pickleball/core/schemas/limits';
 import type { Match } from '@pickleball/core/scoring/match';
-import { scoreMatch } from '@pickleball/core/scoring/scoreMatch';
 import type { MatchEvent, RallyEvent } from '@pickleball/core/scoring/types';
 import { t } from 'i18next';
+import { stateOf } from '@/lib/matchState';
 import { showError } from '@/lib/toast';
 import type { AppThunk } from '@/store';
 import { matches } from './matchesSlice';
@@ -28,7 +28,7 @@ export function appendEvent(id: string, event: MatchEvent): AppThunk {
 /** A tap that arrives after a game's last point is a stray one, and is dropped. */
 export function scoreRally(id: string, rally: Omit<RallyEvent, 'kind'>): AppThunk {
   return matches.update(id, (match) => {
-    const { betweenGames, ending } = scoreMatch(match.setup, match.log);
+    const { betweenGames, ending } = stateOf(match);
     return betweenGames || ending ? match : withEvent(match, { kind: 'rally', ...rally });
   });
 }

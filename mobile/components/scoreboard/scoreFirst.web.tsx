@@ -1,8 +1,8 @@
 import { lastDecisionIndex } from '@pickleball/core/scoring/log';
 import type { Match } from '@pickleball/core/scoring/match';
-import { scoreMatch } from '@pickleball/core/scoring/scoreMatch';
 import { useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { afterPaint } from '@/lib/afterPaint';
+import { stateOf } from '@/lib/matchState';
 import { matches } from '@/slices/matchesSlice';
 import type { AppStore } from '@/store';
 import { useLiveMatch, type LiveMatch, type ReadText } from './Live';
@@ -32,7 +32,7 @@ export function followMatch(store: AppStore, id: string, redraw: () => void): ()
     shown = match;
     if (!match) return redraw();
     if (match === before) return;
-    const live = { match, state: scoreMatch(match.setup, match.log) };
+    const live = { match, state: stateOf(match) };
     // At every change, since React leaves a text alone when it is back at what React last drew.
     for (const write of writers) write(live);
     cancelRedraw?.();

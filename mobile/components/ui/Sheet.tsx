@@ -33,7 +33,7 @@ export function Sheet({ children, testID, ...title }: SheetProps): ReactElement 
     const modal = sheet.current;
     modal?.present();
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      modal?.dismiss();
+      sheet.current?.dismiss();
       return true;
     });
     return () => {

@@ -10,7 +10,7 @@ export interface TapSurfaceProps {
   testID?: string;
 }
 
-/** Fills its share of a row or column. Counts every completed tap once, however quick or slow, and two fingers as one. */
+/** Counts every completed tap once, however quick or slow, and two fingers as one. */
 export function TapSurface({ label, onTap, frame, ...props }: TapSurfaceProps): ReactElement {
   return (
     <Pressable

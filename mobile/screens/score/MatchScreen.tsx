@@ -1,10 +1,10 @@
 import type { Match } from '@pickleball/core/scoring/match';
-import { scoreMatch } from '@pickleball/core/scoring/scoreMatch';
-import { Suspense, useMemo, useState, type ReactElement } from 'react';
+import { Suspense, useState, type ReactElement } from 'react';
 import { UnopenedRecord } from '@/components/records/UnopenedRecord';
 import { CourtsideMode } from '@/components/scoreboard/CourtsideMode';
 import { followMatch } from '@/components/scoreboard/scoreFirst';
 import { useRecord } from '@/hooks/useRecord';
+import { stateOf } from '@/lib/matchState';
 import { AnalysisMatch } from '@/screens/analysis/lazyScreens';
 import { matches } from '@/slices/matchesSlice';
 import { MatchSummaryScreen } from './MatchSummaryScreen';
@@ -21,7 +21,7 @@ export function MatchScreen({ id }: { id: string }): ReactElement {
 }
 
 function OpenMatch({ match }: { match: Match }): ReactElement {
-  const state = useMemo(() => scoreMatch(match.setup, match.log), [match.setup, match.log]);
+  const state = stateOf(match);
   // Only "Invite assistant" changes the mode, so a changed mode opens on the invitation.
   const [firstMode] = useState(match.mode);
   return (
