@@ -1,7 +1,5 @@
 import { lastDecisionIndex } from '@pickleball/core/scoring/log';
-import type { Match } from '@pickleball/core/scoring/match';
-import type { MatchState } from '@pickleball/core/scoring/types';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -12,19 +10,13 @@ import { useTheme } from '@/hooks/useTheme';
 import { matches } from '@/slices/matchesSlice';
 import { preferencesChanged } from '@/slices/preferencesSlice';
 import { BoardText } from './BoardText';
+import { useLiveMatch } from './Live';
 
 const TEXT_SIZE = 15;
 
 /** What the last tap did, or the "ends switched" banner. It has a place of its own, so it covers nothing. */
-export function StatusLine({
-  match,
-  state,
-  scale,
-}: {
-  match: Match;
-  state: MatchState;
-  scale: number;
-}): ReactElement {
+export function StatusLine({ scale }: { scale: number }): ReactElement {
+  const { match, state } = useLiveMatch();
   const { t } = useTranslation();
   const theme = useTheme();
   const dispatch = useAppDispatch();
@@ -48,20 +40,7 @@ export function StatusLine({
       </Touchable>
     );
   }
-  return <LastOutcome outcome={state.lastOutcome} isUnsaved={isUnsaved} scale={scale} />;
-}
-
-const LastOutcome = memo(function LastOutcome({
-  outcome,
-  isUnsaved,
-  scale,
-}: {
-  outcome: MatchState['lastOutcome'];
-  isUnsaved: boolean;
-  scale: number;
-}): ReactElement {
-  const { t } = useTranslation();
-  const theme = useTheme();
+  const outcome = state.lastOutcome;
   const isFirstRally = outcome === null || outcome === 'game';
   return (
     <View style={styles.line}>
@@ -75,7 +54,7 @@ const LastOutcome = memo(function LastOutcome({
       </BoardText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   line: {

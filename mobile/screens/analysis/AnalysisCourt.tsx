@@ -87,9 +87,7 @@ export function AnalysisCourt({
   );
   const serveInfo = <ServeInfo scale={1} />;
   // At a game's first rally the line would ask for a tap on the winner, which here is the exception.
-  const status = state.lastOutcome !== null && state.lastOutcome !== 'game' && (
-    <StatusLine match={match} state={state} scale={1} />
-  );
+  const status = state.lastOutcome !== null && state.lastOutcome !== 'game' && <StatusLine scale={1} />;
 
   return (
     <View style={[styles.page, layout.padding]} testID="analysis-court">

@@ -23,7 +23,7 @@ import { undoLast } from '@/slices/undoSlice';
 
 export function Scoreboard({ match, state }: LiveMatch): ReactElement {
   const { firstTeam } = usePanelOrder(match.id, state.firstEndTeam);
-  useScoringKeys(match.id, state);
+  useScoringKeys(match.id, firstTeam);
   return <Board matchId={match.id} firstTeam={firstTeam} betweenGames={state.betweenGames} />;
 }
 
@@ -51,7 +51,7 @@ const Board = memo(function Board({
     <TeamPanel key={team} team={team} layout={layout} onRallyWon={onRallyWon} />
   );
   const serveInfo = <ServeInfo scale={scale} />;
-  const status = !betweenGames && <Live>{(live) => <StatusLine {...live} scale={scale} />}</Live>;
+  const status = !betweenGames && <StatusLine scale={scale} />;
   const centre = (
     <View
       key="centre"
