@@ -21,7 +21,12 @@ export async function serveAssistant(
     const report = reportSchema.safeParse(payload).data;
     if (report) io.to(recorderIn(room)).emit('report', report, { side, code });
   });
-  socket.once('leave', () => void leave().catch((err: unknown) => log.error({ err }, 'leaving failed')));
+  // The phone closes as it leaves, and socket.io drops such a last event before it reaches a named listener.
+  socket.onAny(function hearLeaving(event: string) {
+    if (event !== 'leave') return;
+    socket.offAny(hearLeaving);
+    leave().catch((err: unknown) => log.error({ err }, 'leaving failed'));
+  });
 
   await socket.join([assistantsIn(room), holderOf(code)]);
   const seats = await tellSeats(io, db, room);

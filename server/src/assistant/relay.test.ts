@@ -106,6 +106,16 @@ test('a removed assistant is cut off and cannot return, and one that leaves free
   await expect.poll(() => seatsOf(room.recorder), { timeout: 15_000 }).toEqual([]);
 });
 
+test('an assistant frees its seat when its leaving and its disconnection arrive together', async () => {
+  const recorder = await connectRecorder();
+  const assistant = await connectAssistant(await invite(recorder));
+  const wire = assistant.io.engine.transport.ws._socket;
+  wire.cork();
+  assistant.emit('leave').close();
+  setTimeout(() => wire.uncork(), 50);
+  await expect.poll(() => seatsOf(recorder), { timeout: 15_000 }).toEqual([]);
+});
+
 test('a second tab takes the room over from the first', async () => {
   const room = await openRoom();
   const cutOff = nextEvent(room.recorder, 'disconnect');
