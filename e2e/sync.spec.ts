@@ -1,5 +1,5 @@
 import { storedHistory } from '../bench/support/matches';
-import { syncRequest } from '../server/src/sync/testing/records';
+import { syncRequest } from '../server/src/replica/testing/records';
 import { expectAccessible } from './support/accessibility';
 import { expect, signIn, signOut, test } from './support/members';
 import { expectServe, play, startMatch } from './support/scoreboard';

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { seededRandom } from '@pickleball/core/pairing/random';
 import { expect, test } from '@playwright/test';
-import { simulateDevice, syncAll } from '../server/src/sync/testing/simulatedDevice';
+import { simulateDevice, syncAll } from '../server/src/replica/testing/simulatedDevice';
 import { createClient } from '../server/testing/client';
 import { postgresBin, startPostgresCluster } from '../server/testing/postgresCluster';
 import { startServer } from './support/server';

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { toInches } from '../../core/src/analysis/court';
-import { matchKind } from '../../core/src/records/matchKind';
+import { matchKind } from '../../core/src/replica/matchKind';
 import { startMatch } from './scoreboard';
 
 /** Stored court coordinates. Team A starts at the near end, where y is above 0.5. */

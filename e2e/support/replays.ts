@@ -1,4 +1,4 @@
-import { matchKind } from '@pickleball/core/records/matchKind';
+import { matchKind } from '@pickleball/core/replica/matchKind';
 import { expect } from '@playwright/test';
 
 /** Puts a match on a guest's device and opens its summary. */

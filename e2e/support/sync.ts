@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { newMatch, syncRequest, uploadOf } from '../../server/src/sync/testing/records';
+import { newMatch, syncRequest, uploadOf } from '../../server/src/replica/testing/records';
 import { expectOk } from '../../server/testing/client';
 
 /** The app syncs when it comes back into sight. Tests use that to skip the wait for its poll. */

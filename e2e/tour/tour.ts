@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@pickleball/core/schemas/language';
+import { LANGUAGES } from '@pickleball/core/common/language';
 import { expect, test } from '../support/members';
 import { screenshot } from '../support/screenshots';
 

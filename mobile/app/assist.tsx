@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Suspense, type ReactElement } from 'react';
-import { UnopenedRecord } from '@/components/records/UnopenedRecord';
+import { UnopenedRecord } from '@/components/replica/UnopenedRecord';
 import { AssistScreen } from '@/screens/analysis/lazyScreens';
 
 export default function AssistRoute(): ReactElement {

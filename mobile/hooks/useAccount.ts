@@ -1,4 +1,4 @@
-import type { User } from '@pickleball/core/schemas/account';
+import type { User } from '@pickleball/core/account/schema';
 import { selectIsExpired, selectUser } from '@/slices/accountSlice';
 import { useAppSelector } from './useStore';
 

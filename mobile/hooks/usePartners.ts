@@ -1,4 +1,4 @@
-import type { Partner } from '@pickleball/core/schemas/partners';
+import type { Partner } from '@pickleball/core/partners/schema';
 import { displayNames } from '@pickleball/core/sessions/session';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, type ComponentProps } from 'react';

@@ -1,5 +1,5 @@
-import type { Opened } from '@pickleball/core/records/device';
-import type { RecordBase } from '@pickleball/core/records/recordKind';
+import type { Opened } from '@pickleball/core/replica/device';
+import type { RecordBase } from '@pickleball/core/replica/recordKind';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import type { Records } from '@/slices/createRecords';
 import type { AppStore } from '@/store';

@@ -1,5 +1,5 @@
-import type { RecordBase } from '@pickleball/core/records/recordKind';
-import type { Listing } from '@pickleball/core/records/recordStore';
+import type { RecordBase } from '@pickleball/core/replica/recordKind';
+import type { Listing } from '@pickleball/core/replica/recordStore';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import type { Records } from '@/slices/createRecords';

@@ -1,10 +1,10 @@
-import { GUEST } from '@pickleball/core/records/device';
-import type { KindName, RecordBase } from '@pickleball/core/records/recordKind';
-import type { SyncState } from '@pickleball/core/sync/engine';
+import { GUEST } from '@pickleball/core/replica/device';
+import type { KindName, RecordBase } from '@pickleball/core/replica/recordKind';
+import type { SyncState } from '@pickleball/core/replica/engine';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { activeSync } from '@/services/sync/activeSync';
-import { selectSync } from '@/slices/syncSlice';
+import { activeSync } from '@/services/replica/activeSync';
+import { selectSync } from '@/slices/replicaSlice';
 import { useAppSelector } from './useStore';
 
 /** Whether a record is only on this device, waiting, synced or refused. Undefined while that is looked up. */

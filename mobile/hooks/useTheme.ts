@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Theme } from '@/constants/theme';
-import { ThemeContext } from '@/context/ThemeContext';
+import { ThemeContext } from '@/components/ui/ThemeContext';
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);

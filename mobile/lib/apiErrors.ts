@@ -1,4 +1,4 @@
-import { apiErrorSchema } from '@pickleball/core/schemas/apiError';
+import { apiErrorSchema } from '@pickleball/core/common/apiError';
 import i18next, { t, type ParseKeys } from 'i18next';
 import type { Catalogue } from '@/locales/types';
 import { showError } from './toast';

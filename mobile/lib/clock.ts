@@ -1,5 +1,5 @@
-import type { Clock } from '@pickleball/core/sync/engine';
-import { nextVersionTime } from '@pickleball/core/sync/versions';
+import type { Clock } from '@pickleball/core/replica/engine';
+import { nextVersionTime } from '@pickleball/core/replica/versions';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const KEY = 'clock-offset';

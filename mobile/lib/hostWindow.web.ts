@@ -1,4 +1,4 @@
-import type { Language } from '@pickleball/core/schemas/language';
+import type { Language } from '@pickleball/core/common/language';
 import type { Theme } from '@/constants/theme';
 
 export function describeToHost(theme: Theme, language: Language): void {

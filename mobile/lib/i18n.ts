@@ -1,5 +1,5 @@
 import './pluralRules';
-import { pickLanguage, type Language } from '@pickleball/core/schemas/language';
+import { pickLanguage, type Language } from '@pickleball/core/common/language';
 import dayjs from 'dayjs';
 import localizedFormat from 'dayjs/plugin/localizedFormat';
 import { getLocales } from 'expo-localization';

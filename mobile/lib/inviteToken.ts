@@ -1,4 +1,4 @@
-import { INVITE_LIMITS } from '@pickleball/core/schemas/partners';
+import { INVITE_LIMITS } from '@pickleball/core/partners/schema';
 import { getRandomBytes } from 'expo-crypto';
 
 /** No hyphen or underscore, which chat apps drop from the end of a link or read as formatting. */

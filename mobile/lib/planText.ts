@@ -1,4 +1,4 @@
-import type { Plan } from '@pickleball/core/schemas/plan';
+import type { Plan } from '@pickleball/core/plans/schema';
 import dayjs from 'dayjs';
 
 /** In the device's time zone, with the weekday. */

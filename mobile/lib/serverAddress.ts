@@ -1,4 +1,4 @@
-import { mediaPath } from '@pickleball/core/schemas/media';
+import { mediaPath } from '@pickleball/core/media/schema';
 import { SERVER_URL } from './serverOrigin';
 
 export { SERVER_URL };

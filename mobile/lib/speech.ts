@@ -1,4 +1,4 @@
-import type { Language } from '@pickleball/core/schemas/language';
+import type { Language } from '@pickleball/core/common/language';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 

@@ -1,4 +1,4 @@
-import type { Language } from '@pickleball/core/schemas/language';
+import type { Language } from '@pickleball/core/common/language';
 
 export const LANGUAGE_NAMES: Record<Language, string> = {
   ja: '日本語',

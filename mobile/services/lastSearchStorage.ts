@@ -1,4 +1,4 @@
-import { areaSchema } from '@pickleball/core/schemas/venue';
+import { areaSchema } from '@pickleball/core/venues/schema';
 import type { Area } from '@pickleball/core/venues/geo';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readStored } from './readStored';

@@ -1,4 +1,4 @@
-import { partnerSchema, type Partner } from '@pickleball/core/schemas/partners';
+import { partnerSchema, type Partner } from '@pickleball/core/partners/schema';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readStored } from './readStored';
 

@@ -1,5 +1,5 @@
-import { LANGUAGES } from '@pickleball/core/schemas/language';
-import { matchModeSchema, matchSetupSchema } from '@pickleball/core/schemas/match';
+import { LANGUAGES } from '@pickleball/core/common/language';
+import { matchModeSchema, matchSetupSchema } from '@pickleball/core/scoring/schema';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { readStored } from './readStored';

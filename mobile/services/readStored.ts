@@ -1,4 +1,4 @@
-import { parseStored } from '@pickleball/core/records/device';
+import { parseStored } from '@pickleball/core/replica/device';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 

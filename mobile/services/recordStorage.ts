@@ -1,4 +1,4 @@
-import { createQueue, type Device } from '@pickleball/core/records/device';
+import { createQueue, type Device } from '@pickleball/core/replica/device';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /** Where matches, sessions and their sync bookkeeping are kept. */

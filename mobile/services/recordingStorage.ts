@@ -1,7 +1,7 @@
 import type { Recording } from '@pickleball/core/analysis/recording';
-import { keysAfter } from '@pickleball/core/records/device';
-import { idSchema } from '@pickleball/core/schemas/common';
-import { recordingSchema } from '@pickleball/core/schemas/mark';
+import { keysAfter } from '@pickleball/core/replica/device';
+import { idSchema } from '@pickleball/core/common/schema';
+import { recordingSchema } from '@pickleball/core/analysis/markSchema';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { readStored } from './readStored';

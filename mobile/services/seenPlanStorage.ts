@@ -1,4 +1,4 @@
-import { planSchema, type Plan } from '@pickleball/core/schemas/plan';
+import { planSchema, type Plan } from '@pickleball/core/plans/schema';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readStored } from './readStored';
 

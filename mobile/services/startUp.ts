@@ -10,7 +10,7 @@ import { followProfile } from './account/followProfile';
 import { restoreAccount } from './account/restoreAccount';
 import { startNotifier } from './notifications/startNotifier';
 import { readPreferences } from './preferenceStorage';
-import { startSync } from './sync/startSync';
+import { startSync } from '@/services/replica/startSync';
 import { watchConnection } from './watchConnection';
 
 const MAX_WAIT_FOR_FILES_MS = 1500;

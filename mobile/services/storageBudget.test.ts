@@ -1,8 +1,8 @@
 import { followLog, recordMark, type Recorded } from '@pickleball/core/analysis/recording';
 import { storablePoint } from '@pickleball/core/analysis/taps';
 import { seededRandom } from '@pickleball/core/pairing/random';
-import { matchKind } from '@pickleball/core/records/matchKind';
-import { recordStore } from '@pickleball/core/records/recordStore';
+import { matchKind } from '@pickleball/core/replica/matchKind';
+import { recordStore } from '@pickleball/core/replica/recordStore';
 import { scoreMatch } from '@pickleball/core/scoring/scoreMatch';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { newId } from '@/lib/ids';

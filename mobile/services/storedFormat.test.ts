@@ -1,6 +1,6 @@
 import { scoreMatch } from '@pickleball/core/scoring/scoreMatch';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { matches } from '@/slices/matchesSlice';
+import { matches } from '@/slices/scoringSlice';
 import { sessions } from '@/slices/sessionsSlice';
 import { createStore } from '@/store';
 // Never edit this: the storage code of the last version without accounts wrote it.

@@ -1,4 +1,4 @@
-import type { Provider } from '@pickleball/core/schemas/account';
+import type { Provider } from '@pickleball/core/account/schema';
 import { t } from 'i18next';
 import type { Credential } from '@/lib/identity/types';
 import { showError } from '@/lib/toast';
@@ -8,7 +8,7 @@ import type { AppThunk } from '@/store';
 import { accountApi } from './accountApi';
 import { selectToken, signedIn, signedOut } from './accountSlice';
 import { selectLanguage } from './preferencesSlice';
-import { forgetOwner } from './syncActions';
+import { forgetOwner } from './replicaActions';
 
 const { exchangeCredential, revokeToken, deleteAccount: deleteOnServer } = accountApi.endpoints;
 const UNTRACKED = { track: false };

@@ -1,10 +1,4 @@
-import type {
-  ProfileChange,
-  Provider,
-  SignedIn,
-  SignInRequest,
-  User,
-} from '@pickleball/core/schemas/account';
+import type { ProfileChange, Provider, SignedIn, SignInRequest, User } from '@pickleball/core/account/schema';
 import type { Dispatch } from '@reduxjs/toolkit';
 import type { FetchArgs } from '@reduxjs/toolkit/query';
 import { updateStoredUser } from '@/services/account/accountStorage';

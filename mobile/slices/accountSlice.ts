@@ -1,4 +1,4 @@
-import type { User } from '@pickleball/core/schemas/account';
+import type { User } from '@pickleball/core/account/schema';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from '@/store';
 import { ownerChanged } from './ownerSlice';

@@ -1,4 +1,4 @@
-import type { ServerConfig } from '@pickleball/core/schemas/config';
+import type { ServerConfig } from '@pickleball/core/common/config';
 import { SERVER_URL } from '@/lib/serverAddress';
 import { baseApi } from './baseApi';
 

@@ -1,7 +1,7 @@
-import { GUEST, type Opened, type Workspace } from '@pickleball/core/records/device';
-import { moveRecord, moveRecords, type Move } from '@pickleball/core/records/moveRecords';
-import type { RecordBase, RecordKind } from '@pickleball/core/records/recordKind';
-import { recordStore, type RecordStore } from '@pickleball/core/records/recordStore';
+import { GUEST, type Opened, type Workspace } from '@pickleball/core/replica/device';
+import { moveRecord, moveRecords, type Move } from '@pickleball/core/replica/moveRecords';
+import type { RecordBase, RecordKind } from '@pickleball/core/replica/recordKind';
+import { recordStore, type RecordStore } from '@pickleball/core/replica/recordStore';
 import { t } from 'i18next';
 import { nextUpdateTime } from '@/lib/clock';
 import { newId } from '@/lib/ids';

@@ -1,4 +1,4 @@
-import { GUEST } from '@pickleball/core/records/device';
+import { GUEST } from '@pickleball/core/replica/device';
 import type { Middleware } from '@reduxjs/toolkit';
 import { signedIn, signedOut } from './accountSlice';
 import { baseApi, refetchShownQueries } from './baseApi';

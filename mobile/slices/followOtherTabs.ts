@@ -1,5 +1,5 @@
-import type { RecordBase } from '@pickleball/core/records/recordKind';
-import { recordStore } from '@pickleball/core/records/recordStore';
+import type { RecordBase } from '@pickleball/core/replica/recordKind';
+import { recordStore } from '@pickleball/core/replica/recordStore';
 import { onStorageChange } from '@/lib/storageChanges';
 import { device } from '@/services/recordStorage';
 import type { AppThunk } from '@/store';

@@ -2,7 +2,7 @@ import type { MatchSummary } from '@pickleball/core/scoring/match';
 import { withLiveResults } from '@pickleball/core/sessions/gameScores';
 import type { AppThunk } from '@/store';
 import { listen } from './listeners';
-import { matches } from './matchesSlice';
+import { matches } from './scoringSlice';
 import { sessions } from './sessionsSlice';
 
 function copyResult(sessionId: string, match: MatchSummary): AppThunk<Promise<void>> {

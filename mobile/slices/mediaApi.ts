@@ -1,5 +1,5 @@
-import { LIMITS } from '@pickleball/core/schemas/limits';
-import type { UploadedMedia } from '@pickleball/core/schemas/media';
+import { LIMITS } from '@pickleball/core/common/limits';
+import type { UploadedMedia } from '@pickleball/core/media/schema';
 import { localFailure } from '@/lib/apiErrors';
 import type { PickedPhoto } from '@/lib/photoPicker';
 import { baseApi } from './baseApi';

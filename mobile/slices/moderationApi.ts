@@ -1,4 +1,4 @@
-import type { PublicUser } from '@pickleball/core/schemas/account';
+import type { PublicUser } from '@pickleball/core/account/schema';
 import type {
   Content,
   Decision,
@@ -7,7 +7,7 @@ import type {
   ReportedContent,
   Target,
   WaitingVenue,
-} from '@pickleball/core/schemas/moderation';
+} from '@pickleball/core/moderation/schema';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { baseApi, refetchShownQueries } from './baseApi';
 

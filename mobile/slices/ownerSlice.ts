@@ -1,4 +1,4 @@
-import { GUEST } from '@pickleball/core/records/device';
+import { GUEST } from '@pickleball/core/replica/device';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** Whose matches and sessions the device shows: a user's id, or the guest. */

@@ -1,4 +1,4 @@
-import type { InviteLink, InviteStatus, Partner } from '@pickleball/core/schemas/partners';
+import type { InviteLink, InviteStatus, Partner } from '@pickleball/core/partners/schema';
 import { readPartners, writePartners } from '@/services/partnerStorage';
 import type { RootState } from '@/store';
 import { selectUser } from './accountSlice';

@@ -1,4 +1,4 @@
-import type { Answer, Plan, PlanFields } from '@pickleball/core/schemas/plan';
+import type { Answer, Plan, PlanFields } from '@pickleball/core/plans/schema';
 import { errorCode } from '@/lib/apiErrors';
 import type { AppDispatch } from '@/store';
 import { baseApi } from './baseApi';

@@ -1,6 +1,6 @@
-import { GUEST, type Opened } from '@pickleball/core/records/device';
-import type { RecordBase } from '@pickleball/core/records/recordKind';
-import type { Listing } from '@pickleball/core/records/recordStore';
+import { GUEST, type Opened } from '@pickleball/core/replica/device';
+import type { RecordBase } from '@pickleball/core/replica/recordKind';
+import type { Listing } from '@pickleball/core/replica/recordStore';
 import { createAction, type ActionCreatorWithPayload, type Reducer } from '@reduxjs/toolkit';
 import { ownerChanged } from './ownerSlice';
 

@@ -4,10 +4,10 @@ import type {
   Publication,
   PublicReplay,
   PublishRequest,
-} from '@pickleball/core/schemas/replay';
+} from '@pickleball/core/replays/schema';
 import type { AppDispatch } from '@/store';
 import { baseApi } from './baseApi';
-import { syncRecordNow } from './syncActions';
+import { syncRecordNow } from './replicaActions';
 
 const publicationPath = (matchId: string): string => `/api/matches/${matchId}/replay`;
 

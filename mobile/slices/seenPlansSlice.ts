@@ -1,4 +1,4 @@
-import type { Plan } from '@pickleball/core/schemas/plan';
+import type { Plan } from '@pickleball/core/plans/schema';
 import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
 import { eraseSeenPlans, readSeenPlans, writeSeenPlans } from '@/services/seenPlanStorage';
 import type { AppThunk, RootState } from '@/store';

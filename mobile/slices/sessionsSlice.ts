@@ -1,4 +1,4 @@
-import { sessionKind } from '@pickleball/core/records/sessionKind';
+import { sessionKind } from '@pickleball/core/replica/sessionKind';
 import { createRecords } from './createRecords';
 
 export const sessions = createRecords(sessionKind);

@@ -2,7 +2,7 @@ import { lastDecisionIndex, undo } from '@pickleball/core/scoring/log';
 import type { MatchEvent } from '@pickleball/core/scoring/types';
 import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '@/store';
-import { matches } from './matchesSlice';
+import { matches } from './scoringSlice';
 import { rootReducer } from './rootReducer';
 
 interface UndoState {

@@ -7,7 +7,7 @@ import type {
   VenueList,
   VenueListQuery,
   VenueRequestFields,
-} from '@pickleball/core/schemas/venue';
+} from '@pickleball/core/venues/schema';
 import type { MapView } from '@pickleball/core/venues/geo';
 import { baseApi } from './baseApi';
 

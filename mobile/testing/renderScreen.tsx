@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { NavigationContainer } from '@react-navigation/native';
-import { AppProviders } from '@/components/shell/AppProviders';
+import { AppProviders } from '@/screens/shell/AppProviders';
 import { activateLanguage } from '@/lib/i18n';
 import { createStore } from '@/store';
 import { releaseStore } from './releaseStore';

@@ -1,9 +1,9 @@
 import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { LIMITS } from '@pickleball/core/schemas/limits';
+import { LIMITS } from '@pickleball/core/common/limits';
 import { appLinkRoutes } from './appLinks/routes';
 import { assistantRoutes } from './assistant/routes';
-import { authRoutes } from './auth/routes';
+import { authRoutes } from './account/auth/routes';
 import { configRoutes } from './config/routes';
 import type { Connection } from './db/database';
 import { healthRoutes } from './health/routes';
@@ -20,8 +20,8 @@ import { partnerRoutes } from './partners/routes';
 import { planRoutes } from './plans/routes';
 import { replayRoutes } from './replays/routes';
 import type { Settings } from './settings';
-import { syncRoutes } from './sync/routes';
-import { userRoutes } from './users/routes';
+import { syncRoutes } from './replica/routes';
+import { userRoutes } from './account/routes';
 import { venueRoutes } from './venues/routes';
 import { webRoutes } from './web/routes';
 

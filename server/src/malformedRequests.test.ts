@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { apiErrorSchema } from '@pickleball/core/schemas/apiError';
+import { apiErrorSchema } from '@pickleball/core/common/apiError';
 import { ACCESS_ROWS, prepareRow } from '../testing/access';
 import { damagedAddresses, damagedBodies, RAW_BODIES } from '../testing/damage';
 import { useTestServer } from '../testing/useTestServer';

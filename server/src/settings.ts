@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { authSettingsSchema } from './auth/settings';
+import { authSettingsSchema } from './account/auth/settings';
 
 const fieldsSchema = authSettingsSchema.safeExtend({
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),

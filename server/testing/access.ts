@@ -1,13 +1,13 @@
 import { assistantAccessRows } from '../src/assistant/testing/accessRows';
-import { authAccessRows } from '../src/auth/testing/accessRows';
+import { authAccessRows } from '../src/account/auth/testing/accessRows';
 import { mediaAccessRows } from '../src/media/testing/accessRows';
 import { moderationAccessRows } from '../src/moderation/testing/accessRows';
 import { notificationAccessRows } from '../src/notifications/testing/accessRows';
 import { partnerAccessRows } from '../src/partners/testing/accessRows';
 import { planAccessRows } from '../src/plans/testing/accessRows';
 import { replayAccessRows } from '../src/replays/testing/accessRows';
-import { syncAccessRows } from '../src/sync/testing/accessRows';
-import { userAccessRows } from '../src/users/testing/accessRows';
+import { syncAccessRows } from '../src/replica/testing/accessRows';
+import { userAccessRows } from '../src/account/testing/accessRows';
 import { venueAccessRows } from '../src/venues/testing/accessRows';
 import type { TestMember } from './client';
 import type { TestServer } from './testServer';

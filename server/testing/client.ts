@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import type { User } from '@pickleball/core/schemas/account';
+import type { User } from '@pickleball/core/account/schema';
 
 export type Client = ReturnType<typeof createClient>;
 export type TestMember = Client & { id: string; user: User; token: string; subject: string };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import Fastify from 'fastify';
 import { exportJWK, generateKeyPair, SignJWT, type JWTPayload } from 'jose';
-import { PROVIDERS, type Provider } from '@pickleball/core/schemas/account';
+import { PROVIDERS, type Provider } from '@pickleball/core/account/schema';
 import { serveAppleGrants, type Form } from './standIn/appleGrants';
 import { answerPage, choicePage } from './standIn/pages';
 

@@ -7,7 +7,7 @@ import type { Connection } from '../src/db/database';
 import { openEmbedded } from '../src/db/embedded';
 import { openPostgres } from '../src/db/postgres';
 import { readSettings } from '../src/settings';
-import { users } from '../src/users/tables';
+import { users } from '../src/account/tables';
 import { blankDump } from './blankDatabase';
 import { createClient } from './client';
 import { startIdentityProvider } from './identityProvider';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Provider } from '../schemas/account';
+import type { Provider } from './schema';
 import { fullName } from './fullName';
 
 /** Where a provider posts its answer, on our server. */

@@ -1,4 +1,4 @@
-import { LIMITS } from '../schemas/limits';
+import { LIMITS } from '../common/limits';
 import { other, playersOf, teamOf } from '../scoring/teams';
 import type { EndReason, MatchType, PlayerIndex, Shot, Team } from '../scoring/types';
 import {

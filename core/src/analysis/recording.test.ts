@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { LIMITS } from '../schemas/limits';
-import { packMatch, storedMatchSchema, unpackMatch } from '../schemas/match';
-import { recordingSchema } from '../schemas/mark';
+import { LIMITS } from '../common/limits';
+import { packMatch, storedMatchSchema, unpackMatch } from '../scoring/schema';
+import { recordingSchema } from './markSchema';
 import { undo } from '../scoring/log';
 import { DOUBLES } from '../scoring/testing/fixtures';
 import { followLog, recordMark, swapHitter } from './recording';

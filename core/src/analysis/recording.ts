@@ -1,6 +1,6 @@
-import { LIMITS } from '../schemas/limits';
-import { MARKS_PER_RALLY } from '../schemas/mark';
-import { packMatch } from '../schemas/match';
+import { LIMITS } from '../common/limits';
+import { MARKS_PER_RALLY } from './markSchema';
+import { packMatch } from '../scoring/schema';
 import type { Match } from '../scoring/match';
 import { scoreMatch } from '../scoring/scoreMatch';
 import { playersOf, teamOf } from '../scoring/teams';

@@ -1,5 +1,5 @@
 import { serveOf, type Recording } from '../analysis/recording';
-import type { Board } from '../schemas/assistant';
+import type { Board } from './schema';
 import { playerName, type Match } from '../scoring/match';
 import { scoreMatch } from '../scoring/scoreMatch';
 

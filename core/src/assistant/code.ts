@@ -1,4 +1,4 @@
-import { comparable } from '../schemas/text';
+import { comparable } from '../common/text';
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789';
 const CODE_LENGTH = 6;

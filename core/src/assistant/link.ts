@@ -1,6 +1,6 @@
 import { endOf, isOnNetTape, type CourtPoint, type End } from '../analysis/court';
 import { isSpot, withMark, type Mark, type RallyMark } from '../analysis/marks';
-import { MARKS_PER_REPORT, type Link, type Report, type Update } from '../schemas/assistant';
+import { MARKS_PER_REPORT, type Link, type Report, type Update } from './schema';
 
 const CLOCK_SAMPLES = 5;
 

@@ -1,4 +1,4 @@
-import { LIMITS } from '../schemas/limits';
+import { LIMITS } from '../common/limits';
 import { annealSeats } from './anneal';
 import { attendanceByRound } from './attendance';
 import { roundCapacity } from './capacity';

@@ -1,4 +1,4 @@
-import type { Plan } from '../schemas/plan';
+import type { Plan } from './schema';
 
 export type CalendarEvent = Pick<Plan, 'title' | 'startsAt' | 'endsAt' | 'note' | 'revision'> & {
   /** The same for every copy of a plan. */

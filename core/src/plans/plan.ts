@@ -1,5 +1,5 @@
 import type { RosterEntry } from '../pairing/types';
-import type { Attendance, Plan, PlanFields } from '../schemas/plan';
+import type { Attendance, Plan, PlanFields } from './schema';
 
 const HOUR_MS = 3_600_000;
 export const USUAL_LENGTH_MS = 2 * HOUR_MS;

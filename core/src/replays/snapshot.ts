@@ -1,4 +1,4 @@
-import { packLog, unpackLog, type StoredLog } from '../schemas/matchLog';
+import { packLog, unpackLog, type StoredLog } from '../scoring/logSchema';
 import type { Match } from '../scoring/match';
 import { scoreMatch } from '../scoring/scoreMatch';
 import { isRallyStep, timeline } from '../scoring/timeline';

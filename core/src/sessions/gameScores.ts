@@ -1,4 +1,4 @@
-import { parseWholeNumber } from '../schemas/text';
+import { parseWholeNumber } from '../common/text';
 import { isFinalScore } from '../scoring/format';
 import type { MatchSummary } from '../scoring/match';
 import { leaderOf } from '../scoring/teams';

@@ -1,5 +1,5 @@
-import { LIMITS } from '../schemas/limits';
-import { characterCount, cleanLine } from '../schemas/text';
+import { LIMITS } from '../common/limits';
+import { characterCount, cleanLine } from '../common/text';
 
 /** Never a space: names hold them. */
 const SEPARATORS = /[\n\r\u2028\u2029\t,，、､;；]|\s(?=[@＠])/u;

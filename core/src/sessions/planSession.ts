@@ -1,6 +1,6 @@
 import { roundCapacity } from '../pairing/capacity';
 import { nextRound } from '../pairing/nextRound';
-import type { RecordBase } from '../records/recordKind';
+import type { RecordBase } from '../replica/recordKind';
 import type { Session } from './session';
 
 export type SessionSetup = Omit<Session, keyof RecordBase | 'seed' | 'rounds'>;

@@ -1,6 +1,6 @@
 import type { CourtGame, RosterEntry, Round, SessionFormat } from '../pairing/types';
-import type { RecordBase } from '../records/recordKind';
-import { comparable } from '../schemas/text';
+import type { RecordBase } from '../replica/recordKind';
+import { comparable } from '../common/text';
 import type { Scoring, Target } from '../scoring/types';
 
 export type SessionGame = CourtGame & { scoreA?: number; scoreB?: number; matchId?: string };

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { sessionKind } from '../records/sessionKind';
+import { sessionKind } from '../replica/sessionKind';
 import { completePairs, groupByPair, pairPlayers } from './assignPairs';
 import { planSession } from './planSession';
 import { displayNames } from './session';

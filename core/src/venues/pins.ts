@@ -1,4 +1,4 @@
-import type { Pin, Venue } from '../schemas/venue';
+import type { Pin, Venue } from './schema';
 import { areaAround, clamp, joinAreas, radians, type Spot } from './geo';
 
 /** A square of the Web Mercator map, 64 pixels wide at its zoom. Venues in one cell share a pin. */

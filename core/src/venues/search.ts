@@ -1,4 +1,4 @@
-import { comparable } from '../schemas/text';
+import { comparable } from '../common/text';
 
 const GRAM = 3;
 const HIRAGANA_TO_KATAKANA = 0x60;

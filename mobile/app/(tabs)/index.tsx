@@ -1,1 +1,1 @@
-export { ScoreTab as default } from '@/screens/score/ScoreTab';
+export { ScoreTab as default } from '@/screens/scoring/ScoreTab';

@@ -1,1 +1,1 @@
-export { MapTab as default } from '@/screens/map/MapTab';
+export { MapTab as default } from '@/screens/venues/MapTab';

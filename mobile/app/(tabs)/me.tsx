@@ -1,1 +1,1 @@
-export { MeTab as default } from '@/screens/me/MeTab';
+export { MeTab as default } from '@/screens/account/MeTab';

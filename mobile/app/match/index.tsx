@@ -1,1 +1,1 @@
-export { HistoryScreen as default } from '@/screens/me/HistoryScreen';
+export { HistoryScreen as default } from '@/screens/scoring/HistoryScreen';

@@ -1,1 +1,1 @@
-export { NewMatchScreen as default } from '@/screens/score/NewMatchScreen';
+export { NewMatchScreen as default } from '@/screens/scoring/setup/NewMatchScreen';

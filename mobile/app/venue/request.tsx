@@ -1,7 +1,7 @@
-import { mapStartSchema } from '@pickleball/core/schemas/venue';
+import { mapStartSchema } from '@pickleball/core/venues/schema';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { RequestVenueScreen } from '@/screens/map/RequestVenueScreen';
+import { RequestVenueScreen } from '@/screens/venues/RequestVenueScreen';
 
 export default function RequestVenueRoute(): ReactElement {
   return <RequestVenueScreen start={mapStartSchema.safeParse(useLocalSearchParams()).data} />;

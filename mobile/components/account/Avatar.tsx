@@ -1,4 +1,4 @@
-import type { PublicUser } from '@pickleball/core/schemas/account';
+import type { PublicUser } from '@pickleball/core/account/schema';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';

@@ -12,7 +12,7 @@ export function ExpiredNotice(): ReactElement | null {
   if (!useAppSelector(selectIsExpired)) return null;
   return (
     <>
-      <Notice text={t('sync.paused')} testID="sync-paused" />
+      <Notice text={t('replica.paused')} testID="sync-paused" />
       <Button
         variant="soft"
         label={t('account.signIn')}

@@ -1,4 +1,4 @@
-import type { Target } from '@pickleball/core/schemas/moderation';
+import type { Target } from '@pickleball/core/moderation/schema';
 import { useState, type ReactElement } from 'react';
 import { ReportFlag } from './ReportFlag';
 import { ReportSheet } from './ReportSheet';

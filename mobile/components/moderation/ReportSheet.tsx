@@ -1,4 +1,4 @@
-import { REPORT_REASONS, type ReportReason, type Target } from '@pickleball/core/schemas/moderation';
+import { REPORT_REASONS, type ReportReason, type Target } from '@pickleball/core/moderation/schema';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';

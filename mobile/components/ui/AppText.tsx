@@ -1,4 +1,4 @@
-import type { Language } from '@pickleball/core/schemas/language';
+import type { Language } from '@pickleball/core/common/language';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, type TextProps } from 'react-native';

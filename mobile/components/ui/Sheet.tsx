@@ -10,8 +10,8 @@ import { useContext, useEffect, useRef, type ReactElement } from 'react';
 import { BackHandler } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { TextInputContext } from '@/context/TextInputContext';
-import { ThemeContext } from '@/context/ThemeContext';
+import { TextInputContext } from './TextInputContext';
+import { ThemeContext } from './ThemeContext';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { SheetTitle, type SheetProps } from './SheetTitle';
 

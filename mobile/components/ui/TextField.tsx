@@ -1,7 +1,7 @@
 import { useContext, type ReactElement } from 'react';
 import { View, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { TextInputContext } from '@/context/TextInputContext';
+import { TextInputContext } from './TextInputContext';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';

@@ -1,5 +1,5 @@
 import { authorizeQuery, isCancelled, nameInAnswer, RETURN_PATH } from '@pickleball/core/account/browserFlow';
-import type { Provider } from '@pickleball/core/schemas/account';
+import type { Provider } from '@pickleball/core/account/schema';
 import { newId } from '@/lib/ids';
 import { serverUrl } from '@/lib/serverAddress';
 import { askInBrowser, STATE_PREFIX } from './browserWindow';

@@ -1,5 +1,5 @@
 import { fullName } from '@pickleball/core/account/fullName';
-import type { Provider, SignInProviders } from '@pickleball/core/schemas/account';
+import type { Provider, SignInProviders } from '@pickleball/core/account/schema';
 import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
 import { Platform } from 'react-native';
 import { browserFlow } from './browserFlow';

@@ -1,4 +1,4 @@
-import type { Provider, SignInProviders } from '@pickleball/core/schemas/account';
+import type { Provider, SignInProviders } from '@pickleball/core/account/schema';
 import { browserFlow } from './browserFlow';
 import type { IdentityFlow } from './types';
 

@@ -1,4 +1,4 @@
-import type { SignInRequest } from '@pickleball/core/schemas/account';
+import type { SignInRequest } from '@pickleball/core/account/schema';
 
 /** What a provider hands over. */
 export type Credential = Pick<SignInRequest, 'idToken' | 'name' | 'code' | 'redirectUri'>;

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
-import { ProviderButtons } from '@/components/account/ProviderButtons';
+import { ProviderButtons } from './ProviderButtons';
 import { QueryStatus } from '@/components/network/QueryStatus';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';

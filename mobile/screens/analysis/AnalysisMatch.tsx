@@ -1,12 +1,12 @@
 import type { Match } from '@pickleball/core/scoring/match';
 import type { MatchState } from '@pickleball/core/scoring/types';
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
-import { switchedHere } from '@/components/assistant/switchedHere';
-import { useRoom } from '@/components/assistant/useRoom';
-import { UnopenedRecord } from '@/components/records/UnopenedRecord';
-import type { MatchSheet } from '@/components/scoreboard/MatchSheets';
+import { switchedHere } from '@/screens/assistant/switchedHere';
+import { useRoom } from '@/screens/assistant/useRoom';
+import { UnopenedRecord } from '@/components/replica/UnopenedRecord';
+import type { MatchSheet } from '@/screens/scoring/menu/MatchSheets';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { currentRecorder, openRecorder, selectRecorder } from '@/slices/recorderSlice';
+import { currentRecorder, openRecorder, selectRecorder } from '@/slices/analysisSlice';
 import { AnalysisCourt } from './AnalysisCourt';
 
 /** Draws nothing once the match is over, but stays with its assistants, for their late marks and for an undo. */

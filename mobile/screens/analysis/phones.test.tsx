@@ -1,19 +1,19 @@
-import { CODE_LIFETIME_MS } from '@pickleball/core/schemas/assistant';
+import { CODE_LIFETIME_MS } from '@pickleball/core/assistant/schema';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { Platform, View } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { RelayContext } from '@/components/assistant/RelayContext';
+import { RelayContext } from '@/screens/assistant/RelayContext';
 import { fitCourt, toScreen } from '@/components/court/courtView';
-import { MatchScreen } from '@/screens/score/MatchScreen';
+import { MatchScreen } from '@/screens/scoring/MatchScreen';
 import { localRelay } from '@/services/assistant/localRelay';
-import { startMatch } from '@/slices/matchActions';
-import { matches } from '@/slices/matchesSlice';
+import { startMatch } from '@/slices/scoringActions';
+import { matches } from '@/slices/scoringSlice';
 import { createStore } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
-import { AssistScreen } from './AssistScreen';
+import { AssistScreen } from '@/screens/assistant/AssistScreen';
 
 jest.mock('expo-camera', () => ({
   CameraView: jest.requireActual('react-native').View,

@@ -1,9 +1,9 @@
-import type { PublicUser } from '@pickleball/core/schemas/account';
+import type { PublicUser } from '@pickleball/core/account/schema';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInGate } from '@/components/account/SignInGate';
 import { QueryStatus } from '@/components/network/QueryStatus';
-import { PersonRow } from '@/components/partners/PersonRow';
+import { PersonRow } from '@/components/account/PersonRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,7 +14,7 @@ import { useBlockedQuery, useUnblockMutation } from '@/slices/moderationApi';
 export function BlockedScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t('me.blocked')} backTo="/me" testID="blocked">
+    <Screen title={t('account.blocked')} backTo="/me" testID="blocked">
       <SignInGate icon="ban">
         <BlockedList />
       </SignInGate>

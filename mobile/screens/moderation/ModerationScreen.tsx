@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SignInGate } from '@/components/account/SignInGate';
-import { ContentCard } from '@/components/moderation/ContentCard';
-import { ModerationList } from '@/components/moderation/ModerationList';
-import { VenueRequestCard } from '@/components/moderation/VenueRequestCard';
-import { CopyableText } from '@/components/partners/CopyableText';
+import { ContentCard } from './ContentCard';
+import { ModerationList } from './ModerationList';
+import { VenueRequestCard } from './VenueRequestCard';
+import { CopyableText } from '@/components/share/CopyableText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -28,7 +28,7 @@ export function ModerationScreen(): ReactElement {
   const { user } = useAccount();
   return (
     <Screen
-      title={t('me.moderation')}
+      title={t('account.moderation')}
       backTo="/me"
       testID="moderation"
       actions={
@@ -70,7 +70,7 @@ function Lists({ memberId }: { memberId: string }): ReactElement {
   return (
     <>
       <Segmented
-        label={t('me.moderation')}
+        label={t('account.moderation')}
         hideLabel
         value={list}
         onChange={setList}

@@ -1,9 +1,9 @@
-import { inviteTokenSchema } from '@pickleball/core/schemas/partners';
+import { inviteTokenSchema } from '@pickleball/core/partners/schema';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryStatus } from '@/components/network/QueryStatus';
-import { PartnerPortrait } from '@/components/partners/PartnerPortrait';
+import { PartnerPortrait } from './PartnerPortrait';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -96,7 +96,7 @@ function Refused({ refusal }: { refusal: Refusal }): ReactElement {
       detail={t(advice)}
       action={
         refusal === 'blocked'
-          ? { label: t('me.blocked'), onPress: () => router.push('/blocked') }
+          ? { label: t('account.blocked'), onPress: () => router.push('/blocked') }
           : { label: t('partners.seePartners'), onPress: () => router.replace('/partners') }
       }
       testID={`invite-${refusal}`}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SignInGate } from '@/components/account/SignInGate';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { QueryStatus } from '@/components/network/QueryStatus';
-import { PartnerPortrait } from '@/components/partners/PartnerPortrait';
+import { PartnerPortrait } from './PartnerPortrait';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInGate } from '@/components/account/SignInGate';
 import { QueryStatus } from '@/components/network/QueryStatus';
-import { InviteSheet } from '@/components/partners/InviteSheet';
-import { PersonRow } from '@/components/partners/PersonRow';
+import { InviteSheet } from './InviteSheet';
+import { PersonRow } from '@/components/account/PersonRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -19,7 +19,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 export function PartnersScreen(): ReactElement {
   const { t } = useTranslation();
-  const header: HeaderProps = { title: t('me.partners'), backTo: '/me' };
+  const header: HeaderProps = { title: t('account.partners'), backTo: '/me' };
   return (
     <SignInGate screen={header} icon="people" reason={t('partners.signInReason')}>
       <PartnerList header={header} />

@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 import { signedIn } from '@/slices/accountSlice';
-import { forgetOwner } from '@/slices/syncActions';
+import { forgetOwner } from '@/slices/replicaActions';
 import { createStore } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
 import { InviteScreen } from './InviteScreen';

@@ -1,12 +1,12 @@
-import type { Plan } from '@pickleball/core/schemas/plan';
+import type { Plan } from '@pickleball/core/plans/schema';
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PlanEditor } from '@/components/plans/PlanEditor';
-import { WithPlan } from '@/components/plans/WithPlan';
+import { PlanEditor } from './PlanEditor';
+import { WithPlan } from './WithPlan';
 import type { HeaderProps } from '@/components/ui/Header';
 import { useAccount } from '@/hooks/useAccount';
-import { draftOf, type PlanDraft } from '@/hooks/usePlanForm';
+import { draftOf, type PlanDraft } from './usePlanForm';
 
 export function EditPlanScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();

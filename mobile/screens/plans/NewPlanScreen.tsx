@@ -2,9 +2,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInGate } from '@/components/account/SignInGate';
-import { PlanEditor } from '@/components/plans/PlanEditor';
+import { PlanEditor } from './PlanEditor';
 import { Notice } from '@/components/ui/Notice';
-import { newDraft, type PlanDraft } from '@/hooks/usePlanForm';
+import { newDraft, type PlanDraft } from './usePlanForm';
 import { useVenueQuery } from '@/slices/venuesApi';
 
 export type NewPlanParams = { venueId?: string; invite?: string };

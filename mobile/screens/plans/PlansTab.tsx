@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInGate } from '@/components/account/SignInGate';
-import { NotificationOffer } from '@/components/plans/NotificationOffer';
-import { PlanList } from '@/components/plans/PlanList';
+import { NotificationOffer } from './NotificationOffer';
+import { PlanList } from './PlanList';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { FeedCard } from '@/components/feed/FeedCard';
+import { FeedCard } from './FeedCard';
 import { QueryStatus } from '@/components/network/QueryStatus';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -20,26 +20,31 @@ export function FeedScreen(): ReactElement {
   const refresh = (
     <IconButton
       icon="refresh"
-      label={t('feed.refresh')}
+      label={t('replays.refresh')}
       disabled={isFetching}
       onPress={() => void refetch()}
       testID="refresh-feed"
     />
   );
   const empty = (
-    <EmptyState icon="play" title={t('feed.empty')} detail={t('feed.emptyDetail')} testID="feed-empty" />
+    <EmptyState
+      icon="play"
+      title={t('replays.feedEmpty')}
+      detail={t('replays.feedEmptyDetail')}
+      testID="feed-empty"
+    />
   );
   const more = (
     <Button
       variant="outline"
-      label={t('feed.more')}
+      label={t('replays.more')}
       busy={isFetching}
       onPress={() => void fetchNextPage()}
       testID="feed-more"
     />
   );
   return (
-    <Screen title={t('feed.title')} actions={refresh} scroll={false} testID="feed">
+    <Screen title={t('replays.feedTitle')} actions={refresh} scroll={false} testID="feed">
       {/* Outside the list, so that it stays in view however far that is scrolled. */}
       <View style={[pageContent, data && (isOnline && !isError ? styles.noStatus : styles.status)]}>
         <QueryStatus query={query} />

@@ -1,14 +1,14 @@
 import { openSnapshot } from '@pickleball/core/replays/snapshot';
-import { replayPath } from '@pickleball/core/schemas/replay';
+import { replayPath } from '@pickleball/core/replays/schema';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Byline } from '@/components/feed/Byline';
+import { Byline } from './Byline';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { OfflineBanner } from '@/components/network/OfflineBanner';
 import { QueryStatus } from '@/components/network/QueryStatus';
-import { LazyReplayPlayer } from '@/components/replay/LazyReplayPlayer';
-import { shareReplayLink } from '@/components/replay/shareReplay';
+import { LazyReplayPlayer } from './LazyReplayPlayer';
+import { shareReplayLink } from './shareReplay';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -25,7 +25,7 @@ export function PublicReplayScreen({ slug }: { slug: string }): ReactElement {
   const snapshot = replay?.snapshot;
   const match = useMemo(() => snapshot && openSnapshot(snapshot), [snapshot]);
   const isGone = ['not_found', 'invalid_request'].includes(errorCode(query.error));
-  const header = { title: t('replay.title'), backTo: '/feed' } as const;
+  const header = { title: t('replays.title'), backTo: '/feed' } as const;
 
   if (isGone || !replay || !match)
     return (
@@ -33,9 +33,9 @@ export function PublicReplayScreen({ slug }: { slug: string }): ReactElement {
         {isGone ? (
           <EmptyState
             icon="eye-off"
-            title={t('replay.gone')}
-            detail={t('replay.goneDetail')}
-            action={{ label: t('feed.title'), onPress: () => router.dismissTo('/feed') }}
+            title={t('replays.gone')}
+            detail={t('replays.goneDetail')}
+            action={{ label: t('replays.feedTitle'), onPress: () => router.dismissTo('/feed') }}
             testID="replay-gone"
           />
         ) : (
@@ -47,7 +47,7 @@ export function PublicReplayScreen({ slug }: { slug: string }): ReactElement {
   const share = (
     <IconButton
       icon="share-outline"
-      label={t('replay.shareLink')}
+      label={t('replays.shareLink')}
       onPress={() => void shareReplayLink(publicLink(replayPath(slug)))}
       testID="share-replay"
     />

@@ -1,15 +1,15 @@
 import { resultOf, scoreLine } from '@pickleball/core/replays/snapshot';
-import { LIMITS } from '@pickleball/core/schemas/limits';
-import { publishSchema, type Publication, type PublishRequest } from '@pickleball/core/schemas/replay';
-import { cleanLine } from '@pickleball/core/schemas/text';
+import { LIMITS } from '@pickleball/core/common/limits';
+import { publishSchema, type Publication, type PublishRequest } from '@pickleball/core/replays/schema';
+import { cleanLine } from '@pickleball/core/common/text';
 import type { Match } from '@pickleball/core/scoring/match';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInGate } from '@/components/account/SignInGate';
 import { QueryStatus } from '@/components/network/QueryStatus';
-import { UnopenedRecord } from '@/components/records/UnopenedRecord';
-import { PublishedCard } from '@/components/replay/PublishedCard';
-import { ResultPreview } from '@/components/replay/ResultPreview';
+import { UnopenedRecord } from '@/components/replica/UnopenedRecord';
+import { PublishedCard } from './PublishedCard';
+import { ResultPreview } from './ResultPreview';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -25,15 +25,15 @@ import { useRecord } from '@/hooks/useRecord';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { errorMessage } from '@/lib/apiErrors';
 import { showSuccess } from '@/lib/toast';
-import { matches } from '@/slices/matchesSlice';
+import { matches } from '@/slices/scoringSlice';
 import { usePublicationQuery, useSetPublicationMutation } from '@/slices/replaysApi';
 
 export function PublishScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const opened = useRecord(matches, id);
-  const header: HeaderProps = { title: t('replay.publish'), backTo: `/match/${id}` };
+  const header: HeaderProps = { title: t('replays.publish'), backTo: `/match/${id}` };
   return (
-    <SignInGate screen={header} icon="globe-outline" reason={t('replay.signInReason')}>
+    <SignInGate screen={header} icon="globe-outline" reason={t('replays.signInReason')}>
       {opened?.status === 'ready' ? (
         <MatchPublication match={opened.record} header={header} />
       ) : (
@@ -58,7 +58,7 @@ function MatchPublication({ match, header }: PublicationProps): ReactElement {
     <Screen {...header}>
       {status}
       {query.data && (
-        <EmptyState icon="eye-off" title={t('replay.error_replay_hidden')} testID="replay-hidden" />
+        <EmptyState icon="eye-off" title={t('replays.error_replay_hidden')} testID="replay-hidden" />
       )}
     </Screen>
   );
@@ -86,7 +86,7 @@ function PublishForm({
       const { data } = await setPublication({ matchId: match.id, body });
       if (data?.status !== 'published') return;
       setSavedTitle(data.title);
-      if (published) showSuccess(t('replay.updated'));
+      if (published) showSuccess(t('replays.updated'));
     });
   }
 
@@ -104,7 +104,7 @@ function PublishForm({
       {published && (
         <Button
           variant="danger"
-          label={t('replay.unpublish')}
+          label={t('replays.unpublish')}
           disabled={isLoading}
           onPress={() => setIsConfirming(true)}
           large
@@ -114,7 +114,7 @@ function PublishForm({
       )}
       <Button
         variant={published ? 'outline' : 'filled'}
-        label={t(published ? 'replay.update' : 'replay.publish')}
+        label={t(published ? 'replays.update' : 'replays.publish')}
         busy={isLoading && originalArgs?.body !== undefined}
         disabled={isLoading}
         onPress={publish}
@@ -128,11 +128,11 @@ function PublishForm({
     <Screen {...header} footer={footer} testID="publish-screen">
       {status}
       {error !== undefined && (
-        <Notice tone="error" text={errorMessage(error, 'replay')} testID="publish-error" />
+        <Notice tone="error" text={errorMessage(error, 'replays')} testID="publish-error" />
       )}
       {published && <PublishedCard slug={published.slug} url={published.url} />}
       <TextField
-        label={t('replay.titleField')}
+        label={t('replays.titleField')}
         defaultValue={offeredTitle}
         onChangeText={setTitle}
         error={titleError}
@@ -142,14 +142,14 @@ function PublishForm({
       <Card>
         <ResultPreview result={result} />
       </Card>
-      <AppText muted>{t('replay.privacy')}</AppText>
+      <AppText muted>{t('replays.privacy')}</AppText>
       <DiscardGuard hasEntries={cleanLine(title) !== savedTitle} />
       {isConfirming && (
         <ConfirmDialog
           destructive
-          title={t('replay.unpublishTitle')}
-          detail={t('replay.unpublishDetail')}
-          confirmLabel={t('replay.unpublish')}
+          title={t('replays.unpublishTitle')}
+          detail={t('replays.unpublishDetail')}
+          confirmLabel={t('replays.unpublish')}
           onCancel={() => setIsConfirming(false)}
           onConfirm={() => {
             setIsConfirming(false);

@@ -3,13 +3,13 @@ import { standings } from '@pickleball/core/sessions/standings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BoardShare } from '@/components/board/BoardShare';
-import { PlayersView } from '@/components/board/PlayersView';
-import { RoundButtons } from '@/components/board/RoundButtons';
-import { RoundsView } from '@/components/board/RoundsView';
-import { StandingsView } from '@/components/board/StandingsView';
-import { useBoard } from '@/components/board/useBoard';
-import { UnopenedRecord } from '@/components/records/UnopenedRecord';
+import { BoardShare } from './BoardShare';
+import { PlayersView } from './PlayersView';
+import { RoundButtons } from './RoundButtons';
+import { RoundsView } from './RoundsView';
+import { StandingsView } from './StandingsView';
+import { useBoard } from './useBoard';
+import { UnopenedRecord } from '@/components/replica/UnopenedRecord';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -39,7 +39,7 @@ function OpenSession({ stored }: { stored: Session }): ReactElement {
   const canShare = view === 'rounds' || (view === 'standings' && standings(board.session).length > 0);
   return (
     <Screen
-      title={t('board.title')}
+      title={t('sessions.boardTitle')}
       backTo="/sessions"
       testID="session-board"
       actions={
@@ -55,11 +55,11 @@ function OpenSession({ stored }: { stored: Session }): ReactElement {
       footer={view === 'rounds' && <RoundButtons board={board} />}
     >
       <Segmented
-        label={t('board.title')}
+        label={t('sessions.boardTitle')}
         hideLabel
         value={view}
         onChange={setView}
-        options={VIEWS.map((value) => ({ value, label: t(`board.${value}`), testID: `view-${value}` }))}
+        options={VIEWS.map((value) => ({ value, label: t(`sessions.${value}`), testID: `view-${value}` }))}
       />
       {board.isUnsaved && <Notice tone="error" text={t('common.notSavedDetail')} />}
       {view === 'rounds' && <RoundsView board={board} />}

@@ -1,21 +1,21 @@
 import { roundCapacity } from '@pickleball/core/pairing/capacity';
 import type { RosterEntry } from '@pickleball/core/pairing/types';
 import { attendingRoster } from '@pickleball/core/plans/plan';
-import { sessionFormatSchema } from '@pickleball/core/schemas/session';
+import { sessionFormatSchema } from '@pickleball/core/sessions/schema';
 import { completePairs } from '@pickleball/core/sessions/assignPairs';
 import { planSession, type SessionSetup } from '@pickleball/core/sessions/planSession';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FormatChoices } from '@/components/match/FormatChoices';
+import { FormatChoices } from '@/screens/scoring/setup/FormatChoices';
 import { QueryStatus } from '@/components/network/QueryStatus';
-import { FromPlan } from '@/components/plans/FromPlan';
-import { AddPlayers } from '@/components/sessions/AddPlayers';
-import { CourtCount } from '@/components/sessions/CourtCount';
-import { MixGroups } from '@/components/sessions/MixGroups';
-import { PairAssignment } from '@/components/sessions/PairAssignment';
-import { RosterChips } from '@/components/sessions/RosterChips';
+import { FromPlan } from '@/screens/plans/FromPlan';
+import { AddPlayers } from './AddPlayers';
+import { CourtCount } from './CourtCount';
+import { MixGroups } from './MixGroups';
+import { PairAssignment } from './PairAssignment';
+import { RosterChips } from './RosterChips';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -27,7 +27,7 @@ import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
 import { SPACE } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
-import { usePlan } from '@/hooks/usePlans';
+import { usePlan } from '@/screens/plans/usePlans';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { newId } from '@/lib/ids';
 import { sessions } from '@/slices/sessionsSlice';
@@ -84,7 +84,7 @@ export function SessionSetupScreen({ initialPlanId }: { initialPlanId?: string }
             aria-live="polite"
             testID={courtsUsed > 0 ? 'resting-count' : 'not-enough-players'}
           >
-            {courtsUsed > 0 ? t('sessions.resting', { number: restingCount }) : t('sessions.notEnough')}
+            {courtsUsed > 0 ? t('sessions.restingCount', { number: restingCount }) : t('sessions.notEnough')}
           </AppText>
           <Button
             label={t('sessions.start')}
@@ -113,7 +113,7 @@ export function SessionSetupScreen({ initialPlanId }: { initialPlanId?: string }
           changeRoster([...roster, ...names.map((name) => ({ id: newId(), name, userId, active: true }))])
         }
       />
-      <Section title={t('sessions.players', { number: roster.length })}>
+      <Section title={t('sessions.playerCount', { number: roster.length })}>
         <RosterChips
           roster={roster}
           onRemove={(removed) => changeRoster(roster.filter(({ id }) => id !== removed))}

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { ScoreSheet } from '@/components/board/ScoreSheet';
+import { ScoreSheet } from './ScoreSheet';
 import { renderScreen } from '@/testing/renderScreen';
 
 const board = { session: { target: 11 }, teamName: (ids) => ids.join(' / ') };

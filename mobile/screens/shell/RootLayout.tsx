@@ -1,6 +1,6 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { AppProviders } from '@/components/shell/AppProviders';
+import { AppProviders } from './AppProviders';
 import { startBackgroundWork, startUp } from '@/services/startUp';
 import { createStore } from '@/store';
 

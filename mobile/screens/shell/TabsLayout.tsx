@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ResetAtSignOut } from '@/components/account/ResetAtSignOut';
-import { TabBar } from '@/components/tabbar/TabBar';
+import { ResetAtSignOut } from './ResetAtSignOut';
+import { TabBar } from './TabBar';
 
 export function TabsLayout(): ReactElement {
   return (

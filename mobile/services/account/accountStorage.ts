@@ -1,4 +1,4 @@
-import { userSchema, type User } from '@pickleball/core/schemas/account';
+import { userSchema, type User } from '@pickleball/core/account/schema';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { readSecret, writeSecret } from '@/lib/secrets';

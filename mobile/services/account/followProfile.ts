@@ -1,4 +1,4 @@
-import type { Language } from '@pickleball/core/schemas/language';
+import type { Language } from '@pickleball/core/common/language';
 import { AppState } from 'react-native';
 import { accountApi } from '@/slices/accountApi';
 import { selectToken, selectUser } from '@/slices/accountSlice';

@@ -5,7 +5,7 @@ import {
   type Device,
   type Link,
   type Refusal,
-} from '@pickleball/core/schemas/assistant';
+} from '@pickleball/core/assistant/schema';
 import { HEARTBEAT_MS, SILENCE_MS } from './heartbeat';
 import type { Relay } from './relay';
 

@@ -1,5 +1,5 @@
-import { linkSchema, type Link } from '@pickleball/core/schemas/assistant';
-import { idSchema } from '@pickleball/core/schemas/common';
+import { linkSchema, type Link } from '@pickleball/core/assistant/schema';
+import { idSchema } from '@pickleball/core/common/schema';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { newId } from '@/lib/ids';
 import { readStored } from '@/services/readStored';

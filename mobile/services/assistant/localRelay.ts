@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MS, type Seat } from '@pickleball/core/schemas/assistant';
+import { CODE_LIFETIME_MS, type Seat } from '@pickleball/core/assistant/schema';
 import type { AssistantListener, RecorderListener, Relay } from './relay';
 
 interface LocalSeat extends Omit<Seat, 'expiresInMs'> {

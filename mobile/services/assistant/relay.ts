@@ -6,7 +6,7 @@ import type {
   SeatAnswer,
   SeatRequest,
   Update,
-} from '@pickleball/core/schemas/assistant';
+} from '@pickleball/core/assistant/schema';
 
 export interface RecorderChannel {
   /** Answers with the refusal `unavailable` when the relay cannot be reached. */

@@ -4,7 +4,7 @@ import {
   type Credentials,
   type PhoneEvents,
   type RelayEvents,
-} from '@pickleball/core/schemas/assistant';
+} from '@pickleball/core/assistant/schema';
 import { io, type Socket } from 'socket.io-client';
 import { newId } from '@/lib/ids';
 import type { Relay } from './relay';

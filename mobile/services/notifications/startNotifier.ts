@@ -1,4 +1,4 @@
-import { GUEST } from '@pickleball/core/records/device';
+import { GUEST } from '@pickleball/core/replica/device';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { notifier } from '@/lib/notifier';

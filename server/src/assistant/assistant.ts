@@ -1,4 +1,4 @@
-import { reportSchema } from '@pickleball/core/schemas/assistant';
+import { reportSchema } from '@pickleball/core/assistant/schema';
 import type { App } from '../http/types';
 import { assistantsIn, holderOf, recorderIn, sendAway, tellSeats } from './rooms';
 import { vacatePlace, type Place } from './seats';

@@ -1,4 +1,4 @@
-import { seatRequestSchema, updateSchema, type SeatAnswer } from '@pickleball/core/schemas/assistant';
+import { seatRequestSchema, updateSchema, type SeatAnswer } from '@pickleball/core/assistant/schema';
 import type { App } from '../http/types';
 import { assistantsIn, recorderIn, sendAway } from './rooms';
 import { invite, listSeats, markRoomUsed, vacateSide } from './seats';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
-import { CODE_LIFETIME_MS } from '@pickleball/core/schemas/assistant';
+import { CODE_LIFETIME_MS } from '@pickleball/core/assistant/schema';
 import { useTestServer } from '../../testing/useTestServer';
 import { sweepSeats, WRONG_CODES_PER_MINUTE } from './seats';
 import { assistSessions, assistTries } from './tables';

@@ -1,4 +1,4 @@
-import type { Seat } from '@pickleball/core/schemas/assistant';
+import type { Seat } from '@pickleball/core/assistant/schema';
 import type { Database } from '../db/database';
 import { listSeats } from './seats';
 import type { RelayServer } from './socketServer';

@@ -1,4 +1,4 @@
-import { credentialsSchema, type Refusal } from '@pickleball/core/schemas/assistant';
+import { credentialsSchema, type Refusal } from '@pickleball/core/assistant/schema';
 import { repeatWhileOpen } from '../http/repeat';
 import type { App } from '../http/types';
 import { serveAssistant } from './assistant';

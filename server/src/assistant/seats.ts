@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { and, eq, gt, isNotNull, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
-import { CODE_LIFETIME_MS, type Device, type Refusal, type Seat } from '@pickleball/core/schemas/assistant';
+import { CODE_LIFETIME_MS, type Device, type Refusal, type Seat } from '@pickleball/core/assistant/schema';
 import type { Database } from '../db/database';
 import { assistSessions } from './tables';
 import { returnTry, takeTry } from './tries';

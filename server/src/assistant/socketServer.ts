@@ -2,7 +2,7 @@ import type { Duplex } from 'node:stream';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import { Server, type Socket } from 'socket.io';
-import { RELAY_PATH, type PhoneEvents, type RelayEvents } from '@pickleball/core/schemas/assistant';
+import { RELAY_PATH, type PhoneEvents, type RelayEvents } from '@pickleball/core/assistant/schema';
 import type { App } from '../http/types';
 import type { Place } from './seats';
 

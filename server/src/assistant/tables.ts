@@ -1,5 +1,5 @@
 import { bigserial, index, integer, pgTable, smallint, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import type { Device, Seat } from '@pickleball/core/schemas/assistant';
+import type { Device, Seat } from '@pickleball/core/assistant/schema';
 import { bytea, instant } from '../db/columns';
 
 /** One invitation each. A spent one stays until it is swept, so that its code reads as expired. */

@@ -3,7 +3,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { backupCommands } from '../db/commands';
 import type { Connection } from '../db/database';
 import { moderationCommands } from '../moderation/commands';
-import { userCommands } from '../users/commands';
+import { userCommands } from '../account/commands';
 import { venueCommands } from '../venues/commands';
 import type { Command } from './command';
 

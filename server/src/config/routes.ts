@@ -1,5 +1,5 @@
-import type { ServerConfig } from '@pickleball/core/schemas/config';
-import { publicProviders } from '../auth/providers';
+import type { ServerConfig } from '@pickleball/core/common/config';
+import { publicProviders } from '../account/auth/providers';
 import { publicUrlOf } from '../http/publicUrl';
 import type { App } from '../http/types';
 

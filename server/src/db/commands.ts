@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import type { Command } from '../commands/command';
-import { users } from '../users/tables';
+import { users } from '../account/tables';
 import { databaseFolderIn, restoreDataDir } from './embedded';
 
 const ON_POSTGRES = 'With DATABASE_URL set, use pg_dump and pg_restore.';

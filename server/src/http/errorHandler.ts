@@ -1,8 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import type { ApiErrorBody } from '@pickleball/core/schemas/apiError';
-import { LIMITS } from '@pickleball/core/schemas/limits';
+import type { ApiErrorBody } from '@pickleball/core/common/apiError';
+import { LIMITS } from '@pickleball/core/common/limits';
 import { ApiError } from './errors';
 
 const CODES: Record<number, string> = { 403: 'forbidden', 404: 'not_found', 413: 'too_large' };

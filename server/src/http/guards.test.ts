@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { decodeJwt, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
 import { describe, expect, test } from 'vitest';
-import { PROVIDERS } from '@pickleball/core/schemas/account';
+import { PROVIDERS } from '@pickleball/core/account/schema';
 import { createClient } from '../../testing/client';
 import { useTestServer } from '../../testing/useTestServer';
-import { authTokens } from '../auth/tables';
+import { authTokens } from '../account/auth/tables';
 
 const server = useTestServer();
 

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
-import { memberOfToken } from '../auth/tokens';
-import type { Member } from '../users/tables';
+import { memberOfToken } from '../account/auth/tokens';
+import type { Member } from '../account/tables';
 import { ApiError, forbidden } from './errors';
 
 export function bearerTokenOf(request: FastifyRequest): string | undefined {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { LIMITS } from '@pickleball/core/schemas/limits';
+import { LIMITS } from '@pickleball/core/common/limits';
 import { useTestServer } from '../../testing/useTestServer';
 
 const PER_MINUTE = 5;

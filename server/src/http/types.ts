@@ -9,7 +9,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 import type { Database } from '../db/database';
 import type { Settings } from '../settings';
-import type { Member } from '../users/tables';
+import type { Member } from '../account/tables';
 
 declare module 'fastify' {
   interface FastifyInstance {

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { LIMITS } from '@pickleball/core/schemas/limits';
+import { LIMITS } from '@pickleball/core/common/limits';
 import { photoForm, plainPicture } from '../../testing/client';
 import { useTestServer } from '../../testing/useTestServer';
 import { attachMedia, releaseMedia, setMediaHidden } from './attachments';

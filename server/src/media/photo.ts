@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { LIMITS } from '@pickleball/core/schemas/limits';
+import { LIMITS } from '@pickleball/core/common/limits';
 import { ApiError } from '../http/errors';
 
 const LONGEST_SIDE = 1600;

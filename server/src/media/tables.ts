@@ -1,7 +1,7 @@
 import { isNull } from 'drizzle-orm';
 import { boolean, index, pgTable, text } from 'drizzle-orm/pg-core';
 import { bytea, instant } from '../db/columns';
-import { userReference } from '../users/tables';
+import { userReference } from '../account/tables';
 
 export const media = pgTable(
   'media',

@@ -1,9 +1,9 @@
 import { and, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
-import type { PublicUser } from '@pickleball/core/schemas/account';
+import type { PublicUser } from '@pickleball/core/account/schema';
 import type { Database } from '../db/database';
 import { endPartnership, lockPair } from '../partners/queries';
-import { publicUserColumns } from '../users/profile';
-import { users } from '../users/tables';
+import { publicUserColumns } from '../account/profile';
+import { users } from '../account/tables';
 import { blocks } from './tables';
 
 function isBlock(blockerId: string, blocked: string | Column): SQL | undefined {

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { idSchema } from '@pickleball/core/schemas/common';
-import { comparable } from '@pickleball/core/schemas/text';
+import { idSchema } from '@pickleball/core/common/schema';
+import { comparable } from '@pickleball/core/common/text';
 import type { Command } from '../commands/command';
-import { users } from '../users/tables';
+import { users } from '../account/tables';
 
 const HOW_TO_FIND_ID =
   'A member finds their id on the /moderation page, and the members command lists ids by name.';

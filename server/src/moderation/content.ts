@@ -1,11 +1,11 @@
 import { eq, inArray } from 'drizzle-orm';
 import { scoreLine } from '@pickleball/core/replays/snapshot';
-import type { ContentDetails, Target } from '@pickleball/core/schemas/moderation';
+import type { ContentDetails, Target } from '@pickleball/core/moderation/schema';
 import type { Database } from '../db/database';
 import { ApiError, notFound } from '../http/errors';
 import { replays } from '../replays/tables';
-import { publicUserColumns } from '../users/profile';
-import { users } from '../users/tables';
+import { publicUserColumns } from '../account/profile';
+import { users } from '../account/tables';
 import { reviews, venues } from '../venues/tables';
 
 type Reader = (db: Database, ids: string[]) => Promise<(ContentDetails & { id: string })[]>;

@@ -1,5 +1,5 @@
 import { desc, eq, sql } from 'drizzle-orm';
-import type { Content, Hideable, ModerationPage } from '@pickleball/core/schemas/moderation';
+import type { Content, Hideable, ModerationPage } from '@pickleball/core/moderation/schema';
 import type { Database } from '../db/database';
 import { notFound } from '../http/errors';
 import { setMediaHidden } from '../media/attachments';

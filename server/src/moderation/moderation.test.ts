@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { MODERATION_PAGE_SIZE, type Target } from '@pickleball/core/schemas/moderation';
+import { MODERATION_PAGE_SIZE, type Target } from '@pickleball/core/moderation/schema';
 import { expectOk, type Client, type TestMember } from '../../testing/client';
 import { useTestServer } from '../../testing/useTestServer';
 import { partnerIdsOf } from '../partners/queries';

@@ -1,4 +1,4 @@
-import { MODERATION_PAGE_SIZE, type ModerationPage } from '@pickleball/core/schemas/moderation';
+import { MODERATION_PAGE_SIZE, type ModerationPage } from '@pickleball/core/moderation/schema';
 
 /** The extra row shows whether another page follows. */
 export const ROWS_TO_READ = MODERATION_PAGE_SIZE + 1;

@@ -5,7 +5,7 @@ import type {
   ReportedContent,
   ReportReason,
   Target,
-} from '@pickleball/core/schemas/moderation';
+} from '@pickleball/core/moderation/schema';
 import type { Database } from '../db/database';
 import { otherAuthorOf, withContent } from './content';
 import { pageOf, ROWS_TO_READ } from './paging';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '@pickleball/core/schemas/common';
+import { idSchema } from '@pickleball/core/common/schema';
 import {
   decisionSchema,
   hideableSchema,
@@ -7,7 +7,7 @@ import {
   reportSchema,
   targetSchema,
   visibilitySchema,
-} from '@pickleball/core/schemas/moderation';
+} from '@pickleball/core/moderation/schema';
 import { memberOf, requireMember, requireModerator } from '../http/guards';
 import type { App } from '../http/types';
 import { block, listBlocked, unblock } from './blocks';

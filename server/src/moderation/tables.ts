@@ -1,8 +1,8 @@
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import type { ReportReason, Target } from '@pickleball/core/schemas/moderation';
+import type { ReportReason, Target } from '@pickleball/core/moderation/schema';
 import { instant } from '../db/columns';
 import { replays } from '../replays/tables';
-import { userReference } from '../users/tables';
+import { userReference } from '../account/tables';
 import { reviews } from '../venues/tables';
 
 export const blocks = pgTable(

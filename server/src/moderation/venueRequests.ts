@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
-import type { Decision, ModerationPage, WaitingVenue } from '@pickleball/core/schemas/moderation';
+import type { Decision, ModerationPage, WaitingVenue } from '@pickleball/core/moderation/schema';
 import type { Database } from '../db/database';
 import { ApiError, notFound } from '../http/errors';
-import { publicUserColumns } from '../users/profile';
-import { users } from '../users/tables';
+import { publicUserColumns } from '../account/profile';
+import { users } from '../account/tables';
 import { createVenue } from '../venues/createVenue';
 import { venueRequests } from '../venues/tables';
 import { pageOf, ROWS_TO_READ } from './paging';

@@ -3,7 +3,7 @@ import type { Invitation } from '@pickleball/core/notifications/notifier';
 import type { Database } from '../db/database';
 import { isVisibleTo } from '../plans/readPlans';
 import { planInvites, plans } from '../plans/tables';
-import { users } from '../users/tables';
+import { users } from '../account/tables';
 import { notifications } from './tables';
 
 const MOST_AT_ONCE = 10;

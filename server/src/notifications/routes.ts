@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '@pickleball/core/schemas/common';
+import { idSchema } from '@pickleball/core/common/schema';
 import { memberOf, requireMember } from '../http/guards';
 import type { App } from '../http/types';
 import { dismissInvitation, waitingInvitations } from './inbox';

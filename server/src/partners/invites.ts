@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { and, eq, gt, isNull, lt, ne } from 'drizzle-orm';
-import { INVITE_LIMITS, type InviteStatus, type Partner } from '@pickleball/core/schemas/partners';
+import { INVITE_LIMITS, type InviteStatus, type Partner } from '@pickleball/core/partners/schema';
 import type { Database } from '../db/database';
 import { ApiError, notFound } from '../http/errors';
 import { hasBlocked } from '../moderation/blocks';

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { INVITE_LIMITS } from '@pickleball/core/schemas/partners';
+import { INVITE_LIMITS } from '@pickleball/core/partners/schema';
 import type { TestMember } from '../../testing/client';
 import { useTestServer } from '../../testing/useTestServer';
 import { sweepInvites } from './invites';

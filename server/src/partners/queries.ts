@@ -1,8 +1,8 @@
 import { and, asc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
-import type { Partner } from '@pickleball/core/schemas/partners';
+import type { Partner } from '@pickleball/core/partners/schema';
 import type { Database } from '../db/database';
-import { publicUserColumns } from '../users/profile';
-import { users } from '../users/tables';
+import { publicUserColumns } from '../account/profile';
+import { users } from '../account/tables';
 import { partnerships } from './tables';
 
 function pairOf(one: string, other: string): { userA: string; userB: string } {

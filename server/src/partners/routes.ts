@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { idSchema } from '@pickleball/core/schemas/common';
-import { inviteTokenSchema, type InviteLink } from '@pickleball/core/schemas/partners';
+import { idSchema } from '@pickleball/core/common/schema';
+import { inviteTokenSchema, type InviteLink } from '@pickleball/core/partners/schema';
 import { memberOf, requireMember } from '../http/guards';
 import { publicUrlOf } from '../http/publicUrl';
 import { repeatWhileOpen } from '../http/repeat';

@@ -1,7 +1,7 @@
 import { lt } from 'drizzle-orm';
 import { check, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../db/columns';
-import { userReference, users } from '../users/tables';
+import { userReference, users } from '../account/tables';
 
 /** One row a pair, with the lower id first. */
 export const partnerships = pgTable(

@@ -1,6 +1,6 @@
 import { and, eq, gt, ne, notInArray } from 'drizzle-orm';
 import { movesPlan } from '@pickleball/core/plans/plan';
-import { PLAN_LIMITS, type Answer, type Plan, type PlanFields } from '@pickleball/core/schemas/plan';
+import { PLAN_LIMITS, type Answer, type Plan, type PlanFields } from '@pickleball/core/plans/schema';
 import type { Database } from '../db/database';
 import { ApiError, forbidden } from '../http/errors';
 import { keepInvitations } from '../notifications/inbox';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { PLAN_LIMITS, planSchema } from '@pickleball/core/schemas/plan';
+import { PLAN_LIMITS, planSchema } from '@pickleball/core/plans/schema';
 import { useTestServer } from '../../testing/useTestServer';
 import { block } from '../moderation/blocks';
 import { makePartners } from '../partners/testing/partners';

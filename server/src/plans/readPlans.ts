@@ -1,11 +1,11 @@
 import { and, asc, desc, eq, gt, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
-import { PLAN_LIMITS, type Plan } from '@pickleball/core/schemas/plan';
+import { PLAN_LIMITS, type Plan } from '@pickleball/core/plans/schema';
 import type { Database } from '../db/database';
 import { notFound } from '../http/errors';
 import { notBlocked } from '../moderation/blocks';
 import { blocks } from '../moderation/tables';
-import { publicUserColumns } from '../users/profile';
-import { users } from '../users/tables';
+import { publicUserColumns } from '../account/profile';
+import { users } from '../account/tables';
 import { venues } from '../venues/tables';
 import { planInvites, plans } from './tables';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { idSchema } from '@pickleball/core/schemas/common';
-import { answerSchema, planFieldsSchema } from '@pickleball/core/schemas/plan';
+import { idSchema } from '@pickleball/core/common/schema';
+import { answerSchema, planFieldsSchema } from '@pickleball/core/plans/schema';
 import { memberOf, requireMember } from '../http/guards';
 import type { App } from '../http/types';
 import { answerPlan, cancelPlan, savePlan } from './changePlans';

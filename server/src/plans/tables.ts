@@ -1,8 +1,8 @@
 import { gt } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import type { Attendance } from '@pickleball/core/schemas/plan';
+import type { Attendance } from '@pickleball/core/plans/schema';
 import { instant } from '../db/columns';
-import { userReference } from '../users/tables';
+import { userReference } from '../account/tables';
 import { venues } from '../venues/tables';
 
 export const plans = pgTable(

@@ -4,10 +4,10 @@ import {
   type FeedCursor,
   type FeedPage,
   type PublicReplay,
-} from '@pickleball/core/schemas/replay';
+} from '@pickleball/core/replays/schema';
 import type { Database } from '../db/database';
 import { notBlocked } from '../moderation/blocks';
-import { users } from '../users/tables';
+import { users } from '../account/tables';
 import { likeColumns } from './likes';
 import { isPublic, isPublicAs } from './queries';
 import { replays } from './tables';

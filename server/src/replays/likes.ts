@@ -1,5 +1,5 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { Likes } from '@pickleball/core/schemas/replay';
+import type { Likes } from '@pickleball/core/replays/schema';
 import type { Database } from '../db/database';
 import { notFound } from '../http/errors';
 import { holdPublicReplay } from './queries';

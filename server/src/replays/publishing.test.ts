@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { recordedMatch } from '@pickleball/core/replays/testing/recordedMatches';
 import { useTestServer } from '../../testing/useTestServer';
-import { syncRequest } from '../sync/testing/records';
+import { syncRequest } from '../replica/testing/records';
 import { likes, replayImages, replays } from './tables';
 import { publishMatch, uploadMatch } from './testing/publishMatch';
 

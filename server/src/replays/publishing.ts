@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq, isNotNull, not } from 'drizzle-orm';
 import { isPublishable, resultOf, snapshotOf } from '@pickleball/core/replays/snapshot';
-import { unpackMatch } from '@pickleball/core/schemas/match';
-import { replayPath, type Publication } from '@pickleball/core/schemas/replay';
+import { unpackMatch } from '@pickleball/core/scoring/schema';
+import { replayPath, type Publication } from '@pickleball/core/replays/schema';
 import type { Database } from '../db/database';
 import { ApiError, notFound } from '../http/errors';
-import { readStoredMatch } from '../sync/queries';
-import { syncAccounts } from '../sync/tables';
+import { readStoredMatch } from '../replica/queries';
+import { syncAccounts } from '../replica/tables';
 import { likes, replayImages, replays } from './tables';
 
 const SLUG_BYTES = 8;

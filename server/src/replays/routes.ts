@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { idSchema } from '@pickleball/core/schemas/common';
+import { idSchema } from '@pickleball/core/common/schema';
 import {
   feedQuerySchema,
   publishSchema,
@@ -9,7 +9,7 @@ import {
   type Likes,
   type Publication,
   type PublicReplay,
-} from '@pickleball/core/schemas/replay';
+} from '@pickleball/core/replays/schema';
 import { notFound } from '../http/errors';
 import { memberOf, requireMember } from '../http/guards';
 import { publicUrlOf } from '../http/publicUrl';

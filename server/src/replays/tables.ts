@@ -2,7 +2,7 @@ import { isNotNull, not, sql } from 'drizzle-orm';
 import { boolean, index, json, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import type { MatchResult, Snapshot } from '@pickleball/core/replays/snapshot';
 import { bytea, instant } from '../db/columns';
-import { userReference } from '../users/tables';
+import { userReference } from '../account/tables';
 
 export const replays = pgTable(
   'replays',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
-import { comparable } from '@pickleball/core/schemas/text';
-import { venueFieldsSchema, type Venue, type VenueFields } from '@pickleball/core/schemas/venue';
+import { comparable } from '@pickleball/core/common/text';
+import { venueFieldsSchema, type Venue, type VenueFields } from '@pickleball/core/venues/schema';
 import { searchEntryOf } from '@pickleball/core/venues/search';
 import { onlyRow, type Database } from '../db/database';
 import { jsonRows } from '../db/jsonRows';

@@ -1,5 +1,5 @@
 import { and, eq, ne } from 'drizzle-orm';
-import { VENUE_LIMITS, type Venue } from '@pickleball/core/schemas/venue';
+import { VENUE_LIMITS, type Venue } from '@pickleball/core/venues/schema';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/errors';
 import { readVenue } from './readVenue';

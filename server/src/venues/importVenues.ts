@@ -1,6 +1,6 @@
 import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
-import type { Venue } from '@pickleball/core/schemas/venue';
+import type { Venue } from '@pickleball/core/venues/schema';
 import { cellOf } from '@pickleball/core/venues/pins';
 import type { Database } from '../db/database';
 import { createVenues } from './createVenue';

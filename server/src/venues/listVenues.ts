@@ -4,7 +4,7 @@ import {
   type Venue,
   type VenueList,
   type VenueListQuery,
-} from '@pickleball/core/schemas/venue';
+} from '@pickleball/core/venues/schema';
 import { areaAround, nearestFirst, type Spot } from '@pickleball/core/venues/geo';
 import { parseSearch, type Search } from '@pickleball/core/venues/search';
 import type { Database } from '../db/database';

@@ -1,5 +1,5 @@
 import { and, between, eq, sql } from 'drizzle-orm';
-import type { Pin, Venue } from '@pickleball/core/schemas/venue';
+import type { Pin, Venue } from '@pickleball/core/venues/schema';
 import { middleOf, type MapView } from '@pickleball/core/venues/geo';
 import { cellOf, pinsOf } from '@pickleball/core/venues/pins';
 import type { Database } from '../db/database';

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { Venue } from '@pickleball/core/schemas/venue';
+import type { Venue } from '@pickleball/core/venues/schema';
 import type { Database } from '../db/database';
 import { notFound } from '../http/errors';
 import { venueColumns, venues } from './tables';

@@ -1,18 +1,18 @@
 import { and, avg, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '@pickleball/core/schemas/common';
+import { idSchema, timestampSchema } from '@pickleball/core/common/schema';
 import {
   VENUE_LIMITS,
   type ReviewFields,
   type ReviewPage,
   type VenueDetail,
-} from '@pickleball/core/schemas/venue';
+} from '@pickleball/core/venues/schema';
 import { onlyRow, type Database } from '../db/database';
 import { ApiError } from '../http/errors';
 import { attachMedia, releaseMedia } from '../media/attachments';
 import { notBlocked } from '../moderation/blocks';
-import { publicUserColumns } from '../users/profile';
-import { users } from '../users/tables';
+import { publicUserColumns } from '../account/profile';
+import { users } from '../account/tables';
 import { readVenue } from './readVenue';
 import { reviews } from './tables';
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { idSchema } from '@pickleball/core/schemas/common';
+import { idSchema } from '@pickleball/core/common/schema';
 import {
   pinsQuerySchema,
   reviewFieldsSchema,
   venueListQuerySchema,
   venueRequestSchema,
-} from '@pickleball/core/schemas/venue';
+} from '@pickleball/core/venues/schema';
 import { memberOf, requireMember } from '../http/guards';
 import type { App } from '../http/types';
 import { addFavorite, listFavorites, removeFavorite } from './favorites';

@@ -11,9 +11,9 @@ import {
   uuid,
   type PgUUIDBuilderInitial,
 } from 'drizzle-orm/pg-core';
-import type { ReviewFields, VenueRequestStatus } from '@pickleball/core/schemas/venue';
+import type { ReviewFields, VenueRequestStatus } from '@pickleball/core/venues/schema';
 import { instant } from '../db/columns';
-import { userReference } from '../users/tables';
+import { userReference } from '../account/tables';
 
 /** Add rows only through `createVenue` or `createVenues`, which keep the search keys and `venueCells` in step. */
 export const venues = pgTable(

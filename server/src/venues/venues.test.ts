@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
-import { VENUE_LIMITS, venueFieldsSchema } from '@pickleball/core/schemas/venue';
+import { VENUE_LIMITS, venueFieldsSchema } from '@pickleball/core/venues/schema';
 import { areaAround, MAX_ZOOM, WORLD } from '@pickleball/core/venues/geo';
 import { pinsOf } from '@pickleball/core/venues/pins';
 import { useTestServer } from '../../testing/useTestServer';

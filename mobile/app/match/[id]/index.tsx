@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { MatchScreen } from '@/screens/score/MatchScreen';
+import { MatchScreen } from '@/screens/scoring/MatchScreen';
 
 export default function MatchRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

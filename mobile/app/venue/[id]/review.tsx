@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ReviewScreen } from '@/screens/map/ReviewScreen';
+import { ReviewScreen } from '@/screens/venues/ReviewScreen';
 
 export default function ReviewRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

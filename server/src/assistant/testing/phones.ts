@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { codeFromBytes, RANDOM_BYTES_PER_CODE } from '@pickleball/core/assistant/code';
-import { RELAY_PATH } from '@pickleball/core/schemas/assistant';
+import { RELAY_PATH } from '@pickleball/core/assistant/schema';
 
 export const newCode = () => codeFromBytes(randomBytes(RANDOM_BYTES_PER_CODE));
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Plan, PlanFields } from '@pickleball/core/schemas/plan';
+import type { Plan, PlanFields } from '@pickleball/core/plans/schema';
 import { expectOk, type Client, type TestMember } from '../../../testing/client';
 import { makePartners } from '../../partners/testing/partners';
 

@@ -1,7 +1,7 @@
 import type { JSXNode } from 'satori/jsx';
 import sharp from 'sharp';
 import type { MatchResult } from '@pickleball/core/replays/snapshot';
-import type { Language } from '@pickleball/core/schemas/language';
+import type { Language } from '@pickleball/core/common/language';
 import { playerLabel, playersOf, TEAMS } from '@pickleball/core/scoring/teams';
 import type { Team } from '@pickleball/core/scoring/types';
 import { familiesFor, loadFonts } from './fonts';

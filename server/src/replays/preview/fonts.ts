@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import type { Font } from 'satori';
-import type { Language } from '@pickleball/core/schemas/language';
+import type { Language } from '@pickleball/core/common/language';
 import { FONT_FOLDER } from '../../fontFolder';
 
 export type Family = 'Numerals' | 'Thai' | 'JP' | 'SC' | 'TC' | 'KR';

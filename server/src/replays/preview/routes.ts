@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { scoreLine } from '@pickleball/core/replays/snapshot';
-import { replayParamsSchema, replayPath } from '@pickleball/core/schemas/replay';
+import { replayParamsSchema, replayPath } from '@pickleball/core/replays/schema';
 import { notFound } from '../../http/errors';
 import { publicUrlOf } from '../../http/publicUrl';
 import type { App } from '../../http/types';

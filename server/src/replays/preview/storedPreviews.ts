@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { users } from '../../users/tables';
+import { users } from '../../account/tables';
 import { holdPublicReplay, isPublicAs } from '../queries';
 import { replayImages, replays } from '../tables';
 import { drawPreview, type PreviewContent } from './drawPreview';

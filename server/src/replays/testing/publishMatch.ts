@@ -1,7 +1,7 @@
 import { recordedMatch } from '@pickleball/core/replays/testing/recordedMatches';
 import type { Match } from '@pickleball/core/scoring/match';
 import { expectOk, type Client } from '../../../testing/client';
-import { syncRequest, uploadOf } from '../../sync/testing/records';
+import { syncRequest, uploadOf } from '../../replica/testing/records';
 
 /** Syncs a match, by default one that A won 11–2. */
 export async function uploadMatch(owner: Client, match = recordedMatch('BBB' + 'A'.repeat(13)), base = 0) {

@@ -1,4 +1,4 @@
-import { comparable } from '@pickleball/core/schemas/text';
+import { comparable } from '@pickleball/core/common/text';
 
 // Each reader returns undefined for a blank cell, and text it cannot read as it is, for the schema to refuse.
 

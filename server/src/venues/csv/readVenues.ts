@@ -1,5 +1,5 @@
-import { cleanLine } from '@pickleball/core/schemas/text';
-import { venueFieldsSchema, type Venue } from '@pickleball/core/schemas/venue';
+import { cleanLine } from '@pickleball/core/common/text';
+import { venueFieldsSchema, type Venue } from '@pickleball/core/venues/schema';
 import { readCount, readDegrees, readYesOrNo } from './cells';
 import { isBlank, readTable, type Field, type Table } from './table';
 

@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
-import { LIMITS } from '@pickleball/core/schemas/limits';
-import { comparable } from '@pickleball/core/schemas/text';
-import type { VenueFields } from '@pickleball/core/schemas/venue';
+import { LIMITS } from '@pickleball/core/common/limits';
+import { comparable } from '@pickleball/core/common/text';
+import type { VenueFields } from '@pickleball/core/venues/schema';
 
 export type Field = keyof VenueFields;
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { VenueFields } from '@pickleball/core/schemas/venue';
+import type { VenueFields } from '@pickleball/core/venues/schema';
 import type { Database } from '../../db/database';
 import { createVenue } from '../createVenue';
 

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { publicUserSchema } from '../account/schema';
+import { idSchema, lineSchema, linesSchema, timestampSchema } from '../common/schema';
+import { LIMITS } from '../common/limits';
+import { VENUE_LIMITS } from '../venues/schema';
+
+export const PLAN_LIMITS = {
+  titleLength: LIMITS.titleLength,
+  placeLength: VENUE_LIMITS.addressLength,
+  noteLength: VENUE_LIMITS.noteLength,
+  /** With the owner, everyone fits in one session. */
+  invitees: LIMITS.playersPerSession - 1,
+  upcomingPerOwner: 100,
+  upcomingListed: 200,
+  pastListed: 30,
+} as const;
+
+export const ANSWERS = ['attending', 'maybe', 'declined'] as const;
+export type Answer = (typeof ANSWERS)[number];
+export const answerSchema = z.object({ status: z.enum(ANSWERS) });
+
+/** `invited` is for anyone who has not answered, the owner included. */
+export const ATTENDANCES = [...ANSWERS, 'invited'] as const;
+export type Attendance = (typeof ATTENDANCES)[number];
+
+export const planFieldsSchema = z
+  .object({
+    title: lineSchema(1, PLAN_LIMITS.titleLength),
+    startsAt: timestampSchema,
+    endsAt: timestampSchema,
+    venueId: idSchema.nullable().default(null),
+    placeText: lineSchema(0, PLAN_LIMITS.placeLength).default(''),
+    note: linesSchema(PLAN_LIMITS.noteLength).default(''),
+    inviteeIds: z.array(idSchema.toLowerCase()).max(PLAN_LIMITS.invitees).default([]),
+  })
+  .refine(({ startsAt, endsAt }) => endsAt > startsAt, { path: ['endsAt'], error: 'must be after the start' })
+  .refine(({ venueId, placeText }) => venueId === null || placeText === '', {
+    path: ['placeText'],
+    error: 'must be empty when a venue is given',
+  });
+export type PlanFields = z.output<typeof planFieldsSchema>;
+
+/** A plan as the server sends it and the device keeps it. */
+export const planSchema = z.object({
+  id: idSchema,
+  ownerId: idSchema,
+  title: z.string(),
+  startsAt: timestampSchema,
+  endsAt: timestampSchema,
+  venue: z.object({ id: idSchema, name: z.string(), address: z.string() }).nullable(),
+  placeText: z.string(),
+  note: z.string(),
+  cancelled: z.boolean(),
+  /** Whether the time or place has changed since the reader answered. */
+  changedSinceAnswer: z.boolean().default(false),
+  /** Rises with each edit, so that a calendar prefers the newer of two copies. */
+  revision: z.int(),
+  /** The owner first. */
+  people: z.array(publicUserSchema.extend({ status: z.enum(ATTENDANCES) })),
+});
+export type Plan = z.infer<typeof planSchema>;

@@ -1,0 +1,26 @@
+import { packMatch, storedMatchSchema, unpackMatch } from '../scoring/schema';
+import { summarizeMatch, type Match, type MatchSummary } from '../scoring/match';
+import type { RecordKind } from './recordKind';
+
+/** By hand rather than with zod, which is too slow for every stored match at each start-up. */
+function isSummary(stored: unknown): stored is MatchSummary {
+  const { id, createdAt, status, setup, players, games } = (stored ?? {}) as Partial<MatchSummary>;
+  return (
+    typeof id === 'string' &&
+    typeof createdAt === 'number' &&
+    typeof status === 'string' &&
+    typeof setup?.type === 'string' &&
+    Array.isArray(players) &&
+    players.every((player) => typeof player?.name === 'string') &&
+    Array.isArray(games) &&
+    games.every((game) => typeof game?.a === 'number' && typeof game.b === 'number')
+  );
+}
+
+export const matchKind: RecordKind<Match, MatchSummary> = {
+  name: 'match',
+  pack: packMatch,
+  open: (stored) => unpackMatch(storedMatchSchema.parse(stored)),
+  summarize: summarizeMatch,
+  isSummary,
+};

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { packSession, sessionFormatSchema, storedSessionSchema, unpackSession } from '../sessions/schema';
+import { summarizeSession, type Session, type SessionSummary } from '../sessions/session';
+import type { RecordKind } from './recordKind';
+
+const summarySchema = storedSessionSchema
+  .pick({ id: true, createdAt: true, updatedAt: true, courts: true })
+  .extend({ format: sessionFormatSchema, roundCount: z.number(), names: z.array(z.string()) });
+
+export const sessionKind: RecordKind<Session, SessionSummary> = {
+  name: 'session',
+  pack: packSession,
+  open: (stored) => unpackSession(storedSessionSchema.parse(stored)),
+  summarize: summarizeSession,
+  isSummary: (stored): stored is SessionSummary => summarySchema.safeParse(stored).success,
+};

@@ -1,0 +1,113 @@
+import { profileChangeSchema, type ProfileChange, type User } from '@pickleball/core/account/schema';
+import { LIMITS } from '@pickleball/core/common/limits';
+import { cleanLine } from '@pickleball/core/common/text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '@/components/account/Avatar';
+import { OfflineBanner } from '@/components/network/OfflineBanner';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Notice } from '@/components/ui/Notice';
+import { grow, Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { SPACE } from '@/constants/theme';
+import { errorCode, errorMessage } from '@/lib/apiErrors';
+import { pickPhotos, type PickedPhoto } from '@/lib/photoPicker';
+import { useChangeProfileMutation } from '@/slices/accountApi';
+import { useUploadPhotoMutation } from '@/slices/mediaApi';
+
+export function ProfileSheet({ user, onClose }: { user: User; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const [uploadPhoto, upload] = useUploadPhotoMutation();
+  const [changeProfile, change] = useChangeProfileMutation();
+  const [name, setName] = useState(user.displayName);
+  /** Null removes the photo, and undefined leaves it. */
+  const [photo, setPhoto] = useState<PickedPhoto | null>();
+  const [nameError, setNameError] = useState<string>();
+  const [failure, setFailure] = useState<unknown>();
+  const [isLeaving, setLeaving] = useState(false);
+  const hasChanges = name !== user.displayName || photo !== undefined;
+  const hasPhoto = photo === undefined ? user.avatarUrl !== null : photo !== null;
+
+  async function save(): Promise<void> {
+    const parsed = profileChangeSchema.safeParse({ displayName: name });
+    const problem = cleanLine(name)
+      ? t('common.tooLong', { limit: LIMITS.nameLength })
+      : t('common.required');
+    setNameError(parsed.success ? undefined : problem);
+    setFailure(undefined);
+    if (!parsed.success) return;
+    try {
+      const avatarKey: ProfileChange['avatarKey'] = photo && (await uploadPhoto(photo).unwrap()).key;
+      await changeProfile({ ...parsed.data, avatarKey }).unwrap();
+      onClose();
+    } catch (error) {
+      if (errorCode(error) !== 'unauthorized') setFailure(error);
+    }
+  }
+
+  // A phone's sheet reports a swipe only once it is gone, so it makes way for the question and comes back after it.
+  if (isLeaving)
+    return (
+      <ConfirmDialog
+        destructive
+        title={t('common.discardTitle')}
+        confirmLabel={t('common.discard')}
+        onConfirm={onClose}
+        onCancel={() => setLeaving(false)}
+      />
+    );
+  return (
+    <Sheet
+      title={t('account.editProfile')}
+      onClose={hasChanges ? () => setLeaving(true) : onClose}
+      testID="profile-sheet"
+    >
+      <OfflineBanner />
+      <Row style={{ gap: SPACE.l }}>
+        <Avatar user={hasPhoto ? user : { ...user, avatarUrl: null }} previewUri={photo?.uri} size={96} />
+        <View style={[grow, { gap: SPACE.s }]}>
+          <Button
+            variant="soft"
+            icon="image"
+            label={t('account.choosePhoto')}
+            onPress={() => void pickPhotos().then(([picked]) => picked && setPhoto(picked))}
+            testID="choose-avatar"
+          />
+          {hasPhoto && (
+            <Button
+              variant="text"
+              label={t('account.removePhoto')}
+              onPress={() => setPhoto(null)}
+              testID="remove-avatar"
+            />
+          )}
+        </View>
+      </Row>
+      <TextField
+        label={t('account.name')}
+        defaultValue={name}
+        onChangeText={setName}
+        onSubmitEditing={() => void save()}
+        autoComplete="name"
+        returnKeyType="done"
+        error={nameError}
+        testID="profile-name"
+      />
+      <AppText variant="caption" muted>
+        {t('account.visibility')}
+      </AppText>
+      {failure !== undefined && <Notice tone="error" text={errorMessage(failure)} testID="profile-error" />}
+      <Button
+        large
+        label={t('common.save')}
+        busy={upload.isLoading || change.isLoading}
+        onPress={() => void save()}
+        testID="save-profile"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import { parseCode } from '@pickleball/core/assistant/code';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useAssisting } from './useAssisting';
+import { UnopenedRecord } from '@/components/replica/UnopenedRecord';
+import { AssistantCourt } from './AssistantCourt';
+import { AssistantJoin } from './AssistantJoin';
+
+export function AssistScreen({ linkedCode }: { linkedCode: string | undefined }): ReactElement {
+  const assistant = useAssisting(parseCode(linkedCode ?? '') ?? undefined);
+  const { stage } = assistant;
+
+  function join(code: string): void {
+    // A reload joins by the address, so a link's old code must not stay in it.
+    if (linkedCode !== undefined && linkedCode !== code) router.setParams({ code });
+    else assistant.join(code);
+  }
+
+  if (stage.name === 'loading') return <UnopenedRecord status={undefined} />;
+  if (stage.name === 'linked') return <AssistantCourt assistant={assistant} link={stage.link} />;
+  return (
+    <AssistantJoin
+      linkedCode={linkedCode}
+      isJoining={stage.name === 'joining'}
+      refusal={stage.name === 'unlinked' ? stage.refusal : undefined}
+      onJoin={join}
+    />
+  );
+}

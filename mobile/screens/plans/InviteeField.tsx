@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryStatus } from '@/components/network/QueryStatus';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import type { Invitable } from './useInvitable';
+import type { PlanForm } from './usePlanForm';
+
+export function InviteeField({ form, invitable }: { form: PlanForm; invitable: Invitable }): ReactElement {
+  const { t } = useTranslation();
+  const { choices, query, onOffer } = invitable;
+  const chosen = onOffer(form.draft.inviteeIds);
+  const toggle = (id: string): void =>
+    form.change({
+      inviteeIds: chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id],
+    });
+  return (
+    <Section title={t('plans.invitees', { number: chosen.length })}>
+      {query.data === undefined && <QueryStatus query={query} rows={1} />}
+      {query.data !== undefined && choices.length === 0 && (
+        <>
+          <AppText muted>{t('plans.noPartners')}</AppText>
+          <Button
+            variant="soft"
+            icon="person-add"
+            label={t('plans.addPartners')}
+            onPress={() => router.push('/partners')}
+          />
+        </>
+      )}
+      <Row wrap>
+        {choices.map(({ id, label }) => (
+          <Chip
+            key={id}
+            label={label}
+            icon={chosen.includes(id) ? 'checkmark' : 'add'}
+            userText
+            selected={chosen.includes(id)}
+            onPress={() => toggle(id)}
+            testID="invitee"
+          />
+        ))}
+      </Row>
+      {form.errors.inviteeIds !== undefined && <Notice tone="error" text={form.errors.inviteeIds} />}
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import { splitByTime } from '@pickleball/core/plans/plan';
+import type { Plan } from '@pickleball/core/plans/schema';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryStatus } from '@/components/network/QueryStatus';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Section } from '@/components/ui/Section';
+import { usePlans } from './usePlans';
+import { PlanCard } from './PlanCard';
+
+interface PlanListProps {
+  onPress(plan: Plan): void;
+  hideCancelled?: boolean;
+}
+
+export function PlanList({ onPress, hideCancelled }: PlanListProps): ReactElement {
+  const { t } = useTranslation();
+  const query = usePlans();
+  const plans = query.data?.filter(({ cancelled }) => !(cancelled && hideCancelled));
+  const halves = splitByTime(plans ?? [], Date.now());
+  return (
+    <>
+      <QueryStatus query={query} feature="plans" />
+      {plans?.length === 0 && (
+        <EmptyState
+          icon="calendar"
+          title={t('plans.empty')}
+          detail={t('plans.emptyDetail')}
+          testID="no-plans"
+        />
+      )}
+      {(['upcoming', 'past'] as const)
+        .filter((half) => halves[half].length > 0)
+        .map((half) => (
+          <Section key={half} title={t(`plans.${half}`)} testID={`plans-${half}`}>
+            {halves[half].map((plan) => (
+              <PlanCard key={plan.id} plan={plan} onPress={() => onPress(plan)} />
+            ))}
+          </Section>
+        ))}
+    </>
+  );
+}

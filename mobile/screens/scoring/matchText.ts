@@ -1,0 +1,70 @@
+import { playerName, type Match } from '@pickleball/core/scoring/match';
+import { leaderOf, playersOf } from '@pickleball/core/scoring/teams';
+import type { MatchSetup, MatchState, Team } from '@pickleball/core/scoring/types';
+import { t } from 'i18next';
+
+export type Lineup = Pick<Match, 'setup' | 'players'>;
+
+const TEAM_LETTERS = ['A', 'B'] as const;
+
+export function teamTitle(team: Team): string {
+  return t('scoring.team', { letter: TEAM_LETTERS[team] });
+}
+
+export function teamNames(match: Lineup, team: Team): string {
+  return playersOf(match.setup.type, team)
+    .map((player) => playerName(match, player))
+    .join(' / ');
+}
+
+export function formatText({ type, target, bestOf, scoring }: MatchSetup): string {
+  return [
+    t(`scoring.type_${type}`),
+    t('scoring.toTarget', { target }),
+    t(`scoring.bestOf${bestOf}`),
+    t(`scoring.scoring_${scoring}`),
+  ].join(' · ');
+}
+
+export function serveText(match: Lineup, state: MatchState): string {
+  return t('scoring.servesTo', {
+    server: playerName(match, state.serverPlayer),
+    side: t(`scoring.side_${state.serveSide}`),
+    receiver: playerName(match, state.receiverPlayer),
+  });
+}
+
+/** What a screen reader says for the surface that gives a team the rally. */
+export function panelLabel(match: Lineup, state: MatchState, team: Team): string {
+  return t('scoring.panelLabel', {
+    names: teamNames(match, team),
+    points: state.points[team],
+    games: state.gamesWon[team],
+  });
+}
+
+/** The suffix of a team's test ids. */
+export function teamId(team: Team): string {
+  return TEAM_LETTERS[team].toLowerCase();
+}
+
+/** What a referee says next. The numbers are set apart, since a voice reads "4-2-1" as a date or a sum. */
+export function spokenCall(match: Lineup, state: MatchState): string {
+  if (state.ending)
+    return state.winner === null
+      ? t('scoring.abandoned')
+      : `${t('scoring.outcome_match')}. ${t('scoring.winner')}: ${teamNames(match, state.winner)}`;
+  if (state.betweenGames) {
+    const number = state.games.length - 1;
+    return t('scoring.gameWonBy', { number, names: teamNames(match, leaderOf(state.games[number - 1]!)) });
+  }
+  const { lastOutcome } = state;
+  return [
+    (lastOutcome === 'sideOut' || lastOutcome === 'secondServer') && t(`scoring.outcome_${lastOutcome}`),
+    state.justSwitchedEnds && t('scoring.endsSwitched'),
+    state.gamePointTeam !== null && t(state.isMatchPoint ? 'scoring.matchPoint' : 'scoring.gamePoint'),
+    state.call.replaceAll('-', ', '),
+  ]
+    .filter(Boolean)
+    .join('. ');
+}

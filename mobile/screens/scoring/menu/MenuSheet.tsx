@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { DisplayOptions } from './DisplayOptions';
+import type { MatchSheetProps } from './MatchSheets';
+import { TimeoutButtons } from './TimeoutButtons';
+
+export function MenuSheet({ match, state, onClose, onOpen }: MatchSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('scoring.game', { number: state.games.length })} onClose={onClose} testID="menu-sheet">
+      {!state.betweenGames && <TimeoutButtons match={match} state={state} onDone={onClose} />}
+      {!state.gameHasBegun && (
+        <MenuRow
+          icon="people"
+          title={t('scoring.lineup')}
+          onPress={() => onOpen('lineup')}
+          testID="open-lineup"
+        />
+      )}
+      <MenuRow
+        icon="create"
+        title={t('scoring.correct')}
+        detail={t('scoring.correctDetail')}
+        onPress={() => onOpen('correct')}
+        testID="open-correct"
+      />
+      <MenuRow icon="list" title={t('scoring.log')} onPress={() => onOpen('log')} testID="open-log" />
+      <MenuRow
+        icon="person"
+        title={t('scoring.rename')}
+        onPress={() => onOpen('rename')}
+        testID="open-rename"
+      />
+      <MenuRow
+        icon="qr-code"
+        title={t('assistant.invite')}
+        onPress={() => onOpen('invite')}
+        testID="open-invite"
+      />
+      <MenuRow
+        icon="flag"
+        title={t('scoring.endEarly')}
+        onPress={() => onOpen('endEarly')}
+        testID="open-end-early"
+      />
+      <DisplayOptions match={match} state={state} onDone={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { switchedHere } from '@/screens/assistant/switchedHere';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { useAppDispatch } from '@/hooks/useStore';
+import { switchToAnalysis } from '@/slices/scoringActions';
+import type { MatchSheetProps } from './MatchSheets';
+
+/** What "Invite assistant" opens in score mode, where there is no court to tap. */
+export function SwitchModeSheet({ match, onClose }: MatchSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+
+  function switchMode(): void {
+    switchedHere.add(match.id);
+    dispatch(switchToAnalysis(match.id));
+  }
+
+  return (
+    <Sheet title={t('assistant.invite')} onClose={onClose} testID="switch-mode-sheet">
+      <AppText>{t('assistant.needsAnalysis')}</AppText>
+      <Button
+        label={t('assistant.switchToAnalysis')}
+        onPress={switchMode}
+        large
+        testID="switch-to-analysis"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { grow, Row } from '@/components/ui/Row';
+import { useRequireSignIn } from '@/hooks/useRequireSignIn';
+
+export function ReplayActions({ matchId }: { matchId: string }): ReactElement {
+  const { t } = useTranslation();
+  const requireSignIn = useRequireSignIn();
+  return (
+    <Row>
+      <Button
+        variant="soft"
+        icon="play"
+        label={t('replays.title')}
+        onPress={() => router.push(`/match/${matchId}/replay`)}
+        style={grow}
+        testID="open-replay"
+      />
+      <Button
+        variant="soft"
+        icon="globe-outline"
+        label={t('replays.publish')}
+        onPress={() => requireSignIn(() => router.push(`/match/${matchId}/publish`))}
+        style={grow}
+        testID="open-publish"
+      />
+    </Row>
+  );
+}

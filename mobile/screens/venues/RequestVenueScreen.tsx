@@ -1,0 +1,131 @@
+import { VENUE_LIMITS, venueRequestSchema } from '@pickleball/core/venues/schema';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SignInGate } from '@/components/account/SignInGate';
+import { LocationNotice } from './LocationNotice';
+import { MapFrame } from './MapFrame';
+import { SendFailure } from './SendFailure';
+import { venueKind } from './venueKind';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { grow } from '@/components/ui/Row';
+import { pageContent, Screen } from '@/components/ui/Screen';
+import { Segmented } from '@/components/ui/Segmented';
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { SPACE } from '@/constants/theme';
+import { useLeaveWhenDone } from '@/hooks/useLeaveWhenDone';
+import { STREET_ZOOM, useMapCamera, type MapStart } from './useMapCamera';
+import { useTheme } from '@/hooks/useTheme';
+import { newId } from '@/lib/ids';
+import { showSuccess } from '@/lib/toast';
+import { useRequestVenueMutation } from '@/slices/venuesApi';
+
+const PIN_SIZE = 44;
+
+function RequestForm({ start }: { start?: MapStart }): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const camera = useMapCamera(start);
+  const [requestVenue, { error: failure, isLoading }] = useRequestVenueMutation();
+  const [isDone, finish] = useLeaveWhenDone('/map');
+  const [id] = useState(newId);
+  const [texts, setTexts] = useState({ name: '', address: '', note: '' });
+  const [indoor, setIndoor] = useState(false);
+  const [showsErrors, setShowsErrors] = useState(false);
+
+  const parsed = venueRequestSchema.safeParse({ id, indoor, ...texts, ...camera.viewport.centre });
+  const isCloseEnough = camera.viewport.view.zoom >= STREET_ZOOM;
+
+  async function send(): Promise<void> {
+    setShowsErrors(true);
+    if (!parsed.data || !isCloseEnough || (await requestVenue(parsed.data)).error) return;
+    showSuccess(t('venues.requestSent'), t('venues.requestSentDetail'));
+    finish();
+  }
+
+  function field(name: keyof typeof texts): Partial<TextFieldProps> {
+    const isWrong = showsErrors && parsed.error?.issues.some(({ path }) => path[0] === name);
+    const error =
+      texts[name].trim() === ''
+        ? t('common.required')
+        : t('common.tooLong', { limit: VENUE_LIMITS[`${name}Length`] });
+    return {
+      onChangeText: (text) => setTexts((current) => ({ ...current, [name]: text })),
+      error: isWrong ? error : undefined,
+      testID: `request-${name}`,
+    };
+  }
+
+  return (
+    <Screen
+      title={t('venues.requestVenue')}
+      backTo="/map"
+      scroll={false}
+      testID="request-form"
+      footer={
+        <View style={[grow, styles.footer]}>
+          {showsErrors && !isCloseEnough && (
+            <Notice tone="error" text={t('venues.zoomCloser')} testID="zoom-closer" />
+          )}
+          <SendFailure failure={failure} />
+          <Button
+            large
+            label={t(failure ? 'common.retry' : 'venues.sendRequest')}
+            busy={isLoading}
+            onPress={() => void send()}
+            testID="send-request"
+          />
+        </View>
+      }
+    >
+      <MapFrame camera={camera} style={styles.map}>
+        <View style={styles.pin}>
+          <Icon name="location" size={PIN_SIZE} color={theme.danger} />
+        </View>
+      </MapFrame>
+      <ScrollView style={styles.form} contentContainerStyle={pageContent} keyboardShouldPersistTaps="handled">
+        <LocationNotice camera={camera} />
+        <AppText muted>{t('venues.placePin')}</AppText>
+        <TextField label={t('venues.venueName')} {...field('name')} />
+        <Segmented
+          label={t('venues.kind')}
+          options={[false, true].map((value) => ({
+            value,
+            label: t(venueKind(value).label),
+            testID: value ? 'request-indoor' : 'request-outdoor',
+          }))}
+          value={indoor}
+          onChange={setIndoor}
+        />
+        <TextField label={t('venues.address')} {...field('address')} />
+        <TextField label={t('venues.note')} multiline {...field('note')} />
+      </ScrollView>
+      <DiscardGuard hasEntries={Object.values(texts).some(Boolean) && !isDone} />
+    </Screen>
+  );
+}
+
+export function RequestVenueScreen({ start }: { start?: MapStart }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SignInGate
+      icon="location"
+      reason={t('venues.signInToRequest')}
+      screen={{ title: t('venues.requestVenue'), backTo: '/map' }}
+    >
+      <RequestForm start={start} />
+    </SignInGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 0.8 },
+  form: { flex: 1 },
+  footer: { gap: SPACE.s },
+  // Its tip is at the map's centre.
+  pin: { position: 'absolute', bottom: '50%', alignSelf: 'center', pointerEvents: 'none' },
+});

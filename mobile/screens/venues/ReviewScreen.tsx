@@ -1,0 +1,139 @@
+import type { ReviewFields, Venue } from '@pickleball/core/venues/schema';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SignInGate } from '@/components/account/SignInGate';
+import { PhotoField } from './PhotoField';
+import { SendFailure } from './SendFailure';
+import { RatingField } from './Stars';
+import { QueryStatus } from '@/components/network/QueryStatus';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { Notice } from '@/components/ui/Notice';
+import { grow } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { SPACE } from '@/constants/theme';
+import { useLeaveWhenDone } from '@/hooks/useLeaveWhenDone';
+import { useReviewDraft } from './useReviewDraft';
+import { showRequestError } from '@/lib/apiErrors';
+import { showSuccess } from '@/lib/toast';
+import { useDeleteReviewMutation, useVenueToReviewQuery } from '@/slices/venuesApi';
+
+const sheetOf = (venueId: string): string => `/map?venue=${encodeURIComponent(venueId)}`;
+
+function ReviewForm({ venue, saved }: { venue: Venue; saved: ReviewFields | null }): ReactElement {
+  const { t } = useTranslation();
+  const draft = useReviewDraft(venue.id, saved);
+  const [deleteReview, deletion] = useDeleteReviewMutation();
+  const [isDeleting, setDeleting] = useState(false);
+  const [isDone, finish] = useLeaveWhenDone(sheetOf(venue.id));
+
+  async function send(): Promise<void> {
+    if (!(await draft.send())) return;
+    showSuccess(t('venues.reviewSaved'));
+    finish();
+  }
+
+  async function remove(): Promise<void> {
+    setDeleting(false);
+    const { error } = await deleteReview(venue.id);
+    if (error) return showRequestError(error, 'venues');
+    showSuccess(t('venues.reviewDeleted'));
+    finish();
+  }
+
+  return (
+    <Screen
+      title={t(saved ? 'venues.editReview' : 'venues.writeReview')}
+      backTo={sheetOf(venue.id)}
+      testID="review-form"
+      footer={
+        <View style={[grow, { gap: SPACE.s }]}>
+          <SendFailure failure={draft.failure} />
+          <Button
+            large
+            label={t(draft.failure ? 'common.retry' : saved ? 'common.save' : 'venues.postReview')}
+            busy={draft.isSending}
+            onPress={() => void send()}
+            testID="send-review"
+          />
+        </View>
+      }
+    >
+      <AppText variant="title" userText>
+        {venue.name}
+      </AppText>
+      <RatingField value={draft.rating} onChange={draft.setRating} error={draft.errors.rating} />
+      <TextField
+        label={t('venues.reviewText')}
+        placeholder={t('venues.reviewHint')}
+        multiline
+        defaultValue={saved?.text}
+        readOnly={draft.isSending}
+        onChangeText={draft.setText}
+        error={draft.errors.text}
+        testID="review-text"
+      />
+      <PhotoField draft={draft} />
+      <AppText variant="caption" muted>
+        {t('venues.whoSees')}
+      </AppText>
+      {saved && (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={t('venues.deleteReview')}
+          busy={deletion.isLoading}
+          disabled={draft.isSending}
+          onPress={() => setDeleting(true)}
+          testID="delete-review"
+        />
+      )}
+      {isDeleting && (
+        <ConfirmDialog
+          title={t('venues.deleteReviewTitle')}
+          confirmLabel={t('common.delete')}
+          destructive
+          onConfirm={() => void remove()}
+          onCancel={() => setDeleting(false)}
+        />
+      )}
+      <DiscardGuard hasEntries={draft.isChanged && !isDone} />
+    </Screen>
+  );
+}
+
+function LoadedReview({ venueId }: { venueId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useVenueToReviewQuery(venueId);
+  // The form keeps the answer it started from, so that no later one disturbs the draft.
+  const [detail, setDetail] = useState<typeof query.data>();
+  if (!detail && query.data && !query.isFetching) setDetail(query.data);
+
+  if (detail && detail.ownReview !== 'hidden') return <ReviewForm venue={detail} saved={detail.ownReview} />;
+  return (
+    <Screen title={t('venues.writeReview')} backTo={sheetOf(venueId)}>
+      {detail ? (
+        <Notice text={t('venues.error_review_hidden')} />
+      ) : (
+        <QueryStatus query={{ ...query, data: undefined }} feature="venues" />
+      )}
+    </Screen>
+  );
+}
+
+export function ReviewScreen({ venueId }: { venueId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SignInGate
+      icon="star"
+      reason={t('venues.signInToReview')}
+      screen={{ title: t('venues.writeReview'), backTo: sheetOf(venueId) }}
+    >
+      <LoadedReview venueId={venueId} />
+    </SignInGate>
+  );
+}

@@ -1,0 +1,95 @@
+import type { Pin, Venue } from '@pickleball/core/venues/schema';
+import { areaAround, MAX_ZOOM, middleOf } from '@pickleball/core/venues/geo';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
+import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
+import { STREET_ZOOM, type MapCamera } from './useMapCamera';
+import { useRequireSignIn } from '@/hooks/useRequireSignIn';
+import { useVenueSearch } from './useVenueSearch';
+import { LocationNotice } from './LocationNotice';
+import { MapFrame } from './MapFrame';
+import { SearchBar } from './SearchBar';
+import { VenueList } from './VenueList';
+
+/** Past street level, a tap on a cluster goes in this much further. */
+const CLUSTER_ZOOM_STEP = 3;
+
+const keyOf = ({ venue, area }: Pin): string => venue?.id ?? JSON.stringify(area);
+
+interface VenueBrowserProps {
+  camera: MapCamera;
+  selectedId: string | undefined;
+  onSelect(venue: Venue, from: 'map' | 'list'): void;
+  /** Ends the list. */
+  footer?: ReactNode;
+}
+
+/** Search, map and list. The list needs no map, so it serves when tiles do not load. */
+export function VenueBrowser({ camera, selectedId, onSelect, footer }: VenueBrowserProps): ReactElement {
+  const { t } = useTranslation();
+  const requireSignIn = useRequireSignIn();
+  const search = useVenueSearch(camera);
+  const { zoom } = camera.viewport.view;
+
+  const markers = search.pins.map((pin) => ({
+    key: keyOf(pin),
+    ...middleOf(pin.area),
+    label: pin.venue?.name ?? t('venues.cluster', { number: pin.count }),
+    badge: pin.venue ? null : String(pin.count),
+    isSelected: keyOf(pin) === selectedId,
+  }));
+
+  function pressMarker(key: string): void {
+    const pin = search.pins.find((candidate) => keyOf(candidate) === key);
+    Keyboard.dismiss();
+    if (pin?.venue) onSelect(pin.venue, 'map');
+    else if (pin)
+      camera.moveTo(pin.area, Math.min(MAX_ZOOM, Math.max(STREET_ZOOM, zoom + CLUSTER_ZOOM_STEP)));
+  }
+
+  function pressRow(venue: Venue): void {
+    Keyboard.dismiss();
+    camera.moveTo(areaAround(venue), Math.max(zoom, STREET_ZOOM));
+    onSelect(venue, 'list');
+  }
+
+  return (
+    <>
+      <Row style={styles.controls}>
+        <SearchBar onSearch={search.setText} />
+        <Chip
+          icon={search.onlyFavorites ? 'heart' : 'heart-outline'}
+          label={t('venues.favorites')}
+          selected={search.onlyFavorites}
+          onPress={() =>
+            search.onlyFavorites
+              ? search.setOnlyFavorites(false)
+              : requireSignIn(() => search.setOnlyFavorites(true))
+          }
+          testID="favorites-filter"
+        />
+      </Row>
+      <MapFrame camera={camera} markers={markers} onMarkerPress={pressMarker} style={styles.map} />
+      <VenueList
+        search={search}
+        onPress={pressRow}
+        header={<LocationNotice camera={camera} />}
+        footer={footer}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+  },
+  map: { flex: 1.1 },
+});

@@ -1,0 +1,66 @@
+import { areaAround, WORLD, type Area, type Spot } from '@pickleball/core/venues/geo';
+import { useCallback, useEffect, useState } from 'react';
+import type { MapFocus, Viewport } from './leaflet/types';
+import { findUser } from '@/lib/location';
+import { loadLastSearch } from '@/services/lastSearchStorage';
+
+/** Close enough to read the streets around a venue. */
+export const STREET_ZOOM = 15;
+const TOWN_ZOOM = 13;
+
+export const WHOLE_WORLD: Viewport = { view: { ...WORLD, zoom: 0 }, centre: { lat: 0, lng: 0 } };
+
+/** Why the map opens where it does. A stronger reason that is learned later moves it again. */
+const REASONS = ['allVenues', 'lastSearch', 'userLocation', 'asked'] as const;
+type Reason = (typeof REASONS)[number];
+
+export type MapStart = Spot & { zoom: number };
+
+export interface MapCamera {
+  focus: MapFocus | null;
+  viewport: Viewport;
+  setViewport(viewport: Viewport): void;
+  moveTo(area: Area, maxZoom?: number, reason?: Reason): void;
+  userSpot: Spot | null;
+  locating: 'idle' | 'busy' | 'noLocation' | 'atLastSearch';
+  locate(): Promise<void>;
+}
+
+/** Opens at `start`, else at the user if they have allowed that before, else at the last search. */
+export function useMapCamera(start?: MapStart): MapCamera {
+  const [focus, setFocus] = useState<(MapFocus & { reason: Reason }) | null>(
+    start ? { serial: 0, area: areaAround(start), maxZoom: start.zoom, reason: 'asked' } : null,
+  );
+  const [viewport, setViewport] = useState(WHOLE_WORLD);
+  const [userSpot, setUserSpot] = useState<Spot | null>(null);
+  const [locating, setLocating] = useState<MapCamera['locating']>('idle');
+
+  const moveTo = useCallback((area: Area, maxZoom = STREET_ZOOM, reason: Reason = 'asked') => {
+    if (reason === 'asked') setLocating('idle');
+    setFocus((current) =>
+      current && reason !== 'asked' && REASONS.indexOf(reason) <= REASONS.indexOf(current.reason)
+        ? current
+        : { serial: (current?.serial ?? 0) + 1, area, maxZoom, reason },
+    );
+  }, []);
+
+  useEffect(() => {
+    void loadLastSearch().then((area) => area && moveTo(area, STREET_ZOOM, 'lastSearch'));
+    void findUser(false).then((spot) => {
+      setUserSpot(spot);
+      if (spot) moveTo(areaAround(spot), TOWN_ZOOM, 'userLocation');
+    });
+  }, [moveTo]);
+
+  async function locate(): Promise<void> {
+    setLocating('busy');
+    const spot = await findUser(true);
+    setUserSpot(spot);
+    if (spot) return moveTo(areaAround(spot), Math.max(viewport.view.zoom, TOWN_ZOOM));
+    const lastSearch = await loadLastSearch();
+    if (lastSearch) moveTo(lastSearch);
+    setLocating(lastSearch ? 'atLastSearch' : 'noLocation');
+  }
+
+  return { focus, viewport, setViewport, moveTo, userSpot, locating, locate };
+}

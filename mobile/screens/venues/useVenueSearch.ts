@@ -1,0 +1,96 @@
+import { VENUE_LIMITS, type Pin, type Venue } from '@pickleball/core/venues/schema';
+import { areaAround, joinAreas, nearestFirst, type Spot } from '@pickleball/core/venues/geo';
+import { pinsOf } from '@pickleball/core/venues/pins';
+import { matches, parseSearch, searchEntryOf } from '@pickleball/core/venues/search';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState, type ComponentProps } from 'react';
+import type { QueryStatus } from '@/components/network/QueryStatus';
+import { saveLastSearch } from '@/services/lastSearchStorage';
+import { useFavoritesQuery, usePinsQuery, useVenueListQuery } from '@/slices/venuesApi';
+import { useAccount } from '@/hooks/useAccount';
+import { STREET_ZOOM, WHOLE_WORLD, type MapCamera } from './useMapCamera';
+
+const NO_VENUES: Venue[] = [];
+
+export interface VenueSearch {
+  text: string;
+  setText(typed: string): void;
+  onlyFavorites: boolean;
+  setOnlyFavorites(only: boolean): void;
+  favorites: Venue[];
+  /** Undefined until the first answer. */
+  venues: Venue[] | undefined;
+  hasMore: boolean;
+  pins: Pin[];
+  query: ComponentProps<typeof QueryStatus>['query'];
+}
+
+/** What the list and the pins show, and the camera's moves that follow from it. */
+export function useVenueSearch({ viewport, moveTo }: MapCamera): VenueSearch {
+  const { isSignedIn } = useAccount();
+  // A search keeps the centre it started from, or moving to its results would search again.
+  const [search, setSearch] = useState<Spot & { q: string }>();
+  const [wantsFavorites, setOnlyFavorites] = useState(false);
+  const text = search?.q ?? '';
+  const onlyFavorites = wantsFavorites && isSignedIn;
+  const isFiltered = onlyFavorites || text !== '';
+
+  // Coming back to the screen asks again, so that a venue approved meanwhile shows.
+  const isHidden = !useIsFocused();
+  const freshUnless = (skip: boolean): object => ({
+    skip: skip || isHidden,
+    refetchOnMountOrArgChange: true,
+  });
+  const favoritesQuery = useFavoritesQuery(undefined, freshUnless(!isSignedIn));
+  const listQuery = useVenueListQuery(search ?? { q: '', ...viewport.centre }, freshUnless(onlyFavorites));
+  const pinsQuery = usePinsQuery(viewport.view, freshUnless(isFiltered));
+
+  const favorites = (isSignedIn && favoritesQuery.data) || NO_VENUES;
+  const matchingFavorites = useMemo(() => {
+    const parsed = parseSearch(text);
+    return favorites.filter((venue) => matches(searchEntryOf(venue), parsed));
+  }, [favorites, text]);
+  const found = onlyFavorites ? favoritesQuery.data && matchingFavorites : listQuery.currentData?.venues;
+
+  const shownFilter = useRef('');
+  useEffect(() => {
+    const filter = isFiltered ? `${onlyFavorites} ${text}` : '';
+    if (!found || filter === shownFilter.current) return;
+    shownFilter.current = filter;
+    if (!isFiltered || found.length === 0) return;
+    const area = found.map((venue) => areaAround(venue)).reduce(joinAreas);
+    moveTo(area);
+    if (text !== '') saveLastSearch(area);
+  }, [found, isFiltered, onlyFavorites, text, moveTo]);
+
+  const worldPins = usePinsQuery(WHOLE_WORLD.view).data;
+  useEffect(() => {
+    if (worldPins?.length)
+      moveTo(worldPins.map((pin) => pin.area).reduce(joinAreas), STREET_ZOOM, 'allVenues');
+  }, [worldPins, moveTo]);
+
+  // An older answer may stand in while the next loads or the map moves, but not for a search that failed.
+  const list = listQuery.isError && text !== '' ? listQuery.currentData : listQuery.data;
+  const venues = onlyFavorites ? found && nearestFirst(found, viewport.centre) : list?.venues;
+  return {
+    text,
+    setText(typed) {
+      const q = [...typed.trim()].slice(0, VENUE_LIMITS.searchLength).join('');
+      setSearch((current) => (q === '' ? undefined : { ...(current ?? viewport.centre), q }));
+    },
+    onlyFavorites,
+    setOnlyFavorites,
+    favorites,
+    venues,
+    hasMore: !onlyFavorites && Boolean(list?.hasMore),
+    pins: isFiltered ? pinsOf(venues ?? [], viewport.view.zoom) : (pinsQuery.data ?? []),
+    query: onlyFavorites
+      ? favoritesQuery
+      : {
+          data: list,
+          isFetching: listQuery.isFetching,
+          error: listQuery.error ?? (isFiltered ? undefined : pinsQuery.error),
+          refetch: () => [listQuery.refetch(), !isFiltered && pinsQuery.refetch()],
+        },
+  };
+}

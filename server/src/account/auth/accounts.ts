@@ -1,0 +1,37 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Provider } from '@pickleball/core/account/schema';
+import type { Language } from '@pickleball/core/common/language';
+import { LIMITS } from '@pickleball/core/common/limits';
+import { cleanLine } from '@pickleball/core/common/text';
+import { onlyRow, type Database } from '../../db/database';
+import type { App } from '../../http/types';
+import { users, type Member } from '../tables';
+import { revokeAppleGrants } from './appleGrants';
+import { identities } from './tables';
+
+type Identity = { provider: Provider; subject: string; name: string; locale: Language };
+
+export function findOrCreateMember(
+  db: Database,
+  { provider, subject, name, locale }: Identity,
+): Promise<Member> {
+  return db.transaction(async (tx) => {
+    // Two first sign-ins at once must make one account.
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${`${provider}:${subject}`}))`);
+    const [known] = await tx
+      .select({ member: users })
+      .from(identities)
+      .innerJoin(users, eq(users.id, identities.userId))
+      .where(and(eq(identities.provider, provider), eq(identities.subject, subject)));
+    if (known) return known.member;
+    const displayName = [...cleanLine(name)].slice(0, LIMITS.nameLength).join('').trim() || 'Player';
+    const member = onlyRow(await tx.insert(users).values({ displayName, locale }).returning());
+    await tx.insert(identities).values({ provider, subject, userId: member.id });
+    return member;
+  });
+}
+
+/** `DELETE /api/me` calls this while the member's rows still exist, so a provider's grant is revoked here. */
+export function revokeSignIns(app: App, userId: string): Promise<void> {
+  return revokeAppleGrants(app, userId);
+}
