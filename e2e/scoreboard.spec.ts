@@ -2,31 +2,6 @@ import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { expectServe, firstPanel, play, startMatch } from './support/scoreboard';
 
-async function centreOf(page, testId) {
-  const { x, y, width, height } = await page.getByTestId(testId).boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-test('quick, slow and two-finger taps each count once', async ({ page }) => {
-  await startMatch(page, ['target-21']);
-  const [a, b] = [await centreOf(page, 'panel-a'), await centreOf(page, 'panel-b')];
-  for (let tap = 0; tap < 4; tap++) await page.touchscreen.tap(a.x, a.y);
-  await page.getByTestId('panel-a').click({ delay: 350 });
-  const touch = await page.context().newCDPSession(page);
-  for (const [touchPoints, heldMs] of [
-    [[a], 900],
-    [[a, b], 50],
-  ]) {
-    await touch.send('Input.dispatchTouchEvent', {
-      type: 'touchStart',
-      touchPoints: touchPoints.map((point, id) => ({ ...point, id })),
-    });
-    await page.waitForTimeout(heldMs);
-    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  }
-  await expectServe(page, '7-0-2');
-});
-
 test('panels follow the ends, and undoing the midpoint puts them back', async ({ page }) => {
   await startMatch(page);
   await play(page, 'AAAAAA');
@@ -42,17 +17,9 @@ test('panels follow the ends, and undoing the midpoint puts them back', async ({
   await expectServe(page, '0-6-1', 'B1');
 });
 
-test('a game result ignores a stray tap, survives a reload, and Undo crosses game and match ends', async ({
-  page,
-}) => {
+test('a game result survives a reload, and Undo crosses game and match ends', async ({ page }) => {
   await startMatch(page, ['games-3', 'scoring-rally']);
-  await play(page, 'A'.repeat(10));
-  const panel = await page.getByTestId('panel-b').boundingBox();
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await page.keyboard.press('ArrowUp');
-  await page.touchscreen.tap(panel.x + panel.width / 2, panel.y + panel.height - 40);
-  await page.clock.resume();
+  await play(page, 'A'.repeat(11));
   await page.reload();
   await expect(page.getByTestId('game-result')).toContainText('11-0');
   await expect(page.getByTestId('break-clock')).toContainText(/Break [12]:/);

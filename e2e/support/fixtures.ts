@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { startServer } from './server';
+import { clickDeliberately } from './taps';
 
 export const test = base.extend({
   server: [
@@ -9,6 +10,13 @@ export const test = base.extend({
       await server.stop();
     },
     { scope: 'worker', timeout: 120_000 },
+  ],
+  deliberateClicks: [
+    async ({ browser }, use) => {
+      await clickDeliberately(browser);
+      await use();
+    },
+    { scope: 'worker', auto: true },
   ],
   baseURL: ({ server }, use) => use(server.url),
   page: async ({ page }, use) => {

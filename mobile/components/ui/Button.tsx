@@ -4,6 +4,7 @@ import { MIN_TOUCH, RADIUS, SPACE, type Theme, type Tint } from '@/constants/the
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import type { TapRules } from './strayTaps';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -15,7 +16,7 @@ const VARIANTS = {
   danger: (theme) => theme.tints.error,
 } satisfies Record<string, (theme: Theme) => Tint>;
 
-export interface ButtonProps {
+export interface ButtonProps extends TapRules {
   label: string;
   onPress(): void;
   variant?: keyof typeof VARIANTS;

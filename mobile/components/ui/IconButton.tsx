@@ -2,9 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
+import type { TapRules } from './strayTaps';
 import { Touchable } from './Touchable';
 
-interface IconButtonProps {
+interface IconButtonProps extends TapRules {
   icon: IconName;
   label: string;
   onPress(): void;

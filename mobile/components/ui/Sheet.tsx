@@ -3,20 +3,34 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   BottomSheetTextInput,
+  useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useRef, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { TextInputContext } from './TextInputContext';
 import { ThemeContext } from './ThemeContext';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { SheetTitle, type SheetProps } from './SheetTitle';
+import { Touchable } from './Touchable';
 
+/** The library's own tap would close a sheet that a double tap had just opened. */
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  const { close } = useBottomSheet();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+      accessible={false}
+    >
+      <Touchable aria-hidden onPress={() => close()} style={StyleSheet.absoluteFill} />
+    </BottomSheetBackdrop>
+  );
 }
 
 /** Its children are drawn at the app's root, so it carries their screen's theme and navigation over to them. */

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { SheetTitle, type SheetProps } from './SheetTitle';
+import { Touchable } from './Touchable';
 
 /** A modal dialog, which gives a keyboard its focus trap and Escape, and keeps Reanimated out of start-up. */
 export function Sheet({ children, testID, ...title }: SheetProps): ReactElement {
@@ -23,7 +24,7 @@ export function Sheet({ children, testID, ...title }: SheetProps): ReactElement 
             {children}
           </ScrollView>
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={title.onClose} style={StyleSheet.absoluteFill} />
+        <Touchable aria-hidden tabIndex={-1} onPress={title.onClose} style={StyleSheet.absoluteFill} />
       </View>
     </Modal>
   );

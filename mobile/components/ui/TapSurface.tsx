@@ -1,26 +1,67 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useTapCounts, type TapRules } from './strayTaps';
 
-export interface TapSurfaceProps {
+export interface TapSurfaceProps extends TapRules {
   label: string;
-  onTap(): void;
+  onPress(): void;
   /** Styles that mean the same to React Native and to CSS. */
   frame: { backgroundColor: string; borderRadius: number; borderColor?: string; borderWidth?: number };
   children: ReactNode;
   testID?: string;
 }
 
-/** Counts every completed tap once, however quick or slow, and two fingers as one. */
-export function TapSurface({ label, onTap, frame, ...props }: TapSurfaceProps): ReactElement {
+const LONGEST_PRESS_MS = 60_000;
+
+/**
+ * Counts every completed tap once, however quick or slow, whatever other fingers are doing.
+ * A Pressable cannot: React Native gives all fingers to the view that the first one touched.
+ */
+export function TapSurface({ label, onPress, frame, action, once, ...props }: TapSurfaceProps): ReactElement {
+  const counts = useTapCounts(props.testID, { action, once });
+  const [isPressed, setPressed] = useState(false);
+  const landedAt = useRef(0);
+  const tap = useTap({
+    onLand() {
+      landedAt.current = performance.now();
+      setPressed(true);
+    },
+    onLift(x, y) {
+      if (counts({ x, y, landedAt: landedAt.current, liftedAt: performance.now() })) onPress();
+    },
+    onOver: () => setPressed(false),
+    testID: props.testID,
+  });
   return (
-    <Pressable
-      {...props}
-      role="button"
-      aria-label={label}
-      onPress={onTap}
-      style={({ pressed }) => [styles.surface, frame, pressed && styles.pressed]}
-    />
+    <GestureDetector gesture={tap}>
+      <View
+        {...props}
+        accessible
+        collapsable={false}
+        role="button"
+        aria-label={label}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={() => onPress()}
+        style={[styles.surface, frame, isPressed && styles.pressed]}
+      />
+    </GestureDetector>
   );
+}
+
+function useTap(finger: {
+  onLand(): void;
+  onLift(x: number, y: number): void;
+  onOver(): void;
+  testID?: string;
+}): ReturnType<typeof Gesture.Tap> {
+  return Gesture.Tap()
+    .runOnJS(true)
+    .maxDuration(LONGEST_PRESS_MS)
+    .withTestId(`${finger.testID}-tap`)
+    .onBegin(finger.onLand)
+    .onEnd(({ absoluteX, absoluteY }, succeeded) => succeeded && finger.onLift(absoluteX, absoluteY))
+    .onFinalize(finger.onOver);
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
-import { useLayoutEffect, useRef, type CSSProperties, type ReactElement } from 'react';
-import { listenForTaps } from './listenForTaps';
+import { useRef, type CSSProperties, type PointerEvent, type ReactElement } from 'react';
+import { covers, useTapCounts } from './strayTaps';
 import type { TapSurfaceProps } from './TapSurface';
 
 const SURFACE: CSSProperties = {
@@ -25,19 +25,49 @@ const SURFACE: CSSProperties = {
   WebkitTapHighlightColor: 'transparent',
 };
 
-export function TapSurface({ label, onTap, frame, children, testID }: TapSurfaceProps): ReactElement {
-  const button = useRef<HTMLButtonElement>(null);
-  const latestOnTap = useRef(onTap);
-  useLayoutEffect(() => void (latestOnTap.current = onTap));
-  // Listening starts once, so that a redraw between press and release loses no tap.
-  useLayoutEffect(() => listenForTaps(button.current!, () => latestOnTap.current()), []);
+/** Follows each pointer itself, since browsers send no click for a long press or while another finger is down. */
+export function TapSurface({
+  label,
+  onPress,
+  frame,
+  children,
+  testID,
+  ...rules
+}: TapSurfaceProps): ReactElement {
+  const counts = useTapCounts(testID, rules);
+  const presses = useRef(new Map<number, { landedAt: number; box: DOMRect }>());
+
+  function land({ button, pointerId, timeStamp, currentTarget }: PointerEvent<HTMLElement>): void {
+    if (button !== 0) return;
+    // Measured before the dimming, which would make the browser work out styles first.
+    presses.current.set(pointerId, { landedAt: timeStamp, box: currentTarget.getBoundingClientRect() });
+    currentTarget.style.setProperty('opacity', '0.8');
+  }
+
+  function lift(event: PointerEvent<HTMLElement>): void {
+    const press = presses.current.get(event.pointerId);
+    if (!press) return;
+    presses.current.delete(event.pointerId);
+    event.currentTarget.style.removeProperty('opacity');
+    const tap = { x: event.clientX, y: event.clientY, landedAt: press.landedAt, liftedAt: event.timeStamp };
+    if (event.type === 'pointerup' && covers(press.box, tap) && counts(tap, () => press.box)) onPress();
+  }
+
   return (
     <button
-      ref={button}
       type="button"
       aria-description={label}
       data-testid={testID}
       style={{ ...SURFACE, ...frame }}
+      onPointerDown={land}
+      onPointerUp={lift}
+      onPointerCancel={lift}
+      onPointerLeave={lift}
+      // Stops the mouse events that a browser makes up after a touch.
+      onTouchEnd={(event) => event.cancelable && event.preventDefault()}
+      // A click with no pointer behind it comes from a keyboard or a screen reader.
+      onClick={(event) => event.detail === 0 && onPress()}
+      onContextMenu={(event) => event.preventDefault()}
     >
       {children}
     </button>

@@ -30,7 +30,7 @@ export function TeamTile({
   return (
     <TapSurface
       label={panelLabel(match, state, team)}
-      onTap={onPress}
+      onPress={onPress}
       frame={{ backgroundColor: color, borderRadius: RADIUS.control }}
       testID={`panel-${letter}`}
     >

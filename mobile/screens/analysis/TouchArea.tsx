@@ -2,6 +2,7 @@ import type { Touch } from '@pickleball/core/analysis/taps';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useTapCounts } from '@/components/ui/strayTaps';
 
 export interface TouchAreaProps {
   onTouch(touch: Touch): void;
@@ -11,12 +12,15 @@ const LONGEST_PRESS_MS = 2000;
 
 /** Covers its parent and reports every tap. Pairing taps is left to the caller, so the first never waits for a second. */
 export function TouchArea({ onTouch }: TouchAreaProps): ReactElement {
+  const counts = useTapCounts('court');
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDuration(LONGEST_PRESS_MS)
     .withTestId('court-tap')
-    .onEnd(({ x, y }, succeeded) => {
-      if (succeeded) onTouch({ x, y, time: performance.now() });
+    .onEnd(({ x, y, absoluteX, absoluteY }, succeeded) => {
+      const time = performance.now();
+      if (succeeded && counts({ x: absoluteX, y: absoluteY, landedAt: time, liftedAt: time }))
+        onTouch({ x, y, time });
     });
   return (
     <GestureDetector gesture={tap}>

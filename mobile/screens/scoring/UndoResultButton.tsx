@@ -24,6 +24,7 @@ export function UndoResultButton({
       large
       style={style}
       testID="undo"
+      action="undo"
     />
   );
 }

@@ -4,21 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { grow } from '@/components/ui/Row';
-import { useStrayTapPause } from '@/hooks/useStrayTapPause';
 import type { Board } from './useBoard';
 
-/** Pauses after "Next round", since a double tap would count a round that nobody played. */
 export function RoundButtons({ board }: { board: Board }): ReactElement {
   const { t } = useTranslation();
-  const [pressedAt, setPressedAt] = useState<number>();
   const [isAsking, setAsking] = useState(false);
-  const isPaused = useStrayTapPause(pressedAt);
   const current = board.session.rounds.length;
-
-  function start(): void {
-    setPressedAt(Date.now());
-    board.change(startNextRound);
-  }
 
   function takeBack(): void {
     setAsking(false);
@@ -33,15 +24,15 @@ export function RoundButtons({ board }: { board: Board }): ReactElement {
           label={t('scoring.undo')}
           icon="arrow-undo"
           onPress={() => setAsking(true)}
-          disabled={isPaused}
           testID="take-back-round"
         />
       )}
       <Button
         label={t('sessions.nextRound')}
         icon="play-forward"
-        onPress={start}
-        disabled={isPaused || board.next.courts.length === 0}
+        onPress={() => board.change(startNextRound)}
+        once
+        disabled={board.next.courts.length === 0}
         large
         style={grow}
         testID="next-round"

@@ -6,7 +6,6 @@ import type { MatchState } from '@pickleball/core/scoring/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { StrayTapGuard } from '../StrayTapGuard';
 import { UndoResultButton } from '../UndoResultButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -38,47 +37,43 @@ export function GameResult({
   const endedAt = match.log[lastDecisionIndex(match.log)]?.at ?? match.updatedAt;
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: theme.page }]} testID="game-result">
-      <StrayTapGuard since={endedAt}>
-        <ScrollView contentContainerStyle={styles.result} tabIndex={0}>
-          <AppText variant="title" role="heading" centered numberOfLines={2}>
-            {t('scoring.gameWonBy', { number, names: teamNames(match, leaderOf(game)) })}
-          </AppText>
-          <Numerals
-            text={`${Math.max(game.a, game.b)}-${Math.min(game.a, game.b)}`}
-            width={Math.min(window.width - 32, CONTENT_WIDTH)}
-            height={window.height * 0.24}
-            reserveDigits={4}
-            color={theme.text}
-          />
-          <AppText centered>
-            {t('scoring.changeEnds', { name: playerName(match, state.serverPlayer) })}
-          </AppText>
-          <Countdown
-            label={t('scoring.break')}
-            endsAt={endedAt + BREAK_SECONDS * 1000}
-            size={20}
-            testID="break-clock"
-          />
-        </ScrollView>
-        <Row wrap style={styles.actions}>
-          <UndoResultButton matchId={match.id} style={styles.action} />
-          <Button
-            variant="outline"
-            label={t('scoring.lineup')}
-            onPress={onChooseServers}
-            large
-            style={styles.action}
-            testID="choose-servers"
-          />
-          <Button
-            label={t('scoring.nextGame')}
-            onPress={() => dispatch(appendEvent(match.id, { kind: 'nextGame' }))}
-            large
-            style={[grow, styles.next]}
-            testID="next-game"
-          />
-        </Row>
-      </StrayTapGuard>
+      <ScrollView contentContainerStyle={styles.result} tabIndex={0}>
+        <AppText variant="title" role="heading" centered numberOfLines={2}>
+          {t('scoring.gameWonBy', { number, names: teamNames(match, leaderOf(game)) })}
+        </AppText>
+        <Numerals
+          text={`${Math.max(game.a, game.b)}-${Math.min(game.a, game.b)}`}
+          width={Math.min(window.width - 32, CONTENT_WIDTH)}
+          height={window.height * 0.24}
+          reserveDigits={4}
+          color={theme.text}
+        />
+        <AppText centered>{t('scoring.changeEnds', { name: playerName(match, state.serverPlayer) })}</AppText>
+        <Countdown
+          label={t('scoring.break')}
+          endsAt={endedAt + BREAK_SECONDS * 1000}
+          size={20}
+          testID="break-clock"
+        />
+      </ScrollView>
+      <Row wrap style={styles.actions}>
+        <UndoResultButton matchId={match.id} style={styles.action} />
+        <Button
+          variant="outline"
+          label={t('scoring.lineup')}
+          onPress={onChooseServers}
+          large
+          style={styles.action}
+          testID="choose-servers"
+        />
+        <Button
+          label={t('scoring.nextGame')}
+          onPress={() => dispatch(appendEvent(match.id, { kind: 'nextGame' }))}
+          large
+          style={[grow, styles.next]}
+          testID="next-game"
+        />
+      </Row>
     </View>
   );
 }

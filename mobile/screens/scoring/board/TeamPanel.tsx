@@ -24,7 +24,7 @@ export function TeamPanel({ team, layout, onRallyWon }: TeamPanelProps): ReactEl
     <TapSurface
       testID={`panel-${teamId(team)}`}
       label={panelLabel(match, state, team)}
-      onTap={() => onRallyWon(team)}
+      onPress={() => onRallyWon(team)}
       frame={{
         borderWidth: PANEL_BORDER,
         borderRadius: RADIUS.control,

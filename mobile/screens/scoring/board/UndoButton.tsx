@@ -21,6 +21,7 @@ export const UndoButton = memo(function UndoButton({
   return (
     <Touchable
       testID="undo"
+      action="undo"
       onPress={onPress}
       disabled={disabled}
       style={[

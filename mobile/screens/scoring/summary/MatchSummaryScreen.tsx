@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScoreTable } from '../ScoreTable';
-import { StrayTapGuard } from '../StrayTapGuard';
 import { UndoResultButton } from '../UndoResultButton';
 import { MatchReport } from './MatchReport';
 import { AppText } from '@/components/ui/AppText';
@@ -46,31 +45,29 @@ export function MatchSummaryScreen({ match, state }: { match: Match; state: Matc
     </>
   );
   return (
-    <StrayTapGuard since={match.log.at(-1)?.at}>
-      <Screen title={t('scoring.summaryTitle')} footer={footer} testID="match-summary">
-        <Card>
-          <Row wrap>
-            {state.winner === null ? (
-              <Badge label={t('scoring.abandoned')} />
-            ) : (
-              <Badge tone="success" icon="trophy" label={t('scoring.winner')} />
-            )}
-            {state.winner !== null && (
-              <AppText variant="title" userText style={grow} testID="winner">
-                {teamNames(match, state.winner)}
-              </AppText>
-            )}
-          </Row>
-          <ScoreTable match={match} games={state.games} winner={state.winner} large />
-          {state.ending === 'retired' && state.winner !== null && (
-            <AppText>{t('scoring.retires', { names: teamNames(match, other(state.winner)) })}</AppText>
+    <Screen title={t('scoring.summaryTitle')} footer={footer} testID="match-summary">
+      <Card>
+        <Row wrap>
+          {state.winner === null ? (
+            <Badge label={t('scoring.abandoned')} />
+          ) : (
+            <Badge tone="success" icon="trophy" label={t('scoring.winner')} />
           )}
-          <AppText variant="caption" muted>
-            {formatText(setup)}
-          </AppText>
-        </Card>
-        <MatchReport match={match} state={state} />
-      </Screen>
-    </StrayTapGuard>
+          {state.winner !== null && (
+            <AppText variant="title" userText style={grow} testID="winner">
+              {teamNames(match, state.winner)}
+            </AppText>
+          )}
+        </Row>
+        <ScoreTable match={match} games={state.games} winner={state.winner} large />
+        {state.ending === 'retired' && state.winner !== null && (
+          <AppText>{t('scoring.retires', { names: teamNames(match, other(state.winner)) })}</AppText>
+        )}
+        <AppText variant="caption" muted>
+          {formatText(setup)}
+        </AppText>
+      </Card>
+      <MatchReport match={match} state={state} />
+    </Screen>
   );
 }
