@@ -45,4 +45,5 @@ export const assistant = {
   leaveTitle: 'Leave this match?',
   leaveDetail: 'You will need a new code to join again.',
   leaveUnsent: 'Some taps have not reached the recorder yet, and will be lost.',
+  unsent: 'Taps waiting to be sent: {{total}}',
 } as const;

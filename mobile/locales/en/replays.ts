@@ -41,4 +41,8 @@ export const replays = {
   more: 'Show more',
   refresh: 'Refresh',
   like: 'Like. Likes: {{likes}}',
+  previous: 'Previous rally',
+  next: 'Next rally',
+  outOfDate: 'The public replay is out of date. It shows this match as it was at {{score}}.',
+  publishedReplay: 'Published replay',
 } as const;

@@ -22,4 +22,16 @@ export const analysis: Strings<'analysis'> = {
   ended_kitchenFault: 'Reli terakhir: fault kitchen',
   shotLimit: 'Satu reli memuat paling banyak {{limit}} pukulan. Reli tetap bisa diakhiri.',
   sizeLimit: 'Pertandingan ini mendekati batas {{megabytes}} MB. Reli dihitung tanpa pukulannya.',
+  undoEnding: 'Batalkan akhir',
+  clearRally: 'Hapus reli',
+  whoWon: 'Siapa yang memenangi reli?',
+  question_winner: 'Pukulan terakhir mungkin belum tercatat.',
+  question_repeat: 'Kedua ponsel mungkin mengakhiri reli yang sama.',
+  alreadyCounted: 'Sudah dihitung',
+  playOn: 'Belum selesai',
+  disputeWinner: 'Menurut ketukan yang terlambat, {{names}} memenangi reli pada {{call}}.',
+  disputeMissed:
+    'Menurut ketukan yang terlambat, ada {{total}} reli pada {{call}}, tetapi hanya satu yang dihitung. Pemenang: {{names}}.',
+  mend: 'Perbaiki skor',
+  keep: 'Biarkan skor',
 };

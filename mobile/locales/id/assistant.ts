@@ -47,4 +47,5 @@ export const assistant: Strings<'assistant'> = {
   leaveTitle: 'Keluar dari pertandingan ini?',
   leaveDetail: 'Perlu kode baru untuk bergabung lagi.',
   leaveUnsent: 'Beberapa ketukan belum sampai ke pencatat dan akan hilang.',
+  unsent: 'Ketukan menunggu dikirim: {{total}}',
 };

@@ -43,4 +43,8 @@ export const replays: Strings<'replays'> = {
   more: 'Tampilkan lagi',
   refresh: 'Muat ulang',
   like: 'Suka. Jumlah suka: {{likes}}',
+  previous: 'Reli sebelumnya',
+  next: 'Reli berikutnya',
+  outOfDate: 'Tayangan ulang publik sudah usang. Isinya pertandingan ini saat skor {{score}}.',
+  publishedReplay: 'Tayangan ulang terbit',
 };

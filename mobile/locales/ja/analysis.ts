@@ -22,4 +22,16 @@ export const analysis: Strings<'analysis'> = {
   ended_kitchenFault: '前のラリー：キッチンフォルト',
   shotLimit: '1ラリーに記録できるのは{{limit}}ショットまでです。ラリーの終了はできます。',
   sizeLimit: 'この試合は上限の{{megabytes}} MBに近いため、ショットは保存せず得点のみ記録します。',
+  undoEnding: '終了を取消',
+  clearRally: 'ラリーを消去',
+  whoWon: 'ラリーを取ったのは？',
+  question_winner: '最後のショットが抜けている可能性があります。',
+  question_repeat: '2台で同じラリーを終了した可能性があります。',
+  alreadyCounted: '記録済み',
+  playOn: 'まだ続いている',
+  disputeWinner: '遅れて届いたタップでは、{{call}}のラリーは{{names}}が取っています。',
+  disputeMissed:
+    '遅れて届いたタップでは、{{call}}からのラリーは1回ではなく{{total}}回です。勝者: {{names}}。',
+  mend: 'スコアを直す',
+  keep: 'このままにする',
 };

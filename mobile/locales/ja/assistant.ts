@@ -47,4 +47,5 @@ export const assistant: Strings<'assistant'> = {
   leaveTitle: 'この試合から退出しますか？',
   leaveDetail: 'もう一度参加するには新しいコードが必要です。',
   leaveUnsent: '記録者に届いていないタップは失われます。',
+  unsent: '送信待ちのタップ: {{total}}',
 };

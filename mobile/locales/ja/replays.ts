@@ -42,4 +42,8 @@ export const replays: Strings<'replays'> = {
   more: 'さらに表示',
   refresh: '再読み込み',
   like: 'いいね（{{likes}}件）',
+  previous: '前のラリー',
+  next: '次のラリー',
+  outOfDate: '公開中のリプレイは古い内容です。{{score}}の時点の試合が表示されます。',
+  publishedReplay: '公開中のリプレイ',
 };

@@ -22,4 +22,16 @@ export const analysis: Strings<'analysis'> = {
   ended_kitchenFault: '직전 랠리: 키친 폴트',
   shotLimit: '한 랠리에는 최대 {{limit}}샷까지 기록됩니다. 랠리 종료는 가능합니다.',
   sizeLimit: '이 경기는 {{megabytes}} MB 한도에 가까워 샷 없이 점수만 기록합니다.',
+  undoEnding: '종료 취소',
+  clearRally: '랠리 지우기',
+  whoWon: '누가 랠리를 이겼나요?',
+  question_winner: '마지막 샷이 빠졌을 수 있습니다.',
+  question_repeat: '두 휴대폰이 같은 랠리를 끝냈을 수 있습니다.',
+  alreadyCounted: '이미 기록됨',
+  playOn: '아직 안 끝남',
+  disputeWinner: '늦게 도착한 탭에 따르면 {{call}} 랠리의 승자는 {{names}}입니다.',
+  disputeMissed:
+    '늦게 도착한 탭에 따르면 {{call}}에서 랠리가 한 번이 아니라 {{total}}번 있었습니다. 승자: {{names}}.',
+  mend: '점수 고치기',
+  keep: '점수 유지',
 };

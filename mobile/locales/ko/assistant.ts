@@ -47,4 +47,5 @@ export const assistant: Strings<'assistant'> = {
   leaveTitle: '이 경기에서 나갈까요?',
   leaveDetail: '다시 참여하려면 새 코드가 필요합니다.',
   leaveUnsent: '아직 기록자에게 전달되지 않은 탭은 사라집니다.',
+  unsent: '전송 대기 중인 탭: {{total}}',
 };

@@ -42,4 +42,8 @@ export const replays: Strings<'replays'> = {
   more: '더 보기',
   refresh: '새로고침',
   like: '좋아요, {{likes}}개',
+  previous: '이전 랠리',
+  next: '다음 랠리',
+  outOfDate: '공개된 리플레이가 최신이 아닙니다. {{score}} 당시의 경기가 표시됩니다.',
+  publishedReplay: '공개된 리플레이',
 };

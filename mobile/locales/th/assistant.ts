@@ -45,4 +45,5 @@ export const assistant: Strings<'assistant'> = {
   leaveTitle: 'ออกจากแมตช์นี้ไหม',
   leaveDetail: 'ต้องใช้รหัสใหม่เพื่อเข้าร่วมอีกครั้ง',
   leaveUnsent: 'การแตะบางส่วนยังไม่ถึงผู้บันทึกและจะหายไป',
+  unsent: 'การแตะที่รอส่ง: {{total}}',
 };

@@ -41,4 +41,8 @@ export const replays: Strings<'replays'> = {
   more: 'แสดงเพิ่มเติม',
   refresh: 'รีเฟรช',
   like: 'ถูกใจ ({{likes}} ครั้ง)',
+  previous: 'แรลลี่ก่อนหน้า',
+  next: 'แรลลี่ถัดไป',
+  outOfDate: 'รีเพลย์สาธารณะไม่เป็นปัจจุบัน ยังแสดงแมตช์นี้ตอนที่คะแนนเป็น {{score}}',
+  publishedReplay: 'รีเพลย์ที่เผยแพร่แล้ว',
 };

@@ -45,4 +45,5 @@ export const assistant: Strings<'assistant'> = {
   leaveTitle: '退出本场比赛？',
   leaveDetail: '再次加入需要新的邀请码。',
   leaveUnsent: '部分点按尚未送达记录员，将会丢失。',
+  unsent: '等待发送的点按：{{total}}',
 };

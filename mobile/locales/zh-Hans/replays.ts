@@ -41,4 +41,8 @@ export const replays: Strings<'replays'> = {
   more: '显示更多',
   refresh: '刷新',
   like: '点赞，已有 {{likes}} 个赞',
+  previous: '上一回合',
+  next: '下一回合',
+  outOfDate: '公开的回放已过时，显示的是比分为 {{score}} 时的比赛。',
+  publishedReplay: '已发布的回放',
 };

@@ -45,4 +45,5 @@ export const assistant: Strings<'assistant'> = {
   leaveTitle: '離開本場比賽？',
   leaveDetail: '再次加入需要新的邀請碼。',
   leaveUnsent: '部分點按尚未送達記錄員，將會遺失。',
+  unsent: '等待傳送的點按：{{total}}',
 };

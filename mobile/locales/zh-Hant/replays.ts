@@ -41,4 +41,8 @@ export const replays: Strings<'replays'> = {
   more: '顯示更多',
   refresh: '重新整理',
   like: '按讚，已有 {{likes}} 個讚',
+  previous: '上一回合',
+  next: '下一回合',
+  outOfDate: '公開的重播已過時，顯示的是比分為 {{score}} 時的比賽。',
+  publishedReplay: '已發布的重播',
 };
