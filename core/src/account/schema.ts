@@ -22,7 +22,13 @@ export const userSchema = publicUserSchema.extend({
 export type User = z.infer<typeof userSchema>;
 
 export const profileChangeSchema = z
-  .object({ displayName: nameSchema, locale: z.enum(LANGUAGES), avatarKey: mediaKeySchema.nullable() })
+  .object({
+    displayName: nameSchema,
+    locale: z.enum(LANGUAGES),
+    avatarKey: mediaKeySchema.nullable(),
+    /** The profile that the edit began from. A name or photo that has changed since is not overwritten. */
+    seen: publicUserSchema.omit({ id: true }),
+  })
   .partial();
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 

@@ -14,7 +14,9 @@ export const inviteTokenSchema = z.object({
     ),
 });
 
-export type InviteLink = { url: string; expiresAt: number };
+/** An invite as its sender lists it. The id cannot be turned back into the link. */
+export type OpenInvite = { id: string; createdAt: number; expiresAt: number };
+export type InviteLink = OpenInvite & { url: string };
 export type InviteStatus = 'open' | 'used' | 'expired';
 
 export const partnerSchema = publicUserSchema.extend({ since: timestampSchema });

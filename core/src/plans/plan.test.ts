@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { calendarEventOf, googleCalendarUrl } from './calendarEvent';
-import { attendingRoster, splitByTime } from './plan';
+import { attendingRoster, newerCopy, splitByTime } from './plan';
 
 test('the roster is those attending, with namesakes as two players', () => {
   const people = ['invited', 'attending', 'maybe', 'attending', 'declined'].map((status, id) => ({
@@ -20,6 +20,15 @@ test('a plan under way is still upcoming', () => {
     upcoming: [underWay, next],
     past: [ended, first],
   });
+});
+
+test('a copy that was overtaken on its way does not replace the one held', () => {
+  const older = { revision: 1, answerRevision: 1, cancelled: false };
+  for (const change of [{ revision: 2 }, { answerRevision: 2 }, { cancelled: true }]) {
+    const newer = { ...older, ...change };
+    expect([newerCopy(newer, older), newerCopy(older, newer)]).toEqual([newer, newer]);
+  }
+  expect(newerCopy({ ...older }, older)).toBe(older);
 });
 
 test('the Google Calendar link holds UTC times and keeps text as text', () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { publicUserSchema } from '../account/schema';
-import { idSchema, lineSchema, linesSchema, timestampSchema } from '../common/schema';
+import { idSchema, intBetween, lineSchema, linesSchema, timestampSchema } from '../common/schema';
 import { LIMITS } from '../common/limits';
 import { VENUE_LIMITS } from '../venues/schema';
 
@@ -17,7 +17,17 @@ export const PLAN_LIMITS = {
 
 export const ANSWERS = ['attending', 'maybe', 'declined'] as const;
 export type Answer = (typeof ANSWERS)[number];
-export const answerSchema = z.object({ status: z.enum(ANSWERS) });
+
+const revisionSchema = intBetween(0, 1_000_000_000);
+
+export const answerSchema = z.object({
+  status: z.enum(ANSWERS),
+  /** The plan's `revision` on the screen that was tapped. The answer is refused if the plan has moved since. */
+  seenRevision: revisionSchema.optional(),
+  /** Above every `answerRevision` seen or sent, so that an answer which arrives late cannot undo a later one. */
+  answerRevision: revisionSchema.optional(),
+});
+export type AnswerRequest = z.infer<typeof answerSchema>;
 
 /** `invited` is for anyone who has not answered, the owner included. */
 export const ATTENDANCES = [...ANSWERS, 'invited'] as const;
@@ -32,6 +42,8 @@ export const planFieldsSchema = z
     placeText: lineSchema(0, PLAN_LIMITS.placeLength).default(''),
     note: linesSchema(PLAN_LIMITS.noteLength).default(''),
     inviteeIds: z.array(idSchema.toLowerCase()).max(PLAN_LIMITS.invitees).default([]),
+    /** The `revision` that the edit began from. It is refused if the plan has been edited since. */
+    seenRevision: revisionSchema.optional(),
   })
   .refine(({ startsAt, endsAt }) => endsAt > startsAt, { path: ['endsAt'], error: 'must be after the start' })
   .refine(({ venueId, placeText }) => venueId === null || placeText === '', {
@@ -43,7 +55,8 @@ export type PlanFields = z.output<typeof planFieldsSchema>;
 /** A plan as the server sends it and the device keeps it. */
 export const planSchema = z.object({
   id: idSchema,
-  ownerId: idSchema,
+  /** Null once the organiser's account is deleted, which cancels the plan. */
+  ownerId: idSchema.nullable(),
   title: z.string(),
   startsAt: timestampSchema,
   endsAt: timestampSchema,
@@ -55,7 +68,13 @@ export const planSchema = z.object({
   changedSinceAnswer: z.boolean().default(false),
   /** Rises with each edit, so that a calendar prefers the newer of two copies. */
   revision: z.int(),
+  /** The revision that last changed the time or place, or 0. */
+  movedRevision: z.int().default(0),
+  /** Rises with each of the reader's answers. */
+  answerRevision: z.int().default(0),
   /** The owner first. */
-  people: z.array(publicUserSchema.extend({ status: z.enum(ATTENDANCES) })),
+  people: z.array(
+    publicUserSchema.extend({ status: z.enum(ATTENDANCES), changedSinceAnswer: z.boolean().default(false) }),
+  ),
 });
 export type Plan = z.infer<typeof planSchema>;

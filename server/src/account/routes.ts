@@ -1,10 +1,8 @@
-import { eq } from 'drizzle-orm';
 import { profileChangeSchema } from '@pickleball/core/account/schema';
-import { revokeSignIns } from './auth/accounts';
+import { deleteAccount } from './auth/accounts';
 import { memberOf, requireMember } from '../http/guards';
 import type { App } from '../http/types';
 import { changeProfile, toUser } from './profile';
-import { users } from './tables';
 
 export async function userRoutes(app: App): Promise<void> {
   app.addHook('onRequest', requireMember);
@@ -16,9 +14,7 @@ export async function userRoutes(app: App): Promise<void> {
   );
 
   app.delete('/api/me', async (request, reply) => {
-    const { id } = memberOf(request);
-    await revokeSignIns(app, id);
-    await app.db.delete(users).where(eq(users.id, id));
+    await deleteAccount(app, memberOf(request).id);
     return reply.code(204).send();
   });
 }

@@ -36,6 +36,16 @@ test('a name is 1 to 30 characters, however they are encoded', async () => {
   expect((await rename(' ')).status).toBe(400);
 });
 
+test('a name or photo changed elsewhere is not overwritten unseen, and does not hold up the other', async () => {
+  const member = await server.signIn('Ken');
+  const save = async (change) => (await member.patch('/api/me', { ...change, seen: member.user })).body;
+  await save({ displayName: 'Kenji' });
+  expect(await save({ displayName: 'Kenta' })).toMatchObject({ code: 'profile_changed' });
+  expect(await save({ avatarKey: await member.uploadPhoto() })).toMatchObject({ displayName: 'Kenji' });
+  expect(await save({ avatarKey: null })).toMatchObject({ code: 'profile_changed' });
+  expect(await save({ displayName: 'Kenji' })).toMatchObject({ avatarUrl: expect.any(String) });
+});
+
 test('an operator finds a member by name', async () => {
   const member = await server.signIn('Somchai');
   expect(await server.runCommand('members', 'ＳＯＭ')).toMatch(new RegExp(`^${member.id}.*Somchai$`));
@@ -47,7 +57,9 @@ test('a deleted account is signed out everywhere, and signing in again starts af
   const computer = await server.signIn('Member', phone.subject);
   expect(await tablesThatMention(phone.id)).toContain('users');
   expect((await phone.delete('/api/me')).status).toBe(204);
-  expect((await computer.get('/api/me')).status).toBe(401);
+  const refusal = { status: 401, body: { code: 'account_deleted' } };
+  expect(await computer.get('/api/me')).toMatchObject(refusal);
+  expect(await phone.delete('/api/me')).toMatchObject(refusal);
   expect((await bystander.get('/api/me')).status).toBe(200);
   expect((await server.signIn('Member', phone.subject)).id).not.toBe(phone.id);
 });

@@ -1,9 +1,11 @@
 import type { FastifyRequest } from 'fastify';
-import { memberOfToken } from '../account/auth/tokens';
+import { isOfDeletedAccount, memberOfToken } from '../account/auth/tokens';
 import type { Member } from '../account/tables';
 import { ApiError, forbidden } from './errors';
 
-export function bearerTokenOf(request: FastifyRequest): string | undefined {
+type Caller = Pick<FastifyRequest, 'member' | 'headers' | 'server'>;
+
+export function bearerTokenOf(request: Caller): string | undefined {
   return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 }
 
@@ -19,10 +21,14 @@ export function memberOf(request: Pick<FastifyRequest, 'member'>): Member {
 }
 
 /** For a route's `onRequest`, which refuses before the body is read. */
-export async function requireMember(request: Pick<FastifyRequest, 'member'>): Promise<void> {
+export async function requireMember(request: Caller): Promise<void> {
+  const token = bearerTokenOf(request);
+  if (!request.member && token && (await isOfDeletedAccount(request.server.db, token)))
+    throw new ApiError(401, 'account_deleted', 'This account was deleted');
   memberOf(request);
 }
 
-export async function requireModerator(request: Pick<FastifyRequest, 'member'>): Promise<void> {
+export async function requireModerator(request: Caller): Promise<void> {
+  await requireMember(request);
   if (!memberOf(request).isModerator) throw forbidden('Only a moderator may do this');
 }

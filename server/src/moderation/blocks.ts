@@ -6,13 +6,18 @@ import { publicUserColumns } from '../account/profile';
 import { users } from '../account/tables';
 import { blocks } from './tables';
 
-function isBlock(blockerId: string, blocked: string | Column): SQL | undefined {
+function isBlock(blockerId: string | Column, blocked: string | Column): SQL | undefined {
   return and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blocked));
 }
 
 /** A condition that leaves out the rows whose author the viewer has blocked. */
-export function notBlocked(viewerId: string, authorId: Column): SQL {
+export function notBlocked(viewerId: string | Column, authorId: Column): SQL {
   return sql`not exists (select 1 from ${blocks} where ${isBlock(viewerId, authorId)})`;
+}
+
+/** A condition that leaves out the rows in which either member has blocked the other. */
+export function neitherBlocks(one: Column, other: Column): SQL {
+  return sql`(${notBlocked(one, other)} and ${notBlocked(other, one)})`;
 }
 
 export async function hasBlocked(db: Database, blockerId: string, blockedId: string): Promise<boolean> {

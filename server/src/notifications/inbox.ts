@@ -1,46 +1,98 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
-import type { Invitation } from '@pickleball/core/notifications/notifier';
-import type { Database } from '../db/database';
-import { isVisibleTo } from '../plans/readPlans';
-import { planInvites, plans } from '../plans/tables';
+import { and, eq, gt, inArray, lte, not, sql, type SQL } from 'drizzle-orm';
+import { NEWS_LIMITS, type News, type NewsFacts, type NewsKind } from '@pickleball/core/notifications/news';
 import { users } from '../account/tables';
-import { notifications } from './tables';
+import type { Database } from '../db/database';
+import { neitherBlocks } from '../moderation/blocks';
+import { news } from './tables';
 
-const MOST_AT_ONCE = 10;
-
-export async function keepInvitations(tx: Database, invites: { inviteId: string }[]): Promise<void> {
-  await tx.insert(notifications).values(invites);
+interface Post<Kind extends NewsKind> {
+  kind: Kind;
+  facts: NewsFacts[Kind];
+  subjectId: string;
+  /** The member whom it names as its sender. */
+  fromId?: string | null;
+  /** When it stops being news, seen or not. */
+  expiresAt: Date;
 }
 
-/** Leaves out what is no longer news: plans that were answered, were cancelled or have ended. */
-export async function waitingInvitations(db: Database, userId: string): Promise<Invitation[]> {
-  const isNews = and(
-    eq(planInvites.status, 'invited'),
-    eq(plans.cancelled, false),
-    gt(plans.endsAt, new Date()),
-  );
+/** Replaces whatever these members have yet to see about the subject. Call it in the transaction that it reports. */
+export async function postNews<Kind extends NewsKind>(
+  tx: Database,
+  userIds: string[],
+  post: Post<Kind>,
+): Promise<void> {
+  if (userIds.length === 0) return;
+  await tx
+    .insert(news)
+    .values(userIds.map((userId) => ({ ...post, userId })))
+    .onConflictDoUpdate({
+      target: [news.subjectId, news.userId],
+      // With a new id, a device that reports on the older news cannot dismiss this.
+      set: { fromId: null, ...post, id: sql`excluded.id`, announced: false },
+    });
+}
+
+function isUnannounced(kind: NewsKind): SQL | undefined {
+  return and(eq(news.kind, kind), eq(news.announced, false));
+}
+
+/** The members whom no device has told of it yet. */
+export async function yetToHear(tx: Database, kind: NewsKind, subjectId: string): Promise<Set<string>> {
+  const rows = await tx
+    .select({ userId: news.userId })
+    .from(news)
+    .where(and(eq(news.subjectId, subjectId), isUnannounced(kind)));
+  return new Set(rows.map(({ userId }) => userId));
+}
+
+/** The most pressing first. */
+async function selectNews(db: Database, userId: string, limit: number, which?: SQL): Promise<News[]> {
+  const { id, kind, subjectId, announced, facts } = news;
   const rows = await db
-    .select({
-      id: planInvites.id,
-      planId: plans.id,
-      title: plans.title,
-      startsAt: plans.startsAt,
-      fromName: users.displayName,
-    })
-    .from(notifications)
-    .innerJoin(planInvites, eq(planInvites.id, notifications.inviteId))
-    .innerJoin(plans, eq(plans.id, planInvites.planId))
-    .innerJoin(users, eq(users.id, plans.ownerId))
-    .where(and(isVisibleTo(userId), isNews))
-    .orderBy(plans.startsAt, plans.id)
-    .limit(MOST_AT_ONCE);
-  return rows.map((row) => ({ ...row, startsAt: row.startsAt.getTime() }));
+    .select({ id, kind, subjectId, announced, facts, fromName: users.displayName })
+    .from(news)
+    .leftJoin(users, eq(users.id, news.fromId))
+    .where(
+      and(
+        eq(news.userId, userId),
+        gt(news.expiresAt, new Date()),
+        neitherBlocks(news.userId, news.fromId),
+        which,
+      ),
+    )
+    .orderBy(news.expiresAt, news.subjectId)
+    .limit(limit);
+  return rows.map(({ facts, ...envelope }) => ({ ...facts, ...envelope }) as News);
 }
 
-export async function dismissInvitation(db: Database, userId: string, id: string): Promise<void> {
-  const own = db
-    .select({ id: planInvites.id })
-    .from(planInvites)
-    .where(and(eq(planInvites.id, id), eq(planInvites.userId, userId)));
-  await db.delete(notifications).where(inArray(notifications.inviteId, own));
+export function unseenNews(db: Database, userId: string): Promise<News[]> {
+  return selectNews(db, userId, NEWS_LIMITS.unseenListed);
+}
+
+export function waitingInvitations(db: Database, userId: string): Promise<News[]> {
+  return selectNews(db, userId, NEWS_LIMITS.invitationsListed, isUnannounced('plan_invited'));
+}
+
+export async function markAnnounced(db: Database, userId: string, id: string): Promise<void> {
+  await db
+    .update(news)
+    .set({ announced: true })
+    .where(and(eq(news.userId, userId), eq(news.id, id)));
+}
+
+export async function markSeen(db: Database, userId: string, ids: string[]): Promise<void> {
+  await db.delete(news).where(and(eq(news.userId, userId), inArray(news.id, ids)));
+}
+
+export async function markSubjectSeen(db: Database, userId: string, subjectId: string): Promise<void> {
+  await db.delete(news).where(and(eq(news.userId, userId), eq(news.subjectId, subjectId)));
+}
+
+/** For a sender about to be deleted, whose blocks go with them and would stop hiding it. */
+export async function dropBlockedNews(tx: Database, fromId: string): Promise<void> {
+  await tx.delete(news).where(and(eq(news.fromId, fromId), not(neitherBlocks(news.userId, news.fromId))));
+}
+
+export async function sweepNews(db: Database): Promise<void> {
+  await db.delete(news).where(lte(news.expiresAt, new Date()));
 }

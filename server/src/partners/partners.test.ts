@@ -140,3 +140,20 @@ test('only unused, unexpired invites count towards the limit', async () => {
   await expireInvites(aya, 1);
   expect((await aya.post('/api/invites', { token: newToken() })).status).toBe(200);
 });
+
+test('only its sender can withdraw an invite, and only while it is unused', async () => {
+  const [aya, ken] = await signIn('Aya', 'Ken');
+  const open = async () => (await aya.get('/api/invites')).body;
+  const token = await sendInvite(aya);
+  const [{ id }] = await open();
+  await ken.delete(`/api/invites/${id}`);
+  expect(await statusOf(token)).toEqual({ status: 'open' });
+  expect((await aya.delete(`/api/invites/${id}`)).status).toBe(204);
+  expect((await accept(ken, token)).status).toBe(404);
+
+  const second = await sendInvite(aya);
+  const [used] = await open();
+  await accept(ken, second);
+  expect((await aya.delete(`/api/invites/${used.id}`)).body.code).toBe('invite_used');
+  expect([await open(), await partnersOf(aya)]).toEqual([[], [ken.id]]);
+});

@@ -5,7 +5,15 @@ import { memberOf, requireMember } from '../http/guards';
 import { publicUrlOf } from '../http/publicUrl';
 import { repeatWhileOpen } from '../http/repeat';
 import type { App } from '../http/types';
-import { acceptInvite, createInvite, readInvite, statusOf, sweepInvites } from './invites';
+import {
+  acceptInvite,
+  createInvite,
+  listOpenInvites,
+  readInvite,
+  statusOf,
+  sweepInvites,
+  withdrawInvite,
+} from './invites';
 import { endPartnership, listPartners } from './queries';
 
 const SWEEP_MS = 3_600_000;
@@ -30,10 +38,23 @@ export async function partnerRoutes(app: App): Promise<void> {
     { onRequest: requireMember, schema: { body: inviteTokenSchema } },
     async (request): Promise<InviteLink> => {
       const { token } = request.body;
-      const { expiresAt } = await createInvite(db, memberOf(request).id, token);
+      const invite = await createInvite(db, memberOf(request).id, token);
       // The parameter takes the link out of LINE's own browser, in which Google refuses to sign anyone in.
       const url = `${publicUrlOf(request)}/invite/${token}?openExternalBrowser=1`;
-      return { url, expiresAt: expiresAt.getTime() };
+      return { ...invite, url };
+    },
+  );
+
+  app.get('/api/invites', { onRequest: requireMember }, (request) =>
+    listOpenInvites(db, memberOf(request).id),
+  );
+
+  app.delete(
+    '/api/invites/:id',
+    { onRequest: requireMember, schema: { params: z.object({ id: z.hash('sha256').toLowerCase() }) } },
+    async (request, reply) => {
+      await withdrawInvite(db, memberOf(request).id, request.params.id);
+      return reply.code(204).send();
     },
   );
 

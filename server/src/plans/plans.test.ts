@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { eq, isNull } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { PLAN_LIMITS, planSchema } from '@pickleball/core/plans/schema';
 import { useTestServer } from '../../testing/useTestServer';
 import { block } from '../moderation/blocks';
+import { sweepNews } from '../notifications/inbox';
 import { makePartners } from '../partners/testing/partners';
 import { addTestVenue } from '../venues/testing/venues';
+import { sweepLeftPlans } from './leftPlans';
 import { plans } from './tables';
 import { createPlan, planFields } from './testing/plans';
 
@@ -14,6 +17,7 @@ const DAY_MS = 86_400_000;
 const members = (...names) => Promise.all(names.map((name) => server.signIn(name)));
 const answers = (plan) => plan.people.map(({ displayName, status }) => `${displayName} ${status}`);
 const inbox = async (member) => (await member.get('/api/notifications')).body;
+const unseen = async (member) => (await member.get('/api/notifications?show=unseen')).body;
 const refusal = ({ status, body }) => `${status} ${body.code}`;
 
 test('everyone answers for themselves, the owner too, and only the owner edits or cancels', async () => {
@@ -150,7 +154,7 @@ test('an invitation waits once, through retries and edits, until its invitee dis
   expect(await inbox(ana)).toEqual([]);
 });
 
-test('a plan that was answered, was cancelled or has ended is not announced', async () => {
+test('a plan that was answered, was cancelled or has ended is no longer an invitation', async () => {
   const [owner, ana] = await members('Zoe', 'Ana');
   const answered = await createPlan(owner, [ana]);
   const cancelled = await createPlan(owner, [], { inviteeIds: [ana.id] });
@@ -178,11 +182,108 @@ test('blocking its owner hides a plan and its invitation', async () => {
   expect([(await ana.get('/api/plans')).body, await inbox(ana)]).toEqual([[], []]);
 });
 
-test('a deleted invitee leaves the plan, and a deleted owner takes it along', async () => {
+test('a deleted invitee leaves the plan', async () => {
   const [owner, ana, bo] = await members('Zoe', 'Ana', 'Bo');
   const url = `/api/plans/${(await createPlan(owner, [ana, bo])).id}`;
   await ana.delete('/api/me');
   expect(answers((await bo.get(url)).body)).toEqual(['Zoe invited', 'Bo invited']);
-  await owner.delete('/api/me');
-  expect((await bo.get(url)).status).toBe(404);
+});
+
+test('a deleted organiser leaves invitees a cancelled plan until a week after it, and nothing more', async () => {
+  const [owner, ana, blocked] = await members('Zoe', 'Ana', 'Bo');
+  const { id } = await createPlan(owner, [ana, blocked], { note: 'Call me on 555 0100' });
+  await createPlan(owner, [], { title: 'Alone' });
+  await createPlan(owner, [], { inviteeIds: [ana.id], startsAt: Date.now() - DAY_MS });
+  await block(server.db, owner.id, blocked.id);
+  expect((await owner.delete('/api/me')).status).toBe(204);
+
+  const left = planSchema.array().parse((await ana.get('/api/plans')).body);
+  expect(left).toMatchObject([{ id, cancelled: true, ownerId: null, note: '', people: [{ id: ana.id }] }]);
+  expect(await unseen(ana)).toMatchObject([{ kind: 'plan_cancelled', planId: id, fromName: null }]);
+  expect([(await blocked.get('/api/plans')).body, await unseen(blocked)]).toEqual([[], []]);
+
+  for (const [daysAgo, kept] of [
+    [6, 1],
+    [8, 0],
+  ]) {
+    const times = { startsAt: new Date(0), endsAt: new Date(Date.now() - daysAgo * DAY_MS) };
+    await server.db.update(plans).set(times).where(eq(plans.id, id));
+    await sweepLeftPlans(server.db);
+    expect(await server.db.$count(plans, isNull(plans.ownerId))).toBe(kept);
+  }
+});
+
+test('a move, a removal and a cancellation are each news once, until they are seen', async () => {
+  const [owner, ana, bo] = await members('Zoe', 'Ana', 'Bo');
+  const plan = await createPlan(owner, [ana, bo]);
+  const url = `/api/plans/${plan.id}`;
+  const [invitation] = await inbox(ana);
+  await ana.delete(`/api/notifications/${invitation.id}`);
+  await owner.put(url, { ...plan, note: 'Bring balls', inviteeIds: [ana.id, bo.id] });
+  expect(await unseen(ana)).toEqual([{ ...invitation, announced: true }]);
+
+  const startsAt = plan.startsAt + DAY_MS;
+  await owner.put(url, planFields({ startsAt, inviteeIds: [ana.id, bo.id] }));
+  await ana.post('/api/notifications/seen', { ids: [invitation.id] });
+  expect(await unseen(ana)).toMatchObject([{ kind: 'plan_moved', startsAt, announced: false }]);
+  expect(await unseen(bo)).toMatchObject([{ kind: 'plan_invited', startsAt }]);
+
+  await owner.put(url, planFields({ title: 'Without Bo', inviteeIds: [ana.id] }));
+  await owner.post(`${url}/cancel`);
+  expect(await unseen(bo)).toMatchObject([{ kind: 'plan_removed', title: plan.title, startsAt }]);
+  const ids = (await unseen(ana)).map(({ id }) => id);
+  await bo.post('/api/notifications/seen', { ids });
+  expect(await unseen(ana)).toMatchObject([{ kind: 'plan_cancelled', fromName: 'Zoe' }]);
+  await ana.post('/api/notifications/seen', { ids });
+  await owner.post(`${url}/cancel`);
+  expect([await unseen(ana), await unseen(owner)]).toEqual([[], []]);
+});
+
+test('a plan moved into the past is news until its old time', async () => {
+  const [owner, ana] = await members('Zoe', 'Ana');
+  const url = `/api/plans/${(await createPlan(owner, [ana])).id}`;
+  await ana.put(`${url}/answer`, { status: 'attending' });
+  await owner.put(url, planFields({ startsAt: Date.now() - DAY_MS, inviteeIds: [ana.id] }));
+  await sweepNews(server.db);
+  expect(await unseen(ana)).toMatchObject([{ kind: 'plan_moved' }]);
+});
+
+test('an answer to the old time is refused, and the organiser sees who confirmed the new one', async () => {
+  const [owner, ana, bo] = await members('Zoe', 'Ana', 'Bo');
+  const plan = await createPlan(owner, [ana, bo]);
+  const url = `/api/plans/${plan.id}`;
+  const fields = { ...plan, inviteeIds: [ana.id, bo.id] };
+  const attend = (member, seenRevision) => member.put(`${url}/answer`, { status: 'attending', seenRevision });
+  await owner.put(url, { ...fields, title: 'Only renamed' });
+  for (const member of [ana, bo]) expect((await attend(member, 0)).status).toBe(200);
+
+  await owner.put(url, { ...fields, startsAt: plan.startsAt + 1 });
+  expect(refusal(await attend(ana, 1))).toBe('409 plan_moved');
+  await attend(bo, 2);
+  const { people } = (await owner.get(url)).body;
+  expect(people.map(({ changedSinceAnswer }) => changedSinceAnswer)).toEqual([false, true, false]);
+});
+
+test('of two quick answers the second stands, whichever arrives first', async () => {
+  const owner = await server.signIn('Zoe');
+  const taps = [
+    { status: 'attending', answerRevision: 1 },
+    { status: 'declined', answerRevision: 2 },
+  ];
+  for (const arrivals of [taps, taps.toReversed()]) {
+    const url = `/api/plans/${(await createPlan(owner)).id}`;
+    for (const answer of arrivals) await owner.put(`${url}/answer`, answer);
+    expect(answers((await owner.get(url)).body)).toEqual(['Zoe declined']);
+  }
+});
+
+test('an edit of an older revision is refused whole, and a repeated one changes nothing', async () => {
+  const [owner, ana] = await members('Zoe', 'Ana');
+  await makePartners(owner, ana);
+  const plan = await createPlan(owner);
+  const save = (edit) => owner.put(`/api/plans/${plan.id}`, { ...plan, seenRevision: 0, ...edit });
+  const { body } = await save({ inviteeIds: [ana.id] });
+  expect(refusal(await save({ note: 'From the other phone' }))).toBe('409 plan_changed');
+  expect((await save({ inviteeIds: [ana.id] })).body).toEqual(body);
+  expect(body).toMatchObject({ revision: 1, note: '', people: [{ id: owner.id }, { id: ana.id }] });
 });

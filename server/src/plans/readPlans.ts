@@ -1,22 +1,12 @@
-import { and, asc, desc, eq, gt, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, inArray, lte, ne, type SQL } from 'drizzle-orm';
 import { PLAN_LIMITS, type Plan } from '@pickleball/core/plans/schema';
 import type { Database } from '../db/database';
 import { notFound } from '../http/errors';
-import { notBlocked } from '../moderation/blocks';
-import { blocks } from '../moderation/tables';
+import { neitherBlocks, notBlocked } from '../moderation/blocks';
 import { publicUserColumns } from '../account/profile';
 import { users } from '../account/tables';
 import { venues } from '../venues/tables';
 import { planInvites, plans } from './tables';
-
-const isOwnersBlock = and(eq(blocks.blockerId, plans.ownerId), eq(blocks.blockedId, planInvites.userId));
-/** A plan says where its owner will be, so an invite lapses while the owner blocks its holder. */
-const inviteStands = sql`not exists (select 1 from ${blocks} where ${isOwnersBlock})`;
-
-/** For a join of plans and their invites. */
-export function isVisibleTo(viewerId: string): SQL | undefined {
-  return and(eq(planInvites.userId, viewerId), inviteStands, notBlocked(viewerId, plans.ownerId));
-}
 
 async function selectPlans(
   db: Database,
@@ -27,21 +17,30 @@ async function selectPlans(
     .select({
       plan: plans,
       changedSinceAnswer: planInvites.changedSinceAnswer,
+      answerRevision: planInvites.answerRevision,
       venue: { id: venues.id, name: venues.name, address: venues.address },
     })
     .from(plans)
     .innerJoin(planInvites, eq(planInvites.planId, plans.id))
     .leftJoin(venues, eq(venues.id, plans.venueId))
-    .where(and(isVisibleTo(viewerId), which))
+    .where(and(eq(planInvites.userId, viewerId), neitherBlocks(plans.ownerId, planInvites.userId), which))
     .orderBy(order, plans.id)
     .limit(limit);
   const people = new Map(rows.map(({ plan }): [string, Plan['people']] => [plan.id, []]));
   const invites = await db
-    .select({ planId: planInvites.planId, ...publicUserColumns, status: planInvites.status })
+    .select({
+      planId: planInvites.planId,
+      ...publicUserColumns,
+      status: planInvites.status,
+      changedSinceAnswer: planInvites.changedSinceAnswer,
+    })
     .from(planInvites)
     .innerJoin(users, eq(users.id, planInvites.userId))
     .innerJoin(plans, eq(plans.id, planInvites.planId))
-    .where(and(inArray(planInvites.planId, [...people.keys()]), inviteStands))
+    // A plan says where its owner will be, so an invite lapses while the owner blocks its holder.
+    .where(
+      and(inArray(planInvites.planId, [...people.keys()]), notBlocked(plans.ownerId, planInvites.userId)),
+    )
     .orderBy(ne(users.id, plans.ownerId), users.displayName, users.createdAt);
   for (const { planId, ...person } of invites) people.get(planId)!.push(person);
   return rows.map(({ plan: { venueId: _venueId, ...plan }, ...joined }) => ({

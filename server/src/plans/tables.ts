@@ -2,14 +2,14 @@ import { gt } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import type { Attendance } from '@pickleball/core/plans/schema';
 import { instant } from '../db/columns';
-import { userReference } from '../account/tables';
+import { userReference, users } from '../account/tables';
 import { venues } from '../venues/tables';
 
 export const plans = pgTable(
   'plans',
   {
     id: uuid().primaryKey(),
-    ownerId: userReference(),
+    ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     title: text().notNull(),
     startsAt: instant().notNull(),
     endsAt: instant().notNull(),
@@ -18,6 +18,7 @@ export const plans = pgTable(
     note: text().notNull(),
     cancelled: boolean().notNull().default(false),
     revision: integer().notNull().default(0),
+    movedRevision: integer().notNull().default(0),
   },
   (table) => [
     index().on(table.ownerId),
@@ -37,6 +38,7 @@ export const planInvites = pgTable(
     userId: userReference(),
     status: text().$type<Attendance>().notNull().default('invited'),
     changedSinceAnswer: boolean().notNull().default(false),
+    answerRevision: integer().notNull().default(0),
   },
   (table) => [unique().on(table.planId, table.userId), index().on(table.userId)],
 );

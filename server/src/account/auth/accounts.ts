@@ -5,6 +5,8 @@ import { LIMITS } from '@pickleball/core/common/limits';
 import { cleanLine } from '@pickleball/core/common/text';
 import { onlyRow, type Database } from '../../db/database';
 import type { App } from '../../http/types';
+import { dropBlockedNews } from '../../notifications/inbox';
+import { leavePlans } from '../../plans/leftPlans';
 import { users, type Member } from '../tables';
 import { revokeAppleGrants } from './appleGrants';
 import { identities } from './tables';
@@ -31,7 +33,13 @@ export function findOrCreateMember(
   });
 }
 
-/** `DELETE /api/me` calls this while the member's rows still exist, so a provider's grant is revoked here. */
-export function revokeSignIns(app: App, userId: string): Promise<void> {
-  return revokeAppleGrants(app, userId);
+export async function deleteAccount(app: App, userId: string): Promise<void> {
+  await revokeAppleGrants(app, userId);
+  await app.db.transaction(async (tx) => {
+    // Locked first, so that no plan made meanwhile is left uncancelled.
+    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('update');
+    await leavePlans(tx, userId);
+    await dropBlockedNews(tx, userId);
+    await tx.delete(users).where(eq(users.id, userId));
+  });
 }

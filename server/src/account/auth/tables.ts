@@ -9,9 +9,14 @@ export const identities = pgTable(
   (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
 );
 
+/** A row outlives its account, nameless, so that the member's other devices can be told of the deletion. */
 export const authTokens = pgTable(
   'auth_tokens',
-  { hash: text().primaryKey(), userId: userReference(), expiresAt: instant().notNull() },
+  {
+    hash: text().primaryKey(),
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    expiresAt: instant().notNull(),
+  },
   (table) => [index().on(table.userId)],
 );
 

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { users, type Member } from '../tables';
 import { authTokens } from './tables';
@@ -33,6 +33,12 @@ export async function memberOfToken(db: Database, token: string): Promise<Member
   if (renewed.getTime() - found.expiresAt.getTime() > DAY_MS)
     await db.update(authTokens).set({ expiresAt: renewed }).where(isToken);
   return found.member;
+}
+
+export async function isOfDeletedAccount(db: Database, token: string): Promise<boolean> {
+  return (
+    (await db.$count(authTokens, and(eq(authTokens.hash, hashOf(token)), isNull(authTokens.userId)))) > 0
+  );
 }
 
 export async function revokeToken(db: Database, token: string): Promise<void> {

@@ -25,4 +25,15 @@ export const notificationAccessRows: AccessRow[] = [
       return { url: `/api/notifications/${id}` };
     },
   },
+  {
+    route: 'POST /api/notifications/seen',
+    guest: 401,
+    stranger: 204,
+    owner: 204,
+    async prepare({ server, owner }) {
+      await createPlan(await server.signIn('Host'), [owner]);
+      const [{ id }] = (await owner.get('/api/notifications')).body;
+      return { body: { ids: [id] } };
+    },
+  },
 ];

@@ -1,5 +1,10 @@
 import type { AccessRow } from '../../../testing/access';
+import type { Client } from '../../../testing/client';
 import { makePartners, newToken, sendInvite } from './partners';
+
+async function newInviteId(sender: Client): Promise<string> {
+  return (await sender.post('/api/invites', { token: newToken() })).body.id;
+}
 
 export const partnerAccessRows: AccessRow[] = [
   {
@@ -50,5 +55,19 @@ export const partnerAccessRows: AccessRow[] = [
     moderator: 410,
     owner: 409,
     prepare: async ({ owner }) => ({ url: `/api/invites/${await sendInvite(owner)}/accept` }),
+  },
+  {
+    route: 'GET /api/invites',
+    guest: 401,
+    stranger: 200,
+    owner: 200,
+    prepare: async ({ owner }) => ({ secret: await newInviteId(owner) }),
+  },
+  {
+    route: 'DELETE /api/invites/:id',
+    guest: 401,
+    stranger: 204,
+    owner: 204,
+    prepare: async ({ owner }) => ({ url: `/api/invites/${await newInviteId(owner)}` }),
   },
 ];
