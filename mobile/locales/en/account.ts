@@ -4,7 +4,7 @@ export const account = {
   pitch: 'Your matches on every device',
   pitchDetail:
     'Sign in to save matches to the cloud, add partners and plan practice. What you scored here comes along.',
-  expiredDetail: 'Use the same account as before, and everything is as you left it.',
+  expiredDetail: 'Use the same account as before. What is on this device has been kept.',
   continue_google: 'Continue with Google',
   continue_apple: 'Continue with Apple',
   providerOff: 'Sign-in with {{provider}} is not set up here.',
@@ -61,4 +61,12 @@ export const account = {
   deleteAccountDetail:
     'Your matches, sessions, partners, plans, reviews, photos and replays are deleted from the server and this device. This cannot be undone.',
   accountDeleted: 'Your account was deleted',
+  error_account_deleted: 'This account was deleted.',
+  deletedElsewhere:
+    'It is gone from the server, so nothing more will sync to it. Keep its matches and sessions that are still on this device, or erase them for good?',
+  keepRecords: 'Keep them',
+  eraseRecords: 'Erase them',
+  deletionUnconfirmed:
+    'The server did not answer, so your account may or may not be deleted. If it was, the app will say so when it reconnects.',
+  error_profile_changed: 'Your profile was changed on another device. Save again to replace that change.',
 } as const;

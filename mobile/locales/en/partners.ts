@@ -30,6 +30,10 @@ export const partners = {
   removeTitle: 'Remove this partner?',
   removeDetail: "You leave each other's lists. Past matches stay as they are.",
   notPartner: 'This person is not your partner',
-  error_too_many_invites:
-    'You have too many unused invites. Try again when some have been used or have expired.',
+  error_too_many_invites: 'You have too many unused invites. Withdraw some first.',
+  openInvites: 'Unused invites ({{number}})',
+  inviteMade: 'Made {{date}}',
+  withdraw: 'Withdraw',
+  withdrawn: 'Invite withdrawn. Its link no longer works.',
+  error_invite_used: 'Someone has already used that invite. You can remove them from your partners.',
 } as const;

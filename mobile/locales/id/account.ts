@@ -6,7 +6,7 @@ export const account: Strings<'account'> = {
   pitch: 'Pertandingan Anda di semua perangkat',
   pitchDetail:
     'Masuk untuk menyimpan pertandingan di cloud, menambah partner, dan merencanakan latihan. Catatan di perangkat ini ikut terbawa.',
-  expiredDetail: 'Gunakan akun yang sama, dan semuanya tetap seperti saat Anda tinggalkan.',
+  expiredDetail: 'Gunakan akun yang sama seperti sebelumnya. Data di perangkat ini tetap tersimpan.',
   continue_google: 'Lanjutkan dengan Google',
   continue_apple: 'Lanjutkan dengan Apple',
   providerOff: 'Masuk dengan {{provider}} belum disiapkan di sini.',
@@ -63,4 +63,12 @@ export const account: Strings<'account'> = {
   deleteAccountDetail:
     'Pertandingan, sesi, partner, jadwal, ulasan, foto, dan tayangan ulang Anda dihapus dari server dan perangkat ini. Ini tidak bisa dibatalkan.',
   accountDeleted: 'Akun Anda telah dihapus',
+  error_account_deleted: 'Akun ini telah dihapus.',
+  deletedElsewhere:
+    'Akun itu sudah tidak ada di server dan tidak akan disinkronkan lagi. Simpan pertandingan dan sesinya yang masih ada di perangkat ini, atau hapus selamanya?',
+  keepRecords: 'Simpan',
+  eraseRecords: 'Hapus',
+  deletionUnconfirmed:
+    'Server tidak menjawab, jadi belum pasti akun Anda terhapus. Jika terhapus, aplikasi akan memberi tahu saat tersambung lagi.',
+  error_profile_changed: 'Profil Anda diubah di perangkat lain. Simpan lagi untuk menggantinya.',
 };

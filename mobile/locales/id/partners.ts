@@ -32,6 +32,10 @@ export const partners: Strings<'partners'> = {
   removeTitle: 'Hapus partner ini?',
   removeDetail: 'Kalian hilang dari daftar masing-masing. Pertandingan lama tetap ada.',
   notPartner: 'Orang ini bukan partner Anda',
-  error_too_many_invites:
-    'Terlalu banyak undangan yang belum dipakai. Coba lagi setelah ada yang dipakai atau kedaluwarsa.',
+  error_too_many_invites: 'Terlalu banyak undangan yang belum dipakai. Tarik beberapa dulu.',
+  openInvites: 'Undangan belum dipakai ({{number}})',
+  inviteMade: 'Dibuat {{date}}',
+  withdraw: 'Tarik',
+  withdrawn: 'Undangan ditarik. Tautannya tidak berlaku lagi.',
+  error_invite_used: 'Undangan itu sudah dipakai. Anda dapat menghapus orangnya dari daftar partner.',
 };

@@ -6,7 +6,7 @@ export const account: Strings<'account'> = {
   pitch: 'どの端末でも試合記録を',
   pitchDetail:
     'ログインすると、試合のクラウド保存、パートナーの追加、練習の予定が使えます。この端末の記録も引き継がれます。',
-  expiredDetail: '前回と同じアカウントでログインすると、そのまま続けられます。',
+  expiredDetail: '前回と同じアカウントを使ってください。この端末のデータは残っています。',
   continue_google: 'Googleで続ける',
   continue_apple: 'Appleで続ける',
   providerOff: '{{provider}}でのログインは設定されていません。',
@@ -63,4 +63,12 @@ export const account: Strings<'account'> = {
   deleteAccountDetail:
     '試合、組み合わせ、パートナー、予定、レビュー、写真、リプレイがサーバーとこの端末から削除されます。元に戻せません。',
   accountDeleted: 'アカウントを削除しました',
+  error_account_deleted: 'このアカウントは削除されました。',
+  deletedElsewhere:
+    'サーバーから削除されたため、もう同期されません。この端末に残っている試合とセッションを残しますか、それとも完全に消去しますか？',
+  keepRecords: '残す',
+  eraseRecords: '消去する',
+  deletionUnconfirmed:
+    'サーバーから応答がなく、アカウントが削除されたか確認できません。削除されていれば、再接続時にお知らせします。',
+  error_profile_changed: '別の端末でプロフィールが変更されました。上書きするには、もう一度保存してください。',
 };

@@ -32,5 +32,10 @@ export const partners: Strings<'partners'> = {
   removeTitle: 'パートナーを解除しますか？',
   removeDetail: 'お互いのリストから外れます。過去の試合はそのまま残ります。',
   notPartner: 'この人はパートナーではありません',
-  error_too_many_invites: '未使用の招待が多すぎます。使用されるか期限が切れてからお試しください。',
+  error_too_many_invites: '未使用の招待が多すぎます。先にいくつか取り消してください。',
+  openInvites: '未使用の招待（{{number}}）',
+  inviteMade: '{{date}} に作成',
+  withdraw: '取り消す',
+  withdrawn: '招待を取り消しました。リンクは使えなくなりました。',
+  error_invite_used: 'その招待はすでに使われています。パートナーから削除できます。',
 };

@@ -6,7 +6,7 @@ export const account: Strings<'account'> = {
   pitch: '어느 기기에서나 내 경기를',
   pitchDetail:
     '로그인하면 경기를 클라우드에 저장하고, 파트너를 추가하고, 연습 일정을 잡을 수 있어요. 이 기기의 기록도 함께 옮겨집니다.',
-  expiredDetail: '이전과 같은 계정으로 로그인하면 그대로 이어서 할 수 있어요.',
+  expiredDetail: '이전과 같은 계정을 사용하세요. 이 기기의 데이터는 그대로 있습니다.',
   continue_google: 'Google로 계속하기',
   continue_apple: 'Apple로 계속하기',
   providerOff: '{{provider}} 로그인이 설정되어 있지 않습니다.',
@@ -62,4 +62,12 @@ export const account: Strings<'account'> = {
   deleteAccountDetail:
     '경기, 대진표, 파트너, 일정, 리뷰, 사진, 리플레이가 서버와 이 기기에서 삭제됩니다. 되돌릴 수 없습니다.',
   accountDeleted: '계정을 삭제했습니다',
+  error_account_deleted: '이 계정은 삭제되었습니다.',
+  deletedElsewhere:
+    '서버에서 삭제되어 더 이상 동기화되지 않습니다. 이 기기에 남은 경기와 세션을 보관할까요, 아니면 완전히 지울까요?',
+  keepRecords: '보관',
+  eraseRecords: '지우기',
+  deletionUnconfirmed:
+    '서버가 응답하지 않아 계정이 삭제되었는지 알 수 없습니다. 삭제되었다면 다시 연결될 때 알려 드립니다.',
+  error_profile_changed: '다른 기기에서 프로필이 변경되었습니다. 덮어쓰려면 다시 저장하세요.',
 };

@@ -31,5 +31,10 @@ export const partners: Strings<'partners'> = {
   removeTitle: '이 파트너를 삭제할까요?',
   removeDetail: '서로의 목록에서 사라집니다. 지난 경기는 그대로 남습니다.',
   notPartner: '이 사람은 파트너가 아닙니다',
-  error_too_many_invites: '사용되지 않은 초대가 너무 많습니다. 일부가 사용되거나 만료된 뒤 다시 시도하세요.',
+  error_too_many_invites: '사용하지 않은 초대가 너무 많습니다. 먼저 일부를 철회하세요.',
+  openInvites: '사용하지 않은 초대 ({{number}})',
+  inviteMade: '{{date}} 생성',
+  withdraw: '철회',
+  withdrawn: '초대를 철회했습니다. 링크를 더 이상 사용할 수 없습니다.',
+  error_invite_used: '이미 사용된 초대입니다. 파트너에서 삭제할 수 있습니다.',
 };

@@ -31,5 +31,10 @@ export const partners: Strings<'partners'> = {
   removeTitle: '移除这位球友？',
   removeDetail: '你们将从彼此的列表中移除，以往的比赛不受影响。',
   notPartner: '对方不是你的球友',
-  error_too_many_invites: '未使用的邀请过多。请等部分邀请被使用或过期后再试。',
+  error_too_many_invites: '未使用的邀请太多，请先撤回一些。',
+  openInvites: '未使用的邀请（{{number}}）',
+  inviteMade: '创建于 {{date}}',
+  withdraw: '撤回',
+  withdrawn: '邀请已撤回，链接已失效。',
+  error_invite_used: '该邀请已被使用。你可以将对方从搭档中移除。',
 };

@@ -31,5 +31,10 @@ export const partners: Strings<'partners'> = {
   removeTitle: '移除這位球友？',
   removeDetail: '你們會從彼此的清單中移除，過去的比賽不受影響。',
   notPartner: '對方不是你的球友',
-  error_too_many_invites: '未使用的邀請過多。請等部分邀請被使用或過期後再試。',
+  error_too_many_invites: '未使用的邀請太多，請先撤回一些。',
+  openInvites: '未使用的邀請（{{number}}）',
+  inviteMade: '建立於 {{date}}',
+  withdraw: '撤回',
+  withdrawn: '邀請已撤回，連結已失效。',
+  error_invite_used: '該邀請已被使用。你可以將對方從搭檔中移除。',
 };
