@@ -60,9 +60,9 @@ export const plans: Strings<'plans'> = {
   error_no_such_venue: 'Tempat itu tidak ada lagi di peta. Pilih lokasi lain.',
   error_too_many_plans: 'Jadwal mendatang paling banyak 100. Batalkan salah satu dulu.',
   news_plan_invited: '{{name}} mengundang Anda berlatih',
-  news_plan_moved: 'Waktu atau tempat sebuah rencana berubah',
-  news_plan_cancelled: 'Sebuah rencana dibatalkan',
-  news_plan_removed: 'Anda dikeluarkan dari sebuah rencana',
+  news_plan_moved: 'Waktu atau tempat sebuah jadwal berubah',
+  news_plan_cancelled: 'Sebuah jadwal dibatalkan',
+  news_plan_removed: 'Anda dikeluarkan dari sebuah jadwal',
   news: 'Kabar baru',
   organizedBy: 'Diadakan oleh {{name}}',
   organizerLeft: 'Penyelenggara telah menghapus akunnya',
@@ -72,7 +72,7 @@ export const plans: Strings<'plans'> = {
   showOnMap: 'Lihat di peta',
   inviteAll: 'Undang semua',
   inviteNone: 'Hapus semua',
-  planAgain: 'Rencanakan lagi',
+  planAgain: 'Jadwalkan lagi',
   pastTitle: 'Waktu mulai ini sudah lewat',
   saveAnyway: 'Tetap simpan',
   changeTime: 'Ubah',
@@ -80,7 +80,7 @@ export const plans: Strings<'plans'> = {
   answersUnchecked: 'Jawaban ini tidak dapat diperiksa dan mungkin sudah usang.',
   error_plan_moved: 'Waktu atau tempat berubah, jadi jawaban Anda belum disimpan. Periksa lalu jawab lagi.',
   error_plan_changed:
-    'Belum disimpan: rencana ini diubah di perangkat lain. Simpan lagi untuk memuat perubahan itu.',
+    'Belum disimpan: jadwal ini diubah di perangkat lain. Simpan lagi untuk memuat perubahan itu.',
   merged:
-    'Belum disimpan: rencana ini diubah di perangkat lain. Formulir kini memuat perubahan itu dan perubahan Anda. Periksa lalu simpan lagi.',
+    'Belum disimpan: jadwal ini diubah di perangkat lain. Formulir kini memuat perubahan itu dan perubahan Anda. Periksa lalu simpan lagi.',
 };

@@ -36,5 +36,5 @@ export const partners: Strings<'partners'> = {
   inviteMade: '创建于 {{date}}',
   withdraw: '撤回',
   withdrawn: '邀请已撤回，链接已失效。',
-  error_invite_used: '该邀请已被使用。你可以将对方从搭档中移除。',
+  error_invite_used: '该邀请已被使用。你可以将对方从球友中移除。',
 };

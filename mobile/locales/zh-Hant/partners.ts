@@ -36,5 +36,5 @@ export const partners: Strings<'partners'> = {
   inviteMade: '建立於 {{date}}',
   withdraw: '撤回',
   withdrawn: '邀請已撤回，連結已失效。',
-  error_invite_used: '該邀請已被使用。你可以將對方從搭檔中移除。',
+  error_invite_used: '該邀請已被使用。你可以將對方從球友中移除。',
 };
