@@ -1,0 +1,96 @@
+import { cleanLine } from '../../common/text';
+import { readMarker, spaceOutNumbers, splitAtNumbers, trimOrnaments, type MarkedLine } from './markers';
+import { BRACKETED } from './readNames';
+import {
+  isAnnouncement,
+  meansDetail,
+  meansGroup,
+  meansName,
+  meansNotPlaying,
+  meansPlaying,
+  meansRules,
+} from './vocabulary';
+
+/** What a heading introduces. A `detail` is one line, such as a place, and a `table` has a row for each player. */
+export type Section = 'playing' | 'group' | 'notPlaying' | 'rules' | 'detail' | 'table' | 'other';
+
+export interface Line extends MarkedLine {
+  text: string;
+  /** The same for lines with no blank one between them. */
+  paragraph: number;
+  /** Set where the line opens with a heading. `body` then holds any names that follow it. */
+  heading?: { text: string; section: Section };
+}
+
+/** The time and sender before a message copied from WhatsApp (two forms) or KakaoTalk. */
+const MESSAGE_PREFIXES = [
+  /^\[[^\]]{0,20}\d[:.]\d\d[^\]]{0,20}\] [^:]{1,40}: /,
+  /^[\d/.]{6,10},? \d+[:.]\d\d(?: ?[ap]m)? - [^:]{1,40}: /i,
+  /^\[[^\]]{1,40}\] \[[^\]]{0,4}\d+:\d\d[^\]]{0,4}\] /,
+];
+/** "Label: rest", though not at the colon of a time or a link. */
+const COLON_LABEL = /^(.*?)[:：](?!\/\/|\p{Nd}\p{Nd}(?![:：]))(.*)$/u;
+const BRACKET_LABEL = /^[^\p{L}\p{N}]{0,4}[【[<＜《〈](.*?)[】\]>＞》〉](.*)$/u;
+
+function sectionNamed(text: string, isLabel: boolean): Section | undefined {
+  const words = trimOrnaments(text.replace(BRACKETED, '')) || text;
+  if (meansNotPlaying(words)) return 'notPlaying';
+  // "Player 1" is somebody.
+  if (!isLabel && /\p{L} ?\p{Nd}+$/u.test(words)) return undefined;
+  if (meansPlaying(words) || meansName(words)) return 'playing';
+  if (meansGroup(words)) return 'group';
+  if (meansRules(words)) return 'rules';
+  return isLabel && meansDetail(words) ? 'detail' : undefined;
+}
+
+function readLine(text: string, paragraph: number): Line {
+  const line = { text, paragraph, ...readMarker(text) };
+  const headed = (section: Section, label = text, names = ''): Line => ({
+    text,
+    paragraph,
+    body: names,
+    heading: { text: label, section },
+  });
+  const cells = text.split(/[\t,;]/, 2);
+  if (cells.length > 1 && cells.some(meansName)) return headed('table');
+
+  const [, label, rest = ''] = BRACKET_LABEL.exec(line.body) ?? COLON_LABEL.exec(line.body) ?? [];
+  const section = sectionNamed(label ?? line.body, label !== undefined);
+  if (line.marker === 'number' && !(label && section)) return line;
+  if (section === 'detail' || section === 'rules') return headed(trimOrnaments(rest) ? 'other' : section);
+  if (section) return headed(section, label, rest.trim());
+  if (label === undefined) return line;
+  if (!trimOrnaments(rest)) return headed('other');
+  // "Court 1: Ana, Bo" lists people, while "Ken: paid" is one.
+  return isAnnouncement(label) || /^(?:team|group|pair)\b/i.test(label)
+    ? headed('other', label, rest.trim())
+    : line;
+}
+
+/** Gives a waiting list its own line and colon, in "Ana, Bo Waitlist: Cy" and in "候補1.雅婷". */
+function splitAtWaitlist(line: string): string[] {
+  return line
+    .replace(/^(\p{L}+) ?(?=\p{Nd}+[.．、)])/u, (text, word: string) =>
+      meansNotPlaying(word) ? `${word}: ` : text,
+    )
+    .replace(/ ([^\s:：]{1,20}[:：])/gu, (text, label: string, at: number, whole: string) =>
+      meansNotPlaying(label) && /^\p{Nd}[.)]|[:：]\P{Nd}/u.test(whole.slice(0, at)) ? `\n${label}` : text,
+    )
+    .split('\n');
+}
+
+/** Cuts a message into lines that each hold one heading or one item of a list. */
+export function readLines(message: string): Line[] {
+  const texts = message.split(/\r\n|[\n\r\u2028\u2029]/).map((text) => {
+    const cleaned = text.split('\t').map(cleanLine).join('\t').trim();
+    return MESSAGE_PREFIXES.reduce((rest, prefix) => rest.replace(prefix, ''), cleaned);
+  });
+  let paragraph = 0;
+  return spaceOutNumbers(texts).flatMap((text) => {
+    if (text === '') paragraph++;
+    return splitAtWaitlist(text)
+      .flatMap(splitAtNumbers)
+      .filter(Boolean)
+      .map((part) => readLine(part, paragraph));
+  });
+}
