@@ -120,7 +120,7 @@ it('keeps fixed pairs together, and sets aside a player whose partner is away', 
   const input = session('fixed', 7, 2);
   expect(roundCapacity(input)).toEqual({
     courtsUsed: 1,
-    restingCount: 2,
+    restingCount: 3,
     needingPartner: ['p6'],
     canMixGroups: false,
   });

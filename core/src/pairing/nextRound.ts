@@ -1,7 +1,7 @@
 import { LIMITS } from '../common/limits';
 import { annealSeats } from './anneal';
 import { attendanceByRound } from './attendance';
-import { roundCapacity } from './capacity';
+import { openCourts, roundCapacity } from './capacity';
 import { repeatCosts } from './costs';
 import { designedSeats } from './designs';
 import { activeEntrants, entrantKey, entrantsPerCourt, type Entrant } from './entrants';
@@ -47,10 +47,11 @@ export function nextRound(input: PairingInput): Round {
   const playing = chooseSeats(input, entrants).flatMap((entrant) => entrants[entrant]!);
 
   const teamSize = input.format === 'singles' ? 1 : 2;
+  const courtNumbers = openCourts(input);
   const courts: CourtGame[] = [];
   for (let first = 0; first < playing.length; first += 2 * teamSize) {
     courts.push({
-      court: courts.length + 1,
+      court: courtNumbers[courts.length]!,
       teamA: playing.slice(first, first + teamSize),
       teamB: playing.slice(first + teamSize, first + 2 * teamSize),
     });

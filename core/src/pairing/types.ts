@@ -30,6 +30,8 @@ export interface Round {
 export interface PairingInput {
   format: SessionFormat;
   courts: number;
+  /** The numbers of courts that are out of use. The others keep theirs. */
+  closedCourts?: readonly number[];
   seed: number;
   roster: readonly RosterEntry[];
   rounds: readonly Round[];

@@ -5,7 +5,8 @@ import type { RecordKind } from './recordKind';
 
 const summarySchema = storedSessionSchema
   .pick({ id: true, createdAt: true, updatedAt: true, courts: true })
-  .extend({ format: sessionFormatSchema, roundCount: z.number(), names: z.array(z.string()) });
+  .extend({ format: sessionFormatSchema, roundCount: z.number(), names: z.array(z.string()) })
+  .loose();
 
 export const sessionKind: RecordKind<Session, SessionSummary> = {
   name: 'session',

@@ -1,12 +1,20 @@
 import { parseWholeNumber } from '../common/text';
 import { isFinalScore } from '../scoring/format';
 import type { MatchSummary } from '../scoring/match';
-import { leaderOf } from '../scoring/teams';
-import type { Target } from '../scoring/types';
-import type { Session, SessionGame } from './session';
+import { leaderOf, other } from '../scoring/teams';
+import type { Target, Team } from '../scoring/types';
+import { mapGames, type GameResult, type Session, type SessionGame } from './session';
 
-export type Score = Pick<SessionGame, 'scoreA' | 'scoreB'>;
+export type Score = Pick<GameResult, 'scoreA' | 'scoreB'>;
 export type LiveMatch = Pick<MatchSummary, 'status' | 'games' | 'winner'>;
+/** The matches started from a session's "Score live", by id. */
+export type LiveMatches = ReadonlyMap<string, LiveMatch>;
+
+/** A game, by its round's number and its court. */
+export interface GamePlace {
+  round: number;
+  court: number;
+}
 
 const MOST_POINTS = 999;
 
@@ -14,6 +22,21 @@ export const NO_SCORE: Score = { scoreA: undefined, scoreB: undefined };
 
 export function isScored<Game extends Score>(game: Game): game is Game & Required<Score> {
   return game.scoreA !== undefined && game.scoreB !== undefined;
+}
+
+/** Every part of a result, the absent ones too, so that spreading it replaces another. */
+export function resultOf({ scoreA, scoreB, retiredTeam, matchId }: GameResult): GameResult {
+  return { scoreA, scoreB, retiredTeam, matchId };
+}
+
+export function hasSameResult(first: GameResult, second: GameResult): boolean {
+  return JSON.stringify(resultOf(first)) === JSON.stringify(resultOf(second));
+}
+
+/** Null without a score, and for a timed game that ended level. */
+export function winnerOf(game: GameResult): Team | null {
+  if (game.retiredTeam !== undefined) return other(game.retiredTeam);
+  return isScored(game) && game.scoreA !== game.scoreB ? leaderOf({ a: game.scoreA, b: game.scoreB }) : null;
 }
 
 /** Reads 0 to 999. Anything else, a blank included, is no score. */
@@ -27,28 +50,49 @@ export function isUnlikelyScore(target: Target, a: number, b: number): boolean {
   return Math.max(a, b) > target && !isFinalScore(target, a, b);
 }
 
-function resultOf({ status, games, winner }: LiveMatch): Score {
-  const [points] = games;
-  // A team that retires while level or ahead leaves points that would credit the wrong winner.
-  const decided = status === 'finished' && points && points.a !== points.b && leaderOf(points) === winner;
-  return decided ? { scoreA: points.a, scoreB: points.b } : NO_SCORE;
+export function changeResult(
+  session: Session,
+  place: GamePlace,
+  change: (game: SessionGame) => GameResult,
+): Session {
+  return mapGames(session, (game, round) =>
+    round === place.round && game.court === place.court ? withResult(game, change(game)) : game,
+  );
+}
+
+function withResult(game: SessionGame, result: GameResult): SessionGame {
+  return hasSameResult(game, result) ? game : { ...game, ...resultOf(result) };
+}
+
+/**
+ * A different score takes over from the game's match, and the same score changes nothing.
+ * A retirement stands unless the score is cleared or becomes that of a whole game.
+ */
+export function setScore(session: Session, place: GamePlace, score: Score): Session {
+  return changeResult(session, place, (game) => {
+    if (score.scoreA === game.scoreA && score.scoreB === game.scoreB) return game;
+    const isCutShort = isScored(score) && !isFinalScore(session.target, score.scoreA, score.scoreB);
+    return { ...score, retiredTeam: isCutShort ? game.retiredTeam : undefined };
+  });
+}
+
+export function linkedMatch({ matchId }: GameResult, matches: LiveMatches): LiveMatch | undefined {
+  return matchId === undefined ? undefined : matches.get(matchId);
+}
+
+function scoreOf({ target }: Session, { status, games, winner }: LiveMatch): GameResult {
+  if (status !== 'finished' || winner === null) return {};
+  const { a, b } = games[0] ?? { a: 0, b: 0 };
+  return { scoreA: a, scoreB: b, retiredTeam: isFinalScore(target, a, b) ? undefined : other(winner) };
 }
 
 /**
  * Makes each game scored live follow its match. A game whose match is gone keeps its score.
  * Returns the same object when nothing differs.
  */
-export function withLiveResults(session: Session, matches: ReadonlyMap<string, LiveMatch>): Session {
-  let changed = false;
-  const rounds = session.rounds.map((round) => ({
-    ...round,
-    courts: round.courts.map((game) => {
-      const match = game.matchId === undefined ? undefined : matches.get(game.matchId);
-      if (!match) return game;
-      const result = resultOf(match);
-      changed ||= result.scoreA !== game.scoreA || result.scoreB !== game.scoreB;
-      return { ...game, ...result };
-    }),
-  }));
-  return changed ? { ...session, rounds } : session;
+export function withLiveResults(session: Session, matches: LiveMatches): Session {
+  return mapGames(session, (game) => {
+    const match = linkedMatch(game, matches);
+    return match ? withResult(game, { ...scoreOf(session, match), matchId: game.matchId }) : game;
+  });
 }

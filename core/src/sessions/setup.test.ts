@@ -3,6 +3,7 @@ import { sessionKind } from '../replica/sessionKind';
 import { completePairs, groupByPair, pairPlayers } from './assignPairs';
 import { planSession } from './planSession';
 import { displayNames } from './session';
+import { board } from './testing/boards';
 
 const roster = [...'abcde'].map((id) => ({ id, name: id, active: true }));
 const pairsOf = (players: typeof roster) =>
@@ -35,4 +36,11 @@ test.each(['rotating', 'fixed', 'singles'] as const)('a new %s session survives 
   expect(sessionKind.open(JSON.parse(JSON.stringify(sessionKind.pack(session))))).toEqual(session);
   expect(sessionKind.isSummary(sessionKind.summarize(session))).toBe(true);
   expect(() => sessionKind.open({ ...sessionKind.pack(session), courts: 9 })).toThrow();
+});
+
+test('a format 1 session opens with its nameless players told apart', () => {
+  const session = board('singles', ['a-b']);
+  const roster = session.roster.map((entry) => ({ ...entry, name: '\u2060' }));
+  const opened = sessionKind.open({ ...session, roster, format: 1, sessionFormat: 'singles' });
+  expect(displayNames(opened.roster)).toEqual({ a: '?', b: '? (2)' });
 });

@@ -1,5 +1,5 @@
-import { isScored } from './gameScores';
-import type { Session } from './session';
+import { isScored, winnerOf } from './gameScores';
+import { playersIn, type Session } from './session';
 
 export interface Standing {
   id: string;
@@ -18,19 +18,19 @@ function compare(a: Standing, b: Standing): number {
 /** Everyone with a scored game, leavers included. Full ties share a rank, and a draw is nobody's win. */
 export function standings({ rounds }: Pick<Session, 'rounds'>): Standing[] {
   const rows = new Map<string, Standing>();
-  function credit(team: readonly string[], own: number, opposing: number): void {
+  function credit(team: readonly string[], own: number, opposing: number, hasWon: boolean): void {
     for (const id of team) {
       const row = rows.get(id) ?? { id, rank: 0, played: 0, wins: 0, difference: 0, pointsFor: 0 };
       row.played += 1;
-      row.wins += own > opposing ? 1 : 0;
+      row.wins += hasWon ? 1 : 0;
       row.difference += own - opposing;
       row.pointsFor += own;
       rows.set(id, row);
     }
   }
   for (const game of rounds.flatMap((round) => round.courts).filter(isScored)) {
-    credit(game.teamA, game.scoreA, game.scoreB);
-    credit(game.teamB, game.scoreB, game.scoreA);
+    credit(game.teamA, game.scoreA, game.scoreB, winnerOf(game) === 0);
+    credit(game.teamB, game.scoreB, game.scoreA, winnerOf(game) === 1);
   }
   const sorted = [...rows.values()].sort(compare);
   return sorted.map((row) => ({ ...row, rank: sorted.findIndex((other) => compare(other, row) === 0) + 1 }));
@@ -39,7 +39,7 @@ export function standings({ rounds }: Pick<Session, 'rounds'>): Standing[] {
 /** Games on court so far, with or without a score. */
 export function gamesPlayed({ rounds }: Pick<Session, 'rounds'>): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const { teamA, teamB } of rounds.flatMap((round) => round.courts))
-    for (const id of [...teamA, ...teamB]) counts.set(id, (counts.get(id) ?? 0) + 1);
+  for (const id of rounds.flatMap((round) => round.courts).flatMap(playersIn))
+    counts.set(id, (counts.get(id) ?? 0) + 1);
   return counts;
 }
