@@ -2,7 +2,7 @@ import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { LIMITS } from '@pickleball/core/common/limits';
 import { appLinkRoutes } from './appLinks/routes';
-import { assistantRoutes } from './assistant/routes';
+import { relayRoutes } from './relay/routes';
 import { authRoutes } from './account/auth/routes';
 import { configRoutes } from './config/routes';
 import type { Connection } from './db/database';
@@ -40,7 +40,7 @@ const FEATURES = [
   notificationRoutes,
   venueRoutes,
   replayRoutes,
-  assistantRoutes,
+  relayRoutes,
 ];
 
 export function buildApp(settings: Settings, { db, pool }: Connection, webRoot: string): App {

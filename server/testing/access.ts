@@ -1,4 +1,3 @@
-import { assistantAccessRows } from '../src/assistant/testing/accessRows';
 import { authAccessRows } from '../src/account/auth/testing/accessRows';
 import { mediaAccessRows } from '../src/media/testing/accessRows';
 import { moderationAccessRows } from '../src/moderation/testing/accessRows';
@@ -47,7 +46,6 @@ export const ACCESS_ROWS: AccessRow[] = [
   ...notificationAccessRows,
   ...venueAccessRows,
   ...replayAccessRows,
-  ...assistantAccessRows,
 ];
 
 /** Signs in new members and makes the row's request. */

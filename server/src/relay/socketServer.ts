@@ -2,18 +2,16 @@ import type { Duplex } from 'node:stream';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import { Server, type Socket } from 'socket.io';
-import { RELAY_PATH, type PhoneEvents, type RelayEvents } from '@pickleball/core/assistant/schema';
+import { RELAY_PATH, type PhoneEvents, type RelayEvents } from '@pickleball/core/relay/schema';
 import type { App } from '../http/types';
-import type { Place } from './seats';
+import type { Caller } from './identify';
 
 /** What arrives is whatever the peer chose to send, until a schema has passed it. */
 type UncheckedEvents = Record<keyof PhoneEvents, (...payload: unknown[]) => void>;
-export type Caller =
-  { role: 'recorder'; room: string; screen: string; address: string } | ({ role: 'assistant' } & Place);
 export type RelayServer = Server<UncheckedEvents, RelayEvents, never, { caller: Caller }>;
 export type RelaySocket = Socket<UncheckedEvents, RelayEvents, never, { caller: Caller }>;
 
-/** The board of the longest rally allowed, with room to spare. */
+/** The longest rally or the longest match allowed, with room to spare. */
 const BYTES_PER_MESSAGE = 256_000;
 
 /** socket.io on the app's port, shared between instances through PostgreSQL, and closed with the app. */

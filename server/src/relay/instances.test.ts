@@ -1,19 +1,28 @@
 import { once } from 'node:events';
 import net from 'node:net';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { LIMITS } from '@pickleball/core/common/limits';
 import { postgresBin, startPostgresCluster } from '../../testing/postgresCluster';
 import { startTestServer } from '../../testing/testServer';
-import { boardUpdate, connectRecorder, hitReport, invite, nextEvent, openRoom } from './testing/phones';
+import {
+  matchUpdate,
+  connectGuest,
+  connectRecorder,
+  tapReport,
+  invite,
+  nextEvent,
+  openRoom,
+} from './testing/phones';
 
-/** Taps until the recorder's acknowledgement comes back, as an assistant would. */
-async function bothWaysWork({ assistant }) {
-  const report = hitReport();
+/** Taps until the recorder's acknowledgement comes back, as a guest would. */
+async function bothWaysWork({ guest }) {
+  const report = tapReport();
   const saved = [];
-  assistant.on('update', ({ reply }) => saved.push(...(reply?.savedIds ?? [])));
+  guest.on('update', ({ reply }) => saved.push(...(reply?.savedIds ?? [])));
   await vi.waitFor(
     () => {
-      assistant.emit('report', report);
-      expect(saved).toContain(report.marks[0].mark.id);
+      guest.emit('report', report);
+      expect(saved).toContain(report.events[0].id);
     },
     { timeout: 60_000, interval: 200 },
   );
@@ -31,12 +40,20 @@ test.skipIf(!postgresBin())(
     await bothWaysWork(room);
 
     // Too large for NOTIFY, so it travels through the attachments table.
-    const long = boardUpdate(Array.from({ length: 600 }, () => hitReport().marks[0].mark));
+    const long = matchUpdate(LIMITS.eventsPerMatch);
     const arrived = new Promise((resolve) =>
-      room.assistant.on('update', (update) => !update.reply && resolve(update)),
+      room.guest.on('update', (update) => !update.reply && resolve(update)),
     );
     room.recorder.emit('update', long);
     expect(await arrived).toEqual(long);
+
+    const watched = await connectRecorder(servers[0].url, undefined, 'display');
+    watched.on('report', () => watched.emit('update', long));
+    const display = await connectGuest(servers[1].url, await invite(watched, 0), undefined, {
+      role: 'display',
+    });
+    expect(await nextEvent(display, 'update')).toEqual(long);
+    for (const socket of [watched, display]) socket.close();
 
     // As often as the pool has connections, since a leak of one each time would stop it.
     for (let restart = 0; restart < 2; restart++) {
@@ -44,7 +61,7 @@ test.skipIf(!postgresBin())(
       await bothWaysWork(room);
     }
 
-    const cutOff = nextEvent(room.assistant, 'disconnect');
+    const cutOff = nextEvent(room.guest, 'disconnect');
     await room.recorder.emitWithAck('seats', { action: 'remove', side: 1 });
     expect(await cutOff).toBe('io server disconnect');
     await Promise.all(servers.map((server) => server.close()));

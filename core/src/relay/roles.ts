@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { assistantMarkSchema } from '../analysis/markSchema';
+import { updateSchema } from '../assistant/schema';
+import { idSchema, zeroOrOneSchema } from '../common/schema';
+import { storedMatchSchema } from '../scoring/schema';
+
+/** Null while the recorder has no match to show. */
+const shownSchema = z.object({ match: storedMatchSchema.nullable() });
+
+const remoteTapSchema = z.object({
+  /** The name of the score that the remote showed. */
+  answers: z.string().max(80),
+  /** The team that won the rally, or another button. */
+  button: z.union([zeroOrOneSchema, z.enum(['undo', 'nextGame'])]),
+});
+
+const SCHEMAS = {
+  assistant: { view: updateSchema.shape.board, event: assistantMarkSchema },
+  remote: { view: shownSchema.extend({ refusedId: idSchema.optional() }), event: remoteTapSchema },
+  display: { view: shownSchema, event: z.never() },
+  /** Another device of the member who is scoring. */
+  follower: { view: shownSchema, event: z.object({ takeOverOn: idSchema }) },
+};
+
+export type Role = keyof typeof SCHEMAS;
+export type ViewOf<R extends Role> = z.infer<(typeof SCHEMAS)[R]['view']>;
+export type EventOf<R extends Role> = z.infer<(typeof SCHEMAS)[R]['event']>;
+
+/** What each kind of second device is shown, and what it may send to the recorder. */
+export const ROLES = SCHEMAS as { [R in Role]: { view: z.ZodType<ViewOf<R>>; event: z.ZodType<EventOf<R>> } };
+
+export function byRole<Value>(make: (role: Role) => Value): Record<Role, Value> {
+  return {
+    assistant: make('assistant'),
+    remote: make('remote'),
+    display: make('display'),
+    follower: make('follower'),
+  };
+}

@@ -1,3 +1,0 @@
-import type { AccessRow } from '../../../testing/access';
-
-export const assistantAccessRows: AccessRow[] = [];
