@@ -69,4 +69,9 @@ export const account = {
   deletionUnconfirmed:
     'The server did not answer, so your account may or may not be deleted. If it was, the app will say so when it reconnects.',
   error_profile_changed: 'Your profile was changed on another device. Save again to replace that change.',
+  error_storage_full: "The server's disk is full, so this was not saved. Tell whoever runs the server.",
+  error_busy: 'The server is busy. Try again in a moment.',
+  photoUnreadable: '{{name}} could not be read as a photo',
+  photosLeftOut: 'No room for more photos. Left out: {{names}}',
+  photoNumber: 'Photo {{number}}',
 } as const;

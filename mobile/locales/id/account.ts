@@ -71,4 +71,9 @@ export const account: Strings<'account'> = {
   deletionUnconfirmed:
     'Server tidak menjawab, jadi belum pasti akun Anda terhapus. Jika terhapus, aplikasi akan memberi tahu saat tersambung lagi.',
   error_profile_changed: 'Profil Anda diubah di perangkat lain. Simpan lagi untuk menggantinya.',
+  error_storage_full: 'Disk server penuh, jadi ini belum tersimpan. Beri tahu pengelola server.',
+  error_busy: 'Server sedang sibuk. Coba lagi sebentar.',
+  photoUnreadable: '{{name}} tidak dapat dibaca sebagai foto',
+  photosLeftOut: 'Foto tidak bisa ditambah lagi. Tidak disertakan: {{names}}',
+  photoNumber: 'Foto {{number}}',
 };

@@ -71,4 +71,10 @@ export const account: Strings<'account'> = {
   deletionUnconfirmed:
     'サーバーから応答がなく、アカウントが削除されたか確認できません。削除されていれば、再接続時にお知らせします。',
   error_profile_changed: '別の端末でプロフィールが変更されました。上書きするには、もう一度保存してください。',
+  error_storage_full:
+    'サーバーのディスクがいっぱいのため保存できませんでした。サーバーの管理者に連絡してください。',
+  error_busy: 'サーバーが混み合っています。少し待ってからもう一度お試しください。',
+  photoUnreadable: '{{name}} を写真として読み込めませんでした',
+  photosLeftOut: 'これ以上写真を追加できません。追加されなかった写真: {{names}}',
+  photoNumber: '写真 {{number}}',
 };

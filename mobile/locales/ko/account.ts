@@ -70,4 +70,9 @@ export const account: Strings<'account'> = {
   deletionUnconfirmed:
     '서버가 응답하지 않아 계정이 삭제되었는지 알 수 없습니다. 삭제되었다면 다시 연결될 때 알려 드립니다.',
   error_profile_changed: '다른 기기에서 프로필이 변경되었습니다. 덮어쓰려면 다시 저장하세요.',
+  error_storage_full: '서버 디스크가 가득 차서 저장하지 못했습니다. 서버 관리자에게 알려 주세요.',
+  error_busy: '서버가 혼잡합니다. 잠시 후 다시 시도하세요.',
+  photoUnreadable: '{{name}} 파일을 사진으로 읽을 수 없습니다',
+  photosLeftOut: '사진을 더 추가할 수 없습니다. 제외됨: {{names}}',
+  photoNumber: '사진 {{number}}',
 };

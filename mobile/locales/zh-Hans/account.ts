@@ -64,4 +64,9 @@ export const account: Strings<'account'> = {
   eraseRecords: '清除',
   deletionUnconfirmed: '服务器没有响应，无法确定账号是否已删除。如已删除，重新连接后会通知你。',
   error_profile_changed: '你的资料已在其他设备上更改。再次保存将覆盖该更改。',
+  error_storage_full: '服务器磁盘已满，未能保存。请联系服务器管理员。',
+  error_busy: '服务器繁忙，请稍后再试。',
+  photoUnreadable: '无法将 {{name}} 读取为照片',
+  photosLeftOut: '无法添加更多照片。未添加：{{names}}',
+  photoNumber: '照片 {{number}}',
 };

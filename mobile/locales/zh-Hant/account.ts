@@ -64,4 +64,9 @@ export const account: Strings<'account'> = {
   eraseRecords: '清除',
   deletionUnconfirmed: '伺服器沒有回應，無法確定帳號是否已刪除。如已刪除，重新連線後會通知你。',
   error_profile_changed: '你的個人資料已在其他裝置上變更。再次儲存將覆蓋該變更。',
+  error_storage_full: '伺服器磁碟已滿，未能儲存。請聯絡伺服器管理員。',
+  error_busy: '伺服器忙碌中，請稍後再試。',
+  photoUnreadable: '無法將 {{name}} 讀取為照片',
+  photosLeftOut: '無法加入更多照片。未加入：{{names}}',
+  photoNumber: '照片 {{number}}',
 };
