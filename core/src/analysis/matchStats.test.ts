@@ -49,10 +49,10 @@ test('a run survives a side-out and ends with its game', () => {
 
 test('a correction is no point, run, lead change or comeback', () => {
   const stats = matchStats(singles, [...won('AAAAA'), correct(0, 9, 1), ...won('BB')]);
-  expect(stats.longestRun).toEqual([5, 2]);
+  expect(stats.longestRun).toEqual([0, 2]);
   expect(stats.comebacks).toEqual([]);
   expect(kinds(stats)).toEqual(['matchPointWon 1']);
-  expect(stats.flow[0]?.points.at(-1)).toEqual({ rally: 7, a: 0, b: 11 });
+  expect(stats.flow[0]?.points.at(-1)).toEqual({ rally: 2, a: 0, b: 11 });
 });
 
 test('correcting only the server keeps a run', () => {

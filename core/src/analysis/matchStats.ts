@@ -44,17 +44,18 @@ export interface MatchStats {
   receive: ByTeam<Tally>;
   /** Made out of those made or netted. */
   thirdShotDrops: ByTeam<Tally>;
-  /** From the first timed event to the last, or null with fewer than two. */
+  /** From the first timed rally to the last, or null with fewer than two. */
   durationMs: number | null;
 }
 
 export function matchStats(setup: MatchSetup, log: readonly MatchEvent[]): MatchStats {
   const steps = timeline(setup, log);
-  const scoring = steps.filter((step) => isRallyStep(step) || correctsScore(step));
-  const games = [...new Set(scoring.map((step) => step.gameIndex))].map((gameIndex) =>
+  const rallies = steps.filter(isRallyStep);
+  const scoring = steps.filter((step) => isRallyStep(step) || movesScore(step));
+  // A game whose score was only typed in has no statistics.
+  const games = [...new Set(rallies.map((step) => step.gameIndex))].map((gameIndex) =>
     scoring.filter((step) => step.gameIndex === gameIndex),
   );
-  const rallies = steps.filter(isRallyStep);
   const drops = rallies.flatMap(({ event }) => thirdShotDrop(strokesOf(event)) ?? []);
   return {
     flow: games.map(flowOf),
@@ -67,17 +68,12 @@ export function matchStats(setup: MatchSetup, log: readonly MatchEvent[]): Match
       const own = drops.filter(({ shot }) => teamOf(setup.type, shot.player) === team);
       return { won: own.filter((drop) => drop.reachesKitchen).length, played: own.length };
     }),
-    durationMs: durationOf(steps),
+    durationMs: durationOf(rallies),
   };
 }
 
 function movesScore({ before, score }: Step): boolean {
   return before.points[0] !== score.a || before.points[1] !== score.b;
-}
-
-/** A correction of the server alone leaves every statistic as it was. */
-function correctsScore(step: Step): boolean {
-  return step.event.kind === 'correction' && movesScore(step);
 }
 
 function leadOf({ a, b }: Points, team: Team): number {

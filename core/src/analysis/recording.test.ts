@@ -83,7 +83,7 @@ test('an undo renews the rally, so marks for the undone or the abandoned one are
   const forUndone = phone.doubleTap(0, 0.3, 0.1, ASSISTANT);
   phone.take(phone.mark('doubleBounce', 1000));
   const forAbandoned = phone.doubleTap(9000, 0.3, 0.1, ASSISTANT);
-  phone.setLog(undo(phone.match.log));
+  phone.setLog(undo(phone.match).log);
   phone.take(...forUndone, ...forAbandoned);
   expect([phone.match.log, phone.recording.open.marks]).toEqual([[], []]);
 

@@ -1,3 +1,4 @@
+import { scoreMatch } from '../scoring/scoreMatch';
 import { isRallyStep, timeline, type Step } from '../scoring/timeline';
 import type { MatchEvent, MatchSetup, MatchState, RallyEvent } from '../scoring/types';
 
@@ -11,13 +12,12 @@ export interface ReplayRally extends Step<RallyEvent> {
 }
 
 export function replayRallies(setup: MatchSetup, log: readonly MatchEvent[]): ReplayRally[] {
-  const steps = timeline(setup, log);
-  const rallies = steps.filter(isRallyStep);
+  const rallies = timeline(setup, log).filter(isRallyStep);
   const playedInGame: number[] = [];
   return rallies.map((rally, index) => ({
     ...rally,
     numberInGame: (playedInGame[rally.gameIndex] = (playedInGame[rally.gameIndex] ?? 0) + 1),
     followsEndsSwitch: index > 0 && rallies[index - 1]!.before.firstEndTeam !== rally.before.firstEndTeam,
-    next: rallies[index + 1]?.before ?? steps.at(-1)!.after,
+    next: rallies[index + 1]?.before ?? scoreMatch(setup, log),
   }));
 }

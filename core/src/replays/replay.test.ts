@@ -68,7 +68,7 @@ describe('commentary', () => {
     ]);
     expect(said(first)).toEqual(['call', 'outcome']);
     expect(second.before.call).toBe('7-2-1');
-    expect(said(second)).toEqual(['corrected', 'endsSwitched', 'call', 'outcome', 'earlyEnd']);
+    expect(said(second)).toEqual(['corrected', 'call', 'outcome', 'earlyEnd']);
   });
 });
 
@@ -153,6 +153,7 @@ describe('a snapshot', () => {
       ],
     });
     expect(snapshot).toEqual({
+      rules: 2,
       setup: DOUBLES,
       log: [
         { kind: 'lineup', firstEndTeam: 1 },

@@ -1,5 +1,6 @@
-import { packLog, unpackLog, type StoredLog } from '../scoring/logSchema';
+import { packLog, unpackLog, upgradeLogFrom1, type StoredLog } from '../scoring/logSchema';
 import type { Match } from '../scoring/match';
+import { MATCH_RULES } from '../scoring/schema';
 import { scoreMatch } from '../scoring/scoreMatch';
 import { isRallyStep, timeline } from '../scoring/timeline';
 import type { MatchEvent, MatchSetup, Points, Team } from '../scoring/types';
@@ -9,6 +10,8 @@ export type Replayable = Pick<Match, 'setup' | 'players' | 'log'>;
 
 /** All that the public gets of a match. */
 export interface Snapshot {
+  /** Absent on one published under rules 1. */
+  rules?: number;
   setup: MatchSetup;
   log: StoredLog;
 }
@@ -28,13 +31,14 @@ export function isPublishable({ setup, log }: Replayable): boolean {
 export function snapshotOf({ setup, log }: Replayable): Snapshot {
   const { type, target, bestOf, scoring, firstServingTeam } = setup;
   return {
+    rules: MATCH_RULES,
     setup: { type, target, bestOf, scoring, firstServingTeam },
     log: packLog(log.flatMap(publicEvent), 0),
   };
 }
 
-export function openSnapshot({ setup, log }: Snapshot): Replayable {
-  return { setup, players: [], log: unpackLog(log, 0) };
+export function openSnapshot({ rules, setup, log }: Snapshot): Replayable {
+  return { setup, players: [], log: unpackLog(rules ? log : upgradeLogFrom1(log), 0) };
 }
 
 export function resultOf({ setup, log }: Replayable): MatchResult {
@@ -61,18 +65,22 @@ function publicEvent(event: MatchEvent): MatchEvent | [] {
       return { kind, winnerTeam: event.winnerTeam, endReason: event.endReason, shots };
     }
     case 'correction': {
-      const { a, b, serverPlayer, serverNumber, startingServers } = event;
+      const { a, b, serverPlayer, serverNumber, startingServers, firstServingTeam, movesEnds } = event;
       const earlierGames = event.earlierGames?.map(pointsOf);
-      return { kind, a, b, serverPlayer, serverNumber, startingServers, earlierGames };
+      const serve = { serverPlayer, serverNumber, startingServers, firstServingTeam };
+      return { kind, a, b, ...serve, earlierGames, movesEnds };
     }
+    case 'result':
+      return { kind, games: event.games.map(pointsOf), firstServingTeam: event.firstServingTeam };
     case 'lineup': {
       const { startingServers, firstServingTeam, firstEndTeam } = event;
       return { kind, startingServers, firstServingTeam, firstEndTeam };
     }
     case 'earlyEnd':
       return { kind, retiringTeam: event.retiringTeam };
-    case 'timeout':
     case 'nextGame':
+      return { kind };
+    case 'timeout':
       return [];
   }
 }

@@ -1,4 +1,4 @@
-import { packMatch, storedMatchSchema, unpackMatch } from '../scoring/schema';
+import { packMatch, storedMatchSchema, unpackMatch, upgradeMatchFrom1 } from '../scoring/schema';
 import { summarizeMatch, type Match, type MatchSummary } from '../scoring/match';
 import type { RecordKind } from './recordKind';
 
@@ -20,7 +20,7 @@ function isSummary(stored: unknown): stored is MatchSummary {
 export const matchKind: RecordKind<Match, MatchSummary> = {
   name: 'match',
   pack: packMatch,
-  open: (stored) => unpackMatch(storedMatchSchema.parse(stored)),
+  open: (stored) => unpackMatch(storedMatchSchema.parse(upgradeMatchFrom1(stored as object))),
   summarize: summarizeMatch,
   isSummary,
 };

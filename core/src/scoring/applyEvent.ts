@@ -1,41 +1,58 @@
-import { applyCorrection } from './correction';
+import { applyCorrection, correctionProblem } from './correction';
 import { timeoutsPerGame } from './format';
-import { giveOpeningServe, isPastMidpoint, type Position } from './position';
+import { giveOpeningServe, timeoutsTaken, type Position } from './position';
 import { playRally } from './rally';
+import { applyResult, resultProblem } from './result';
 import { other } from './teams';
-import type { LineupEvent, MatchEvent } from './types';
+import type { MatchEvent } from './types';
 
-/** An event the rules do not allow changes nothing, so every log has a state. */
-export function applyEvent(position: Position, event: MatchEvent): void {
-  if (position.ending) return;
+/** Returns whether the rules allow the event. One that they do not changes nothing, so every log has a state. */
+export function applyEvent(position: Position, event: MatchEvent): boolean {
+  if (position.ending || !isAllowed(position, event)) return false;
   switch (event.kind) {
     case 'rally':
-    case 'correction': {
-      const wasPastMidpoint = isPastMidpoint(position);
-      if (event.kind === 'rally') playRally(position, event.winnerTeam);
-      else applyCorrection(position, event);
-      position.justSwitchedEnds = !wasPastMidpoint && isPastMidpoint(position);
-      return;
-    }
+      playRally(position, event);
+      break;
+    case 'correction':
+      applyCorrection(position, event);
+      break;
+    case 'result':
+      applyResult(position, event);
+      break;
     case 'lineup':
-      return applyLineup(position, event);
+      position.startingServers = event.startingServers ?? position.startingServers;
+      position.firstServingTeam = event.firstServingTeam ?? position.firstServingTeam;
+      position.firstEndTeam = event.firstEndTeam ?? position.firstEndTeam;
+      giveOpeningServe(position);
+      break;
     case 'timeout':
-      if (position.timeoutsTaken[event.team] < timeoutsPerGame(position.setup.target))
-        position.timeoutsTaken[event.team] += 1;
-      return;
+      position.timeouts = [
+        ...position.timeouts,
+        { gameIndex: position.finishedGames.length, team: event.team },
+      ];
+      break;
     case 'nextGame':
       position.betweenGames = false;
-      return;
+      break;
     case 'earlyEnd':
+      position.betweenGames = false;
       position.ending = event.retiringTeam === null ? 'abandoned' : 'retired';
       position.winner = event.retiringTeam === null ? null : other(event.retiringTeam);
   }
+  return true;
 }
 
-function applyLineup(position: Position, lineup: LineupEvent): void {
-  if (position.gameHasBegun) return;
-  position.startingServers = lineup.startingServers ?? position.startingServers;
-  position.firstServingTeam = lineup.firstServingTeam ?? position.firstServingTeam;
-  position.firstEndTeamAtStart = lineup.firstEndTeam ?? position.firstEndTeamAtStart;
-  giveOpeningServe(position);
+function isAllowed(position: Position, event: MatchEvent): boolean {
+  switch (event.kind) {
+    case 'correction':
+      return !correctionProblem(position.setup, position.startingServers, event);
+    case 'result':
+      return !resultProblem(position.setup, event.games);
+    case 'lineup':
+      return !position.gameHasBegun;
+    case 'timeout':
+      return timeoutsTaken(position, event.team) < timeoutsPerGame(position.setup.target);
+    default:
+      return true;
+  }
 }

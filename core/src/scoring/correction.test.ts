@@ -1,9 +1,8 @@
 import { expect, test } from 'vitest';
 import { correctionProblem } from './correction';
 import { scoreMatch } from './scoreMatch';
-import { DOUBLES, rallies } from './testing/fixtures';
+import { BEST_OF_THREE, DOUBLES, rallies } from './testing/fixtures';
 
-const BEST_OF_THREE = { ...DOUBLES, bestOf: 3 };
 const correction = (fields) => ({
   kind: 'correction',
   a: 3,
@@ -21,9 +20,9 @@ test('3-1-1 is served from either side, depending on who serves', () => {
   });
 });
 
-test('joining game 2 carries the first game, the ends and the next first service', () => {
+test('joining game 2 carries the first game and the next first service, and moves nobody', () => {
   const joined = [correction({ a: 0, b: 10, serverPlayer: 2, earlierGames: [{ a: 11, b: 4 }] })];
-  expect(scoreMatch(BEST_OF_THREE, joined)).toMatchObject({ gamesWon: [1, 0], firstEndTeam: 1 });
+  expect(scoreMatch(BEST_OF_THREE, joined)).toMatchObject({ gamesWon: [1, 0], firstEndTeam: 0 });
   expect(scoreMatch(BEST_OF_THREE, [...joined, ...rallies('B')])).toMatchObject({
     gamesWon: [1, 1],
     serverPlayer: 0,
@@ -33,6 +32,45 @@ test('joining game 2 carries the first game, the ends and the next first service
 test('correcting the opening serve changes who opens the next game', () => {
   const log = [correction({ a: 0, b: 0, serverPlayer: 2, serverNumber: 2 }), ...rallies('B'.repeat(11))];
   expect(scoreMatch(BEST_OF_THREE, log)).toMatchObject({ call: '0-0-2', serverPlayer: 0 });
+});
+
+test('joining past the midpoint raises no banner and moves nobody, then or later', () => {
+  for (const winners of ['', 'A', 'BBB'])
+    expect(scoreMatch(DOUBLES, [correction({ a: 7, b: 5 }), ...rallies(winners)])).toMatchObject({
+      justSwitchedEnds: false,
+      firstEndTeam: 0,
+      games: [{ endsSwitched: true }],
+    });
+});
+
+test('a midpoint switch that was made stays made, and is not made again', () => {
+  const log = [...rallies('AAAAAA'), correction({ a: 5, b: 0 })];
+  for (const winners of ['', 'A'])
+    expect(scoreMatch(DOUBLES, [...log, ...rallies(winners)])).toMatchObject({
+      justSwitchedEnds: false,
+      firstEndTeam: 1,
+      games: [{ endsSwitched: true }],
+    });
+});
+
+test('a mistyped score past the midpoint does not use up the switch', () => {
+  const log = [correction({ a: 8 }), correction({ a: 5 }), ...rallies('A')];
+  expect(scoreMatch(DOUBLES, log).justSwitchedEnds).toBe(true);
+});
+
+test('correcting game 1 keeps the break and its clock, and going back into it keeps its ends', () => {
+  const game = rallies('A'.repeat(11)).map((rally, at) => ({ ...rally, at }));
+  const opening = { a: 0, b: 0, serverPlayer: 2, serverNumber: 2, earlierGames: [{ a: 11, b: 7 }], at: 99 };
+  expect(scoreMatch(BEST_OF_THREE, [...game, correction(opening)])).toMatchObject({
+    betweenGames: true,
+    breakStartedAt: 10,
+  });
+  const back = [{ kind: 'timeout', team: 0 }, ...game, correction({ earlierGames: [] })];
+  expect(scoreMatch(BEST_OF_THREE, back)).toMatchObject({
+    betweenGames: false,
+    firstEndTeam: 0,
+    timeoutsLeft: [1, 2],
+  });
 });
 
 test.each([

@@ -1,9 +1,8 @@
-import { gamesToWin, hasTwoServers, isFinalScore, winsGame } from './format';
-import { alternateForNextGame, type Position } from './position';
-import { countGamesWon, playerCount, slotOf, teamOf } from './teams';
+import { hasTwoServers, isFinalScore, isTypableScore, winsGame } from './format';
+import { isPastMidpoint, moveToGame, type Position } from './position';
+import { decidesMatch } from './result';
+import { other, playerCount, slotOf, teamOf } from './teams';
 import type { ByTeam, CorrectionEvent, MatchSetup, Slot, Target } from './types';
-
-export const MAX_CORRECTED_POINTS = 99;
 
 export type CorrectionProblem =
   | 'scoreOutOfRange'
@@ -32,12 +31,10 @@ function scoreProblem(
   setup: MatchSetup,
   { a, b, earlierGames = [] }: CorrectionEvent,
 ): CorrectionProblem | null {
-  const scores = [a, b, ...earlierGames.flatMap((game) => [game.a, game.b])];
-  if (scores.some((score) => !Number.isInteger(score) || score < 0 || score > MAX_CORRECTED_POINTS))
-    return 'scoreOutOfRange';
+  if (![{ a, b }, ...earlierGames].every(isTypableScore)) return 'scoreOutOfRange';
   if (earlierGames.some((game) => !isFinalScore(setup.target, game.a, game.b)))
     return 'earlierGameUnfinished';
-  if (Math.max(...countGamesWon(earlierGames)) >= gamesToWin(setup)) return 'matchAlreadyOver';
+  if (decidesMatch(setup, earlierGames)) return 'matchAlreadyOver';
   if (winsGame(setup.target, Math.max(a, b), Math.min(a, b))) return 'gameAlreadyOver';
   return null;
 }
@@ -84,25 +81,32 @@ function canServeRallyFrom(target: Target, own: number, opposing: number, onRigh
   );
 }
 
+/** A correction says what is true on court now, so it moves nobody. */
 export function applyCorrection(position: Position, correction: CorrectionEvent): void {
   const { setup } = position;
-  if (correctionProblem(setup, position.startingServers, correction)) return;
-
-  if (correction.earlierGames) {
-    const gamesSkipped = Math.abs(correction.earlierGames.length - position.finishedGames.length);
-    for (let game = 0; game < gamesSkipped; game++) alternateForNextGame(position);
-    position.finishedGames = correction.earlierGames.map(({ a, b }) => ({ a, b, endsSwitched: false }));
-  }
+  const before = { ...position };
+  if (correction.earlierGames) moveToGame(position, correction.earlierGames);
+  position.firstServingTeam = correction.firstServingTeam ?? position.firstServingTeam;
   position.points = [correction.a, correction.b];
   position.startingServers = correction.startingServers ?? position.startingServers;
   position.servingTeam = teamOf(setup.type, correction.serverPlayer);
   position.serverSlot = slotOf(setup.type, correction.serverPlayer);
   position.serverNumber = hasTwoServers(setup) ? correction.serverNumber : 1;
-  position.betweenGames = false;
+  position.justSwitchedEnds = false;
   position.lastOutcome = 'correction';
   position.gameHasBegun = !isOpeningServe(position);
   // Correcting the opening serve also changes who serves first in the next game.
   if (!position.gameHasBegun) position.firstServingTeam = position.servingTeam;
+  position.betweenGames &&=
+    !position.gameHasBegun && position.finishedGames.length === before.finishedGames.length;
+  if (correction.movesEnds) moveEndsWithScore(position, before);
+}
+
+function moveEndsWithScore(position: Position, before: Position): void {
+  const changesOfEnds = (at: Position): number => at.finishedGames.length + Number(isPastMidpoint(at));
+  const isSameEnd = (changesOfEnds(position) + changesOfEnds(before)) % 2 === 0;
+  position.firstEndTeam = isSameEnd ? before.firstEndTeam : other(before.firstEndTeam);
+  position.hasSwitchedEnds = false;
 }
 
 function isOpeningServe({

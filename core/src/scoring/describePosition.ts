@@ -1,5 +1,5 @@
 import { gamesToWin, hasTwoServers, timeoutsPerGame, winsGame } from './format';
-import { currentGame, isPastMidpoint, rightSlot, type Position } from './position';
+import { currentGame, rightSlot, timeoutsTaken, type Position } from './position';
 import { byTeam, countGamesWon, other, playerAt, TEAMS } from './teams';
 import type { MatchState, Side, Team } from './types';
 
@@ -10,7 +10,7 @@ export function describePosition(position: Position): MatchState {
   const serveSide = sideOfServer(position);
   const rightReceiver = rightSlot(position, receivingTeam);
   const serverNumber = hasTwoServers(setup) ? position.serverNumber : null;
-  const games = [...finishedGames, currentGame(position)];
+  const games = [...finishedGames, ...(ending && !position.gameHasBegun ? [] : [currentGame(position)])];
   const gamesWon = countGamesWon(ending === 'played' ? games : finishedGames);
   const gamePointTeam = ending ? null : teamAtGamePoint(position);
   return {
@@ -26,17 +26,16 @@ export function describePosition(position: Position): MatchState {
     serverNumber,
     startingServers: position.startingServers,
     rightPlayers: byTeam((team) => playerAt(setup.type, team, rightSlot(position, team))),
-    firstEndTeam: isPastMidpoint(position)
-      ? other(position.firstEndTeamAtStart)
-      : position.firstEndTeamAtStart,
+    firstEndTeam: position.firstEndTeam,
     points: [points[0], points[1]],
     games,
     gamesWon,
     gamePointTeam,
     isMatchPoint: gamePointTeam !== null && gamesWon[gamePointTeam] + 1 === gamesToWin(setup),
-    timeoutsLeft: byTeam((team) => timeoutsPerGame(setup.target) - position.timeoutsTaken[team]),
+    timeoutsLeft: byTeam((team) => timeoutsPerGame(setup.target) - timeoutsTaken(position, team)),
     gameHasBegun: position.gameHasBegun,
     betweenGames: position.betweenGames,
+    breakStartedAt: position.betweenGames ? position.lastGameEndedAt : null,
     justSwitchedEnds: position.justSwitchedEnds,
     lastOutcome: position.lastOutcome,
     ending,

@@ -1,8 +1,13 @@
-import type { MatchSetup, Target } from './types';
+import type { MatchSetup, Points, Target } from './types';
 
 export const TARGETS: readonly Target[] = [11, 15, 21];
 export const TIMEOUT_SECONDS = 60;
 export const BREAK_SECONDS = 120;
+export const MAX_TYPED_POINTS = 99;
+
+export function isTypableScore({ a, b }: Points): boolean {
+  return [a, b].every((points) => Number.isInteger(points) && points >= 0 && points <= MAX_TYPED_POINTS);
+}
 
 export function winsGame(target: Target, own: number, opposing: number): boolean {
   return own >= target && own - opposing >= 2;

@@ -7,6 +7,7 @@ import { packShot, storedShotSchema, unpackShot } from '../analysis/shotSchema';
 const at = timestampSchema.optional();
 const points = { a: intBetween(0, 9999), b: intBetween(0, 9999) };
 const startingServers = z.tuple([zeroOrOneSchema, zeroOrOneSchema]).optional();
+const firstServingTeam = zeroOrOneSchema.optional();
 
 const storedEventSchema = z.union([
   // Rallies are nearly all of a log, so they are tuples: [winner, ms since the last rally, end reason, shots].
@@ -20,25 +21,33 @@ const storedEventSchema = z.union([
       .max(LIMITS.shotsPerRally, `a rally holds at most ${LIMITS.shotsPerRally} shots`),
   ]),
   z.discriminatedUnion('kind', [
-    z.object({
+    z.strictObject({
       kind: z.literal('correction'),
       at,
       ...points,
       serverPlayer: intBetween(0, 3),
       serverNumber: z.literal([1, 2]),
       startingServers,
-      earlierGames: z.array(z.object(points)).max(2).optional(),
+      earlierGames: z.array(z.strictObject(points)).max(2).optional(),
+      firstServingTeam,
+      movesEnds: z.literal(true).optional(),
     }),
-    z.object({
+    z.strictObject({
+      kind: z.literal('result'),
+      at,
+      games: z.array(z.strictObject(points)).min(1).max(3),
+      firstServingTeam,
+    }),
+    z.strictObject({
       kind: z.literal('lineup'),
       at,
       startingServers,
-      firstServingTeam: zeroOrOneSchema.optional(),
+      firstServingTeam,
       firstEndTeam: zeroOrOneSchema.optional(),
     }),
-    z.object({ kind: z.literal('timeout'), at, team: zeroOrOneSchema }),
-    z.object({ kind: z.literal('nextGame'), at }),
-    z.object({ kind: z.literal('earlyEnd'), at, retiringTeam: zeroOrOneSchema.nullable() }),
+    z.strictObject({ kind: z.literal('timeout'), at, team: zeroOrOneSchema }),
+    z.strictObject({ kind: z.literal('nextGame'), at }),
+    z.strictObject({ kind: z.literal('earlyEnd'), at, retiringTeam: zeroOrOneSchema.nullable() }),
   ]),
 ]);
 
@@ -46,6 +55,12 @@ export const storedLogSchema = z
   .array(storedEventSchema)
   .max(LIMITS.eventsPerMatch, `a match holds at most ${LIMITS.eventsPerMatch} events`);
 export type StoredLog = z.infer<typeof storedLogSchema>;
+
+/** Marks the corrections of a log written under rules 1, so that its teams stay at the ends where they played. */
+export function upgradeLogFrom1<Event>(log: readonly Event[]): Event[] {
+  const isCorrection = (event: unknown): boolean => (event as MatchEvent | null)?.kind === 'correction';
+  return log.map((event) => (isCorrection(event) ? { ...event, movesEnds: true } : event));
+}
 
 export function packLog(log: readonly MatchEvent[], startedAt: number): StoredLog {
   let clock = startedAt;

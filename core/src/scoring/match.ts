@@ -1,6 +1,6 @@
 import { scoreMatch } from './scoreMatch';
 import { playerLabel } from './teams';
-import type { GameScore, MatchEvent, MatchSetup, PlayerIndex, Team } from './types';
+import type { GameScore, MatchEvent, MatchSetup, MatchState, PlayerIndex, Team } from './types';
 
 export type MatchMode = 'score' | 'analysis';
 export type MatchStatus = 'live' | 'finished' | 'abandoned';
@@ -19,14 +19,29 @@ export interface Match {
   mode: MatchMode;
   players: PlayerRef[];
   log: MatchEvent[];
+  /** What Redo can put back and where, latest undo last. Absent when there is nothing. */
+  undone?: { index: number; events: MatchEvent[] }[];
+  /** Set on a match started with one tap: the games that each player had won before it, in this run of matches. */
+  earlierWins?: number[];
   /** Set on a match started from a session's "Score live". */
   sessionId?: string;
   /** Set on the copy that keeps the losing side of a sync conflict. */
   copyOf?: string;
 }
 
+export type NewMatch = Pick<Match, 'setup' | 'mode' | 'players' | 'earlierWins' | 'sessionId'> &
+  Partial<Pick<Match, 'log'>>;
+
+const states = new WeakMap<object, MatchState>();
+
+/** Derived once for each version of a match, however many ask. */
+export function stateOf(match: Pick<Match, 'setup' | 'log'>): MatchState {
+  if (!states.has(match)) states.set(match, scoreMatch(match.setup, match.log));
+  return states.get(match)!;
+}
+
 /** What a list shows of a match. It can always be rebuilt from the match. */
-export interface MatchSummary extends Omit<Match, 'log'> {
+export interface MatchSummary extends Omit<Match, 'log' | 'undone' | 'earlierWins'> {
   status: MatchStatus;
   games: GameScore[];
   winner: Team | null;

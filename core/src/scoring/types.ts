@@ -68,6 +68,18 @@ export interface CorrectionEvent extends Timed, Points {
   startingServers?: ByTeam<Slot>;
   /** Replaces the finished games, for joining a match in its second or third. */
   earlierGames?: Points[];
+  /** Who served first in this game. */
+  firstServingTeam?: Team;
+  /** Made under rules 1, which put the teams at the ends that the score implies. Later shots were drawn there. */
+  movesEnds?: true;
+}
+
+/** The final scores of all the games so far, typed in. It ends the last of them, and the match if they decide it. */
+export interface ResultEvent extends Timed {
+  kind: 'result';
+  games: Points[];
+  /** Who served first in the last of them. */
+  firstServingTeam?: Team;
 }
 
 /** Choices for the coming game. It has no effect once that game has begun. */
@@ -95,7 +107,7 @@ export interface EarlyEndEvent extends Timed {
 }
 
 export type MatchEvent =
-  RallyEvent | CorrectionEvent | LineupEvent | TimeoutEvent | NextGameEvent | EarlyEndEvent;
+  RallyEvent | CorrectionEvent | ResultEvent | LineupEvent | TimeoutEvent | NextGameEvent | EarlyEndEvent;
 
 export interface GameScore extends Points {
   /** The midpoint switch of the final game. */
@@ -121,7 +133,7 @@ export interface MatchState {
   /** The team at the end of the court where A starts unless chosen otherwise. */
   firstEndTeam: Team;
   points: ByTeam<number>;
-  /** Ends with the game in play. */
+  /** Ends with the game in play. Once the match is over, a game that never began is left out. */
   games: GameScore[];
   gamesWon: ByTeam<number>;
   /** The team that takes the game by winning the next rally. */
@@ -130,6 +142,8 @@ export interface MatchState {
   timeoutsLeft: ByTeam<number>;
   gameHasBegun: boolean;
   betweenGames: boolean;
+  /** The time of the event that ended the last game, during the break after it. */
+  breakStartedAt: number | null;
   justSwitchedEnds: boolean;
   lastOutcome: Outcome | null;
   ending: Ending | null;

@@ -1,5 +1,5 @@
 import { and, asc, eq, gt, lt, sql } from 'drizzle-orm';
-import { storedMatchSchema, type StoredMatch } from '@pickleball/core/scoring/schema';
+import { storedMatchSchema, upgradeMatchFrom1, type StoredMatch } from '@pickleball/core/scoring/schema';
 import { SYNC_LIMITS, type Version } from '@pickleball/core/replica/schema';
 import type { Database } from '../db/database';
 import { syncedRecords, type SyncedRecord } from './tables';
@@ -24,7 +24,7 @@ export async function readStoredMatch(
     );
   if (!row?.content) return undefined;
   const { id, updatedAt, content } = versionOf(row);
-  return storedMatchSchema.parse({ ...content, id, updatedAt });
+  return storedMatchSchema.parse(upgradeMatchFrom1({ ...content, id, updatedAt }));
 }
 
 /** The next batch of an account's changes, in the order of its sequence. */

@@ -53,3 +53,55 @@ export const anyEvent = fc
   )
   .map((event) => ({ ...event }));
 export const anyLog = fc.array(anyEvent, { maxLength: 200, size: 'max' });
+
+export const BEST_OF_THREE = { ...DOUBLES, bestOf: 3 } as const;
+
+/** "11-7 3-5" is two games. */
+export const scores = (line: string) =>
+  line.split(' ').map((game) => ({ a: Number(game.split('-')[0]), b: Number(game.split('-')[1]) }));
+
+export const correction = (a, b, serverPlayer, serverNumber, fields = {}) => ({
+  kind: 'correction',
+  a,
+  b,
+  serverPlayer,
+  serverNumber,
+  ...fields,
+});
+
+/** A match with corrections within and across games, typed results and sometimes an early end. */
+export const anyAmendedMatch = anySetup.chain((setup) => {
+  const { target, bestOf, type } = setup;
+  const final = fc.tuple(fc.nat(target + 1), bit).map(([low, winner]) => {
+    const high = Math.max(target, low + 2);
+    return winner === 0 ? { a: high, b: low } : { a: low, b: high };
+  });
+  const event = fc.oneof(
+    { weight: 150, arbitrary: anyEvent },
+    {
+      weight: 8,
+      arbitrary: fc
+        .tuple(
+          fc.nat(target),
+          fc.nat(target),
+          fc.nat(type === 'doubles' ? 3 : 1),
+          fc.constantFrom(1, 2),
+          fc.record({ earlierGames: fc.array(final, { maxLength: bestOf - 1 }) }),
+        )
+        .map((fields) => correction(...fields)),
+    },
+    {
+      weight: 1,
+      arbitrary: fc
+        .array(final, { minLength: 1, maxLength: bestOf })
+        .map((games) => ({ kind: 'result', games })),
+    },
+  );
+  const end = fc.constantFrom(
+    [],
+    ...[0, 1, null].map((retiringTeam) => [{ kind: 'earlyEnd', retiringTeam }]),
+  );
+  return fc
+    .noBias(fc.tuple(fc.array(event, { maxLength: 160, size: 'max' }), end))
+    .map((parts) => ({ setup, players: [], log: parts.flat() }));
+});

@@ -52,9 +52,7 @@ export function TimeoutButtons({
         <Button
           variant="warning"
           label={t('scoring.cancelTimeout')}
-          onPress={apply(
-            matches.update(match.id, (current) => ({ ...current, log: cancelTimeout(current.log) })),
-          )}
+          onPress={apply(matches.update(match.id, cancelTimeout))}
           testID="cancel-timeout"
         />
       )}
