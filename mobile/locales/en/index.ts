@@ -5,6 +5,7 @@ import { common } from './common';
 import { moderation } from './moderation';
 import { partners } from './partners';
 import { plans } from './plans';
+import { relay } from './relay';
 import { replays } from './replays';
 import { replica } from './replica';
 import { scoring } from './scoring';
@@ -19,6 +20,7 @@ export const catalogue = {
   moderation,
   partners,
   plans,
+  relay,
   replays,
   replica,
   scoring,

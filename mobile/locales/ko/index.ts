@@ -7,6 +7,7 @@ import { common } from './common';
 import { moderation } from './moderation';
 import { partners } from './partners';
 import { plans } from './plans';
+import { relay } from './relay';
 import { replays } from './replays';
 import { replica } from './replica';
 import { scoring } from './scoring';
@@ -21,6 +22,7 @@ export const catalogue: Catalogue = {
   moderation,
   partners,
   plans,
+  relay,
   replays,
   replica,
   scoring,
