@@ -55,4 +55,5 @@ export const relay = {
   takeOverTitle: 'Take over the scoring?',
   takeOverDetail:
     'Your other device is not answering. Rallies that it has not sent are missing here, so check the score.',
+  returnToRemote: 'Go back to scoring, with no new code',
 } as const;

@@ -57,4 +57,5 @@ export const relay: Strings<'relay'> = {
   takeOverTitle: 'Ambil alih pencatatan?',
   takeOverDetail:
     'Perangkat Anda yang lain tidak menjawab. Reli yang belum dikirimnya tidak ada di sini, jadi periksa skornya.',
+  returnToRemote: 'Kembali mencatat skor, tanpa kode baru',
 };

@@ -57,4 +57,5 @@ export const relay: Strings<'relay'> = {
   takeOverTitle: '記録を引き継ぎますか？',
   takeOverDetail:
     '別の端末が応答しません。未送信のラリーはここには反映されないため、スコアを確認してください。',
+  returnToRemote: 'コードなしで得点入力に戻る',
 };

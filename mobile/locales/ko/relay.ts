@@ -56,4 +56,5 @@ export const relay: Strings<'relay'> = {
   takeOver: '여기서 기록',
   takeOverTitle: '기록을 넘겨받을까요?',
   takeOverDetail: '다른 기기가 응답하지 않습니다. 보내지 못한 랠리는 여기에 없으니 점수를 확인하세요.',
+  returnToRemote: '새 코드 없이 점수 입력으로 돌아가기',
 };

@@ -53,4 +53,5 @@ export const relay: Strings<'relay'> = {
   takeOver: '在此计分',
   takeOverTitle: '接管计分？',
   takeOverDetail: '你的另一台设备没有响应。它尚未发送的回合不会显示在这里，请核对比分。',
+  returnToRemote: '无需新邀请码，继续计分',
 };

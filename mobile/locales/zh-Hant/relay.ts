@@ -53,4 +53,5 @@ export const relay: Strings<'relay'> = {
   takeOver: '在此計分',
   takeOverTitle: '接手計分？',
   takeOverDetail: '你的另一部裝置沒有回應。它尚未傳送的回合不會顯示在這裡，請核對比分。',
+  returnToRemote: '不需新邀請碼，繼續計分',
 };
