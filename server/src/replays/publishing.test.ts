@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { readFile } from 'node:fs/promises';
+import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { recordedMatch } from '@pickleball/core/replays/testing/recordedMatches';
 import { useTestServer } from '../../testing/useTestServer';
@@ -144,6 +145,45 @@ describe('taking down', () => {
     await owner.delete(path);
     expect((await owner.put(path, { title: 'Again' })).body.status).toBe('published');
     await expectDown(slug);
+  });
+
+  test('a hiding holds for the match under a new id, even once the first is deleted, and for no other match', async () => {
+    const owner = await server.signIn();
+    const { match, slug } = await publishMatch(owner);
+    const publishAs = async (fields) => {
+      const { path } = await uploadMatch(owner, { ...match, id: randomUUID(), ...fields });
+      const { body } = await owner.put(path, { title: 'Again' });
+      return body.code ?? body.status;
+    };
+    const retired = [...match.log.slice(0, -1), { kind: 'earlyEnd', retiringTeam: 1 }];
+    await hide(slug);
+    expect([await publishAs({}), await publishAs({ log: retired })]).toEqual([
+      'replay_hidden',
+      'replay_hidden',
+    ]);
+    await hide(slug, false);
+    expect(await publishAs({})).toBe('published');
+
+    await hide(slug);
+    await deleteMatch(owner, match);
+    expect(await publishAs({})).toBe('replay_hidden');
+    const sameScore = match.log.map((rally, index) => ({ ...rally, at: rally.at + index }));
+    expect(await publishAs({ log: sameScore })).toBe('published');
+  });
+
+  test('the migration gives an older replay the fingerprint that publishing would', async () => {
+    const match = recordedMatch('BAB' + 'A'.repeat(13));
+    match.log.splice(2, 0, { kind: 'timeout', team: 0 });
+    const { slug } = await publishMatch(await server.signIn(), 'Older', match);
+    const read = () => server.db.select().from(replays).where(eq(replays.slug, slug));
+    const published = await read();
+    const migration = await readFile(
+      new URL('../../migrations/0003_replay_fingerprints.sql', import.meta.url),
+      'utf8',
+    );
+    await server.db.update(replays).set({ fingerprint: '' });
+    await server.db.execute(sql.raw(migration.slice(migration.indexOf('UPDATE "replays"'))));
+    expect(await read()).toEqual(published);
   });
 
   test('the owner cannot undo a hiding, and a moderator cannot undo an unpublishing', async () => {

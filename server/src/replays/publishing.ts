@@ -1,12 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq, isNotNull, not } from 'drizzle-orm';
 import { isPublishable, resultOf, snapshotOf } from '@pickleball/core/replays/snapshot';
+import { fingerprintOf } from '@pickleball/core/replays/publicCopy';
 import { unpackMatch } from '@pickleball/core/scoring/schema';
 import { replayPath, type Publication } from '@pickleball/core/replays/schema';
 import type { Database } from '../db/database';
 import { ApiError, notFound } from '../http/errors';
 import { readStoredMatch } from '../replica/queries';
 import { syncAccounts } from '../replica/tables';
+import { isMatchHidden } from './queries';
 import { likes, replayImages, replays } from './tables';
 
 const SLUG_BYTES = 8;
@@ -46,7 +48,9 @@ export function publish(db: Database, ownerId: string, matchId: string, title: s
         'match_not_finished',
         'Only a match that has ended, with a rally in it, is published',
       );
-    const content = { title, result: resultOf(match), snapshot: snapshotOf(match) };
+    const fingerprint = fingerprintOf(stored.log);
+    if (await isMatchHidden(tx, ownerId, fingerprint)) throw hiddenByModerator();
+    const content = { title, fingerprint, result: resultOf(match), snapshot: snapshotOf(match) };
     const written = await tx
       .insert(replays)
       // Hex, since chat apps drop a link's trailing hyphen or underscore.
@@ -57,13 +61,17 @@ export function publish(db: Database, ownerId: string, matchId: string, title: s
         setWhere: not(replays.hidden),
       })
       .returning({ slug: replays.slug });
-    if (written.length === 0) throw new ApiError(403, 'replay_hidden', 'A moderator has hidden this replay');
+    if (written.length === 0) throw hiddenByModerator();
   });
 }
 
+function hiddenByModerator(): ApiError {
+  return new ApiError(403, 'replay_hidden', 'A moderator has hidden this replay');
+}
+
 /** Takes the replay down with its likes. */
-export function unpublish(db: Database, ownerId: string, matchId: string): Promise<void> {
-  const ofMatch = and(eq(replays.ownerId, ownerId), eq(replays.matchId, matchId));
+export function unpublish(db: Database, ownerId: string, by: 'matchId' | 'slug', key: string): Promise<void> {
+  const ofMatch = and(eq(replays.ownerId, ownerId), eq(replays[by], key));
   return db.transaction(async (tx) => {
     await tx.delete(replays).where(and(ofMatch, not(replays.hidden)));
     // A hidden replay is emptied instead, so that publishing it afresh cannot undo the hiding.

@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { replays } from './tables';
+import { hiddenMatches, replays } from './tables';
 
 /** The one test of whether the public may see a replay. The feed's index repeats it. */
 export const isPublic: SQL = sql`${not(replays.hidden)} and ${isNotNull(replays.snapshot)}`;
@@ -15,11 +15,29 @@ export async function holdPublicReplay(tx: Database, slug: string): Promise<bool
   return held.length > 0;
 }
 
-/** Leaves nothing of deleted matches' replays, hidden or not. */
+/** Leaves nothing of deleted matches' replays but the fingerprints of hidden ones. */
 export async function removeReplaysOfMatches(
   db: Database,
   ownerId: string,
   matchIds: readonly string[],
 ): Promise<void> {
-  await db.delete(replays).where(and(eq(replays.ownerId, ownerId), inArray(replays.matchId, matchIds)));
+  const { hidden, fingerprint } = replays;
+  const removed = await db
+    .delete(replays)
+    .where(and(eq(replays.ownerId, ownerId), inArray(replays.matchId, matchIds)))
+    .returning({ hidden, fingerprint });
+  const kept = removed
+    .filter((replay) => replay.hidden)
+    .map((replay) => ({ ownerId, fingerprint: replay.fingerprint }));
+  if (kept.length > 0) await db.insert(hiddenMatches).values(kept).onConflictDoNothing();
+}
+
+/** Whether a moderator has hidden this member's replay of the match, under whatever id. */
+export async function isMatchHidden(db: Database, ownerId: string, fingerprint: string): Promise<boolean> {
+  const ofMatch = (table: typeof replays | typeof hiddenMatches): SQL | undefined =>
+    and(eq(table.ownerId, ownerId), eq(table.fingerprint, fingerprint));
+  return (
+    (await db.$count(replays, and(ofMatch(replays), replays.hidden))) > 0 ||
+    (await db.$count(hiddenMatches, ofMatch(hiddenMatches))) > 0
+  );
 }

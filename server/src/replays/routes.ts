@@ -50,9 +50,20 @@ export async function replayRoutes(app: App): Promise<void> {
   );
 
   app.delete('/api/matches/:id/replay', ofOwnMatch, async (request) => {
-    await unpublish(app.db, memberOf(request).id, request.params.id);
+    await unpublish(app.db, memberOf(request).id, 'matchId', request.params.id);
     return publicationOf(request, request.params.id);
   });
+
+  app.delete(
+    '/api/replays/:slug',
+    { onRequest: requireMember, schema: { params: replayParamsSchema } },
+    async (request): Promise<Publication> => {
+      const { id } = memberOf(request);
+      if (!(await readReplay(app.db, id, request.params.slug))?.isOwn) throw notFound('replay');
+      await unpublish(app.db, id, 'slug', request.params.slug);
+      return { status: 'unpublished' };
+    },
+  );
 
   app.get('/api/feed', { schema: { querystring: feedQuerySchema } }, (request): Promise<FeedPage> =>
     readFeed(app.db, request.member?.id, request.query.after),

@@ -10,6 +10,8 @@ export const replays = pgTable(
     slug: text().primaryKey(),
     ownerId: userReference(),
     matchId: uuid().notNull(),
+    /** Knows the match under any other id. See `fingerprintOf`. */
+    fingerprint: text().notNull().default(''),
     title: text().notNull(),
     /** By a moderator. */
     hidden: boolean().notNull().default(false),
@@ -24,6 +26,13 @@ export const replays = pgTable(
       .on(table.publishedAt, table.slug)
       .where(sql`${not(table.hidden)} and ${isNotNull(table.snapshot)}`),
   ],
+);
+
+/** All that is kept of a hidden replay once its match is deleted, so that uploading it again cannot undo the hiding. */
+export const hiddenMatches = pgTable(
+  'hidden_matches',
+  { ownerId: userReference(), fingerprint: text().notNull() },
+  (table) => [primaryKey({ columns: [table.ownerId, table.fingerprint] })],
 );
 
 export const likes = pgTable(

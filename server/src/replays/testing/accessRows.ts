@@ -23,6 +23,7 @@ export const replayAccessRows: AccessRow[] = [
   row('GET /api/matches/:id/replay', members),
   row('PUT /api/matches/:id/replay', { ...members, stranger: 404 }, { title: 'Renamed' }),
   row('DELETE /api/matches/:id/replay', members),
+  row('DELETE /api/replays/:slug', { ...members, stranger: 404 }),
   row('GET /api/feed', open),
   row('GET /api/replays/:slug', open),
   row('GET /api/replays/:slug/image.png', open),
