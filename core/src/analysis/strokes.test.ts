@@ -40,6 +40,15 @@ test("a stroke from the receivers' end is no third shot", () => {
     expect(thirdShotDrop(strokes(end, [['hit', 170], ['land', 264]], 'net'))).toBeUndefined();
 });
 
+// prettier-ignore
+test('with the far hits untapped, the third shot is still the third and the fifth is not', () => {
+  const untapped = (...spots) =>
+    strokesOf({ shots: [['serve', 540], ...spots].map(([kind, y]) => ({ kind, ...fromInches({ x: 120, y }) })) });
+  const fifthDrops = untapped(['hit', 500], ['hit', 360], ['land', 220]);
+  expect([thirdShotDrop(fifthDrops), dinksOf(fifthDrops).length]).toEqual([undefined, 1]);
+  expect(thirdShotDrop(untapped(['bounce', 450], ['hit', 500], ['bounce', 220], ['hit', 360])).number).toBe(3);
+});
+
 test('a netted return is no third shot', () => {
   expect(thirdShotDrop(strokes(0, [['land', 264]], 'net'))).toBeUndefined();
 });

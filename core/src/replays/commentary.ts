@@ -37,7 +37,7 @@ export function commentaryOf(rally: ReplayRally): TimedRemark[] {
 
   const at = pacing.result;
   const { endReason = 'tap' } = event;
-  const player = endReason === 'serviceFault' ? before.serverPlayer : strokes.at(-1)?.shot.player;
+  const player = endReason === 'serviceFault' ? before.serverPlayer : event.shots?.at(-1)?.player;
   // A match at its size limit keeps a rally's reason but not its shots, and then nobody can be named.
   if (endReason !== 'tap' && player !== undefined && !drop?.isNetted)
     remarks.push({ kind: endReason, player, at });
