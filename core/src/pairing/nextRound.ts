@@ -2,12 +2,16 @@ import { LIMITS } from '../common/limits';
 import { annealSeats } from './anneal';
 import { attendanceByRound } from './attendance';
 import { openCourts, roundCapacity } from './capacity';
-import { repeatCosts } from './costs';
+import { cheapestMatchUps, repeatCosts } from './costs';
 import { designedSeats } from './designs';
 import { activeEntrants, entrantKey, entrantsPerCourt, type Entrant } from './entrants';
-import { queueRanks } from './queue';
+import { furthestOpenings, LARGEST_SMALL_GROUP } from './lookAhead';
+import { queueRanks, replayTurns } from './queue';
 import { seededRandom, shuffled } from './random';
 import type { CourtGame, PairingInput, Round } from './types';
+
+/** Doubles plans less far, since steering its partners towards a distant round costs variety in opponents now. */
+const HORIZONS = { rotating: 10, fixed: 30, singles: 30 };
 
 function checkInput({ courts, roster }: PairingInput): void {
   if (!Number.isInteger(courts) || courts < 1 || courts > LIMITS.courtsPerSession) {
@@ -18,9 +22,12 @@ function checkInput({ courts, roster }: PairingInput): void {
   }
 }
 
-/** The entrants who play, as indexes into `entrants`, in seat order. */
+/**
+ * The entrants who play, as indexes into `entrants`, in seat order. A ready-made schedule is followed where one fits.
+ * Otherwise the round is annealed, and a small group keeps that round unless another puts off a repeat for longer.
+ */
 function chooseSeats(input: PairingInput, entrants: readonly Entrant[]): readonly number[] {
-  const { format, seed, rounds, mixGroups = false } = input;
+  const { format, seed, rounds } = input;
   const { courtsUsed, canMixGroups } = roundCapacity(input);
   if (courtsUsed === 0) return [];
 
@@ -30,14 +37,35 @@ function chooseSeats(input: PairingInput, entrants: readonly Entrant[]): readonl
   if (designed) return designed;
 
   const randomBelow = seededRandom(seed, rounds.length + 1);
-  const ranks = queueRanks(history, keys, mixGroups && canMixGroups);
+  const turns = replayTurns(history, keys);
+  const mixGroups = canMixGroups && input.mixGroups === true;
+  const ranks = queueRanks(turns, mixGroups);
   const queue = shuffled([...keys.keys()], randomBelow).sort((a, b) => ranks[a]! - ranks[b]!);
   const seatsPerCourt = entrantsPerCourt(format);
   const costs = repeatCosts(format, keys, rounds);
-  return annealSeats({ queue, ranks, places: courtsUsed * seatsPerCourt, seatsPerCourt, costs }, randomBelow);
+  const places = courtsUsed * seatsPerCourt;
+  const annealed = annealSeats({ queue, ranks, places, seatsPerCourt, costs }, randomBelow);
+  if (keys.length > LARGEST_SMALL_GROUP) return annealed;
+
+  const openings = furthestOpenings(
+    {
+      turns,
+      pairings: costs.pairings,
+      places,
+      mixGroups,
+      roundsPlayed: rounds.length,
+      horizon: HORIZONS[format],
+      seed,
+    },
+    annealed,
+  );
+  return format === 'rotating' && openings[0] !== annealed ? cheapestMatchUps(openings, costs) : openings[0]!;
 }
 
-/** Draws the round after `input.rounds`. It has no courts when there are not enough players. */
+/**
+ * Draws the round after `input.rounds`. It has no courts when there are not enough players.
+ * The same input gives the same round. A court count outside 1 to 8, or a repeated id, throws a `RangeError`.
+ */
 export function nextRound(input: PairingInput): Round {
   checkInput(input);
   const listed = activeEntrants(input.format, input.roster);

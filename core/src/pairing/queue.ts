@@ -1,13 +1,14 @@
 import type { Attendance } from './attendance';
 
-interface Turn {
+export interface Turn {
   /** Games played, plus credit for time away. */
   games: number;
   /** The number of the last round played, or 0 for someone who has just arrived or come back. */
   lastRound: number;
 }
 
-function replayTurns(history: readonly Attendance[], keys: readonly string[]): Turn[] {
+/** Whoever arrives or comes back is credited up to the fewest games, and counts as longest rested. */
+export function replayTurns(history: readonly Attendance[], keys: readonly string[]): Turn[] {
   const turns = new Map<string, Turn>();
   let present = new Set<string>();
   let fewestGames = 0;
@@ -35,13 +36,9 @@ function replayTurns(history: readonly Attendance[], keys: readonly string[]): T
   return keys.map((key) => turns.get(key)!);
 }
 
-/** A rank for each key: fewest games first, then longest rest. Equal ranks are tied. */
-export function queueRanks(
-  history: readonly Attendance[],
-  keys: readonly string[],
-  mixGroups: boolean,
-): number[] {
-  const turns = replayTurns(history, keys);
+/** A rank for each turn: fewest games first, then longest rest. Equal ranks are tied. */
+export function queueRanks(turns: readonly Turn[], mixGroups: boolean): number[] {
   if (mixGroups && turns.every(({ games }) => games === turns[0]!.games)) return turns.map(() => 0);
-  return turns.map(({ games, lastRound }) => games * (history.length + 1) + lastRound);
+  const gameWeight = Math.max(...turns.map(({ lastRound }) => lastRound)) + 1;
+  return turns.map(({ games, lastRound }) => games * gameWeight + lastRound);
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { attendanceByRound } from './attendance';
 import { nextRound } from './nextRound';
-import { queueRanks } from './queue';
+import { queueRanks, replayTurns } from './queue';
 import { mostMeetings, play, session } from './testing/sessions';
 
 describe('rotating doubles', () => {
@@ -75,7 +75,10 @@ it.each([
     const ids = roster.map(({ id }) => id);
     const met = new Set<string>();
     rounds.forEach((round, index) => {
-      const ranks = queueRanks(attendanceByRound('singles', rounds.slice(0, index), []), ids, false);
+      const ranks = queueRanks(
+        replayTurns(attendanceByRound('singles', rounds.slice(0, index), []), ids),
+        false,
+      );
       const cut = [...ranks].sort((a, b) => a - b)[2 * courts - 1]!;
       const due = ids.filter((_, at) => ranks[at]! < cut);
       const tied = ids.filter((_, at) => ranks[at] === cut);
