@@ -38,8 +38,10 @@ const config: ExpoConfig = {
   },
   locales: permissionLocales,
   web: { output: 'single', favicon: ICON },
+  experiments: { reactCompiler: true },
   plugins: [
-    ['expo-router', { sitemap: false }],
+    // Without the scene life cycle, an Xcode 27 build stops at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: MARK, imageWidth: 240, backgroundColor: NAVY }],
     'expo-font',
     ['expo-localization', { supportedLocales: { ios: Object.keys(permissionLocales) } }],

@@ -6,6 +6,8 @@ const config = getDefaultConfig(__dirname);
 config.cacheVersion = __dirname;
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  if (name === 'react/compiler-runtime')
+    return { type: 'sourceFile', filePath: require.resolve('./lib/compilerRuntime.ts') };
   // Metro keeps unused exports, and zod exports its messages in dozens of languages that the app never shows.
   const isZodLocaleIndex =
     /[\\/]zod[\\/]/.test(context.originModulePath) && /locales\/index\.c?js$/.test(name);

@@ -1,5 +1,2 @@
 /** Has a browser ask before a reload or a closed tab drops entries. A phone app gets no such chance. */
 export function useLeaveWarning(_hasEntries: boolean): void {}
-
-/** A browser's Back changes the address before the app can object. */
-export function undoBrowserBack(): void {}

@@ -8,7 +8,3 @@ export function useLeaveWarning(hasEntries: boolean): void {
     return () => window.removeEventListener('beforeunload', warn);
   }, [hasEntries]);
 }
-
-export function undoBrowserBack(): void {
-  history.forward();
-}

@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
+import { goTo } from '@/lib/navigation';
 import { signInClosed } from '@/services/account/signInPrompt';
 import { createStore } from '@/store';
 import { releaseStore } from '@/testing/releaseStore';
 import { selectIsExpired, selectToken, signedIn } from './accountSlice';
 import { baseApi } from './baseApi';
 
-jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+jest.mock('@/lib/navigation');
 
 const { read, save, poll } = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -46,10 +46,10 @@ test('a 401 keeps the owner, and opens sign-in once, only for what the user aske
   global.fetch = async () => refusal();
   await store.dispatch(poll.initiate());
   expect([store.getState().owner, selectIsExpired(store.getState())]).toEqual(['a', true]);
-  expect(router.push).not.toHaveBeenCalled();
+  expect(goTo).not.toHaveBeenCalled();
 
   await Promise.all([store.dispatch(save.initiate()), store.dispatch(save.initiate())]);
-  expect(router.push.mock.calls).toEqual([['/sign-in']]);
+  expect(goTo.mock.calls).toEqual([['/sign-in']]);
 });
 
 test('a late 401 for an old token leaves the new one alone', async () => {
@@ -59,5 +59,5 @@ test('a late 401 for an old token leaves the new one alone', async () => {
   };
   await store.dispatch(save.initiate());
   expect(selectToken(store.getState())).toBe('renewed');
-  expect(router.push).not.toHaveBeenCalled();
+  expect(goTo).not.toHaveBeenCalled();
 });

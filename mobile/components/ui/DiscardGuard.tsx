@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { undoBrowserBack, useLeaveWarning } from '@/lib/browserLeaving';
+import { useLeaveWarning } from '@/lib/browserLeaving';
 import { ConfirmDialog } from './ConfirmDialog';
 
 export function DiscardDialog(props: { onConfirm(): void; onCancel(): void }): ReactElement {
@@ -16,7 +16,7 @@ export function DiscardDialog(props: { onConfirm(): void; onCancel(): void }): R
   );
 }
 
-/** Asks before leaving a form that holds entries. A form that saves leaves by `replace`, which passes. */
+/** Asks before leaving a form that holds entries. A form that saves leaves by `replaceWith`, which passes. */
 export function DiscardGuard({ hasEntries }: { hasEntries: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction>();
@@ -25,12 +25,6 @@ export function DiscardGuard({ hasEntries }: { hasEntries: boolean }): ReactElem
     action.type === 'REPLACE' ? navigation.dispatch(action) : setHeld(action),
   );
 
-  function stay(): void {
-    // The router turns the browser's Back into a reset.
-    if (held?.type === 'RESET') undoBrowserBack();
-    setHeld(undefined);
-  }
-
   if (!held) return null;
-  return <DiscardDialog onConfirm={() => navigation.dispatch(held)} onCancel={stay} />;
+  return <DiscardDialog onConfirm={() => navigation.dispatch(held)} onCancel={() => setHeld(undefined)} />;
 }

@@ -1,8 +1,8 @@
-import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Address } from '@/app/routes';
 import { CONTENT_WIDTH, MIN_TOUCH, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { goBack } from '@/lib/navigation';
@@ -16,7 +16,7 @@ export interface HeaderProps {
   /** A tab has a large title and no way back. */
   tab?: boolean;
   /** Where Back leads when the screen was opened from a link. */
-  backTo?: Href;
+  backTo?: Address;
   actions?: ReactNode;
 }
 

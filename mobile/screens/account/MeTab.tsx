@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +13,7 @@ import { SPACE } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { currentLanguage } from '@/lib/i18n';
+import { goTo } from '@/lib/navigation';
 import { LANGUAGE_NAMES } from '@/locales/languageNames';
 import { refreshProfile } from '@/services/account/followProfile';
 import { preferencesChanged } from '@/slices/preferencesSlice';
@@ -31,21 +32,21 @@ export function MeTab(): ReactElement {
         <MenuRow
           icon="time"
           title={t('account.history')}
-          onPress={() => router.push('/match')}
+          onPress={() => goTo('/match')}
           testID="open-history"
         />
         <MenuRow
           icon="people"
           title={t('account.partners')}
           detail={t('account.partnersDetail')}
-          onPress={() => router.push('/partners')}
+          onPress={() => goTo('/partners')}
           testID="open-partners"
         />
         {user && (
           <MenuRow
             icon="ban"
             title={t('account.blocked')}
-            onPress={() => router.push('/blocked')}
+            onPress={() => goTo('/blocked')}
             testID="open-blocked"
           />
         )}
@@ -53,7 +54,7 @@ export function MeTab(): ReactElement {
           <MenuRow
             icon="shield-checkmark"
             title={t('account.moderation')}
-            onPress={() => router.push('/moderation')}
+            onPress={() => goTo('/moderation')}
             testID="open-moderation"
           />
         )}

@@ -5,7 +5,7 @@ import { signInAsync } from 'expo-apple-authentication';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { GoogleOneTapSignIn as google } from 'react-native-nitro-google-signin';
-import { redirectSystemPath } from '@/app/+native-intent';
+import { linking } from '@/app/linking';
 import { goBack } from '@/lib/navigation';
 import { readAccount } from '@/services/account/accountStorage';
 import { renderScreen } from '@/testing/renderScreen';
@@ -128,8 +128,8 @@ test("an answer to someone else's request is refused, and opens no screen", asyn
   await press('apple');
   expect(await screen.findByTestId('sign-in-error')).toBeTruthy();
   expect(sent).toBeUndefined();
-  expect(redirectSystemPath({ path: 'pickleball://sign-in-return#x', initial: false })).toBeNull();
-  expect(redirectSystemPath({ path: 'pickleball://invite/x', initial: false })).toBe('pickleball://invite/x');
+  expect(linking.filter('pickleball://sign-in-return#x')).toBe(false);
+  expect(linking.filter('pickleball://invite/x')).toBe(true);
 });
 
 test('only what this platform and build can use is offered', async () => {

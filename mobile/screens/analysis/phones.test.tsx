@@ -36,7 +36,7 @@ async function openPhones(mode = 'analysis') {
     <RelayContext value={localRelay()}>
       <MatchScreen id={id} />
       <View testID="assistant-phone">
-        <AssistScreen linkedCode={undefined} />
+        <AssistScreen />
       </View>
     </RelayContext>,
     store,

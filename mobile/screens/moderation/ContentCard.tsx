@@ -1,5 +1,4 @@
 import type { Content, ReportedContent } from '@pickleball/core/moderation/schema';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
@@ -11,6 +10,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RADIUS } from '@/constants/theme';
+import { goTo } from '@/lib/navigation';
 import { mediaUrl } from '@/lib/serverAddress';
 import { useDismissReportsMutation, useSetHiddenMutation } from '@/slices/moderationApi';
 import { VerdictButton } from './VerdictButton';
@@ -38,7 +38,7 @@ export function ContentCard({ content }: { content: Content | ReportedContent })
           <Chip
             icon="play"
             label={t('moderation.watch')}
-            onPress={() => router.push(`/replay/${id}`)}
+            onPress={() => goTo(`/replay/${id}`)}
             testID="watch-replay"
           />
         </Row>

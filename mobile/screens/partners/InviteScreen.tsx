@@ -1,5 +1,4 @@
 import { inviteTokenSchema } from '@pickleball/core/partners/schema';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryStatus } from '@/components/network/QueryStatus';
@@ -10,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';
 import { errorCode } from '@/lib/apiErrors';
+import { goTo, replaceWith } from '@/lib/navigation';
 import { openSignIn } from '@/services/account/signInPrompt';
 import { useAcceptInviteQuery, useInviteStatusQuery } from '@/slices/partnersApi';
 
@@ -79,7 +79,7 @@ function Acceptance({ token }: { token: string }): ReactElement {
       <PartnerPortrait partner={query.data} />
       <Button
         label={t('partners.seePartners')}
-        onPress={() => router.replace('/partners')}
+        onPress={() => replaceWith('/partners')}
         testID="see-partners"
       />
     </>
@@ -96,8 +96,8 @@ function Refused({ refusal }: { refusal: Refusal }): ReactElement {
       detail={t(advice)}
       action={
         refusal === 'blocked'
-          ? { label: t('account.blocked'), onPress: () => router.push('/blocked') }
-          : { label: t('partners.seePartners'), onPress: () => router.replace('/partners') }
+          ? { label: t('account.blocked'), onPress: () => goTo('/blocked') }
+          : { label: t('partners.seePartners'), onPress: () => replaceWith('/partners') }
       }
       testID={`invite-${refusal}`}
     />

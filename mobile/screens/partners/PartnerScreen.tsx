@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInGate } from '@/components/account/SignInGate';
@@ -13,7 +12,7 @@ import { grow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { usePartners, type LabelledPartner } from '@/hooks/usePartners';
 import { showRequestError } from '@/lib/apiErrors';
-import { goBack } from '@/lib/navigation';
+import { goBack, goTo, returnTo } from '@/lib/navigation';
 import { useRemovePartnerMutation } from '@/slices/partnersApi';
 
 export function PartnerScreen({ id }: { id: string }): ReactElement {
@@ -31,7 +30,7 @@ export function PartnerScreen({ id }: { id: string }): ReactElement {
             large
             icon="calendar"
             label={t('partners.inviteToPractice')}
-            onPress={() => router.push(`/plan/new?invite=${id}`)}
+            onPress={() => goTo(`/plan/new?invite=${id}`)}
             style={grow}
             testID="invite-to-practice"
           />
@@ -45,7 +44,7 @@ export function PartnerScreen({ id }: { id: string }): ReactElement {
           <EmptyState
             icon="person"
             title={t('partners.notPartner')}
-            action={{ label: t('partners.seePartners'), onPress: () => router.dismissTo('/partners') }}
+            action={{ label: t('partners.seePartners'), onPress: () => returnTo('/partners') }}
             testID="not-partner"
           />
         )}

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInGate } from '@/components/account/SignInGate';
@@ -16,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { usePartners } from '@/hooks/usePartners';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useTheme } from '@/hooks/useTheme';
+import { goTo } from '@/lib/navigation';
 
 export function PartnersScreen(): ReactElement {
   const { t } = useTranslation();
@@ -58,7 +58,7 @@ function PartnerList({ header }: { header: HeaderProps }): ReactElement {
         />
       )}
       {partners.map((partner) => (
-        <Card key={partner.id} onPress={() => router.push(`/partners/${partner.id}`)} testID="partner">
+        <Card key={partner.id} onPress={() => goTo(`/partners/${partner.id}`)} testID="partner">
           <PersonRow user={partner} detail={t('partners.since', { date: dayjs(partner.since).format('ll') })}>
             <Icon name="chevron-forward" color={theme.muted} />
           </PersonRow>

@@ -1,28 +1,34 @@
 import type { Plan } from '@pickleball/core/plans/schema';
-import { Redirect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlanEditor } from './PlanEditor';
 import { WithPlan } from './WithPlan';
 import type { HeaderProps } from '@/components/ui/Header';
 import { useAccount } from '@/hooks/useAccount';
+import { replaceWith } from '@/lib/navigation';
 import { draftOf, type PlanDraft } from './usePlanForm';
 
 export function EditPlanScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const header = { title: t('plans.editPlan'), backTo: `/plan/${id}` };
+  const header: HeaderProps = { title: t('plans.editPlan'), backTo: `/plan/${id}` };
   return (
     <WithPlan id={id} header={header}>
       {(plan, { isFetching }) =>
         plan.ownerId === user?.id && !plan.cancelled ? (
           <LatestPlanEditor header={header} plan={plan} isFetching={isFetching} />
         ) : (
-          <Redirect href={header.backTo} />
+          <ShowPlanInstead id={id} />
         )
       }
     </WithPlan>
   );
+}
+
+function ShowPlanInstead({ id }: { id: string }): null {
+  useFocusEffect(() => replaceWith(`/plan/${id}`));
+  return null;
 }
 
 /** Waits for the server once, since saving the device's older copy would undo edits made elsewhere. */

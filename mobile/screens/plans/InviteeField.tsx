@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryStatus } from '@/components/network/QueryStatus';
@@ -8,6 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { goTo } from '@/lib/navigation';
 import type { Invitable } from './useInvitable';
 import type { PlanForm } from './usePlanForm';
 
@@ -29,7 +29,7 @@ export function InviteeField({ form, invitable }: { form: PlanForm; invitable: I
             variant="soft"
             icon="person-add"
             label={t('plans.addPartners')}
-            onPress={() => router.push('/partners')}
+            onPress={() => goTo('/partners')}
           />
         </>
       )}

@@ -11,7 +11,7 @@ export type NewPlanParams = { venueId?: string; invite?: string };
 
 export function NewPlanScreen({ venueId, invite }: NewPlanParams): ReactElement {
   const { t } = useTranslation();
-  const header = { title: t('plans.newPlan'), backTo: '/plans' };
+  const header = { title: t('plans.newPlan'), backTo: '/plans' } as const;
   const [initial, setInitial] = useState<PlanDraft>();
   // Settled once, so that reading the venue again never restarts the form.
   const venue = useVenueQuery(venueId && !initial ? venueId : skipToken);

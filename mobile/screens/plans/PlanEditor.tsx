@@ -1,5 +1,4 @@
 import type { Plan } from '@pickleball/core/plans/schema';
-import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +17,7 @@ import { useLeaveWhenDone } from '@/hooks/useLeaveWhenDone';
 import { usePlanForm, type PlanDraft } from './usePlanForm';
 import { errorCode, errorMessage } from '@/lib/apiErrors';
 import { newId } from '@/lib/ids';
+import { replaceWith } from '@/lib/navigation';
 import { useSavePlanMutation } from '@/slices/plansApi';
 import { DateTimeField } from './DateTimeField';
 import { InviteeField } from './InviteeField';
@@ -61,7 +61,7 @@ function DraftEditor({
     const fields = form.submit();
     if (!fields) return;
     const { error } = await savePlan({ ...fields, id, inviteeIds: invitable.onOffer(fields.inviteeIds) });
-    if (!error) return plan ? leave() : router.replace(`/plan/${id}`);
+    if (!error) return plan ? leave() : replaceWith(`/plan/${id}`);
     if (errorCode(error) === 'not_a_partner') invitable.query.refetch();
   }
 

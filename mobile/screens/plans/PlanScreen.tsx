@@ -1,5 +1,4 @@
 import type { Plan } from '@pickleball/core/plans/schema';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryStatus } from '@/components/network/QueryStatus';
@@ -17,6 +16,7 @@ import { Notice } from '@/components/ui/Notice';
 import { grow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';
+import { goTo } from '@/lib/navigation';
 import { formatSpan } from '@/lib/planText';
 
 function Details({ plan }: { plan: Plan }): ReactElement {
@@ -35,7 +35,7 @@ function Details({ plan }: { plan: Plan }): ReactElement {
 export function PlanScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const header = { title: t('plans.plan'), backTo: '/plans' };
+  const header = { title: t('plans.plan'), backTo: '/plans' } as const;
   const canChange = (plan: Plan): boolean => !plan.cancelled && plan.ownerId === user?.id;
   return (
     <WithPlan id={id} header={header}>
@@ -48,7 +48,7 @@ export function PlanScreen({ id }: { id: string }): ReactElement {
               <IconButton
                 icon="create-outline"
                 label={t('plans.editPlan')}
-                onPress={() => router.push(`/plan/${id}/edit`)}
+                onPress={() => goTo(`/plan/${id}/edit`)}
                 testID="edit-plan"
               />
             )
@@ -58,7 +58,7 @@ export function PlanScreen({ id }: { id: string }): ReactElement {
               <Button
                 label={t('plans.startSession')}
                 icon="play"
-                onPress={() => router.push(`/session/new?planId=${id}`)}
+                onPress={() => goTo(`/session/new?planId=${id}`)}
                 large
                 style={grow}
                 testID="start-plan-session"

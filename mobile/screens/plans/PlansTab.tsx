@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInGate } from '@/components/account/SignInGate';
@@ -6,6 +5,7 @@ import { NotificationOffer } from './NotificationOffer';
 import { PlanList } from './PlanList';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { goTo } from '@/lib/navigation';
 
 export function PlansTab(): ReactElement {
   const { t } = useTranslation();
@@ -15,12 +15,12 @@ export function PlansTab(): ReactElement {
         <Button
           label={t('plans.newPlan')}
           icon="add-circle"
-          onPress={() => router.push('/plan/new')}
+          onPress={() => goTo('/plan/new')}
           large
           testID="new-plan"
         />
         <NotificationOffer />
-        <PlanList onPress={({ id }) => router.push(`/plan/${id}`)} />
+        <PlanList onPress={({ id }) => goTo(`/plan/${id}`)} />
       </SignInGate>
     </Screen>
   );

@@ -3,16 +3,17 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Calendar from 'expo-calendar';
 import * as Notifications from 'expo-notifications';
-import { router } from 'expo-router';
 import { AppState, Linking, Platform } from 'react-native';
 import { CalendarButtons } from './CalendarButtons';
 import { DateTimeField } from './DateTimeField';
 import { NotificationOffer } from './NotificationOffer';
+import { goTo } from '@/lib/navigation';
 import { startNotifier } from '@/services/notifications/startNotifier';
 import { signedIn, signedOut } from '@/slices/accountSlice';
 import { listenerMiddleware } from '@/slices/listeners';
 import { renderScreen } from '@/testing/renderScreen';
 
+jest.mock('@/lib/navigation');
 jest.mock('expo-calendar', () => ({
   requestCalendarPermissionsAsync: jest.fn(),
   createEventInCalendarAsync: jest.fn(),
@@ -134,7 +135,6 @@ describe('an invitation', () => {
     };
     AppState.currentState = 'active';
     Notifications.getPermissionsAsync.mockResolvedValue(permission);
-    jest.spyOn(router, 'navigate').mockImplementation(() => {});
     store = await renderScreen(<NotificationOffer />);
     await act(async () => {
       store.dispatch(signedIn({ user: { id: userId }, token: 'token' }));
@@ -166,7 +166,7 @@ describe('an invitation', () => {
     const [[onTap]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
     onTap(tapOn({ userId: randomUUID(), path: '/plan/of-another-user' }));
     onTap(tapOn(data));
-    expect(router.navigate.mock.calls).toEqual([[data.path]]);
+    expect(goTo.mock.calls).toEqual([[data.path]]);
   });
 
   test('leaves the tray when its user signs out', async () => {
@@ -179,7 +179,7 @@ describe('an invitation', () => {
   test('opens its plan when the tap launched the app', async () => {
     Notifications.getLastNotificationResponse.mockReturnValueOnce(tapOn({ userId, path: '/plan/tapped' }));
     await launch({ granted: true });
-    expect(router.navigate.mock.calls).toEqual([['/plan/tapped']]);
+    expect(goTo.mock.calls).toEqual([['/plan/tapped']]);
   });
 
   test('is a toast without permission, which only the offer asks for', async () => {

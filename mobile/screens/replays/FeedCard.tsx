@@ -1,5 +1,4 @@
 import { replayPath, type FeedEntry } from '@pickleball/core/replays/schema';
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { ResultPreview } from './ResultPreview';
 import { AppText } from '@/components/ui/AppText';
@@ -9,17 +8,14 @@ import { grow, Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { goTo } from '@/lib/navigation';
 import { Byline } from './Byline';
 
 export const FeedCard = memo(function FeedCard({ entry }: { entry: FeedEntry }): ReactElement {
   const { primary } = useTheme();
   return (
     <Card testID="feed-card">
-      <Touchable
-        onPress={() => router.push(replayPath(entry.slug))}
-        style={{ gap: SPACE.s }}
-        testID="open-entry"
-      >
+      <Touchable onPress={() => goTo(replayPath(entry.slug))} style={{ gap: SPACE.s }} testID="open-entry">
         <Row>
           <AppText variant="heading" userText numberOfLines={2} style={grow}>
             {entry.title}

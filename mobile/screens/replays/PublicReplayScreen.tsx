@@ -1,6 +1,5 @@
 import { openSnapshot } from '@pickleball/core/replays/snapshot';
 import { replayPath } from '@pickleball/core/replays/schema';
-import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Byline } from './Byline';
@@ -14,6 +13,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { errorCode } from '@/lib/apiErrors';
+import { returnTo } from '@/lib/navigation';
 import { usePublicLink } from '@/slices/configApi';
 import { usePublicReplayQuery } from '@/slices/replaysApi';
 
@@ -35,7 +35,7 @@ export function PublicReplayScreen({ slug }: { slug: string }): ReactElement {
             icon="eye-off"
             title={t('replays.gone')}
             detail={t('replays.goneDetail')}
-            action={{ label: t('replays.feedTitle'), onPress: () => router.dismissTo('/feed') }}
+            action={{ label: t('replays.feedTitle'), onPress: () => returnTo('/feed') }}
             testID="replay-gone"
           />
         ) : (

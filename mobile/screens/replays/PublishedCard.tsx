@@ -1,5 +1,4 @@
 import { replayPath } from '@pickleball/core/replays/schema';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { grow, Row } from '@/components/ui/Row';
+import { goTo } from '@/lib/navigation';
 import { shareReplayLink } from './shareReplay';
 
 export function PublishedCard({ slug, url }: { slug: string; url: string }): ReactElement {
@@ -38,7 +38,7 @@ export function PublishedCard({ slug, url }: { slug: string; url: string }): Rea
       <Button
         variant="text"
         label={t('replays.view')}
-        onPress={() => router.push(replayPath(slug))}
+        onPress={() => goTo(replayPath(slug))}
         testID="view-replay"
       />
     </Card>

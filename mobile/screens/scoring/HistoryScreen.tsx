@@ -1,5 +1,4 @@
 import { GUEST } from '@pickleball/core/replica/device';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -16,6 +15,7 @@ import { useRecordList } from '@/hooks/useRecordList';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { teamNames } from './matchText';
+import { goTo } from '@/lib/navigation';
 import { matches } from '@/slices/scoringSlice';
 
 export function HistoryScreen(): ReactElement {
@@ -29,7 +29,7 @@ export function HistoryScreen(): ReactElement {
   const empty = (
     <>
       <NoMatches />
-      <Button label={t('scoring.newMatch')} onPress={() => router.push('/match/new')} />
+      <Button label={t('scoring.newMatch')} onPress={() => goTo('/match/new')} />
     </>
   );
   return (

@@ -1,6 +1,5 @@
 import type { MatchSummary } from '@pickleball/core/scoring/match';
 import dayjs from 'dayjs';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncBadges } from '@/components/replica/SyncBadges';
@@ -8,13 +7,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { goTo } from '@/lib/navigation';
 import { formatText } from './matchText';
 import { ScoreTable } from './ScoreTable';
 
 export function MatchCard({ match }: { match: MatchSummary }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card onPress={() => router.push(`/match/${match.id}`)} testID="match-card">
+    <Card onPress={() => goTo(`/match/${match.id}`)} testID="match-card">
       <ScoreTable match={match} games={match.games} winner={match.winner} />
       <AppText variant="caption" muted>
         {formatText(match.setup)}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { goTo } from '@/lib/navigation';
 import { useRecentMatches } from './useRecentMatches';
 
 export function ScoreTab(): ReactElement {
@@ -19,7 +19,7 @@ export function ScoreTab(): ReactElement {
       <Button
         label={t('scoring.newMatch')}
         icon="add-circle"
-        onPress={() => router.push('/match/new')}
+        onPress={() => goTo('/match/new')}
         large
         testID="new-match"
       />
@@ -28,7 +28,7 @@ export function ScoreTab(): ReactElement {
           variant="soft"
           icon="albums"
           label={t('replays.feedTitle')}
-          onPress={() => router.push('/feed')}
+          onPress={() => goTo('/feed')}
           style={styles.shortcut}
           testID="open-feed"
         />
@@ -36,7 +36,7 @@ export function ScoreTab(): ReactElement {
           variant="soft"
           icon="qr-code"
           label={t('assistant.title')}
-          onPress={() => router.push('/assist')}
+          onPress={() => goTo('/assist')}
           style={styles.shortcut}
           testID="open-assist"
         />
@@ -56,9 +56,7 @@ export function ScoreTab(): ReactElement {
           ))}
         </Section>
       )}
-      {hasMore && (
-        <Button variant="text" label={t('account.history')} onPress={() => router.push('/match')} />
-      )}
+      {hasMore && <Button variant="text" label={t('account.history')} onPress={() => goTo('/match')} />}
     </Screen>
   );
 }

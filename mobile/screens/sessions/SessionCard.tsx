@@ -1,6 +1,5 @@
 import type { SessionSummary } from '@pickleball/core/sessions/session';
 import dayjs from 'dayjs';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncBadges } from '@/components/replica/SyncBadges';
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { grow, Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
+import { goTo } from '@/lib/navigation';
 
 export function SessionCard({
   session,
@@ -22,7 +22,7 @@ export function SessionCard({
   return (
     <Card>
       <Row>
-        <Touchable onPress={() => router.push(`/session/${id}`)} style={grow} testID="session-card">
+        <Touchable onPress={() => goTo(`/session/${id}`)} style={grow} testID="session-card">
           <AppText variant="strong">{dayjs(createdAt).format('lll')}</AppText>
           <AppText>{t(`sessions.format_${format}`)}</AppText>
           <AppText variant="caption" muted>

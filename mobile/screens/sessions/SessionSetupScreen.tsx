@@ -4,10 +4,10 @@ import { attendingRoster } from '@pickleball/core/plans/plan';
 import { sessionFormatSchema } from '@pickleball/core/sessions/schema';
 import { completePairs } from '@pickleball/core/sessions/assignPairs';
 import { planSession, type SessionSetup } from '@pickleball/core/sessions/planSession';
-import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { replaceWith } from '@/lib/navigation';
 import { FormatChoices } from '@/screens/scoring/setup/FormatChoices';
 import { QueryStatus } from '@/components/network/QueryStatus';
 import { FromPlan } from '@/screens/plans/FromPlan';
@@ -36,7 +36,7 @@ const SEED_RANGE = 2 ** 31;
 
 type Choices = Omit<SessionSetup, 'roster' | 'planId'>;
 
-export function SessionSetupScreen({ initialPlanId }: { initialPlanId?: string }): ReactElement {
+export function SessionSetupScreen({ planId: initialPlanId }: { planId?: string }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { target, scoring } = useAppSelector(({ preferences }) => preferences.lastSetup);
@@ -69,7 +69,7 @@ export function SessionSetupScreen({ initialPlanId }: { initialPlanId?: string }
     hasStarted.current = true;
     setAsking(false);
     const session = planSession(setup, Math.floor(Math.random() * SEED_RANGE));
-    router.replace(`/session/${dispatch(sessions.create(session))}`);
+    replaceWith(`/session/${dispatch(sessions.create(session))}`);
   }
 
   return (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -12,6 +11,7 @@ import { SPACE } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { useRecordList } from '@/hooks/useRecordList';
 import { useAppDispatch } from '@/hooks/useStore';
+import { goTo } from '@/lib/navigation';
 import { sessions } from '@/slices/sessionsSlice';
 
 export function SessionsTab(): ReactElement {
@@ -31,7 +31,7 @@ export function SessionsTab(): ReactElement {
             <Button
               label={t('sessions.newSession')}
               icon="add-circle"
-              onPress={() => router.push('/session/new')}
+              onPress={() => goTo('/session/new')}
               large
               testID="new-session"
             />

@@ -4,10 +4,10 @@ import { LIMITS } from '@pickleball/core/common/limits';
 import { linkMatch, pairingInputOf } from '@pickleball/core/sessions/boardChanges';
 import { withLiveResults } from '@pickleball/core/sessions/gameScores';
 import { displayNames, type Session, type SessionGame } from '@pickleball/core/sessions/session';
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useRecordList } from '@/hooks/useRecordList';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { goTo } from '@/lib/navigation';
 import { startMatch } from '@/slices/scoringActions';
 import { matches } from '@/slices/scoringSlice';
 import { sessions } from '@/slices/sessionsSlice';
@@ -83,7 +83,6 @@ export function useBoard(stored: Session): Board {
     teamName: (ids) => ids.map(nameOf).join(' / '),
     change,
     hasMatch,
-    scoreLive: (round, game) =>
-      router.push(`/match/${hasMatch(game) ? game.matchId : startGame(round, game)}`),
+    scoreLive: (round, game) => goTo(`/match/${hasMatch(game) ? game.matchId : startGame(round, game)}`),
   };
 }

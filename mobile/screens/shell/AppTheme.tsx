@@ -1,12 +1,12 @@
 import type { Language } from '@pickleball/core/common/language';
-import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { THEMES } from '@/constants/theme';
 import { ThemeContext } from '@/components/ui/ThemeContext';
 import { useAppSelector } from '@/hooks/useStore';
+import { LanguageContext } from '@/lib/compilerRuntime';
 import { describeToHost } from '@/lib/hostWindow';
 
 export function AppTheme({ children }: { children: ReactNode }): ReactElement {
@@ -15,15 +15,11 @@ export function AppTheme({ children }: { children: ReactNode }): ReactElement {
   const language = useTranslation().i18n.language as Language;
   const theme = (appearance === 'system' ? system : appearance) === 'dark' ? THEMES.dark : THEMES.light;
 
-  const navigationTheme = useMemo(() => {
-    const base = theme.dark ? DarkTheme : DefaultTheme;
-    return { ...base, colors: { ...base.colors, background: theme.page } };
-  }, [theme]);
   useEffect(() => describeToHost(theme, language), [theme, language]);
 
   return (
     <ThemeContext value={theme}>
-      <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+      <LanguageContext value={language}>{children}</LanguageContext>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
     </ThemeContext>
   );

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { returnTo } from '@/lib/navigation';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ export function NotFoundScreen(): ReactElement {
       <EmptyState
         icon="help"
         title={t('common.pageNotFound')}
-        action={{ label: t('common.goHome'), onPress: () => router.replace('/') }}
+        action={{ label: t('common.goHome'), onPress: () => returnTo('/') }}
       />
     </Screen>
   );

@@ -9,11 +9,11 @@ import { playHaptic } from '@/lib/haptics';
 import { TabButton } from './TabButton';
 
 const TABS = [
-  { route: 'index', name: 'score', icon: 'pickleball', accent: TAB_ACCENTS[0] },
-  { route: 'sessions', name: 'sessions', icon: 'people', accent: TAB_ACCENTS[1] },
-  { route: 'plans', name: 'plans', icon: 'calendar', accent: TAB_ACCENTS[2] },
-  { route: 'map', name: 'map', icon: 'map', accent: TAB_ACCENTS[3] },
-  { route: 'me', name: 'me', icon: 'person', accent: TAB_ACCENTS[4] },
+  { name: 'score', icon: 'pickleball', accent: TAB_ACCENTS[0] },
+  { name: 'sessions', icon: 'people', accent: TAB_ACCENTS[1] },
+  { name: 'plans', icon: 'calendar', accent: TAB_ACCENTS[2] },
+  { name: 'map', icon: 'map', accent: TAB_ACCENTS[3] },
+  { name: 'me', icon: 'person', accent: TAB_ACCENTS[4] },
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -24,17 +24,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <LinearGradient colors={TAB_ACCENTS} start={{ x: 0, y: 0 }} end={{ x: 1, y: 0 }} style={styles.line} />
       <View role="tablist" style={styles.tabs}>
-        {TABS.filter(({ route }) => state.routeNames.includes(route)).map(({ route, name, icon, accent }) => (
+        {TABS.map(({ name, icon, accent }) => (
           <TabButton
-            key={route}
+            key={name}
             label={t(`common.tab_${name}`)}
-            icon={route === current ? icon : `${icon}-outline`}
+            icon={name === current ? icon : `${icon}-outline`}
             accent={accent}
-            selected={route === current}
+            selected={name === current}
             testID={`tab-${name}`}
             onPress={() => {
               playHaptic('selection');
-              navigation.navigate(route);
+              navigation.navigate(name);
             }}
           />
         ))}

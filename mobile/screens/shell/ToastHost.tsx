@@ -31,6 +31,6 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  host: { ...StyleSheet.absoluteFillObject, zIndex: 10000 },
+  host: { ...StyleSheet.absoluteFill, zIndex: 10000 },
   toast: { width: '100%', maxWidth: 420, paddingHorizontal: SPACE.l, pointerEvents: 'none' },
 });

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { saveLastSearch } from '@/services/lastSearchStorage';
-import { renderScreen } from '@/testing/renderScreen';
-import { MapTab } from './MapTab';
+import { renderApp } from '@/testing/renderApp';
 
 jest.mock('expo/dom/internal', () => ({
   WebView: (props) => jest.requireActual('react').createElement('WebView', { ...props, testID: 'web-view' }),
@@ -12,19 +11,6 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 13.7, longitude: 100.5 } })),
-}));
-jest.mock('@react-navigation/native', () => ({
-  ...jest.requireActual('@react-navigation/native'),
-  useIsFocused: () => true,
-}));
-let mockSetParams;
-jest.mock('expo-router', () => ({
-  router: { setParams: (params) => mockSetParams(params) },
-  useLocalSearchParams() {
-    const [params, setParams] = jest.requireActual('react').useState({});
-    mockSetParams = setParams;
-    return params;
-  },
 }));
 
 const VENUE = {
@@ -53,7 +39,7 @@ beforeEach(() => {
 });
 
 test('the web view gets plain data and the app’s name, and a pin in it opens the venue’s sheet', async () => {
-  await renderScreen(<MapTab />);
+  await renderApp('/map');
   await waitFor(() => expect(webView().markers).toMatchObject([{ label: 'Harbour Gym', lat: 35, lng: 139 }]));
   const { markers, focus, colors, labels, dom } = webView();
   expect(JSON.parse(JSON.stringify({ markers, focus, colors, labels }))).toStrictEqual({
@@ -71,7 +57,7 @@ test('the web view gets plain data and the app’s name, and a pin in it opens t
 
 test('location is asked for only on a press, and a refusal goes to the last search', async () => {
   const lastSearch = { south: 1, north: 2, west: 3, east: 4 };
-  await renderScreen(<MapTab />);
+  await renderApp('/map');
   await waitFor(() => expect(webView().focus.area).toEqual(AREA));
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 

@@ -1,5 +1,4 @@
 import type { Venue } from '@pickleball/core/venues/schema';
-import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VenueBrowser } from './VenueBrowser';
@@ -7,25 +6,25 @@ import { VenueSheet } from './VenueSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { goTo, setParams } from '@/lib/navigation';
 import { useMapCamera } from './useMapCamera';
 
-export function MapTab(): ReactElement {
+/** The open venue is in the address, so its sheet is back after a reload, a sign-in or a review. */
+export function MapTab({ venue: venueId }: { venue?: string }): ReactElement {
   const { t } = useTranslation();
   const camera = useMapCamera();
-  // The open venue is in the address, so its sheet is back after a reload, a sign-in or a review.
-  const { venue: venueId } = useLocalSearchParams<{ venue?: string }>();
   const [chosen, setChosen] = useState<Venue>();
 
   function open(venue: Venue): void {
     setChosen(venue);
-    router.setParams({ venue: venue.id });
+    setParams({ venue: venue.id });
   }
 
   const { centre, view } = camera.viewport;
   const request = {
     label: t('venues.requestVenue'),
     icon: 'add-circle-outline',
-    onPress: () => router.push({ pathname: '/venue/request', params: { ...centre, zoom: view.zoom } }),
+    onPress: () => goTo(`/venue/request?lat=${centre.lat}&lng=${centre.lng}&zoom=${view.zoom}`),
   } as const;
 
   return (
@@ -47,7 +46,7 @@ export function MapTab(): ReactElement {
           venueId={venueId}
           known={chosen?.id === venueId ? chosen : undefined}
           footer={<Button variant="text" {...request} testID="request-venue-from-sheet" />}
-          onClose={() => router.setParams({ venue: undefined })}
+          onClose={() => setParams({ venue: undefined })}
         />
       ) : null}
     </Screen>

@@ -1,4 +1,4 @@
-import { VENUE_LIMITS, venueRequestSchema } from '@pickleball/core/venues/schema';
+import { mapStartSchema, VENUE_LIMITS, venueRequestSchema } from '@pickleball/core/venues/schema';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -109,7 +109,7 @@ function RequestForm({ start }: { start?: MapStart }): ReactElement {
   );
 }
 
-export function RequestVenueScreen({ start }: { start?: MapStart }): ReactElement {
+export function RequestVenueScreen(view: { lat?: string; lng?: string; zoom?: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <SignInGate
@@ -117,7 +117,7 @@ export function RequestVenueScreen({ start }: { start?: MapStart }): ReactElemen
       reason={t('venues.signInToRequest')}
       screen={{ title: t('venues.requestVenue'), backTo: '/map' }}
     >
-      <RequestForm start={start} />
+      <RequestForm start={mapStartSchema.safeParse(view).data} />
     </SignInGate>
   );
 }

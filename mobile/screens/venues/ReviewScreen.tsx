@@ -1,6 +1,7 @@
 import type { ReviewFields, Venue } from '@pickleball/core/venues/schema';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Address } from '@/app/routes';
 import { View } from 'react-native';
 import { SignInGate } from '@/components/account/SignInGate';
 import { PhotoField } from './PhotoField';
@@ -22,7 +23,7 @@ import { showRequestError } from '@/lib/apiErrors';
 import { showSuccess } from '@/lib/toast';
 import { useDeleteReviewMutation, useVenueToReviewQuery } from '@/slices/venuesApi';
 
-const sheetOf = (venueId: string): string => `/map?venue=${encodeURIComponent(venueId)}`;
+const sheetOf = (venueId: string): Address => `/map?venue=${encodeURIComponent(venueId)}`;
 
 function ReviewForm({ venue, saved }: { venue: Venue; saved: ReviewFields | null }): ReactElement {
   const { t } = useTranslation();

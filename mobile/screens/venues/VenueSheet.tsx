@@ -1,6 +1,5 @@
 import type { Venue, VenueDetail } from '@pickleball/core/venues/schema';
 import { useIsFocused } from '@react-navigation/native';
-import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryStatus } from '@/components/network/QueryStatus';
@@ -11,6 +10,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { goTo } from '@/lib/navigation';
 import { useVenueQuery } from '@/slices/venuesApi';
 import { FavoriteButton } from './FavoriteButton';
 import { PhotoStrip } from './PhotoStrip';
@@ -80,7 +80,7 @@ export function VenueSheet({ venueId, known, footer, onClose }: VenueSheetProps)
           <Button
             icon="calendar"
             label={t('venues.useAsPlace')}
-            onPress={() => router.push(`/plan/new?venueId=${venue.id}`)}
+            onPress={() => goTo(`/plan/new?venueId=${venue.id}`)}
             testID="use-as-place"
           />
           <Row wrap>
@@ -89,7 +89,7 @@ export function VenueSheet({ venueId, known, footer, onClose }: VenueSheetProps)
               <Chip
                 icon="create-outline"
                 label={t(detail?.ownReview ? 'venues.editReview' : 'venues.writeReview')}
-                onPress={() => router.push(`/venue/${venue.id}/review`)}
+                onPress={() => goTo(`/venue/${venue.id}/review`)}
                 testID="write-review"
               />
             )}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { goTo } from '@/lib/navigation';
 
 let prompt: Promise<void> | undefined;
 let settle: (() => void) | undefined;
@@ -7,7 +7,7 @@ let settle: (() => void) | undefined;
 export function openSignIn(): Promise<void> {
   prompt ??= new Promise((resolve) => {
     settle = resolve;
-    router.push('/sign-in');
+    goTo('/sign-in');
   });
   return prompt;
 }

@@ -1,6 +1,7 @@
 import { GUEST } from '@pickleball/core/replica/device';
-import { router } from 'expo-router';
+import type { Address } from '@/app/routes';
 import { AppState } from 'react-native';
+import { goTo } from '@/lib/navigation';
 import { notifier } from '@/lib/notifier';
 import { selectToken } from '@/slices/accountSlice';
 import { listen } from '@/slices/listeners';
@@ -39,5 +40,5 @@ export function startNotifier({ dispatch, getState }: AppStore): void {
     effect: () => notifier.clear(),
   });
   AppState.addEventListener('change', check);
-  void notifier.onOpen((userId, path) => userId === getState().owner && router.navigate(path));
+  void notifier.onOpen((userId, path) => userId === getState().owner && goTo(path as Address));
 }

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { goBack } from '@/lib/navigation';
+import { matches } from '@/slices/scoringSlice';
 import { redoLast, selectCanRedo } from '@/slices/undoSlice';
 import type { BoardLayout } from './boardLayout';
 import { LiveNumerals } from './LiveNumerals';
@@ -24,10 +25,19 @@ export function CallBar({ matchId, layout, onOpenSheet, before, after }: CallBar
   const theme = useTheme();
   const dispatch = useAppDispatch();
   const canRedo = useAppSelector((state) => selectCanRedo(state, matchId));
+  const sessionId = useAppSelector((state) => {
+    const opened = matches.select(state).opened[matchId];
+    return opened?.status === 'ready' ? opened.record.sessionId : undefined;
+  });
   return (
     <View style={[styles.row, { height: layout.topBar }]}>
       <View style={[styles.row, styles.flank]}>
-        <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack()} testID="back" />
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={() => goBack(sessionId ? `/session/${sessionId}` : '/')}
+          testID="back"
+        />
         <View style={styles.extra}>{before}</View>
       </View>
       <LiveNumerals

@@ -1,6 +1,5 @@
 import { TEAMS } from '@pickleball/core/scoring/teams';
 import type { MatchSetup } from '@pickleball/core/scoring/types';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormatChoices } from './FormatChoices';
@@ -15,6 +14,7 @@ import { usePlayerForm } from './usePlayerForm';
 import { usePlayerSuggestions } from './usePlayerSuggestions';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { teamId, teamTitle } from '../matchText';
+import { replaceWith } from '@/lib/navigation';
 import { startMatch } from '@/slices/scoringActions';
 import { preferencesChanged } from '@/slices/preferencesSlice';
 
@@ -31,7 +31,7 @@ export function NewMatchScreen(): ReactElement {
     const players = form.submit();
     if (!players) return;
     dispatch(preferencesChanged({ lastSetup: setup, lastMode: mode }));
-    router.replace(`/match/${dispatch(startMatch({ setup, mode, players }))}`);
+    replaceWith(`/match/${dispatch(startMatch({ setup, mode, players }))}`);
   }
 
   return (

@@ -1,7 +1,6 @@
 import type { Match } from '@pickleball/core/scoring/match';
 import { other } from '@pickleball/core/scoring/teams';
 import type { MatchState } from '@pickleball/core/scoring/types';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScoreTable } from '../ScoreTable';
@@ -15,7 +14,7 @@ import { grow, Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useAppDispatch } from '@/hooks/useStore';
 import { formatText, teamNames } from '../matchText';
-import { goBack } from '@/lib/navigation';
+import { goBack, replaceWith } from '@/lib/navigation';
 import { startMatch } from '@/slices/scoringActions';
 
 export function MatchSummaryScreen({ match, state }: { match: Match; state: MatchState }): ReactElement {
@@ -36,7 +35,7 @@ export function MatchSummaryScreen({ match, state }: { match: Match; state: Matc
       ) : (
         <Button
           label={t('scoring.rematch')}
-          onPress={() => router.replace(`/match/${dispatch(startMatch({ setup, mode, players }))}`)}
+          onPress={() => replaceWith(`/match/${dispatch(startMatch({ setup, mode, players }))}`)}
           large
           style={grow}
           testID="rematch"

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { grow, Row } from '@/components/ui/Row';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
+import { goTo } from '@/lib/navigation';
 
 export function ReplayActions({ matchId }: { matchId: string }): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function ReplayActions({ matchId }: { matchId: string }): ReactElement {
         variant="soft"
         icon="play"
         label={t('replays.title')}
-        onPress={() => router.push(`/match/${matchId}/replay`)}
+        onPress={() => goTo(`/match/${matchId}/replay`)}
         style={grow}
         testID="open-replay"
       />
@@ -22,7 +22,7 @@ export function ReplayActions({ matchId }: { matchId: string }): ReactElement {
         variant="soft"
         icon="globe-outline"
         label={t('replays.publish')}
-        onPress={() => requireSignIn(() => router.push(`/match/${matchId}/publish`))}
+        onPress={() => requireSignIn(() => goTo(`/match/${matchId}/publish`))}
         style={grow}
         testID="open-publish"
       />

@@ -1,1 +1,0 @@
-export { ScoreTab as default } from '@/screens/scoring/ScoreTab';

@@ -1,1 +1,0 @@
-export { MapTab as default } from '@/screens/venues/MapTab';

@@ -1,1 +1,0 @@
-export { MeTab as default } from '@/screens/account/MeTab';

@@ -1,1 +1,0 @@
-export { PlansTab as default } from '@/screens/plans/PlansTab';

@@ -1,1 +1,0 @@
-export { SessionsTab as default } from '@/screens/sessions/SessionsTab';

@@ -1,0 +1,57 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { restartApp } from '@/lib/hostWindow';
+import type { Route } from './route';
+import type { TABS } from './routes';
+
+interface RouteScreenProps {
+  route: Route;
+  params: object | undefined;
+  tab?: keyof typeof TABS;
+}
+
+/** Anyone can write an address, so a screen gets only the parameters that its route names, each as one string. */
+function pick(params: object | undefined, names: string[]): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(params ?? {})
+      .map(([name, value]) => [name, [value].flat()[0]])
+      .filter(([name, value]) => names.includes(name) && typeof value === 'string'),
+  );
+}
+
+/** Loads a route's screen on first use. Suspense would hold back for 300 ms a screen that is ready. */
+export function RouteScreen({ route, params, tab }: RouteScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const [Loaded, setLoaded] = useState(() => route.screen);
+  const [hasFailed, setFailed] = useState(false);
+  useEffect(() => {
+    if (Loaded || hasFailed) return;
+    route.load().then(
+      () => setLoaded(() => route.screen),
+      () => setFailed(true),
+    );
+  }, [route, Loaded, hasFailed]);
+
+  if (Loaded) {
+    const inPath = pick(params, route.pathParams);
+    return <Loaded key={Object.values(inPath).join('/')} {...inPath} {...pick(params, route.queryParams)} />;
+  }
+  return (
+    <Screen tab={Boolean(tab)} title={tab ? t(`common.tab_${tab}`) : t('common.appName')}>
+      {hasFailed ? (
+        <EmptyState
+          icon="cloud-offline"
+          title={t('common.crashed')}
+          detail={t('common.crashedDetail')}
+          action={{ label: t('common.retry'), onPress: () => restartApp(() => setFailed(false)) }}
+          testID="screen-not-loaded"
+        />
+      ) : (
+        <Skeleton />
+      )}
+    </Screen>
+  );
+}

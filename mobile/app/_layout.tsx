@@ -1,2 +1,0 @@
-export { RootLayout as default } from '@/screens/shell/RootLayout';
-export { CrashScreen as ErrorBoundary } from '@/screens/shell/CrashScreen';

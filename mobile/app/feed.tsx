@@ -1,1 +1,0 @@
-export { FeedScreen as default } from '@/screens/replays/FeedScreen';

@@ -1,1 +1,0 @@
-export { NewMatchScreen as default } from '@/screens/scoring/setup/NewMatchScreen';

@@ -1,1 +1,0 @@
-export { PartnersScreen as default } from '@/screens/partners/PartnersScreen';
