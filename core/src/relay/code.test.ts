@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { CODE_PATTERN, codeFromBytes, parseCode, RANDOM_BYTES_PER_CODE } from './code';
+import { CODE_PATTERN, codeFromBytes, parseCode, parsePass, RANDOM_BYTES_PER_CODE } from './code';
 
 test.each([
   'K7OI2Z',
@@ -24,4 +24,12 @@ test('codes use all of A to Z and 2 to 9, and read back as themselves', () => {
   const codes = fc.sample(fc.uint8Array(size), { seed: 7, numRuns: 300 }).map(codeFromBytes);
   expect(codes.filter((code) => !CODE_PATTERN.test(code) || parseCode(code) !== code)).toEqual([]);
   expect(new Set(codes.join('')).size).toBe(34);
+});
+
+test("a display's pass is read from its link, and keeps its case", () => {
+  const pass = 'aB-_'.repeat(5) + '01';
+  expect(parsePass(`https://club.example/display?code=${pass}&from=qr\n`)).toBe(pass);
+  expect(parsePass(` ${pass} `)).toBe(pass);
+  expect(parsePass(pass.slice(1))).toBeNull();
+  expect(parseCode('https://club.example/remote?code=K7M2PQ')).toBe('K7M2PQ');
 });

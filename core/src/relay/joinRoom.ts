@@ -1,4 +1,4 @@
-import { recorderTime, type Link } from './link';
+import { newLink, recorderTime, type Link } from './link';
 import type { Cancel, Relay } from './relay';
 import { ROLES, type EventOf, type Role } from './roles';
 import {
@@ -122,7 +122,7 @@ export function joinRoom<R extends Role>(
 
   const channel = relay.join(credentials, {
     seated(seat) {
-      change({ clockOffset: 0, outbox: [], ...link, ...seat });
+      if (!link) change(newLink(seat));
       report();
     },
     update: hear,

@@ -23,6 +23,10 @@ export function linkSchema<R extends Role>(role: R): z.ZodType<Link<R>> {
   }) as z.ZodType<Link<R>>;
 }
 
+export function newLink<R extends Role>(seat: SeatName): Link<R> {
+  return { ...seat, clockOffset: 0, outbox: [] };
+}
+
 export function recorderTime({ clockOffset }: { clockOffset: number }, now: number): number {
   return now + clockOffset;
 }

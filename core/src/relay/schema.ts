@@ -56,6 +56,10 @@ export const refusalSchema = z.enum([
 ]);
 export type Refusal = z.infer<typeof refusalSchema>;
 
+export function isInvitedRole(refusal: Refusal): refusal is InvitedRole {
+  return invitedRoleSchema.safeParse(refusal).success;
+}
+
 export const seatRequestSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('list') }),
   z.object({ action: z.literal('invite'), code: codeSchema, side: zeroOrOneSchema }),

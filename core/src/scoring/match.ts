@@ -25,6 +25,8 @@ export interface Match {
   earlierWins?: number[];
   /** Set on a match started from a session's "Score live". */
   sessionId?: string;
+  /** The device that scores it. A member's other devices follow until they take over. */
+  recorderId?: string;
   /** Set on the copy that keeps the losing side of a sync conflict. */
   copyOf?: string;
 }
@@ -41,7 +43,7 @@ export function stateOf(match: Pick<Match, 'setup' | 'log'>): MatchState {
 }
 
 /** What a list shows of a match. It can always be rebuilt from the match. */
-export interface MatchSummary extends Omit<Match, 'log' | 'undone' | 'earlierWins'> {
+export interface MatchSummary extends Omit<Match, 'log' | 'undone' | 'earlierWins' | 'recorderId'> {
   status: MatchStatus;
   games: GameScore[];
   winner: Team | null;

@@ -38,6 +38,7 @@ export const storedMatchSchema = z
       .optional(),
     earlierWins: z.array(z.int().min(0)).max(4).optional(),
     sessionId: idSchema.optional(),
+    recorderId: idSchema.optional(),
     copyOf: idSchema.optional(),
   })
   .refine(

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { undo, withEvent } from '../scoring/log';
+import { stateOf } from '../scoring/match';
+import { rallies } from '../scoring/testing/fixtures';
+import {
+  hearTaps,
+  isJustScoredByRemote,
+  nameOfScore,
+  refusedTapId,
+  SAME_RALLY_MS,
+  withWaitingTaps,
+} from './remote';
+import { newMatch } from './testing/newMatch';
+
+const NOW = 100_000;
+const tapOn = (match, button, at = NOW) => ({
+  id: randomUUID(),
+  at,
+  event: { answers: nameOfScore(match), button },
+});
+const onBoard = (match, winnerTeam, at = NOW) => withEvent(match, { kind: 'rally', winnerTeam, at });
+const hear = (match, ...taps) => hearTaps({ match, heard: [] }, taps, NOW);
+const callAfter = (match, ...taps) => stateOf(hear(match, ...taps).match).call;
+
+test('a repeated tap counts once, even when an undo has brought its score back', () => {
+  const match = newMatch();
+  const tap = tapOn(match, 0);
+  const once = hear(match, tap, tap);
+  expect(stateOf(once.match).call).toBe('1-0-2');
+  expect(hearTaps({ ...once, match: undo(once.match) }, [tap], NOW).match.log).toEqual([]);
+});
+
+test('quick taps each answer the score that the one before made', () => {
+  const match = newMatch();
+  const taps = [];
+  for (const button of [0, 0, 'undo', 1, 1]) taps.push(tapOn(withWaitingTaps(match, taps), button));
+  expect(callAfter(match, ...taps)).toBe('1-1-1');
+});
+
+test('one rally tapped on both phones counts once, whichever is first', () => {
+  const start = newMatch();
+  const scored = onBoard(start, 0);
+  const crossed = tapOn(start, 0);
+  expect(hear(scored, crossed).match).toBe(scored);
+  expect(refusedTapId(hear(scored, crossed).heard)).toBe(crossed.id);
+  expect(callAfter(scored, tapOn(scored, 0, NOW + SAME_RALLY_MS - 1))).toBe('1-0-2');
+  expect(callAfter(scored, tapOn(scored, 0, NOW + SAME_RALLY_MS))).toBe('2-0-2');
+  expect(callAfter(undo(scored), crossed)).toBe('0-0-2');
+
+  const { match, heard } = hear(start, crossed);
+  expect(isJustScoredByRemote(match, heard, NOW + SAME_RALLY_MS - 1)).toBe(true);
+  expect(isJustScoredByRemote(match, heard, NOW + SAME_RALLY_MS)).toBe(false);
+  expect(isJustScoredByRemote(undo(match), heard, NOW + 1)).toBe(false);
+});
+
+test('of two waiting taps, the second counts when the board had only the first', () => {
+  const start = newMatch();
+  const first = tapOn(start, 0, NOW - 3000);
+  const second = tapOn(withWaitingTaps(start, [first]), 0);
+  expect(callAfter(onBoard(start, 0), first, second)).toBe('2-0-2');
+});
+
+test('a time-out or a rename loses no tap, and a tap never reaches another match or the Analysis Court', () => {
+  const match = newMatch();
+  const tap = tapOn(match, 0);
+  expect(callAfter(withEvent(match, { kind: 'timeout', team: 1 }), tap)).toBe('1-0-2');
+  expect(callAfter({ ...match, updatedAt: NOW, players: match.players.toReversed() }, tap)).toBe('1-0-2');
+  expect(callAfter(newMatch(), tap)).toBe('0-0-2');
+  expect(callAfter({ ...match, mode: 'analysis' }, tap)).toBe('0-0-2');
+});
+
+test('between games only Next game and Undo do anything', () => {
+  const match = newMatch({ log: rallies('A'.repeat(11)) });
+  expect(hear(match, tapOn(match, 1)).match).toBe(match);
+  expect(callAfter(match, tapOn(match, 'undo'))).toBe('10-0-2');
+  expect(callAfter(match, tapOn(match, 'nextGame'), tapOn(match, 1))).toBe('1-0-2');
+});
