@@ -17,6 +17,10 @@ const FROM_TESTS = [
   '/testing(/|$)|\\.test$|\\.\\./(e2e|bench|scripts)/',
   'Test helpers and tools never ship.',
 ];
+const FROM_SLICES = [
+  '/slices(/|$)|^(@|\\.\\.)(/\\.\\.)*/(store$|hooks/|screens/|components/)',
+  'A service knows nothing of Redux or screens. createApp() hands it what it needs.',
+];
 
 /** Unlike `no-restricted-imports`, this also sees `import()`. */
 const forbidImports = (...sources) => ({
@@ -71,6 +75,21 @@ export default defineConfig([
     },
   },
   { files: ['mobile/**'], ignores: TESTS, rules: forbidImports(FROM_SERVER, FROM_TESTS) },
+  {
+    files: ['mobile/services/**'],
+    ignores: TESTS,
+    rules: forbidImports(FROM_SERVER, FROM_TESTS, FROM_SLICES),
+  },
+  {
+    files: ['mobile/**'],
+    ignores: [...TESTS, 'mobile/services/storedValues.ts', 'mobile/store.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: '@react-native-async-storage/async-storage', message: 'Declare a StoredValue instead.' },
+      ],
+    },
+  },
   { files: ['server/**'], rules: forbidImports(FROM_APP) },
   { files: ['server/**'], ignores: TESTS, rules: forbidImports(FROM_APP, FROM_TESTS) },
   {

@@ -3,8 +3,8 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { App } from '@/app/App';
-import { createStore } from '@/store';
+import { createApp } from '@/store';
 
-const store = createStore();
+const app = createApp();
 void preventAutoHideAsync();
-registerRootComponent(() => createElement(App, { store }));
+registerRootComponent(() => createElement(App, app));

@@ -1,27 +1,143 @@
+import { createQueue, type Device } from '@pickleball/core/replica/device';
+import type { Clock } from '@pickleball/core/replica/engine';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
+  combineSlices,
   configureStore,
+  createListenerMiddleware,
   type EnhancedStore,
   type ThunkAction,
   type ThunkDispatch,
+  type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { loadNumeralFont } from '@/lib/fonts';
+import { onStorageChange } from '@/lib/storageChanges';
+import { PREFERENCES } from '@/services/preferenceStorage';
+import type { ActiveSync } from '@/services/replica/activeSync';
+import { CLOCK_OFFSET, createServerClock } from '@/services/replica/serverClock';
+import { createStoredValues, type StoredValues } from '@/services/storedValues';
+import { followAccount, followOwner, followProfile, restoreAccount } from '@/slices/accountListeners';
+import { accountSlice } from '@/slices/accountSlice';
+import { recordersReducer } from '@/slices/analysisSlice';
 import { baseApi } from '@/slices/baseApi';
-import { followAccount } from '@/slices/followAccount';
-import { listenerMiddleware } from '@/slices/listeners';
-import { rootReducer } from '@/slices/rootReducer';
+import { keepLiveResults } from '@/slices/keepLiveResults';
+import { startNotifier } from '@/slices/notificationsListeners';
+import { onlineSlice, watchConnection } from '@/slices/onlineSlice';
+import { ownerSlice } from '@/slices/ownerSlice';
+import {
+  applyLanguage,
+  followPreferences,
+  preferencesLoaded,
+  preferencesSlice,
+} from '@/slices/preferencesSlice';
+import { startSync } from '@/slices/replicaListeners';
+import { replicaSlice } from '@/slices/replicaSlice';
+import { keepRecentMatches, matches } from '@/slices/scoringSlice';
+import { sessions } from '@/slices/sessionsSlice';
+import { undoSlice } from '@/slices/undoSlice';
 
-export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<RootState, unknown, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, unknown, UnknownAction>;
+const reducer = combineSlices(
+  accountSlice,
+  ownerSlice,
+  onlineSlice,
+  preferencesSlice,
+  replicaSlice,
+  undoSlice,
+  baseApi,
+  {
+    recorders: recordersReducer,
+    match: matches.reducer,
+    session: sessions.reducer,
+  },
+);
+
+/** These listen from the first action on. */
+const LISTENERS = [
+  followOwner,
+  followPreferences,
+  matches.follow,
+  sessions.follow,
+  keepRecentMatches,
+  keepLiveResults,
+];
+/** These start once the first screen is drawn. */
+const BACKGROUND_WORK = [watchConnection, followProfile, startSync, startNotifier];
+
+const MAX_WAIT_FOR_FILES_MS = 1500;
+
+/** A thunk's third argument. Screens get them from `useServices`. */
+export interface Services {
+  values: StoredValues;
+  clock: Clock;
+  device: Device;
+  activeSync: ActiveSync;
+}
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
 export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
 
-export function createStore(): AppStore {
-  return configureStore({
-    reducer: rootReducer,
-    // The development checks walk every stored log on every tap.
+/** What a feature's listeners and background work are given. */
+export interface Wiring {
+  dispatch: AppDispatch;
+  getState(): RootState;
+  listen: TypedStartListening<RootState, AppDispatch>;
+  services: Services;
+}
+
+export interface WiredApp {
+  store: AppStore;
+  wiring: Wiring;
+  /** Loads what the first screen needs. A slow or missing font or language never keeps the app from opening. */
+  startUp(): Promise<void>;
+  startBackgroundWork(): void;
+}
+
+/** Wires every reducer, listener and service. Importing a module registers nothing, so two apps share only storage. */
+export function createApp(): WiredApp {
+  const values = createStoredValues();
+  const services: Services = {
+    values,
+    clock: createServerClock(values),
+    device: {
+      storage: AsyncStorage,
+      inTurn: createQueue(),
+      pause: () => new Promise((resolve) => setTimeout(resolve)),
+    },
+    activeSync: {},
+  };
+  const listeners = createListenerMiddleware<RootState, AppDispatch>();
+  const store: AppStore = configureStore({
+    reducer,
+    // The development checks walk every kept log and mark on every tap.
     middleware: (defaults) =>
-      defaults({ immutableCheck: false, serializableCheck: false })
-        .prepend(followAccount, listenerMiddleware.middleware)
+      defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false })
+        .prepend(followAccount, listeners.middleware)
         .concat(baseApi.middleware),
   });
+  const { dispatch, getState } = store;
+  const wiring: Wiring = { dispatch, getState, listen: listeners.startListening, services };
+  for (const follow of LISTENERS) follow(wiring);
+
+  return {
+    store,
+    wiring,
+    async startUp() {
+      onStorageChange(values.refresh);
+      const numerals = loadNumeralFont();
+      const preferences = values.read(PREFERENCES);
+      const restored = Promise.all([restoreAccount(wiring), values.read(CLOCK_OFFSET)]);
+      dispatch(preferencesLoaded(await preferences));
+      await Promise.race([
+        Promise.allSettled([numerals, applyLanguage(getState())]),
+        new Promise((resolve) => setTimeout(resolve, MAX_WAIT_FOR_FILES_MS)),
+      ]);
+      await restored;
+    },
+    startBackgroundWork() {
+      for (const start of BACKGROUND_WORK) start(wiring);
+    },
+  };
 }

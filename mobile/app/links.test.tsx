@@ -7,10 +7,6 @@ jest.mock('@/services/assistant/socketRelay', () => {
   const relay = { join: jest.fn(() => ({ close() {}, report() {} })) };
   return { socketRelay: () => relay };
 });
-jest.mock('@/services/startUp', () => ({
-  ...jest.requireActual('@/services/startUp'),
-  startBackgroundWork() {},
-}));
 
 const TOKEN = 'a'.repeat(22);
 let requested;

@@ -3,8 +3,9 @@ import { displayNames } from '@pickleball/core/sessions/session';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, type ComponentProps } from 'react';
 import type { QueryStatus } from '@/components/network/QueryStatus';
-import { usePartnersQuery, useStoredPartnersQuery } from '@/slices/partnersApi';
+import { SEEN_PARTNERS, usePartnersQuery } from '@/slices/partnersApi';
 import { useAccount } from './useAccount';
+import { useStoredValue } from './useStoredValue';
 
 /** `label` tells namesakes apart: the later of two partners called Ken is "Ken (2)". */
 export type LabelledPartner = Partner & { label: string };
@@ -20,8 +21,8 @@ export interface Partners {
 export function usePartners(): Partners {
   const userId = useAccount().user?.id ?? skipToken;
   const fresh = usePartnersQuery(userId, { refetchOnMountOrArgChange: true });
-  const stored = useStoredPartnersQuery(userId);
-  const data = fresh.currentData ?? stored.currentData;
+  const stored = useStoredValue(SEEN_PARTNERS);
+  const data = fresh.currentData ?? stored.value;
   const partners = useMemo(() => labelled(data ?? []), [data]);
   return { partners, query: { ...fresh, data } };
 }

@@ -28,3 +28,19 @@ export function useRecord<Value extends RecordBase, Summary extends RecordBase>(
   }, [dispatch, records, id, opened, owner]);
   return opened;
 }
+
+/** Opens a record as `useRecord` does, but redraws only when `select` gives another value. */
+export function useRecordSelector<Value extends RecordBase, Summary extends RecordBase, Selected>(
+  records: Records<Value, Summary>,
+  id: string,
+  select: (opened: Opened<Value> | undefined) => Selected,
+  isEqual?: (a: Selected, b: Selected) => boolean,
+): Selected {
+  const dispatch = useAppDispatch();
+  const owner = useAppSelector((state) => state.owner);
+  const isRead = useAppSelector((state) => id in records.select(state).opened);
+  useEffect(() => {
+    if (!isRead) void dispatch(records.read(id));
+  }, [dispatch, records, id, isRead, owner]);
+  return useAppSelector((state) => select(records.select(state).opened[id]), isEqual);
+}

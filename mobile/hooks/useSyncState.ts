@@ -3,12 +3,12 @@ import type { KindName, RecordBase } from '@pickleball/core/replica/recordKind';
 import type { SyncState } from '@pickleball/core/replica/engine';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { activeSync } from '@/services/replica/activeSync';
 import { selectSync } from '@/slices/replicaSlice';
-import { useAppSelector } from './useStore';
+import { useAppSelector, useServices } from './useStore';
 
 /** Whether a record is only on this device, waiting, synced or refused. Undefined while that is looked up. */
 export function useSyncState(kind: KindName, { id, updatedAt }: RecordBase): SyncState | 'local' | undefined {
+  const { activeSync } = useServices();
   const isFocused = useIsFocused();
   const owner = useAppSelector((root) => root.owner);
   const revision = useAppSelector((root) => (isFocused ? selectSync(root).revision : null));
@@ -23,7 +23,7 @@ export function useSyncState(kind: KindName, { id, updatedAt }: RecordBase): Syn
     return () => {
       isWanted = false;
     };
-  }, [kind, id, updatedAt, owner, revision]);
+  }, [activeSync, kind, id, updatedAt, owner, revision]);
 
   if (owner === GUEST) return 'local';
   return found?.updatedAt === updatedAt ? found.state : undefined;

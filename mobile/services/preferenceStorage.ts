@@ -1,10 +1,7 @@
 import { LANGUAGES } from '@pickleball/core/common/language';
 import { matchModeSchema, matchSetupSchema } from '@pickleball/core/scoring/schema';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
-import { readStored } from './readStored';
-
-const KEY = 'preferences';
+import type { StoredValue } from '@/services/storedValues';
 
 /** Each field falls back by itself, so one bad value costs no other. */
 const preferencesSchema = z.object({
@@ -30,13 +27,9 @@ const preferencesSchema = z.object({
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-export const DEFAULT_PREFERENCES = preferencesSchema.parse({});
-
-export async function readPreferences(): Promise<Preferences> {
-  return (await readStored(KEY, preferencesSchema)) ?? DEFAULT_PREFERENCES;
-}
-
-/** Merges into what is stored, which another browser tab may have changed. */
-export async function writePreferences(changes: Partial<Preferences>): Promise<void> {
-  await AsyncStorage.setItem(KEY, JSON.stringify({ ...(await readPreferences()), ...changes }));
-}
+export const PREFERENCES: StoredValue<Preferences> = {
+  key: 'preferences',
+  scope: 'device',
+  schema: preferencesSchema,
+  fallback: preferencesSchema.parse({}),
+};

@@ -1,10 +1,8 @@
 import type { Recording } from '@pickleball/core/analysis/recording';
-import { keysAfter } from '@pickleball/core/replica/device';
 import { idSchema } from '@pickleball/core/common/schema';
 import { recordingSchema } from '@pickleball/core/analysis/markSchema';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
-import { readStored } from './readStored';
+import type { StoredValue, StoredValues } from '@/services/storedValues';
 
 /** What this phone holds about a match that it records. It is never synced. */
 export interface Recorder {
@@ -22,31 +20,34 @@ const storedSchema = z.object({
   roomKey: idSchema.optional(),
 });
 
-export function readRecorder(matchId: string): Promise<Recorder | undefined> {
-  return readStored(PREFIX + matchId, storedSchema);
+function recorderOf(matchId: string): StoredValue<(Recorder & { savedAt: number }) | undefined> {
+  return { key: PREFIX + matchId, scope: 'device', schema: storedSchema, fallback: undefined };
 }
 
-export function writeRecorder(matchId: string, recorder: Recorder): Promise<void> {
-  return AsyncStorage.setItem(PREFIX + matchId, JSON.stringify({ ...recorder, savedAt: Date.now() }));
+export function readRecorder(values: StoredValues, matchId: string): Promise<Recorder | undefined> {
+  return values.read(recorderOf(matchId));
+}
+
+export function writeRecorder(values: StoredValues, matchId: string, recorder: Recorder): Promise<void> {
+  return values.write(recorderOf(matchId), { ...recorder, savedAt: Date.now() });
 }
 
 /** Keeps the latest few besides `matchId`'s. An older match loses only the marks of an unfinished rally. */
-export async function pruneRecorders(matchId: string): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter(
-    (key) => key.startsWith(PREFIX) && key !== PREFIX + matchId,
-  );
-  if (keys.length < RECORDINGS_KEPT) return;
+export async function pruneRecorders(values: StoredValues, matchId: string): Promise<void> {
+  const others = (await values.keysAfter(PREFIX)).filter((id) => id !== matchId).map(recorderOf);
+  if (others.length < RECORDINGS_KEPT) return;
   const dated = await Promise.all(
-    keys.map(async (key) => ({ key, savedAt: (await readStored(key, storedSchema))?.savedAt ?? 0 })),
+    others.map(async (stored) => ({ stored, savedAt: (await values.read(stored))?.savedAt ?? 0 })),
   );
   dated.sort((first, second) => second.savedAt - first.savedAt);
-  await AsyncStorage.multiRemove(dated.slice(RECORDINGS_KEPT - 1).map(({ key }) => key));
+  for (const { stored } of dated.slice(RECORDINGS_KEPT - 1)) await values.write(stored, undefined);
 }
 
 /** These keys name no owner, so that an open rally outlives a guest's sign-in. They go once their match has. */
-export async function eraseOrphanedRecorders(): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  for (const matchId of keysAfter(PREFIX, keys))
-    if (!keys.some((key) => key.endsWith(`/match/${matchId}`)))
-      await AsyncStorage.removeItem(PREFIX + matchId);
+export async function eraseOrphanedRecorders(
+  values: StoredValues,
+  hasMatch: (id: string) => boolean,
+): Promise<void> {
+  for (const matchId of await values.keysAfter(PREFIX))
+    if (!hasMatch(matchId)) await values.write(recorderOf(matchId), undefined);
 }

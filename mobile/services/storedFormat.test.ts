@@ -2,10 +2,10 @@ import { scoreMatch } from '@pickleball/core/scoring/scoreMatch';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { matches } from '@/slices/scoringSlice';
 import { sessions } from '@/slices/sessionsSlice';
-import { createStore } from '@/store';
+import { createApp } from '@/store';
 // Never edit this: the storage code of the last version without accounts wrote it.
 import items from '@/testing/fixtures/guest-format-1.json';
-import { readPreferences } from './preferenceStorage';
+import { PREFERENCES } from './preferenceStorage';
 
 const storedUnder = (prefix) =>
   Object.entries(items).flatMap(([key, text]) => (key.startsWith(prefix) ? [JSON.parse(text)] : []));
@@ -13,7 +13,7 @@ const storedUnder = (prefix) =>
 beforeEach(() => AsyncStorage.multiSet(Object.entries(items)));
 
 async function openAll(records) {
-  const store = createStore();
+  const store = createApp().store;
   await store.dispatch(records.list());
   const { summaries, damagedIds } = records.select(store.getState()).listing;
   for (const { id } of summaries) await store.dispatch(records.read(id));
@@ -46,5 +46,7 @@ test('matches of format 1 stand where they stood', async () => {
 });
 
 test('preferences of format 1 are kept', async () => {
-  expect(await readPreferences()).toMatchObject(JSON.parse(items.preferences));
+  expect(await createApp().wiring.services.values.read(PREFERENCES)).toMatchObject(
+    JSON.parse(items.preferences),
+  );
 });

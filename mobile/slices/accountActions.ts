@@ -1,9 +1,10 @@
 import type { Provider } from '@pickleball/core/account/schema';
 import { t } from 'i18next';
+import { z } from 'zod';
 import type { Credential } from '@/lib/identity/types';
 import { showError } from '@/lib/toast';
 import { eraseAccount, writeAccount } from '@/services/account/accountStorage';
-import { forgetAppleName, recallAppleName } from '@/services/account/appleName';
+import type { StoredValue } from '@/services/storedValues';
 import type { AppThunk } from '@/store';
 import { accountApi } from './accountApi';
 import { selectToken, signedIn, signedOut } from './accountSlice';
@@ -13,23 +14,38 @@ import { forgetOwner } from './replicaActions';
 const { exchangeCredential, revokeToken, deleteAccount: deleteOnServer } = accountApi.endpoints;
 const UNTRACKED = { track: false };
 
+/** Apple gives the name only once, so it waits on the device in case that sign-in never reaches our server. */
+function appleNameOf({ idToken }: Credential): StoredValue<string> {
+  const claims = atob(idToken.split('.')[1]!.replace(/-/g, '+').replace(/_/g, '/'));
+  return {
+    key: `account.appleName.${(JSON.parse(claims) as { sub: string }).sub}`,
+    scope: 'device',
+    schema: z.string(),
+    fallback: t('account.defaultName'),
+    isPlainText: true,
+  };
+}
+
 /** Rejects with the request's failure. */
 export function signIn(provider: Provider, credential: Credential, nonce: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const isApple = provider === 'apple';
-    const name = isApple ? ((await recallAppleName(credential)) ?? t('account.defaultName')) : undefined;
+  return async (dispatch, getState, { values }) => {
+    const appleName = provider === 'apple' ? appleNameOf(credential) : undefined;
+    // Storage that is full or blocked must not stop the sign-in.
+    if (appleName && credential.name) await values.write(appleName, credential.name).catch(() => undefined);
+    const name = appleName && (await values.read(appleName));
     const request = { ...credential, provider, nonce, name, locale: selectLanguage(getState()) };
     const { user, token } = await dispatch(exchangeCredential.initiate(request, UNTRACKED)).unwrap();
-    await Promise.all([writeAccount(user, token), isApple && forgetAppleName(credential)]).catch(() =>
-      showError(t('account.notRemembered')),
-    );
+    await Promise.all([
+      writeAccount(values, user, token),
+      appleName && values.write(appleName, undefined),
+    ]).catch(() => showError(t('account.notRemembered')));
     dispatch(signedIn({ user, token }));
   };
 }
 
-const leaveAccount: AppThunk<Promise<void>> = async (dispatch) => {
+const leaveAccount: AppThunk<Promise<void>> = async (dispatch, _getState, { values }) => {
   dispatch(signedOut());
-  await eraseAccount().catch(() => showError(t('common.settingNotSaved')));
+  await eraseAccount(values).catch(() => showError(t('common.settingNotSaved')));
 };
 
 /** Works offline. The token is then gone from the device, and the server lets it expire. */

@@ -2,19 +2,20 @@ import type { ProfileChange, Provider, SignedIn, SignInRequest, User } from '@pi
 import type { Dispatch } from '@reduxjs/toolkit';
 import type { FetchArgs } from '@reduxjs/toolkit/query';
 import { updateStoredUser } from '@/services/account/accountStorage';
-import type { RootState } from '@/store';
+import type { RootState, Services } from '@/store';
 import { selectUser, userUpdated } from './accountSlice';
 import { baseApi } from './baseApi';
 
 interface Lifecycle {
   dispatch: Dispatch;
   getState(): unknown;
+  extra: unknown;
   queryFulfilled: Promise<{ data: User }>;
 }
 
 async function keepUser(
   change: ProfileChange | void,
-  { dispatch, getState, queryFulfilled }: Lifecycle,
+  { dispatch, getState, extra, queryFulfilled }: Lifecycle,
 ): Promise<void> {
   const shownUser = (): User | null => selectUser(getState() as RootState);
   const before = shownUser();
@@ -23,7 +24,7 @@ async function keepUser(
     // A read that a save overtook is out of date.
     if (!change && shownUser() !== before) return;
     dispatch(userUpdated(data));
-    await updateStoredUser(data);
+    await updateStoredUser((extra as Services).values, data);
   } catch {
     // The caller shows a failed request, and the stored copy is only a cache.
   }

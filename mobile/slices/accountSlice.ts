@@ -1,13 +1,8 @@
 import type { User } from '@pickleball/core/account/schema';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Account } from '@/services/account/accountStorage';
 import type { RootState } from '@/store';
 import { ownerChanged } from './ownerSlice';
-
-/** A user without a token is one whose sign-in expired. Their records stay on show until they sign out. */
-export interface Account {
-  user: User;
-  token: string | null;
-}
 
 export const accountSlice = createSlice({
   name: 'account',

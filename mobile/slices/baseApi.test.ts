@@ -1,6 +1,6 @@
 import { goTo } from '@/lib/navigation';
 import { signInClosed } from '@/services/account/signInPrompt';
-import { createStore } from '@/store';
+import { createApp } from '@/store';
 import { releaseStore } from '@/testing/releaseStore';
 import { selectIsExpired, selectToken, signedIn } from './accountSlice';
 import { baseApi } from './baseApi';
@@ -22,7 +22,7 @@ let store;
 beforeEach(() => {
   jest.clearAllMocks();
   signInClosed();
-  store = createStore();
+  store = createApp().store;
   store.dispatch(signedIn(account('a')));
 });
 afterEach(() => releaseStore(store));

@@ -10,8 +10,9 @@ import {
 import { errorCode, localFailure } from '@/lib/apiErrors';
 import { checkReachability } from '@/lib/reachability';
 import { SERVER_URL } from '@/lib/serverAddress';
+import type { Account } from '@/services/account/accountStorage';
 import { openSignIn } from '@/services/account/signInPrompt';
-import { tokenExpired, type Account } from './accountSlice';
+import { tokenExpired } from './accountSlice';
 
 export interface RequestOptions {
   /** For an endpoint's `extraOptions`. Nobody asked for this request, so a 401 opens no sign-in. */

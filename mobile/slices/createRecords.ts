@@ -1,15 +1,14 @@
 import { GUEST, type Opened, type Workspace } from '@pickleball/core/replica/device';
 import { moveRecord, moveRecords, type Move } from '@pickleball/core/replica/moveRecords';
 import type { RecordBase, RecordKind } from '@pickleball/core/replica/recordKind';
-import { recordStore, type RecordStore } from '@pickleball/core/replica/recordStore';
+import { recordStore } from '@pickleball/core/replica/recordStore';
+import { nextVersionTime } from '@pickleball/core/replica/versions';
+import type { Reducer } from '@reduxjs/toolkit';
 import { t } from 'i18next';
-import { nextUpdateTime } from '@/lib/clock';
 import { newId } from '@/lib/ids';
 import { showError } from '@/lib/toast';
-import { device } from '@/services/recordStorage';
-import type { AppThunk, RootState } from '@/store';
+import type { AppThunk, RootState, Wiring } from '@/store';
 import { followOtherTabs } from './followOtherTabs';
-import { listen } from './listeners';
 import {
   createRecordActions,
   createRecordsReducer,
@@ -17,7 +16,6 @@ import {
   type RecordActions,
   type RecordsState,
 } from './recordsState';
-import { rootReducer } from './rootReducer';
 
 /** The matches or the sessions of the current owner. Every change is written as it happens. */
 export interface Records<Value extends RecordBase, Summary extends RecordBase> {
@@ -25,6 +23,10 @@ export interface Records<Value extends RecordBase, Summary extends RecordBase> {
   actions: RecordActions<Value, Summary>;
   select(state: RootState): RecordsState<Value, Summary>;
   selectRecord(state: RootState, id: string): Value | undefined;
+  reducer: Reducer<RecordsState<Value, Summary>>;
+  follow(wiring: Wiring): void;
+  /** A record that has been read. */
+  held(id: string): AppThunk<Value | undefined>;
   /** Lists the given records, or all of them. */
   list(ids?: string[]): AppThunk<Promise<void>>;
   /** Brings lists up to date with records that were changed in storage. */
@@ -44,11 +46,9 @@ export function createRecords<Value extends RecordBase, Summary extends RecordBa
   kind: RecordKind<Value, Summary>,
 ): Records<Value, Summary> {
   const actions = createRecordActions<Value, Summary>(kind.name);
-  rootReducer.inject({ reducerPath: kind.name, reducer: createRecordsReducer(actions) });
 
-  const storeOf = (owner: string): RecordStore<Value, Summary> => recordStore(device, kind, owner);
   const select = (state: RootState): RecordsState<Value, Summary> =>
-    (state as Partial<Record<typeof kind.name, RecordsState<Value, Summary>>>)[kind.name] ?? NO_RECORDS;
+    state[kind.name] as unknown as RecordsState<Value, Summary>;
 
   function selectRecord(state: RootState, id: string): Value | undefined {
     const opened = select(state).opened[id];
@@ -57,9 +57,9 @@ export function createRecords<Value extends RecordBase, Summary extends RecordBa
 
   const write =
     (record: Value): AppThunk<Promise<void>> =>
-    async (dispatch, getState) => {
+    async (dispatch, getState, { device }) => {
       const { owner } = getState();
-      const succeeded = await storeOf(owner)
+      const succeeded = await recordStore(device, kind, owner)
         .write(record)
         .then(
           () => true,
@@ -70,87 +70,122 @@ export function createRecords<Value extends RecordBase, Summary extends RecordBa
       if (selectRecord(getState(), record.id)) dispatch(actions.written({ id: record.id, succeeded }));
     };
 
-  listen({
-    actionCreator: actions.changed,
-    effect: ({ payload }, { dispatch }) => dispatch(write(payload.record)),
-  });
-  // Deleting any record makes room for the ones that did not fit.
-  listen({
-    predicate: (action) => action.type.endsWith('/removed'),
-    effect: async (_action, { dispatch, getState }) => {
-      for (const id of select(getState()).unsavedIds) {
-        const record = selectRecord(getState(), id);
-        if (record) await dispatch(write(record));
-      }
-    },
-  });
+  function follow(wiring: Wiring): void {
+    const { listen } = wiring;
+    followOtherTabs(records, wiring);
+    listen({
+      actionCreator: actions.changed,
+      effect: ({ payload }, { dispatch }) => dispatch(write(payload.record)),
+    });
+    // Deleting any record makes room for the ones that did not fit.
+    listen({
+      predicate: (action) => action.type.endsWith('/removed'),
+      effect: async (_action, { dispatch, getState }) => {
+        for (const id of select(getState()).unsavedIds) {
+          const record = selectRecord(getState(), id);
+          if (record) await dispatch(write(record));
+        }
+      },
+    });
+  }
 
   /** A member's records are looked for among the guest's first, so none is out of reach while sync moves them. */
-  const fromGuest = (): AppThunk<Move | undefined> => (dispatch, getState) => {
-    const to = getState().owner;
-    if (to !== GUEST) return { device, kind, from: GUEST, to, workspace: dispatch(records.workspace()) };
-  };
+  const fromGuest =
+    (): AppThunk<Move | undefined> =>
+    (dispatch, getState, { device }) => {
+      const to = getState().owner;
+      if (to !== GUEST) return { device, kind, from: GUEST, to, workspace: dispatch(records.workspace()) };
+    };
 
   const records: Records<Value, Summary> = {
     kind,
     actions,
     select,
     selectRecord,
-    list: (ids) => async (dispatch, getState) => {
-      const { owner } = getState();
-      const move = ids ? undefined : dispatch(fromGuest());
-      const listing = await Promise.resolve(move && moveRecords(move))
-        .then(() => storeOf(owner).list(ids))
-        .catch(() => 'failed' as const);
-      if (getState().owner === owner) dispatch(actions.listed({ listing, extent: ids ? 'some' : 'all' }));
-    },
-    refresh: (ids) => async (dispatch, getState) => {
-      const { owner } = getState();
-      const listing = await storeOf(owner)
-        .list(ids)
-        .catch(() => undefined);
-      if (!listing || getState().owner !== owner) return;
-      const summaries = new Map(listing.summaries.map((summary) => [summary.id, summary]));
-      const readable = ids.filter((id) => !listing.damagedIds.includes(id));
-      dispatch(actions.refreshed(Object.fromEntries(readable.map((id) => [id, summaries.get(id) ?? null]))));
-    },
-    read: (id) => (dispatch, getState) =>
-      device.inTurn(async () => {
-        const move = dispatch(fromGuest());
-        if (move) await moveRecord(move, id).catch(() => undefined);
-        const before = getState();
-        const opened = await storeOf(before.owner).read(id);
-        const after = getState();
-        const isUntouched =
-          after.owner === before.owner && selectRecord(after, id) === selectRecord(before, id);
-        if (isUntouched && !select(after).unsavedIds.includes(id)) dispatch(actions.read({ id, opened }));
-      }),
-    create: (fields) => (dispatch) => {
-      const record = { ...fields, id: newId(), createdAt: Date.now(), updatedAt: nextUpdateTime(0) } as Value;
-      dispatch(actions.changed({ record }));
-      return record.id;
-    },
-    update: (id, change) => (dispatch, getState) => {
-      const current = selectRecord(getState(), id);
-      if (!current) return;
-      const next = change(current);
-      if (next !== current)
-        dispatch(actions.changed({ record: { ...next, updatedAt: nextUpdateTime(current.updatedAt) } }));
-    },
-    remove: (id) => async (dispatch, getState) => {
-      const { owner } = getState();
-      const remove = async (): Promise<void> => {
-        await storeOf(GUEST).remove(id);
-        if (owner !== GUEST) {
-          const stored = await storeOf(owner).read(id);
-          const last =
-            selectRecord(getState(), id) ?? (stored.status === 'ready' ? stored.record : undefined);
-          await storeOf(owner).remove(id, nextUpdateTime(last?.updatedAt ?? 0));
-        }
-        if (getState().owner === owner) dispatch(actions.removed({ id }));
-      };
-      await device.inTurn(remove).catch(() => showError(t('common.notDeleted')));
-    },
+    reducer: createRecordsReducer(actions),
+    follow,
+    held: (id) => (_dispatch, getState) => selectRecord(getState(), id),
+    list:
+      (ids) =>
+      async (dispatch, getState, { device }) => {
+        const { owner } = getState();
+        const move = ids ? undefined : dispatch(fromGuest());
+        const listing = await Promise.resolve(move && moveRecords(move))
+          .then(() => recordStore(device, kind, owner).list(ids))
+          .catch(() => 'failed' as const);
+        if (getState().owner === owner) dispatch(actions.listed({ listing, extent: ids ? 'some' : 'all' }));
+      },
+    refresh:
+      (ids) =>
+      async (dispatch, getState, { device }) => {
+        const { owner } = getState();
+        const listing = await recordStore(device, kind, owner)
+          .list(ids)
+          .catch(() => undefined);
+        if (!listing || getState().owner !== owner) return;
+        const summaries = new Map(listing.summaries.map((summary) => [summary.id, summary]));
+        const readable = ids.filter((id) => !listing.damagedIds.includes(id));
+        dispatch(
+          actions.refreshed(Object.fromEntries(readable.map((id) => [id, summaries.get(id) ?? null]))),
+        );
+      },
+    read:
+      (id) =>
+      (dispatch, getState, { device }) =>
+        device.inTurn(async () => {
+          const move = dispatch(fromGuest());
+          if (move) await moveRecord(move, id).catch(() => undefined);
+          const before = getState();
+          const opened = await recordStore(device, kind, before.owner).read(id);
+          const after = getState();
+          const isUntouched =
+            after.owner === before.owner && selectRecord(after, id) === selectRecord(before, id);
+          if (isUntouched && !select(after).unsavedIds.includes(id)) dispatch(actions.read({ id, opened }));
+        }),
+    create:
+      (fields) =>
+      (dispatch, _getState, { clock }) => {
+        const record = {
+          ...fields,
+          id: newId(),
+          createdAt: Date.now(),
+          updatedAt: nextVersionTime(clock.now(), 0),
+        } as Value;
+        dispatch(actions.changed({ record }));
+        return record.id;
+      },
+    update:
+      (id, change) =>
+      (dispatch, getState, { clock }) => {
+        const current = selectRecord(getState(), id);
+        if (!current) return;
+        const next = change(current);
+        if (next !== current)
+          dispatch(
+            actions.changed({
+              record: { ...next, updatedAt: nextVersionTime(clock.now(), current.updatedAt) },
+            }),
+          );
+      },
+    remove:
+      (id) =>
+      async (dispatch, getState, { device, clock }) => {
+        const { owner } = getState();
+        const remove = async (): Promise<void> => {
+          await recordStore(device, kind, GUEST).remove(id);
+          if (owner !== GUEST) {
+            const stored = await recordStore(device, kind, owner).read(id);
+            const last =
+              selectRecord(getState(), id) ?? (stored.status === 'ready' ? stored.record : undefined);
+            await recordStore(device, kind, owner).remove(
+              id,
+              nextVersionTime(clock.now(), last?.updatedAt ?? 0),
+            );
+          }
+          if (getState().owner === owner) dispatch(actions.removed({ id }));
+        };
+        await device.inTurn(remove).catch(() => showError(t('common.notDeleted')));
+      },
     workspace: () => (dispatch, getState) => {
       const { owner } = getState();
       const current = (): RecordsState<Value, Summary> =>
@@ -172,6 +207,5 @@ export function createRecords<Value extends RecordBase, Summary extends RecordBa
       };
     },
   };
-  followOtherTabs(records);
   return records;
 }

@@ -1,17 +1,16 @@
 import type { RecordBase } from '@pickleball/core/replica/recordKind';
 import { recordStore } from '@pickleball/core/replica/recordStore';
 import { onStorageChange } from '@/lib/storageChanges';
-import { device } from '@/services/recordStorage';
-import type { AppThunk } from '@/store';
+import type { AppThunk, Wiring } from '@/store';
 import type { Records } from './createRecords';
-import { listen } from './listeners';
 
 /** Another tab's first sync writes a whole history, which lists take in a few steps. */
 const GATHER_MS = 50;
 
-/** Follows other tabs from the store's first action on, so the next tap here builds on their rallies. */
+/** Follows other tabs, so the next tap here builds on their rallies. */
 export function followOtherTabs<Value extends RecordBase, Summary extends RecordBase>(
   records: Records<Value, Summary>,
+  { dispatch, services: { device } }: Wiring,
 ): void {
   const gathered = new Set<string>();
 
@@ -37,11 +36,5 @@ export function followOtherTabs<Value extends RecordBase, Summary extends Record
       gathered.add(id);
     };
 
-  listen({
-    predicate: () => true,
-    effect: (_action, { dispatch, unsubscribe }) => {
-      unsubscribe();
-      onStorageChange((key) => dispatch(catchUp(key)));
-    },
-  });
+  onStorageChange((key) => dispatch(catchUp(key)));
 }

@@ -1,7 +1,6 @@
 import type { MatchSummary } from '@pickleball/core/scoring/match';
 import { withLiveResults } from '@pickleball/core/sessions/gameScores';
-import type { AppThunk } from '@/store';
-import { listen } from './listeners';
+import type { AppThunk, Wiring } from '@/store';
 import { matches } from './scoringSlice';
 import { sessions } from './sessionsSlice';
 
@@ -13,9 +12,11 @@ function copyResult(sessionId: string, match: MatchSummary): AppThunk<Promise<vo
 }
 
 // A match can be deleted before its board is looked at again, so its result is copied over as it changes.
-listen({
-  actionCreator: matches.actions.changed,
-  effect: async ({ payload: { record } }, { dispatch }) => {
-    if (record.sessionId) await dispatch(copyResult(record.sessionId, matches.kind.summarize(record)));
-  },
-});
+export function keepLiveResults({ listen }: Wiring): void {
+  listen({
+    actionCreator: matches.actions.changed,
+    effect: async ({ payload: { record } }, { dispatch }) => {
+      if (record.sessionId) await dispatch(copyResult(record.sessionId, matches.kind.summarize(record)));
+    },
+  });
+}

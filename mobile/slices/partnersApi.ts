@@ -1,8 +1,21 @@
-import type { InviteLink, InviteStatus, Partner } from '@pickleball/core/partners/schema';
-import { readPartners, writePartners } from '@/services/partnerStorage';
-import type { RootState } from '@/store';
+import {
+  partnerSchema,
+  type InviteLink,
+  type InviteStatus,
+  type Partner,
+} from '@pickleball/core/partners/schema';
+import type { StoredValue } from '@/services/storedValues';
+import type { RootState, Services } from '@/store';
 import { selectUser } from './accountSlice';
 import { baseApi } from './baseApi';
+
+/** The server's latest list, for when it cannot be reached. */
+export const SEEN_PARTNERS: StoredValue<Partner[] | undefined> = {
+  key: 'partners',
+  scope: 'owner',
+  schema: partnerSchema.array(),
+  fallback: undefined,
+};
 
 export const partnersApi = baseApi.enhanceEndpoints({ addTagTypes: ['Partners'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -12,16 +25,10 @@ export const partnersApi = baseApi.enhanceEndpoints({ addTagTypes: ['Partners'] 
       extraOptions: { background: true },
       providesTags: ['Partners'],
       // Without a stored copy the pickers only lack partners while offline.
-      onQueryStarted: (userId, { queryFulfilled }) =>
-        queryFulfilled.then(({ data }) => writePartners(userId, data)).catch(() => {}),
-    }),
-    storedPartners: build.query<Partner[], string>({
-      queryFn: (userId) =>
-        readPartners(userId).then(
-          (data) => ({ data }),
-          () => ({ error: { status: 'CUSTOM_ERROR', error: 'not_found' } }),
-        ),
-      keepUnusedDataFor: 0,
+      onQueryStarted: (_userId, { queryFulfilled, extra }) =>
+        queryFulfilled
+          .then(({ data }) => (extra as Services).values.write(SEEN_PARTNERS, data))
+          .catch(() => {}),
     }),
     removePartner: build.mutation<void, string>({
       query: (id) => ({ url: `/api/partners/${id}`, method: 'DELETE' }),
@@ -50,7 +57,6 @@ export const partnersApi = baseApi.enhanceEndpoints({ addTagTypes: ['Partners'] 
 
 export const {
   usePartnersQuery,
-  useStoredPartnersQuery,
   useRemovePartnerMutation,
   useInviteLinkQuery,
   useAcceptInviteQuery,

@@ -1,8 +1,22 @@
-import type { Answer, Plan, PlanFields } from '@pickleball/core/plans/schema';
+import { planSchema, type Answer, type Plan, type PlanFields } from '@pickleball/core/plans/schema';
 import { errorCode } from '@/lib/apiErrors';
-import type { AppDispatch } from '@/store';
+import type { StoredValue } from '@/services/storedValues';
+import type { AppDispatch, AppThunk } from '@/store';
 import { baseApi } from './baseApi';
-import { changeSeenPlans } from './seenPlansSlice';
+
+/** The server's latest word on each plan. Screens draw from it, so they read the same offline. */
+export const SEEN_PLANS: StoredValue<Plan[] | undefined> = {
+  key: 'plans',
+  scope: 'owner',
+  schema: planSchema.array(),
+  fallback: undefined,
+};
+
+function changeSeenPlans(change: (plans: Plan[]) => Plan[]): AppThunk<Promise<void>> {
+  // The server still has them, and a full device already says so when a match cannot be saved.
+  return (_dispatch, _getState, { values }) =>
+    values.update(SEEN_PLANS, (plans) => change(plans ?? [])).catch(() => {});
+}
 
 interface Request<Result> {
   queryFulfilled: Promise<{ data: Result }>;

@@ -1,15 +1,14 @@
 import type { Language } from '@pickleball/core/common/language';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { t } from 'i18next';
-import { deviceLanguage } from '@/lib/i18n';
+import { activateLanguage, deviceLanguage } from '@/lib/i18n';
 import { showError } from '@/lib/toast';
-import { DEFAULT_PREFERENCES, writePreferences, type Preferences } from '@/services/preferenceStorage';
-import type { RootState } from '@/store';
-import { listen } from './listeners';
+import { PREFERENCES, type Preferences } from '@/services/preferenceStorage';
+import type { RootState, Wiring } from '@/store';
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: DEFAULT_PREFERENCES,
+  initialState: PREFERENCES.fallback,
   reducers: {
     preferencesLoaded: (_state, action: PayloadAction<Preferences>) => action.payload,
     preferencesChanged: (state, action: PayloadAction<Partial<Preferences>>) => ({
@@ -25,13 +24,20 @@ export function selectLanguage({ preferences }: RootState): Language {
   return preferences.language ?? deviceLanguage();
 }
 
-let lastWrite = Promise.resolve();
+export function applyLanguage(state: RootState): Promise<void> {
+  return activateLanguage(selectLanguage(state)).catch(() => showError(t('common.languageNotLoaded')));
+}
 
-listen({
-  actionCreator: preferencesChanged,
-  effect: ({ payload }) => {
-    lastWrite = lastWrite
-      .then(() => writePreferences(payload))
-      .catch(() => showError(t('common.settingNotSaved')));
-  },
-});
+export function followPreferences({ listen, getState, services }: Wiring): void {
+  listen({
+    actionCreator: preferencesChanged,
+    effect: ({ payload }) =>
+      services.values
+        .update(PREFERENCES, (stored) => ({ ...stored, ...payload }))
+        .catch(() => showError(t('common.settingNotSaved'))),
+  });
+  listen({
+    predicate: (_action, state, previous) => state.preferences.language !== previous.preferences.language,
+    effect: () => applyLanguage(getState()),
+  });
+}

@@ -1,8 +1,7 @@
 import { eraseOwner } from '@pickleball/core/replica/device';
 import type { KindName } from '@pickleball/core/replica/recordKind';
 import { eraseOrphanedRecorders } from '@/services/recordingStorage';
-import { device } from '@/services/recordStorage';
-import { activeSync, stopSync } from '@/services/replica/activeSync';
+import { stopSync } from '@/services/replica/activeSync';
 import type { AppThunk } from '@/store';
 import { matches } from './scoringSlice';
 import { preferencesChanged } from './preferencesSlice';
@@ -10,7 +9,7 @@ import { sessions } from './sessionsSlice';
 
 /** Uploads a record without waiting. True once the server holds it as this device shows it. */
 export function syncRecordNow(kind: KindName, id: string): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { activeSync }) => {
     const sync = activeSync.current;
     if (!sync) return false;
     const records = kind === 'match' ? matches : sessions;
@@ -24,11 +23,12 @@ export function syncRecordNow(kind: KindName, id: string): AppThunk<Promise<bool
 
 /** Erases a deleted account from the device. Whatever is stored for a member is under their id, or named here. */
 export function forgetOwner(userId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    if (activeSync.current?.owner === userId) stopSync();
+  return async (dispatch, getState, { activeSync, device, values }) => {
+    if (activeSync.current?.owner === userId) stopSync(activeSync);
     if (getState().preferences.languageUnsavedFor === userId)
       dispatch(preferencesChanged({ languageUnsavedFor: null }));
     await eraseOwner(device, userId);
-    await eraseOrphanedRecorders();
+    const keys = await device.storage.getAllKeys();
+    await eraseOrphanedRecorders(values, (id) => keys.some((key) => key.endsWith(`/match/${id}`)));
   };
 }

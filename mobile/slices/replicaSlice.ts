@@ -1,7 +1,6 @@
 import type { Obstacle } from '@pickleball/core/replica/replica';
-import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { ownerChanged } from './ownerSlice';
-import { rootReducer } from './rootReducer';
 
 interface SyncProgress {
   /** Counts up whenever a record's state may have changed. Cards read their own state from storage. */
@@ -9,7 +8,7 @@ interface SyncProgress {
   obstacle: Obstacle | null;
 }
 
-const slice = createSlice({
+export const replicaSlice = createSlice({
   name: 'sync',
   initialState: { revision: 0, obstacle: null } as SyncProgress,
   reducers: {
@@ -21,10 +20,5 @@ const slice = createSlice({
   extraReducers: (builder) => builder.addCase(ownerChanged, (state) => ({ ...state, obstacle: null })),
 });
 
-declare module './rootReducer' {
-  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
-  interface LazySlices extends WithSlice<typeof slice> {}
-}
-
-export const { syncProgressed } = slice.actions;
-export const { selectSlice: selectSync } = slice.injectInto(rootReducer);
+export const { syncProgressed } = replicaSlice.actions;
+export const { selectSlice: selectSync } = replicaSlice;

@@ -1,9 +1,8 @@
 import { lastDecisionIndex, undo } from '@pickleball/core/scoring/log';
 import type { MatchEvent } from '@pickleball/core/scoring/types';
-import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '@/store';
 import { matches } from './scoringSlice';
-import { rootReducer } from './rootReducer';
 
 interface UndoState {
   /** The match as the last undo or redo left it. Any other change ends the chance to redo. */
@@ -12,21 +11,14 @@ interface UndoState {
   undoneLogs: MatchEvent[][];
 }
 
-const slice = createSlice({
+export const undoSlice = createSlice({
   name: 'undo',
   initialState: { undoneLogs: [] } as UndoState,
   reducers: { moved: (_state, action: PayloadAction<UndoState>) => action.payload },
 });
 
-declare module './rootReducer' {
-  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
-  interface LazySlices extends WithSlice<typeof slice> {}
-}
-
-const { selectSlice } = slice.injectInto(rootReducer);
-
 function selectUndoneLogs(state: RootState, id: string): MatchEvent[][] {
-  const undone = selectSlice(state);
+  const undone = state.undo;
   return undone.id === id && undone.updatedAt === matches.selectRecord(state, id)?.updatedAt
     ? undone.undoneLogs
     : [];
@@ -40,7 +32,7 @@ function moveTo(id: string, log: MatchEvent[], undoneLogs: MatchEvent[][]): AppT
   return (dispatch, getState) => {
     dispatch(matches.update(id, (match) => ({ ...match, log })));
     dispatch(
-      slice.actions.moved({ id, updatedAt: matches.selectRecord(getState(), id)?.updatedAt, undoneLogs }),
+      undoSlice.actions.moved({ id, updatedAt: matches.selectRecord(getState(), id)?.updatedAt, undoneLogs }),
     );
   };
 }

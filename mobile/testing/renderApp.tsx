@@ -3,7 +3,7 @@ import { getLinkingURL } from 'expo-linking';
 import { App } from '@/app/App';
 import { STACK, TABS } from '@/app/routes';
 import { navigation } from '@/lib/navigation';
-import { createStore } from '@/store';
+import { createApp } from '@/store';
 import { releaseStore } from './releaseStore';
 
 const stores = [];
@@ -13,10 +13,11 @@ afterEach(() => Promise.all(stores.splice(0).map(releaseStore)));
 export const currentRoute = () => navigation.current?.getCurrentRoute()?.name;
 
 /** Launches the whole app, with its real navigator and store, at an address or a link. */
-export async function renderApp(link = '/', store = createStore()) {
+export async function renderApp(link = '/', app = createApp()) {
+  const { store } = app;
   stores.push(store);
   getLinkingURL.mockReturnValue(link?.replace(/^\//, 'pickleball://'));
-  render(<App store={store} />);
+  render(<App {...app} startBackgroundWork={() => {}} />);
   await waitFor(() => expect({ ...TABS, ...STACK }[currentRoute()]?.screen).toBeDefined());
   return store;
 }

@@ -87,3 +87,8 @@ export function eraseOwner({ storage, inTurn }: Device, owner: string): Promise<
     if (keys.length > 0) await storage.multiRemove(keys);
   });
 }
+
+/** Whether a key holds a record or something kept about records, and not one of the app's other stored values. */
+export function isRecordKey(key: string): boolean {
+  return /^[^/]+\/(sync$|(match|session)(-\w+)?\/)/.test(key);
+}

@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { currentLanguage } from '@/lib/i18n';
 import { LANGUAGE_NAMES } from '@/locales/languageNames';
-import { chooseLanguage } from '@/services/account/followProfile';
+import { chooseLanguage } from '@/slices/accountListeners';
 
 export function LanguageSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { currentLanguage } from '@/lib/i18n';
 import { goTo } from '@/lib/navigation';
 import { LANGUAGE_NAMES } from '@/locales/languageNames';
-import { refreshProfile } from '@/services/account/followProfile';
+import { refreshProfile } from '@/slices/accountListeners';
 import { preferencesChanged } from '@/slices/preferencesSlice';
 
 export function MeTab(): ReactElement {

@@ -8,6 +8,7 @@ import { GoogleOneTapSignIn as google } from 'react-native-nitro-google-signin';
 import { linking } from '@/app/linking';
 import { goBack } from '@/lib/navigation';
 import { readAccount } from '@/services/account/accountStorage';
+import { createStoredValues } from '@/services/storedValues';
 import { renderScreen } from '@/testing/renderScreen';
 import { USER } from '@/testing/user';
 import { SignInScreen } from './SignInScreen';
@@ -79,7 +80,7 @@ test('Google gets the hashed nonce, and our token goes to the keychain alone', a
     nonce: sha256(sent.nonce),
   });
   expect(store.getState().owner).toBe(USER.id);
-  expect(await readAccount()).toEqual({ user: USER, token: 'our-token' });
+  expect(await readAccount(createStoredValues())).toEqual({ user: USER, token: 'our-token' });
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(
     'our-token',
   );

@@ -28,7 +28,7 @@ import { MIN_TOUCH, SPACE } from '@/constants/theme';
 import { useAppDispatch } from '@/hooks/useStore';
 import { themedStyles } from '@/hooks/useTheme';
 import { newId } from '@/lib/ids';
-import { addMarks, forgetOldRecorders } from '@/slices/analysisSlice';
+import { addMarks, forgetOldRecorders } from '@/slices/analysisActions';
 
 interface AnalysisCourtProps {
   match: Match;
@@ -54,7 +54,7 @@ export function AnalysisCourt({
   const insets = useSafeAreaInsets();
   const layout = useMemo(() => boardLayout(width, height, insets), [width, height, insets]);
   const { landscape } = layout;
-  useEffect(() => forgetOldRecorders(match.id), [match.id]);
+  useEffect(() => dispatch(forgetOldRecorders(match.id)), [dispatch, match.id]);
 
   const serve = serveOf(match.setup.type, state);
   const play = judgeRally(serve, rally.marks);

@@ -6,7 +6,8 @@ import { useRoom } from '@/screens/assistant/useRoom';
 import { UnopenedRecord } from '@/components/replica/UnopenedRecord';
 import type { MatchSheet } from '@/screens/scoring/menu/MatchSheets';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { currentRecorder, openRecorder, selectRecorder } from '@/slices/analysisSlice';
+import { currentRecorder, openRecorder } from '@/slices/analysisActions';
+import { selectRecorder } from '@/slices/analysisSlice';
 import { AnalysisCourt } from './AnalysisCourt';
 
 /** Draws nothing once the match is over, but stays with its assistants, for their late marks and for an undo. */

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/screens/scoring/board/boardLayout';
 import { useAppDispatch } from '@/hooks/useStore';
-import { swapLastHitter } from '@/slices/analysisSlice';
+import { swapLastHitter } from '@/slices/analysisActions';
 import { undoLast } from '@/slices/undoSlice';
 import { BounceButton } from './BounceButton';
 import { ToolButton } from './ToolButton';

@@ -11,7 +11,7 @@ import { MatchScreen } from '@/screens/scoring/MatchScreen';
 import { localRelay } from '@/services/assistant/localRelay';
 import { startMatch } from '@/slices/scoringActions';
 import { matches } from '@/slices/scoringSlice';
-import { createStore } from '@/store';
+import { createApp } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
 import { AssistScreen } from '@/screens/assistant/AssistScreen';
 
@@ -30,7 +30,7 @@ afterEach(() => jest.useRealTimers());
 
 /** Both phones in one tree, joined by the stand-in relay. */
 async function openPhones(mode = 'analysis') {
-  const store = createStore();
+  const store = createApp().store;
   const id = store.dispatch(startMatch({ setup: SETUP, mode, players: Array(4).fill({ name: '' }) }));
   await renderScreen(
     <RelayContext value={localRelay()}>

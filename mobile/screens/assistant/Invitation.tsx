@@ -7,7 +7,7 @@ import { QrCode } from '@/components/share/QrCode';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/theme';
-import type { RoomSeat } from '@/services/assistant/host';
+import type { RoomSeat } from '@/slices/assistantActions';
 import { usePublicLink } from '@/slices/configApi';
 
 /** An open invitation: its QR code, its code and the time it has left. */

@@ -11,7 +11,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAppDispatch } from '@/hooks/useStore';
 import { teamNames } from '@/screens/scoring/matchText';
-import { openRoom } from '@/slices/analysisSlice';
+import { openRoom } from '@/slices/analysisActions';
 import { Invitation } from './Invitation';
 import { JoinedDevice } from './JoinedDevice';
 import type { Room } from './useRoom';

@@ -2,9 +2,11 @@ import { deviceSchema, type AssistantMark, type Link, type Refusal } from '@pick
 import { t } from 'i18next';
 import { useContext, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
+import { useServices } from '@/hooks/useStore';
 import { showError } from '@/lib/toast';
 import { assist, type Assisting } from '@/services/assistant/assist';
-import { deviceKey, readLink, writeLink } from '@/services/assistant/linkStorage';
+import { ASSISTANT_LINK, deviceKey } from '@/services/assistant/linkStorage';
+import type { StoredValues } from '@/services/storedValues';
 import { RelayContext } from './RelayContext';
 
 type Stage =
@@ -21,6 +23,7 @@ export interface Assistant {
 /** Joins with `firstCode`, or without one goes back to the match that this phone last assisted in. */
 export function useAssisting(firstCode: string | undefined): Assistant {
   const relay = useContext(RelayContext);
+  const { values } = useServices();
   const [attempt, setAttempt] = useState({ code: firstCode });
   const [stage, setStage] = useState<Stage>({ name: firstCode ? 'joining' : 'loading' });
   const [isRecorderHeard, setRecorderHeard] = useState(false);
@@ -28,14 +31,14 @@ export function useAssisting(firstCode: string | undefined): Assistant {
 
   useEffect(() => {
     let isCurrent = true;
-    void Promise.all([deviceKey(), readLink()]).then(([key, stored]) => {
+    void Promise.all([deviceKey(values), values.read(ASSISTANT_LINK)]).then(([key, stored]) => {
       if (!isCurrent) return;
       const isOver = stored?.board?.phase === 'over' && stored.outbox.length === 0;
       const code = attempt.code ?? (isOver ? undefined : stored?.code);
       if (!code) return setStage({ name: 'unlinked' });
       const saved = stored?.code === code ? stored : undefined;
       if (saved) setStage({ name: 'linked', link: saved });
-      const save = linkSaver();
+      const save = linkSaver(values);
       assisting.current = assist(relay, { key, code, device: deviceSchema.parse(Platform.OS) }, saved, {
         changed(link) {
           setStage({ name: 'linked', link });
@@ -52,7 +55,7 @@ export function useAssisting(firstCode: string | undefined): Assistant {
       isCurrent = false;
       assisting.current?.stop();
     };
-  }, [relay, attempt]);
+  }, [relay, attempt, values]);
 
   return {
     stage,
@@ -64,17 +67,17 @@ export function useAssisting(firstCode: string | undefined): Assistant {
     add: (mark) => assisting.current?.add(mark),
     leave() {
       assisting.current?.leave();
-      linkSaver()(undefined);
+      linkSaver(values)(undefined);
       setStage({ name: 'unlinked' });
     },
   };
 }
 
 /** Says once that saving fails, since every heartbeat saves. */
-function linkSaver(): (link: Link | undefined) => void {
+function linkSaver(values: StoredValues): (link: Link | undefined) => void {
   let hasFailed = false;
   return (link) =>
-    void writeLink(link).catch(() => {
+    void values.write(ASSISTANT_LINK, link).catch(() => {
       if (!hasFailed) showError(t('common.notSaved'), t('common.notSavedDetail'));
       hasFailed = true;
     });

@@ -1,7 +1,7 @@
 import type { Match } from '@pickleball/core/scoring/match';
 import { useContext, useEffect, useState } from 'react';
 import { useAppDispatch } from '@/hooks/useStore';
-import { host, type Hosting, type RoomSeat, type SeatRequests } from '@/services/assistant/host';
+import { host, type Hosting, type RoomSeat, type SeatRequests } from '@/slices/assistantActions';
 import type { Recorder } from '@/services/recordingStorage';
 import { RelayContext } from './RelayContext';
 

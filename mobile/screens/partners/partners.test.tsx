@@ -5,7 +5,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 import { signedIn } from '@/slices/accountSlice';
 import { forgetOwner } from '@/slices/replicaActions';
-import { createStore } from '@/store';
+import { createApp } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
 import { InviteScreen } from './InviteScreen';
 import { PartnersScreen } from './PartnersScreen';
@@ -31,7 +31,7 @@ function serve(answer) {
 }
 
 function storeOfAya() {
-  const store = createStore();
+  const store = createApp().store;
   store.dispatch(signedIn({ user: AYA, token: 'token' }));
   return store;
 }
@@ -60,7 +60,7 @@ test("an invite goes to the phone's share sheet and clipboard, and a refused cop
 });
 
 test.each([
-  ['a guest', createStore, [{ status: 'expired' }]],
+  ['a guest', () => createApp().store, [{ status: 'expired' }]],
   ['a member', storeOfAya, [{ code: 'invite_expired', message: '' }, 410]],
 ])('%s is told that an invite has expired', async (_who, makeStore, answer) => {
   serve((path) => (path === '/api/partners' ? [[]] : answer));

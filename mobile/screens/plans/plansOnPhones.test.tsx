@@ -8,9 +8,9 @@ import { CalendarButtons } from './CalendarButtons';
 import { DateTimeField } from './DateTimeField';
 import { NotificationOffer } from './NotificationOffer';
 import { goTo } from '@/lib/navigation';
-import { startNotifier } from '@/services/notifications/startNotifier';
+import { startNotifier } from '@/slices/notificationsListeners';
 import { signedIn, signedOut } from '@/slices/accountSlice';
-import { listenerMiddleware } from '@/slices/listeners';
+import { createApp } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
 
 jest.mock('@/lib/navigation');
@@ -135,16 +135,16 @@ describe('an invitation', () => {
     };
     AppState.currentState = 'active';
     Notifications.getPermissionsAsync.mockResolvedValue(permission);
-    store = await renderScreen(<NotificationOffer />);
+    const app = createApp();
+    store = await renderScreen(<NotificationOffer />, app.store);
     await act(async () => {
       store.dispatch(signedIn({ user: { id: userId }, token: 'token' }));
-      startNotifier(store);
+      startNotifier(app.wiring);
     });
     await waitFor(() => expect(dismissals).toBe(1));
   }
 
   afterEach(() => act(async () => void store.dispatch(signedOut())));
-  afterAll(() => listenerMiddleware.clearListeners());
 
   test('is raised once, and a tap by its own user opens the plan', async () => {
     await launch({ granted: true });

@@ -1,12 +1,10 @@
 import type { Plan } from '@pickleball/core/plans/schema';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect } from 'react';
 import { errorCode } from '@/lib/apiErrors';
-import { usePlanQuery, usePlansQuery } from '@/slices/plansApi';
-import { restoreSeenPlans, selectSeenPlans } from '@/slices/seenPlansSlice';
+import { SEEN_PLANS, usePlanQuery, usePlansQuery } from '@/slices/plansApi';
 import { useAccount } from '@/hooks/useAccount';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useStoredValue } from '@/hooks/useStoredValue';
 
 /** Fits `QueryStatus`. `data` comes from the device until the server answers. */
 export interface SeenQuery<Data> {
@@ -19,23 +17,16 @@ export interface SeenQuery<Data> {
 /** Others answer while a plan is on screen. */
 const KEPT_FRESH = { refetchOnMountOrArgChange: true, pollingInterval: 30_000 };
 
-function useSeenPlans(): Plan[] | undefined {
-  const dispatch = useAppDispatch();
-  const owner = useAppSelector((state) => state.owner);
-  useEffect(() => void dispatch(restoreSeenPlans()), [dispatch, owner]);
-  return useAppSelector(selectSeenPlans);
-}
-
 /** For members only. It reads again each time its screen comes back into view. */
 export function usePlans(): SeenQuery<Plan[]> {
   const query = usePlansQuery(useIsFocused() ? undefined : skipToken, KEPT_FRESH);
-  return { ...query, data: useSeenPlans() };
+  return { ...query, data: useStoredValue(SEEN_PLANS).value };
 }
 
 export function usePlan(id: string | undefined): SeenQuery<Plan> {
   const { isSignedIn } = useAccount();
   const query = usePlanQuery(id !== undefined && isSignedIn ? { id } : skipToken, KEPT_FRESH);
-  const seen = useSeenPlans()?.find((plan) => plan.id === id);
+  const seen = useStoredValue(SEEN_PLANS).value?.find((plan) => plan.id === id);
   const fetched = query.currentData;
   // Those seen follow the server a moment later, and lack a plan too old for the list.
   const latest = seen && seen.revision >= (fetched?.revision ?? 0) ? seen : fetched;

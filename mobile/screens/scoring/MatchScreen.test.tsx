@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { startMatch } from '@/slices/scoringActions';
-import { createStore } from '@/store';
+import { createApp } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
 import { MatchScreen } from './MatchScreen';
 
@@ -14,7 +14,7 @@ jest.mock('expo-haptics', () => ({
 const SETUP = { type: 'doubles', target: 11, bestOf: 1, scoring: 'sideout', firstServingTeam: 0 };
 
 async function openNewMatch() {
-  const store = createStore();
+  const store = createApp().store;
   const id = store.dispatch(
     startMatch({ setup: SETUP, mode: 'score', players: ['Mika', '', '', ''].map((name) => ({ name })) }),
   );

@@ -2,7 +2,7 @@ import { DOUBLES, rallies } from '@pickleball/core/scoring/testing/fixtures';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { matches } from '@/slices/scoringSlice';
-import { createStore } from '@/store';
+import { createApp } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
 import { ScoreTab } from './ScoreTab';
 
@@ -10,7 +10,7 @@ const HINT_KEY = 'guest/recent-matches';
 
 function addMatch(name, winners) {
   const players = [name, '', '', ''].map((each) => ({ name: each }));
-  return createStore().dispatch(
+  return createApp().store.dispatch(
     matches.create({ setup: DOUBLES, mode: 'score', players, log: rallies(winners) }),
   );
 }

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { saveLastSearch } from '@/services/lastSearchStorage';
 import { renderApp } from '@/testing/renderApp';
+import { createStoredValues } from '@/services/storedValues';
+import { LAST_SEARCH } from './useMapCamera';
 
 jest.mock('expo/dom/internal', () => ({
   WebView: (props) => jest.requireActual('react').createElement('WebView', { ...props, testID: 'web-view' }),
@@ -61,7 +62,7 @@ test('location is asked for only on a press, and a refusal goes to the last sear
   await waitFor(() => expect(webView().focus.area).toEqual(AREA));
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 
-  saveLastSearch(lastSearch);
+  await createStoredValues().write(LAST_SEARCH, lastSearch);
   Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
   fireEvent.press(screen.getByTestId('my-location'));
   await screen.findByText(/shows your last search/);

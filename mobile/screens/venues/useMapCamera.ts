@@ -1,8 +1,18 @@
 import { areaAround, WORLD, type Area, type Spot } from '@pickleball/core/venues/geo';
+import { areaSchema } from '@pickleball/core/venues/schema';
 import { useCallback, useEffect, useState } from 'react';
 import type { MapFocus, Viewport } from './leaflet/types';
+import { useServices } from '@/hooks/useStore';
 import { findUser } from '@/lib/location';
-import { loadLastSearch } from '@/services/lastSearchStorage';
+import type { StoredValue } from '@/services/storedValues';
+
+/** Where the last search that found something took the map. */
+export const LAST_SEARCH: StoredValue<Area | null> = {
+  key: 'map/lastSearch',
+  scope: 'device',
+  schema: areaSchema,
+  fallback: null,
+};
 
 /** Close enough to read the streets around a venue. */
 export const STREET_ZOOM = 15;
@@ -28,6 +38,7 @@ export interface MapCamera {
 
 /** Opens at `start`, else at the user if they have allowed that before, else at the last search. */
 export function useMapCamera(start?: MapStart): MapCamera {
+  const { values } = useServices();
   const [focus, setFocus] = useState<(MapFocus & { reason: Reason }) | null>(
     start ? { serial: 0, area: areaAround(start), maxZoom: start.zoom, reason: 'asked' } : null,
   );
@@ -45,19 +56,19 @@ export function useMapCamera(start?: MapStart): MapCamera {
   }, []);
 
   useEffect(() => {
-    void loadLastSearch().then((area) => area && moveTo(area, STREET_ZOOM, 'lastSearch'));
+    void values.read(LAST_SEARCH).then((area) => area && moveTo(area, STREET_ZOOM, 'lastSearch'));
     void findUser(false).then((spot) => {
       setUserSpot(spot);
       if (spot) moveTo(areaAround(spot), TOWN_ZOOM, 'userLocation');
     });
-  }, [moveTo]);
+  }, [moveTo, values]);
 
   async function locate(): Promise<void> {
     setLocating('busy');
     const spot = await findUser(true);
     setUserSpot(spot);
     if (spot) return moveTo(areaAround(spot), Math.max(viewport.view.zoom, TOWN_ZOOM));
-    const lastSearch = await loadLastSearch();
+    const lastSearch = await values.read(LAST_SEARCH);
     if (lastSearch) moveTo(lastSearch);
     setLocating(lastSearch ? 'atLastSearch' : 'noLocation');
   }

@@ -5,10 +5,10 @@ import { matches, parseSearch, searchEntryOf } from '@pickleball/core/venues/sea
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState, type ComponentProps } from 'react';
 import type { QueryStatus } from '@/components/network/QueryStatus';
-import { saveLastSearch } from '@/services/lastSearchStorage';
+import { useServices } from '@/hooks/useStore';
 import { useFavoritesQuery, usePinsQuery, useVenueListQuery } from '@/slices/venuesApi';
 import { useAccount } from '@/hooks/useAccount';
-import { STREET_ZOOM, WHOLE_WORLD, type MapCamera } from './useMapCamera';
+import { LAST_SEARCH, STREET_ZOOM, WHOLE_WORLD, type MapCamera } from './useMapCamera';
 
 const NO_VENUES: Venue[] = [];
 
@@ -27,6 +27,7 @@ export interface VenueSearch {
 
 /** What the list and the pins show, and the camera's moves that follow from it. */
 export function useVenueSearch({ viewport, moveTo }: MapCamera): VenueSearch {
+  const { values } = useServices();
   const { isSignedIn } = useAccount();
   // A search keeps the centre it started from, or moving to its results would search again.
   const [search, setSearch] = useState<Spot & { q: string }>();
@@ -60,8 +61,9 @@ export function useVenueSearch({ viewport, moveTo }: MapCamera): VenueSearch {
     if (!isFiltered || found.length === 0) return;
     const area = found.map((venue) => areaAround(venue)).reduce(joinAreas);
     moveTo(area);
-    if (text !== '') saveLastSearch(area);
-  }, [found, isFiltered, onlyFavorites, text, moveTo]);
+    // Losing this only changes where the map opens.
+    if (text !== '') values.write(LAST_SEARCH, area).catch(() => undefined);
+  }, [found, isFiltered, onlyFavorites, text, moveTo, values]);
 
   const worldPins = usePinsQuery(WHOLE_WORLD.view).data;
   useEffect(() => {

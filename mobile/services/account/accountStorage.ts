@@ -1,43 +1,49 @@
 import { userSchema, type User } from '@pickleball/core/account/schema';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { parseStored } from '@pickleball/core/replica/device';
 import { z } from 'zod';
 import { readSecret, writeSecret } from '@/lib/secrets';
-import { readStored } from '@/services/readStored';
-import type { Account } from '@/slices/accountSlice';
+import type { StoredValue, StoredValues } from '@/services/storedValues';
 
-const USER_KEY = 'account.user';
+/** A user without a token is one whose sign-in expired. Their records stay on show until they sign out. */
+export interface Account {
+  user: User;
+  token: string | null;
+}
+
+const USER: StoredValue<User | undefined> = {
+  key: 'account.user',
+  scope: 'device',
+  schema: userSchema,
+  fallback: undefined,
+};
 const TOKEN_KEY = 'account.token';
-export const ACCOUNT_KEYS = [USER_KEY, TOKEN_KEY];
+export const ACCOUNT_KEYS = [USER.key, TOKEN_KEY];
 
 /** The token names its user, because the two keys are not written at the same instant. */
 const storedTokenSchema = z.object({ userId: z.string(), token: z.string() });
 
 /** A token that is missing or unreadable counts as expired, so the user's records still show. */
-export async function readAccount(): Promise<Account | null> {
-  const user = await readStored(USER_KEY, userSchema);
+export async function readAccount(values: StoredValues): Promise<Account | null> {
+  const user = await values.read(USER);
   if (!user) return null;
-  const stored = await readStored(TOKEN_KEY, storedTokenSchema, readSecret);
+  const stored = storedTokenSchema.safeParse(parseStored(await readSecret(TOKEN_KEY).catch(() => null))).data;
   return { user, token: stored?.userId === user.id ? stored.token : null };
 }
 
-function writeUser(user: User): Promise<void> {
-  return AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
-}
-
 /** Never signs anyone in: another tab may have signed this user out since the request was sent. */
-export async function updateStoredUser(user: User): Promise<void> {
-  if ((await readStored(USER_KEY, userSchema))?.id === user.id) await writeUser(user);
+export function updateStoredUser(values: StoredValues, user: User): Promise<void> {
+  return values.update(USER, (stored) => (stored?.id === user.id ? user : stored));
 }
 
 export function eraseToken(): Promise<void> {
   return writeSecret(TOKEN_KEY, null);
 }
 
-export async function writeAccount(user: User, token: string): Promise<void> {
+export async function writeAccount(values: StoredValues, user: User, token: string): Promise<void> {
   await writeSecret(TOKEN_KEY, JSON.stringify({ userId: user.id, token }));
-  await writeUser(user);
+  await values.write(USER, user);
 }
 
-export async function eraseAccount(): Promise<void> {
-  await Promise.all([AsyncStorage.removeItem(USER_KEY), eraseToken()]);
+export async function eraseAccount(values: StoredValues): Promise<void> {
+  await Promise.all([values.write(USER, undefined), eraseToken()]);
 }

@@ -8,9 +8,11 @@ export interface MemberSync {
 }
 
 /** The signed-in member's sync, or none for a guest. */
-export const activeSync: { current?: MemberSync } = {};
+export interface ActiveSync {
+  current?: MemberSync;
+}
 
-export function stopSync(): void {
+export function stopSync(activeSync: ActiveSync): void {
   activeSync.current?.engine.stop();
   activeSync.current?.schedule.stop();
   activeSync.current = undefined;

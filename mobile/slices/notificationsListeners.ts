@@ -3,16 +3,15 @@ import type { Address } from '@/app/routes';
 import { AppState } from 'react-native';
 import { goTo } from '@/lib/navigation';
 import { notifier } from '@/lib/notifier';
-import { selectToken } from '@/slices/accountSlice';
-import { listen } from '@/slices/listeners';
-import { selectIsOnline } from '@/slices/onlineSlice';
-import type { AppStore } from '@/store';
-import { announceInvitations } from './announceInvitations';
+import { selectToken } from './accountSlice';
+import { selectIsOnline } from './onlineSlice';
+import type { Wiring } from '@/store';
+import { announceInvitations } from './notificationsActions';
 
 const POLL_MS = 60_000;
 
 /** Announces a member's invitations from now on. Call it once, after the first screen is drawn. It asks for no permission. */
-export function startNotifier({ dispatch, getState }: AppStore): void {
+export function startNotifier({ dispatch, getState, listen }: Wiring): void {
   let checks = Promise.resolve();
   let timer: ReturnType<typeof setTimeout> | undefined;
 

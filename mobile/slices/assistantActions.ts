@@ -4,10 +4,10 @@ import { codeFromBytes, RANDOM_BYTES_PER_CODE } from '@pickleball/core/assistant
 import { acceptedMarks } from '@pickleball/core/assistant/link';
 import type { Report, Seat, SeatAnswer, SeatRequest, Update } from '@pickleball/core/assistant/schema';
 import { getRandomBytes } from 'expo-crypto';
-import { addMarks, currentRecorder } from '@/slices/analysisSlice';
+import { addMarks, currentRecorder } from './analysisActions';
 import type { AppThunk } from '@/store';
-import { SILENCE_MS } from './heartbeat';
-import type { Relay } from './relay';
+import { SILENCE_MS } from '@/services/assistant/heartbeat';
+import type { Relay } from '@/services/assistant/relay';
 
 export interface RoomSeat extends Omit<Seat, 'expiresInMs'> {
   /** By this phone's clock. */

@@ -6,30 +6,27 @@ import { createSyncEngine } from '@pickleball/core/replica/engine';
 import { progressKey } from '@pickleball/core/replica/ledger';
 import { createSchedule } from '@pickleball/core/replica/schedule';
 import { AppState } from 'react-native';
-import { loadClockOffset, serverClock } from '@/lib/clock';
 import { newId } from '@/lib/ids';
 import { onStorageChange } from '@/lib/storageChanges';
-import { device } from '@/services/recordStorage';
-import { selectToken } from '@/slices/accountSlice';
-import type { Records } from '@/slices/createRecords';
-import { listen } from '@/slices/listeners';
-import { matches } from '@/slices/scoringSlice';
-import { selectIsOnline } from '@/slices/onlineSlice';
-import { sessions } from '@/slices/sessionsSlice';
-import { createTransport } from '@/slices/replicaApi';
-import { selectSync, syncProgressed } from '@/slices/replicaSlice';
-import type { AppStore } from '@/store';
-import { activeSync, stopSync } from './activeSync';
+import { stopSync } from '@/services/replica/activeSync';
+import { selectToken } from './accountSlice';
+import type { Records } from './createRecords';
+import { matches } from './scoringSlice';
+import { selectIsOnline } from './onlineSlice';
+import { sessions } from './sessionsSlice';
+import { createTransport } from './replicaApi';
+import { selectSync, syncProgressed } from './replicaSlice';
+import type { Wiring } from '@/store';
 
-function followOwner({ dispatch, getState }: AppStore): void {
-  stopSync();
+function followOwner({ dispatch, getState, services: { activeSync, device, clock } }: Wiring): void {
+  stopSync(activeSync);
   const { owner } = getState();
   if (owner === GUEST) return;
   const engine = createSyncEngine({
     owner,
     device,
     newId,
-    clock: serverClock,
+    clock,
     transport: dispatch(createTransport()),
     workspaces: { match: dispatch(matches.workspace()), session: dispatch(sessions.workspace()) },
     onProgress: (obstacle) => dispatch(syncProgressed(obstacle)),
@@ -48,10 +45,10 @@ function followOwner({ dispatch, getState }: AppStore): void {
   schedule.soon();
 }
 
-function followChanges<Value extends RecordBase, Summary extends RecordBase>({
-  kind,
-  actions,
-}: Records<Value, Summary>): void {
+function followChanges<Value extends RecordBase, Summary extends RecordBase>(
+  { kind, actions }: Records<Value, Summary>,
+  { listen, services: { activeSync } }: Wiring,
+): void {
   function noteChange(id: string): void {
     activeSync.current?.engine.noteChange({ kind: kind.name, id });
     activeSync.current?.schedule.soon();
@@ -71,7 +68,7 @@ function followChanges<Value extends RecordBase, Summary extends RecordBase>({
 }
 
 /** A tab that is closed before it uploads leaves that to the next poll here. */
-function followOtherTabs({ dispatch, getState }: AppStore): void {
+function followOtherTabs({ dispatch, getState, services: { activeSync, device } }: Wiring): void {
   onStorageChange((key) => {
     const { owner, engine } = activeSync.current ?? {};
     if (!owner || !engine) return;
@@ -84,16 +81,19 @@ function followOtherTabs({ dispatch, getState }: AppStore): void {
 }
 
 /** Keeps whoever is signed in in sync from now on. Call it once, after the first screen is drawn. */
-export function startSync(store: AppStore): void {
+export function startSync(wiring: Wiring): void {
+  const {
+    listen,
+    services: { activeSync },
+  } = wiring;
   const syncNow = (): void => void activeSync.current?.schedule.now();
-  void loadClockOffset();
-  followOwner(store);
-  followChanges(matches);
-  followChanges(sessions);
-  followOtherTabs(store);
+  followOwner(wiring);
+  followChanges(matches, wiring);
+  followChanges(sessions, wiring);
+  followOtherTabs(wiring);
   listen({
     predicate: (_action, state, previous) => state.owner !== previous.owner,
-    effect: () => followOwner(store),
+    effect: () => followOwner(wiring),
   });
   listen({
     predicate: (_action, state, previous) =>

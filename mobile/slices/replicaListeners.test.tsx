@@ -6,25 +6,25 @@ import { AppState } from 'react-native';
 import { MatchScreen } from '@/screens/scoring/MatchScreen';
 import { ScoreTab } from '@/screens/scoring/ScoreTab';
 import { signedIn, signedOut } from '@/slices/accountSlice';
-import { listenerMiddleware } from '@/slices/listeners';
 import { scoreRally, startMatch } from '@/slices/scoringActions';
 import { matches } from '@/slices/scoringSlice';
 import { forgetOwner, syncRecordNow } from '@/slices/replicaActions';
-import { createStore } from '@/store';
+import { createApp } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
-import { activeSync, stopSync } from './activeSync';
-import { startSync } from './startSync';
+import { stopSync } from '@/services/replica/activeSync';
+import { startSync } from './replicaListeners';
 
 // These cover the app's wiring on a phone. The engine's own tests run against the real server.
 
-const store = createStore();
+const { store, wiring } = createApp();
+const { activeSync } = wiring.services;
 const NEW_MATCH = { setup: DOUBLES, mode: 'score', players: ['Mika', '', '', ''].map((name) => ({ name })) };
 const newAccount = () => ({ user: { id: randomUUID() }, token: randomUUID() });
 
 let requests;
 let answer;
 
-beforeAll(() => startSync(store));
+beforeAll(() => startSync(wiring));
 beforeEach(async () => {
   requests = [];
   answer = { status: 200, refusal: undefined };
@@ -48,8 +48,7 @@ beforeEach(async () => {
     });
   };
 });
-afterEach(stopSync);
-afterAll(() => listenerMiddleware.clearListeners());
+afterEach(() => stopSync(activeSync));
 
 const signIn = (account) => act(async () => void store.dispatch(signedIn(account)));
 const syncNow = (id) => act(() => store.dispatch(syncRecordNow('match', id)));
