@@ -16,15 +16,29 @@ export function DiscardDialog(props: { onConfirm(): void; onCancel(): void }): R
   );
 }
 
+interface DiscardGuardProps {
+  hasEntries: boolean;
+  /** For a form whose draft is kept on the device. A reload then loses nothing, so the browser need not ask. */
+  onDiscard?(): void;
+}
+
 /** Asks before leaving a form that holds entries. A form that saves leaves by `replaceWith`, which passes. */
-export function DiscardGuard({ hasEntries }: { hasEntries: boolean }): ReactElement | null {
+export function DiscardGuard({ hasEntries, onDiscard }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction>();
-  useLeaveWarning(hasEntries);
+  useLeaveWarning(hasEntries && !onDiscard);
   usePreventRemove(hasEntries, ({ data: { action } }) =>
     action.type === 'REPLACE' ? navigation.dispatch(action) : setHeld(action),
   );
 
   if (!held) return null;
-  return <DiscardDialog onConfirm={() => navigation.dispatch(held)} onCancel={() => setHeld(undefined)} />;
+  return (
+    <DiscardDialog
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(held);
+      }}
+      onCancel={() => setHeld(undefined)}
+    />
+  );
 }
