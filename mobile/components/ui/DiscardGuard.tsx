@@ -18,7 +18,7 @@ export function DiscardDialog(props: { onConfirm(): void; onCancel(): void }): R
 
 interface DiscardGuardProps {
   hasEntries: boolean;
-  /** For a form whose draft is kept on the device. A reload then loses nothing, so the browser need not ask. */
+  /** Clears a draft that is kept on the device. Closing the tab still asks, since a private window keeps nothing. */
   onDiscard?(): void;
 }
 
@@ -26,7 +26,7 @@ interface DiscardGuardProps {
 export function DiscardGuard({ hasEntries, onDiscard }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction>();
-  useLeaveWarning(hasEntries && !onDiscard);
+  useLeaveWarning(hasEntries);
   usePreventRemove(hasEntries, ({ data: { action } }) =>
     action.type === 'REPLACE' ? navigation.dispatch(action) : setHeld(action),
   );
