@@ -25,7 +25,9 @@ async function downloadEvent(page) {
   const download = page.waitForEvent('download');
   await page.getByTestId('add-to-calendar').click();
   expect((await download).suggestedFilename()).toMatch(/\.ics$/);
-  const calendar = new ICAL.Component(ICAL.parse(await fs.readFile(await (await download).path(), 'utf8')));
+  const text = await fs.readFile(await (await download).path(), 'utf8');
+  expect(text.split('\r\n').filter((line) => Buffer.byteLength(line) > 75)).toEqual([]);
+  const calendar = new ICAL.Component(ICAL.parse(text));
   const events = calendar.getAllSubcomponents('vevent');
   expect(events).toHaveLength(1);
   const { uid, sequence, summary, location, description, startDate, endDate } = new ICAL.Event(events[0]);

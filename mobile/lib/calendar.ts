@@ -1,5 +1,6 @@
 import type { CalendarEvent } from '@pickleball/core/plans/calendarEvent';
-import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar';
+// The newer API's form needs access to the calendar.
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 /** `handedOver` where the app cannot know that the event was kept, as always on Android and the web. */

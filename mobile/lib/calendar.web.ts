@@ -3,20 +3,21 @@ import type { CalendarOutcome } from './calendar';
 
 /** Downloads an iCalendar file. Its times are in UTC, which every calendar shows in its own zone. */
 export async function addToCalendar(event: CalendarEvent): Promise<CalendarOutcome> {
-  const { createEvent } = await import('ics');
-  const { value, error } = createEvent({
-    productId: '-//Pickleball Scoreboard//EN',
-    uid: event.uid,
+  const { ICalCalendar } = await import('ical-generator');
+  const calendar = new ICalCalendar({ prodId: '//Pickleball Scoreboard//Plans//EN' });
+  calendar.createEvent({
+    id: event.uid,
     sequence: event.revision,
-    title: event.title,
-    start: event.startsAt,
-    end: event.endsAt,
-    location: event.location,
-    description: event.note,
+    summary: event.title,
+    start: new Date(event.startsAt),
+    end: new Date(event.endsAt),
+    location: event.location || null,
+    description: event.note || null,
   });
-  if (!value) throw error;
+  // The library leaves the last line unended.
+  const text = `${calendar.toString()}\r\n`;
   const link = document.createElement('a');
-  link.href = `data:text/calendar;charset=utf-8,${encodeURIComponent(value)}`;
+  link.href = `data:text/calendar;charset=utf-8,${encodeURIComponent(text)}`;
   link.download = 'practice.ics';
   link.click();
   return 'handedOver';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Calendar from 'expo-calendar';
+import * as Calendar from 'expo-calendar/legacy';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 import { CalendarButtons } from './CalendarButtons';
@@ -14,7 +14,7 @@ import { createApp } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
 
 jest.mock('@/lib/navigation');
-jest.mock('expo-calendar', () => ({
+jest.mock('expo-calendar/legacy', () => ({
   requestCalendarPermissionsAsync: jest.fn(),
   createEventInCalendarAsync: jest.fn(),
 }));
