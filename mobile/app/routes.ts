@@ -26,6 +26,11 @@ export const STACK = {
     async () => (await import('@/screens/replays/PublishScreen')).PublishScreen,
   ),
   assist: route('/assist?code', async () => (await import('@/screens/analysis/courtScreens')).AssistScreen),
+  remote: route('/remote?code', async () => (await import('@/screens/relay/RemoteScreen')).RemoteScreen),
+  display: route(
+    '/display?code&mirror',
+    async () => (await import('@/screens/relay/DisplayScreen')).DisplayScreen,
+  ),
   feed: route('/feed', async () => (await import('@/screens/replays/FeedScreen')).FeedScreen),
   replay: route(
     '/replay/:slug',

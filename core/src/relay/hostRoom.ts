@@ -157,7 +157,9 @@ export function hostRoom<R extends Role>(
     async inviteIfEmpty(side) {
       // Asked afresh, since inviting on an outdated list would put the side's phone out.
       const answer = await list();
-      return 'seats' in answer && !answer.seats.some((seat) => seat.side === side) ? invite(side) : answer;
+      const isHeld = (seat: Seat): boolean =>
+        seat.side === side && (seat.device !== null || seat.expiresInMs > 0);
+      return 'seats' in answer && !answer.seats.some(isHeld) ? invite(side) : answer;
     },
     remove: (side) => ask({ action: 'remove', side }),
     show: () => void (silences.size > 0 && send()),

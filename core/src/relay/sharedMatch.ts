@@ -19,7 +19,10 @@ export function shareMatch({ id, createdAt, updatedAt, setup, mode, players, log
 }
 
 /** A match from before devices were named can be scored anywhere. */
-export function isScoredElsewhere({ recorderId }: Pick<Match, 'recorderId'>, deviceId: string): boolean {
+export function isScoredElsewhere(
+  { recorderId }: Pick<Match, 'recorderId'>,
+  deviceId: string | undefined,
+): boolean {
   return recorderId !== undefined && recorderId !== deviceId;
 }
 

@@ -14,7 +14,13 @@ test('iOS is told that invite, replay and assistant links open the app', async (
   expect(body.applinks.details).toEqual([
     {
       appIDs: [expect.stringMatching(/^\w+\.org\.example\.club$/)],
-      components: [{ '/': '/invite/*' }, { '/': '/replay/*' }, { '/': '/assist*' }],
+      components: [
+        { '/': '/invite/*' },
+        { '/': '/replay/*' },
+        { '/': '/assist*' },
+        { '/': '/remote*' },
+        { '/': '/display*' },
+      ],
     },
   ]);
 });

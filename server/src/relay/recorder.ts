@@ -39,7 +39,9 @@ export async function serveRecorder(
       if (!replaced) return { refusal: 'codeTaken' };
       sendAway(io, replaced);
     }
-    return { seats: await listSeats(db, room) };
+    const seats = await listSeats(db, room);
+    socket.to(recorderTabsIn(room)).emit('seats', seats);
+    return { seats };
   }
 
   /** A recorder sends updates only while it hears a second device, so an update means that both ends are there. */

@@ -1,9 +1,10 @@
+import proxyAddress from '@fastify/proxy-addr';
+import { normalizeIP } from '@fastify/rate-limit';
 import type { Refusal } from '@pickleball/core/relay/schema';
 import { repeatWhileOpen } from '../http/repeat';
 import type { App } from '../http/types';
-import { clientAddressReader } from './clientAddress';
 import { askForDisplays, serveGuest } from './guest';
-import { identify } from './identify';
+import { identify, type Caller } from './identify';
 import { serveRecorder } from './recorder';
 import { sendAway } from './rooms';
 import { sweepSeats } from './seats';
@@ -18,17 +19,20 @@ const MESSAGES_PER_REQUEST = 3;
 /** The relay between a recorder and its second devices. It checks and forwards messages, and decides nothing about a match. */
 export async function relayRoutes(app: App): Promise<void> {
   const io = startSocketServer(app);
-  const addressOf = clientAddressReader(app.settings.TRUSTED_PROXIES);
+  const isTrusted = proxyAddress.compile(app.settings.TRUSTED_PROXIES);
   askForDisplays(io);
+
+  /** An upgrade request never passes through Fastify, so TRUSTED_PROXIES is applied to it here. */
+  async function identifySocket({ handshake, request }: RelaySocket): Promise<Caller | Refusal> {
+    return identify(app.db, handshake.auth, normalizeIP(proxyAddress(request, isTrusted)));
+  }
 
   // Joining happens in the handshake, so that no message can arrive ahead of it.
   io.use(async (socket, next) => {
-    const caller = await identify(app.db, socket.handshake.auth, addressOf(socket.request)).catch(
-      (err: unknown): Refusal => {
-        app.log.error({ err }, 'handshake failed');
-        return 'unavailable';
-      },
-    );
+    const caller = await identifySocket(socket).catch((err: unknown): Refusal => {
+      app.log.error({ err }, 'handshake failed');
+      return 'unavailable';
+    });
     if (typeof caller === 'string') return next(new Error(caller));
     socket.data.caller = caller;
     next();

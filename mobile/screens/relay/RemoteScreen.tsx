@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { JoinScreen } from './JoinScreen';
+import { useLink } from './useLink';
+import { WaitingScreen } from './WaitingScreen';
+
+export function RemoteScreen({ code }: { code?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { stage, join } = useLink('remote', code);
+  if (stage.name !== 'linked') return <JoinScreen linkedCode={code} stage={stage} onJoin={join} />;
+  return <WaitingScreen title={t('relay.remote')} />;
+}

@@ -1,0 +1,4 @@
+/** Phones decode QR codes natively. */
+export function prepareDecoder(): Promise<void> {
+  return Promise.resolve();
+}
