@@ -4,6 +4,12 @@ import { finishGame } from './rally';
 import { countGamesWon, leaderOf, other } from './teams';
 import type { MatchSetup, Points, ResultEvent, Target, Team } from './types';
 
+export interface Result {
+  setup: MatchSetup;
+  games: readonly Points[];
+  winner: Team | null;
+}
+
 export type ResultProblem =
   'scoreOutOfRange' | 'targetNotReached' | 'leadTooSmall' | 'endedEarlier' | 'matchAlreadyOver';
 
@@ -15,6 +21,17 @@ export function resultProblem(setup: MatchSetup, games: readonly Points[]): Resu
   return decidesMatch(setup, games.slice(0, -1)) ? 'matchAlreadyOver' : null;
 }
 
+/** Games after the first that were left without a point were not played. */
+export function typedGames(scores: readonly Points[]): Points[] {
+  return scores.slice(
+    0,
+    Math.max(
+      0,
+      scores.findLastIndex(({ a, b }) => a > 0 || b > 0),
+    ) + 1,
+  );
+}
+
 function whyNotFinal(target: Target, { a, b }: Points): ResultProblem {
   if (Math.max(a, b) < target) return 'targetNotReached';
   return Math.abs(a - b) < 2 ? 'leadTooSmall' : 'endedEarlier';
@@ -22,6 +39,10 @@ function whyNotFinal(target: Target, { a, b }: Points): ResultProblem {
 
 export function decidesMatch(setup: MatchSetup, finishedGames: readonly Points[]): boolean {
   return Math.max(...countGamesWon(finishedGames)) >= gamesToWin(setup);
+}
+
+export function wonGame({ target }: MatchSetup, game: Points, team: Team): boolean {
+  return isFinalScore(target, game.a, game.b) && leaderOf(game) === team;
 }
 
 export function applyResult(position: Position, { games, firstServingTeam, at }: ResultEvent): void {
@@ -36,12 +57,7 @@ export function applyResult(position: Position, { games, firstServingTeam, at }:
 }
 
 /** The team that gave up. It is read from the score alone, so a list or a published result needs no log. */
-export function retiredTeam(result: {
-  setup: MatchSetup;
-  games: readonly Points[];
-  winner: Team | null;
-}): Team | null {
-  const { setup, games, winner } = result;
+export function retiredTeam({ setup, games, winner }: Result): Team | null {
   const finished = games.filter(({ a, b }) => isFinalScore(setup.target, a, b));
   return winner === null || decidesMatch(setup, finished) ? null : other(winner);
 }

@@ -4,7 +4,7 @@ import { DOUBLES } from '@pickleball/core/scoring/testing/fixtures';
 import { useTestServer } from '../../../testing/useTestServer';
 import { publishMatch } from '../testing/publishMatch';
 import { createDrawingQueue, MAX_WAITING_DRAWINGS } from './drawingQueue';
-import { drawPreview } from './drawPreview';
+import { drawPreview, earlyEndOf } from './drawPreview';
 
 vi.mock('./drawPreview', { spy: true });
 
@@ -95,6 +95,15 @@ test('every script is drawn, whatever the owner’s language', async () => {
     ['', ...'あ张똠ฎ'].map((ownerName) => draw({ ownerName, ownerLanguage: 'ja' })),
   );
   expect(new Set(names).size).toBe(5);
+});
+
+test('a retirement is named, in its owner’s language', async () => {
+  const retired = { ...result, games: [{ a: 5, b: 7 }] };
+  const endOf = (result) => earlyEndOf({ result, ownerLanguage: 'en' });
+  expect([result, retired, { ...retired, winner: null }].map(endOf)).toEqual([null, 'Retired', 'Abandoned']);
+  const inEach = (result) =>
+    Promise.all(['en', 'ja', 'th'].map((ownerLanguage) => draw({ result, ownerLanguage })));
+  expect([new Set(await inEach(result)).size, new Set(await inEach(retired)).size]).toEqual([1, 3]);
 });
 
 test('a Han character takes its owner’s regional form, and emoji leave no gap', async () => {

@@ -6,7 +6,7 @@ import { publicUrlOf } from '../../http/publicUrl';
 import type { App } from '../../http/types';
 import { sendAppPage, type PageHead } from '../../web/appPage';
 import { createDrawingQueue } from './drawingQueue';
-import { APP_NAME, PREVIEW_SIZE } from './drawPreview';
+import { APP_NAME, earlyEndOf, PREVIEW_SIZE } from './drawPreview';
 import { drawAndStoreImage, findPreview, readStoredImage, type Preview } from './storedPreviews';
 
 export async function previewRoutes(app: App): Promise<void> {
@@ -35,8 +35,9 @@ export async function previewRoutes(app: App): Promise<void> {
   );
 }
 
-function headOf({ slug, version, title, ownerName, result }: Preview, origin: string): PageHead {
-  const score = scoreLine(result.games);
+function headOf(preview: Preview, origin: string): PageHead {
+  const { slug, version, title, ownerName, result } = preview;
+  const score = [scoreLine(result.games), earlyEndOf(preview)].filter(Boolean).join(' · ');
   const description = `${score} · ${ownerName}`;
   // Link readers keep an image by its address, so a new picture gets a new one.
   const image = `${origin}/api/replays/${slug}/image.png?v=${version}`;

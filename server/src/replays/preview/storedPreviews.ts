@@ -4,7 +4,7 @@ import type { Database } from '../../db/database';
 import { users } from '../../account/tables';
 import { holdPublicReplay, isPublicAs } from '../queries';
 import { replayImages, replays } from '../tables';
-import { drawPreview, type PreviewContent } from './drawPreview';
+import { DRAWING_VERSION, drawPreview, type PreviewContent } from './drawPreview';
 
 export interface Preview extends PreviewContent {
   slug: string;
@@ -24,7 +24,10 @@ export async function findPreview(db: Database, slug: string): Promise<Preview |
     .innerJoin(users, eq(users.id, replays.ownerId))
     .where(isPublicAs(slug));
   if (!content) return undefined;
-  const version = createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 16);
+  const version = createHash('sha256')
+    .update(JSON.stringify([DRAWING_VERSION, content]))
+    .digest('hex')
+    .slice(0, 16);
   return { ...content, slug, version };
 }
 
