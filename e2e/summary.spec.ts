@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expectAccessible } from './support/accessibility';
+import { enterResult } from './support/corrections';
 import { expect, test } from './support/fixtures';
 import { play, startMatch } from './support/scoreboard';
 import { screenshot } from './support/screenshots';
@@ -34,4 +35,34 @@ test('a finished match shows its statistics and shares as an image or text', asy
   await page.getByTestId('close-sheet').click();
   await page.getByTestId('summary-log').click();
   await expect(page.getByTestId('log-row')).toHaveCount(16);
+});
+
+test('the shared image wraps long names at full size, and no text touches another', async ({ page }) => {
+  const names = {
+    a1: 'W'.repeat(30),
+    a2: 'เพ็ญศรี ศรีสวัสดิ์วงศ์ไพบูลย์',
+    b1: '髙'.repeat(30),
+    b2: 'Alexandra Montgomery-Delacroix',
+  };
+  await enterResult(page, ['games-3', 'target-21'], names, '22-20 28-30 24-22');
+  await page.getByTestId('share-result').click();
+  const lines = page.getByTestId('share-preview').locator('text');
+  await expect(lines.first()).toBeVisible();
+  const drawn = await lines.evaluateAll((texts) =>
+    texts.map((text) => {
+      const { x, width } = text.getBBox();
+      const [y, size] = ['y', 'font-size'].map((name) => Number(text.getAttribute(name)));
+      return { text: text.textContent, size, left: x, right: x + width, top: y - size, bottom: y };
+    }),
+  );
+  const inNameSize = drawn.flatMap(({ text, size }) => (size === 18 ? text : [])).join('');
+  for (const name of Object.values(names))
+    expect(inNameSize.replaceAll(' ', '')).toContain(name.replaceAll(' ', ''));
+  const touch = (one, other) =>
+    one !== other &&
+    one.left < other.right + 4 &&
+    other.left < one.right + 4 &&
+    one.top < other.bottom &&
+    other.top < one.bottom;
+  expect(drawn.filter((one) => one.right > 380 || drawn.some((other) => touch(one, other)))).toEqual([]);
 });

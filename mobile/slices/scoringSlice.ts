@@ -1,6 +1,13 @@
 import { matchKind } from '@pickleball/core/replica/matchKind';
+import { LIMITS } from '@pickleball/core/common/limits';
+import { redo, refusalOf, undidTimeout, undo, withEvent } from '@pickleball/core/scoring/log';
+import type { Match, NewMatch } from '@pickleball/core/scoring/match';
+import { isFalseStart, nextMatch, type Rotation } from '@pickleball/core/scoring/nextMatch';
+import type { MatchEvent, PlayerIndex, RallyEvent } from '@pickleball/core/scoring/types';
+import { t } from 'i18next';
+import { showError, showSuccess } from '@/lib/toast';
 import { RECENT_MATCH_IDS } from '@/services/recentMatchIds';
-import type { Wiring } from '@/store';
+import type { AppThunk, Wiring } from '@/store';
 import { createRecords } from './createRecords';
 
 export const matches = createRecords(matchKind);
@@ -17,4 +24,56 @@ export function keepRecentMatches({ listen, services }: Wiring): void {
           .catch(() => undefined);
     },
   });
+}
+
+/** Returns the new match's id. */
+export function startMatch({ log = [], ...fields }: NewMatch): AppThunk<string> {
+  return matches.create({ ...fields, log: log.map((event) => ({ ...event, at: Date.now() })) });
+}
+
+/** Returns the new match's id. */
+export function startNextMatch(
+  match: Match,
+  rotation: Rotation = 'rematch',
+  firstServer?: PlayerIndex,
+): AppThunk<string> {
+  return startMatch(nextMatch(match, rotation, firstServer));
+}
+
+export function dropFalseStart(id: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const match = dispatch(matches.held(id));
+    if (match && isFalseStart(match)) await dispatch(matches.remove(id));
+  };
+}
+
+/** Returns whether the event was recorded. */
+export function appendEvent(id: string, event: MatchEvent): AppThunk<boolean> {
+  return (dispatch) => {
+    const match = dispatch(matches.held(id));
+    const refusal = match ? refusalOf(match, event) : 'notInPlay';
+    if (refusal === 'eventLimit') showError(t('scoring.eventLimit', { limit: LIMITS.eventsPerMatch }));
+    dispatch(matches.update(id, (current) => withEvent(current, { ...event, at: Date.now() })));
+    return refusal === null;
+  };
+}
+
+export function scoreRally(id: string, rally: Omit<RallyEvent, 'kind'>): AppThunk<boolean> {
+  return appendEvent(id, { kind: 'rally', ...rally });
+}
+
+export function undoLast(id: string): AppThunk {
+  return matches.update(id, (match) => {
+    const undone = undo(match);
+    if (undone !== match && undidTimeout(undone)) showSuccess(t('scoring.timeoutUndone'));
+    return undone;
+  });
+}
+
+export function redoLast(id: string): AppThunk {
+  return matches.update(id, redo);
+}
+
+export function switchToAnalysis(id: string): AppThunk {
+  return matches.update(id, (match) => ({ ...match, mode: 'analysis' }));
 }

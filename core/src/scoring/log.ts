@@ -6,6 +6,7 @@ import type { MatchEvent, TimeoutEvent } from './types';
 /* Every change to a match's log. Each returns the same match when it changes nothing. */
 
 export const MOST_REDOS = 200;
+const SETTLED_AFTER_MS = 5 * 60_000;
 
 export type Refusal = 'notInPlay' | 'eventLimit';
 
@@ -35,15 +36,17 @@ export function canUndo({ log }: Match): boolean {
   return lastDecisionIndex(log) >= 0;
 }
 
+/** By then an undo is more likely a slip than a second thought about the last rally. */
+export function isLongOver({ log, createdAt }: Match, now: number): boolean {
+  return now - (log.at(-1)?.at ?? createdAt) > SETTLED_AFTER_MS;
+}
+
 export function canRedo({ undone }: Match): boolean {
   return undone !== undefined;
 }
 
 /** Drops the last decision and what followed from it. A time-out since was really taken, and stays with its game. */
-export function undo(match: Match): Match;
-export function undo(log: MatchEvent[]): MatchEvent[];
-export function undo(match: Match | MatchEvent[]): Match | MatchEvent[] {
-  if (Array.isArray(match)) return match.slice(0, lastDecisionIndex(match));
+export function undo(match: Match): Match {
   const index = lastDecisionIndex(match.log);
   if (index < 0) return match;
   const [earlier, since] = [match.log.slice(0, index), match.log.slice(index)];

@@ -31,7 +31,7 @@ test.each(['rematch', 'newPartners'])('whoever is chosen opens a %s from the rig
 });
 
 test('only a one-tap match with nothing to undo or redo is a false start', () => {
-  const quick = { ...quickMatch(DOUBLES, 'score'), log: [] };
+  const quick = { ...quickMatch(DOUBLES), log: [] };
   const played = { ...quick, log: rallies('B') };
   const typed = { ...first(['Ana', '', '', '']), log: [] };
   expect([quick, nextMatch(wonByA(quick), 'rematch', 3)].map(isFalseStart)).toEqual([true, true]);

@@ -1,5 +1,6 @@
 import { canRedo, canUndo } from './log';
-import { playerName, stateOf, type Match, type MatchMode, type NewMatch, type PlayerRef } from './match';
+import { playerName, stateOf, type Match, type NewMatch, type PlayerRef } from './match';
+import { scoreMatch } from './scoreMatch';
 import { byTeam, playerCount, slotOf, teamOf } from './teams';
 import type { MatchSetup, PlayerIndex } from './types';
 
@@ -10,9 +11,14 @@ export type Rotation = 'rematch' | 'newPartners';
 /** The first player stays and the others move round, which gives all three pairings before any repeats. */
 const NEW_PARTNERS = [0, 2, 3, 1];
 
-export function quickMatch(setup: MatchSetup, mode: MatchMode): NewMatch {
+export function quickMatch(setup: MatchSetup): NewMatch {
   const players = Array.from({ length: playerCount(setup.type) }, () => ({ name: '' }));
-  return { setup: { ...setup, firstServingTeam: 0 }, mode, players, earlierWins: players.map(() => 0) };
+  return {
+    setup: { ...setup, firstServingTeam: 0 },
+    mode: 'score',
+    players,
+    earlierWins: players.map(() => 0),
+  };
 }
 
 /** The games that each player has won in this run of matches, this one included. */
@@ -23,8 +29,13 @@ export function winsInRun(match: Match): number[] {
   );
 }
 
+export function firstServerOf({ setup, log }: Match): PlayerIndex {
+  const start = log.findIndex(({ kind }) => kind !== 'lineup');
+  return scoreMatch(setup, start < 0 ? log : log.slice(0, start)).serverPlayer;
+}
+
 /** `firstServer` is a player of the match that has ended. */
-export function nextMatch(match: Match, rotation: Rotation, firstServer: PlayerIndex): NewMatch {
+export function nextMatch(match: Match, rotation: Rotation, firstServer = firstServerOf(match)): NewMatch {
   const { setup, mode } = match;
   const moves = rotation === 'newPartners' && setup.type === 'doubles';
   const order = moves ? NEW_PARTNERS : match.players.map((_, player) => player);

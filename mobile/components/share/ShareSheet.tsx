@@ -1,15 +1,13 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
-import Svg, { G } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
 import { Button } from '@/components/ui/Button';
+import { grow, Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { RADIUS } from '@/constants/theme';
 import { shareImage, shareText, type ShareOutcome } from '@/lib/share';
 import { reportShare } from './reportShare';
-
-/** An exported image cannot load the app's fonts, and a browser's default is a serif. */
-export const DRAWING_FONT = Platform.select({ web: 'system-ui, sans-serif' });
 
 interface ShareSheetProps {
   title: string;
@@ -45,6 +43,27 @@ export function ShareSheet({
 
   return (
     <Sheet title={title} onClose={onClose} testID="share-sheet">
+      <Row style={styles.actions}>
+        <Button
+          icon="image-outline"
+          label={t('common.shareImage')}
+          disabled={busy}
+          once
+          onPress={() => void share(shareImage(drawing.current!, fileName))}
+          style={grow}
+          testID="share-image"
+        />
+        <Button
+          variant="outline"
+          icon="text-outline"
+          label={t('common.shareText')}
+          disabled={busy}
+          once
+          onPress={() => void share(shareText({ text, fileName }))}
+          style={grow}
+          testID="share-text"
+        />
+      </Row>
       <View
         accessible
         role="img"
@@ -53,29 +72,15 @@ export function ShareSheet({
         testID="share-preview"
       >
         <Svg ref={drawing} width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-          <G fontFamily={DRAWING_FONT}>{children}</G>
+          {children}
         </Svg>
       </View>
-      <Button
-        icon="image-outline"
-        label={t('common.shareImage')}
-        disabled={busy}
-        onPress={() => void share(shareImage(drawing.current!, fileName))}
-        testID="share-image"
-      />
-      <Button
-        variant="outline"
-        icon="text-outline"
-        label={t('common.shareText')}
-        disabled={busy}
-        onPress={() => void share(shareText({ text, fileName }))}
-        testID="share-text"
-      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { alignItems: 'stretch' },
   preview: {
     width: '100%',
     maxWidth: 420,

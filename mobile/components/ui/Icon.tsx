@@ -10,7 +10,7 @@ const circle = (x: number, y: number, radius: number): string =>
 const RING_OF_HOLES = [0, 1, 2, 3, 4, 5].map((hole) =>
   circle(12 + 6 * Math.sin((hole * Math.PI) / 3), 12 + 6 * Math.cos((hole * Math.PI) / 3), 1.6),
 );
-const BALL = [circle(12, 12, 11), circle(12, 12, 1.7), ...RING_OF_HOLES].join('');
+export const BALL = [circle(12, 12, 11), circle(12, 12, 1.7), ...RING_OF_HOLES].join('');
 /** Ionicons has no pickleball. */
 const BALLS = { pickleball: BALL, 'pickleball-outline': BALL + circle(12, 12, 9.4) };
 

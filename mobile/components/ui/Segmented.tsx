@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { MIN_TOUCH, SPACE } from '@/constants/theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { MIN_TOUCH, RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { FieldLabel } from './FieldLabel';
@@ -20,6 +20,9 @@ interface SegmentedProps<Value> {
   onChange(value: Value): void;
   hideLabel?: boolean;
   userText?: boolean;
+  /** One choice above another, so that several sets fit side by side. */
+  stacked?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Segmented<Value>({
@@ -29,13 +32,15 @@ export function Segmented<Value>({
   onChange,
   hideLabel,
   userText,
+  stacked,
+  style,
 }: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, style]}>
       {!hideLabel && <FieldLabel>{label}</FieldLabel>}
-      <View role="radiogroup" aria-label={label} style={styles.track}>
+      <View role="radiogroup" aria-label={label} style={[styles.track, stacked && styles.stack]}>
         {options.map((option, index) => {
           const selected = option.value === value;
           return (
@@ -45,10 +50,10 @@ export function Segmented<Value>({
               aria-checked={selected}
               testID={option.testID}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, selected && styles.selected]}
+              style={[styles.segment, stacked ? styles.stacked : styles.abreast, selected && styles.selected]}
             >
               <AppText
-                variant={options.length > 2 ? 'label' : 'strong'}
+                variant={stacked || options.length > 2 ? 'label' : 'strong'}
                 centered
                 numberOfLines={2}
                 userText={userText}
@@ -76,13 +81,13 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.border,
   },
   segment: {
-    flex: 1,
-    minWidth: 0,
     minHeight: MIN_TOUCH,
     justifyContent: 'center',
     paddingHorizontal: SPACE.s,
-    borderRadius: 22,
   },
+  abreast: { flex: 1, minWidth: 0, borderRadius: 22 },
+  stack: { flexDirection: 'column', borderRadius: RADIUS.card },
+  stacked: { paddingHorizontal: SPACE.xs, borderRadius: RADIUS.control },
   selected: { backgroundColor: theme.primary },
   label: { maxWidth: '100%' },
 }));

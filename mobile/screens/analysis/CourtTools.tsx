@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/screens/scoring/board/boardLayout';
 import { useAppDispatch } from '@/hooks/useStore';
 import { swapLastHitter } from '@/slices/analysisActions';
-import { undoLast } from '@/slices/undoSlice';
+import { undoLast } from '@/slices/scoringSlice';
 import { BounceButton } from './BounceButton';
 import { ToolButton } from './ToolButton';
 import type { CourtTaps } from './useCourtTaps';

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { startMatch } from '@/slices/scoringActions';
+import { startMatch } from '@/slices/scoringSlice';
 import { createApp } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
 import { MatchScreen } from './MatchScreen';

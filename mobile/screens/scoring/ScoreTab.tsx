@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MatchCard } from './MatchCard';
 import { NoMatches } from './NoMatches';
+import { QuickStart } from './QuickStart';
 import { ListStatus } from '@/components/replica/ListStatus';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
@@ -16,6 +17,7 @@ export function ScoreTab(): ReactElement {
   const { list, live, results, hasMore } = useRecentMatches();
   return (
     <Screen tab title={t('common.tab_score')}>
+      <QuickStart />
       <Button
         label={t('scoring.newMatch')}
         icon="add-circle"
@@ -35,7 +37,7 @@ export function ScoreTab(): ReactElement {
         <Button
           variant="soft"
           icon="qr-code"
-          label={t('assistant.title')}
+          label={t('scoring.joinMatch')}
           onPress={() => goTo('/assist')}
           style={styles.shortcut}
           testID="open-assist"

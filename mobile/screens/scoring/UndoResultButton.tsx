@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useAppDispatch } from '@/hooks/useStore';
-import { undoLast } from '@/slices/undoSlice';
+import { undoLast } from '@/slices/scoringSlice';
 
 /** Takes back what ended a game or the match. */
 export function UndoResultButton({

@@ -5,8 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { goBack } from '@/lib/navigation';
-import { matches } from '@/slices/scoringSlice';
-import { redoLast, selectCanRedo } from '@/slices/undoSlice';
+import { matches, redoLast } from '@/slices/scoringSlice';
 import type { BoardLayout } from './boardLayout';
 import { LiveNumerals } from './LiveNumerals';
 import type { MatchSheet } from '../menu/MatchSheets';
@@ -24,7 +23,7 @@ export function CallBar({ matchId, layout, onOpenSheet, before, after }: CallBar
   const { t } = useTranslation();
   const theme = useTheme();
   const dispatch = useAppDispatch();
-  const canRedo = useAppSelector((state) => selectCanRedo(state, matchId));
+  const canRedo = useAppSelector((state) => Boolean(matches.selectRecord(state, matchId)?.undone));
   const sessionId = useAppSelector((state) => {
     const opened = matches.select(state).opened[matchId];
     return opened?.status === 'ready' ? opened.record.sessionId : undefined;

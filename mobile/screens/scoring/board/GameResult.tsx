@@ -14,7 +14,7 @@ import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { teamNames } from '../matchText';
-import { appendEvent } from '@/slices/scoringActions';
+import { appendEvent } from '@/slices/scoringSlice';
 import { Countdown } from './Countdown';
 import { Numerals } from './Numerals';
 

@@ -18,8 +18,7 @@ import { usePanelOrder } from './usePanelOrder';
 import { useScoringKeys } from './useScoringKeys';
 import { useAppDispatch } from '@/hooks/useStore';
 import { themedStyles } from '@/hooks/useTheme';
-import { scoreRally } from '@/slices/scoringActions';
-import { undoLast } from '@/slices/undoSlice';
+import { scoreRally, undoLast } from '@/slices/scoringSlice';
 
 export function Scoreboard({ match, state }: LiveMatch): ReactElement {
   const { firstTeam } = usePanelOrder(match.id, state.firstEndTeam);
@@ -44,7 +43,7 @@ const Board = memo(function Board({
   const [sheet, setSheet] = useState<MatchSheet | null>(null);
   const layout = boardLayout(width, height, insets);
   const { landscape, scale } = layout;
-  const onRallyWon = (winnerTeam: Team): void => dispatch(scoreRally(matchId, { winnerTeam }));
+  const onRallyWon = (winnerTeam: Team): boolean => dispatch(scoreRally(matchId, { winnerTeam }));
   const onUndo = (): void => dispatch(undoLast(matchId));
 
   const panel = (team: Team): ReactElement => (

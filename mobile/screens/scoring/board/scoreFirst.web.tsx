@@ -1,8 +1,7 @@
 import { lastDecisionIndex } from '@pickleball/core/scoring/log';
-import type { Match } from '@pickleball/core/scoring/match';
+import { stateOf, type Match } from '@pickleball/core/scoring/match';
 import { useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { afterPaint } from '@/lib/afterPaint';
-import { stateOf } from '@/lib/matchState';
 import { matches } from '@/slices/scoringSlice';
 import type { AppStore } from '@/store';
 import { useLiveMatch, type LiveMatch, type ReadText } from './Live';

@@ -4,7 +4,7 @@ import type { LiveMatch } from './Live';
 import { afterPaint } from '@/lib/afterPaint';
 import { playHaptic, type Haptic } from '@/lib/haptics';
 import { currentLanguage } from '@/lib/i18n';
-import { stateOf } from '@/lib/matchState';
+import { stateOf } from '@pickleball/core/scoring/match';
 import { serveText, spokenCall } from '../matchText';
 import { announce } from '@/lib/screenReader';
 import { speak } from '@/lib/speech';

@@ -3,8 +3,7 @@ import type { Team } from '@pickleball/core/scoring/types';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { listenForScoringKeys } from '@/lib/scoringKeys';
-import { scoreRally } from '@/slices/scoringActions';
-import { undoLast } from '@/slices/undoSlice';
+import { scoreRally, undoLast } from '@/slices/scoringSlice';
 import { useAppDispatch } from '@/hooks/useStore';
 
 export function useScoringKeys(matchId: string, firstTeam: Team): void {

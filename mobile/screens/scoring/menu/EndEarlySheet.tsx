@@ -6,14 +6,14 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAppDispatch } from '@/hooks/useStore';
 import { teamId, teamNames } from '../matchText';
-import { appendEvent } from '@/slices/scoringActions';
+import { appendEvent } from '@/slices/scoringSlice';
 import type { MatchSheetProps } from './MatchSheets';
 
 /** Asks no second question, since Undo takes the choice back. */
 export function EndEarlySheet({ match, onClose }: MatchSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const end = (retiringTeam: Team | null): void =>
+  const end = (retiringTeam: Team | null): boolean =>
     dispatch(appendEvent(match.id, { kind: 'earlyEnd', retiringTeam }));
   return (
     <Sheet title={t('scoring.endEarly')} onClose={onClose}>

@@ -1,39 +1,28 @@
 import { byTeam, other, playerAt, playersOf, slotOf, TEAMS } from '@pickleball/core/scoring/teams';
 import type { LineupEvent, Team } from '@pickleball/core/scoring/types';
-import { getRandomBytes } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
-import { Segmented, type Option } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePanelOrder } from '../board/usePanelOrder';
 import { useAppDispatch } from '@/hooks/useStore';
-import { teamId, teamNames, teamTitle } from '../matchText';
-import { appendEvent } from '@/slices/scoringActions';
+import { teamTitle } from '../matchText';
+import { appendEvent } from '@/slices/scoringSlice';
 import type { MatchSheetProps } from './MatchSheets';
-import { PlayerChoice } from './PlayerChoice';
+import { CoinToss } from './CoinToss';
+import { PlayerChoice, TeamChoice } from './PlayerChoice';
 
 /** Choices before a game. First service and ends are free only before game 1, since they alternate after it. */
 export function LineupSheet({ match, state, onClose }: MatchSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const panels = usePanelOrder(match.id, state.firstEndTeam);
-  const [tossWinner, setTossWinner] = useState<Team | null>(null);
   const { type } = match.setup;
   const isAnalysis = match.mode === 'analysis';
   // The Analysis Court draws the physical ends, however the panels are swapped or pinned.
   const shownFirst = isAnalysis ? state.firstEndTeam : panels.firstTeam;
-  const choose = (choices: Omit<LineupEvent, 'kind'>): void =>
+  const choose = (choices: Omit<LineupEvent, 'kind'>): boolean =>
     dispatch(appendEvent(match.id, { kind: 'lineup', ...choices }));
-  const teamOptions = (testID: string): Option<Team>[] =>
-    TEAMS.map((value) => ({ value, label: teamNames(match, value), testID: `${testID}-${teamId(value)}` }));
-
-  function toss(): void {
-    const winner = getRandomBytes(1)[0]! < 128 ? 0 : 1;
-    setTossWinner(winner);
-    choose({ firstServingTeam: winner });
-  }
 
   function putFirst(team: Team): void {
     if (team === shownFirst) return;
@@ -45,31 +34,22 @@ export function LineupSheet({ match, state, onClose }: MatchSheetProps): ReactEl
     <Sheet title={t('scoring.lineup')} onClose={onClose}>
       {state.games.length === 1 && (
         <>
-          <Button
-            variant="soft"
-            icon="disc"
-            label={t('scoring.coinToss')}
-            onPress={toss}
-            testID="coin-toss"
+          <CoinToss
+            match={match}
+            servingTeam={state.servingTeam}
+            onServe={(firstServingTeam) => choose({ firstServingTeam })}
           />
-          {tossWinner === state.servingTeam && (
-            <Notice
-              tone="info"
-              text={t('scoring.tossResult', { names: teamNames(match, tossWinner) })}
-              testID="toss-result"
-            />
-          )}
-          <Segmented
+          <TeamChoice
             label={t('scoring.firstServe')}
-            userText
-            options={teamOptions('lineup-serve')}
+            match={match}
+            testID="lineup-serve"
             value={state.servingTeam}
             onChange={(firstServingTeam) => choose({ firstServingTeam })}
           />
-          <Segmented
+          <TeamChoice
             label={t(isAnalysis ? 'assistant.end0' : 'scoring.firstEnd')}
-            userText
-            options={teamOptions('lineup-end')}
+            match={match}
+            testID="lineup-end"
             value={shownFirst}
             onChange={putFirst}
           />

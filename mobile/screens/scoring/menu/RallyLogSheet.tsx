@@ -1,6 +1,6 @@
 import { playerName, type Match } from '@pickleball/core/scoring/match';
 import { timeline, type Step } from '@pickleball/core/scoring/timeline';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -11,16 +11,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useTheme } from '@/hooks/useTheme';
 import { teamNames } from '../matchText';
 
-/** Rallies, corrections and time-outs, latest first. */
+/** The rallies that stand, typed scores and time-outs, latest first. */
 export function RallyLogSheet({ match, onClose }: { match: Match; onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const steps = useMemo(
-    () =>
-      timeline(match.setup, match.log)
-        .filter(({ event }) => ['rally', 'correction', 'timeout'].includes(event.kind))
-        .reverse(),
-    [match],
-  );
+  const steps = timeline(match.setup, match.log).reverse();
   return (
     <Sheet title={t('scoring.log')} onClose={onClose} testID="rally-log">
       {steps.length === 0 && <EmptyState icon="list" title={t('scoring.logEmpty')} />}
@@ -50,7 +44,9 @@ function LogRow({
   const happened =
     event.kind === 'timeout'
       ? t('scoring.timeout')
-      : t(`scoring.outcome_${after.lastOutcome ?? 'correction'}`);
+      : event.kind === 'result'
+        ? t('scoring.scoreEntered')
+        : t(`scoring.outcome_${after.lastOutcome ?? 'correction'}`);
   const serve = `${before.call} · ${playerName(match, before.serverPlayer)} · ${t(`scoring.sideLetter_${before.serveSide}`)}`;
   return (
     <Row testID="log-row">

@@ -9,7 +9,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { matches } from '@/slices/scoringSlice';
 import type { MatchSheetProps } from './MatchSheets';
 
-export function RenameSheet({ match, onClose }: MatchSheetProps): ReactElement {
+export function RenameSheet({ match, onClose }: Pick<MatchSheetProps, 'match' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const form = usePlayerForm(match.setup.type, match.players, usePlayerSuggestions());

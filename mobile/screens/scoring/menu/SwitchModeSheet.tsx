@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAppDispatch } from '@/hooks/useStore';
-import { switchToAnalysis } from '@/slices/scoringActions';
+import { switchToAnalysis } from '@/slices/scoringSlice';
 import type { MatchSheetProps } from './MatchSheets';
 
 /** What "Invite assistant" opens in score mode, where there is no court to tap. */

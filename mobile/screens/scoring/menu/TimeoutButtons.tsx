@@ -11,8 +11,7 @@ import { grow, Row } from '@/components/ui/Row';
 import { SPACE } from '@/constants/theme';
 import { useAppDispatch } from '@/hooks/useStore';
 import { teamId, teamNames } from '../matchText';
-import { appendEvent } from '@/slices/scoringActions';
-import { matches } from '@/slices/scoringSlice';
+import { appendEvent, matches } from '@/slices/scoringSlice';
 import type { AppThunk } from '@/store';
 
 export function TimeoutButtons({

@@ -1,6 +1,6 @@
 import { playerLabel, playersOf, TEAMS } from '@pickleball/core/scoring/teams';
 import type { MatchType } from '@pickleball/core/scoring/types';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -13,7 +13,14 @@ import type { PlayerForm } from './usePlayerForm';
 import { useTheme } from '@/hooks/useTheme';
 import { teamTitle } from '../matchText';
 
-export function PlayerFields({ type, form }: { type: MatchType; form: PlayerForm }): ReactElement {
+interface PlayerFieldsProps {
+  type: MatchType;
+  form: PlayerForm;
+  /** Shown under the two teams' columns. */
+  children?: ReactNode;
+}
+
+export function PlayerFields({ type, form, children }: PlayerFieldsProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   return (
@@ -42,6 +49,7 @@ export function PlayerFields({ type, form }: { type: MatchType; form: PlayerForm
           </View>
         ))}
       </Row>
+      {children}
       {form.suggestions.length > 0 && (
         <ScrollView
           horizontal

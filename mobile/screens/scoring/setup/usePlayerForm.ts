@@ -1,6 +1,6 @@
 import { optionalNameSchema } from '@pickleball/core/common/schema';
 import { LIMITS } from '@pickleball/core/common/limits';
-import { comparable } from '@pickleball/core/common/text';
+import { cleanLine, comparable } from '@pickleball/core/common/text';
 import type { PlayerRef } from '@pickleball/core/scoring/match';
 import { playerCount, playerLabel } from '@pickleball/core/scoring/teams';
 import type { MatchType } from '@pickleball/core/scoring/types';
@@ -11,13 +11,19 @@ import type { PlayerSuggestion } from '@/hooks/useMemberSuggestions';
 
 const MAX_SUGGESTIONS = 16;
 
+interface Entry extends PlayerRef {
+  /** Raised to replace the field, which is how an uncontrolled one is given text or the focus. */
+  version?: number;
+  autoFocus?: boolean;
+}
+
 export interface PlayerForm {
   field(label: string): Partial<TextFieldProps> & { key: string };
   hasNames: boolean;
   suggestions: PlayerSuggestion[];
   /** Fills the field being typed in, or else the first empty one. */
   pick(player: PlayerRef): void;
-  /** The players, or null after showing what is wrong with them. */
+  /** The players, or null after focusing the first wrong name, which scrolls its error into view. */
   submit(): PlayerRef[] | null;
 }
 
@@ -29,7 +35,7 @@ export function usePlayerForm(
 ): PlayerForm {
   const { t } = useTranslation();
   const labels = Array.from({ length: playerCount(type) }, (_, player) => playerLabel(type, player));
-  const [entries, setEntries] = useState<Record<string, (PlayerRef & { picks?: number }) | undefined>>(() =>
+  const [entries, setEntries] = useState<Record<string, Entry | undefined>>(() =>
     Object.fromEntries(labels.map((label, player) => [label, initial[player]])),
   );
   const [typingIn, setTypingIn] = useState<string>();
@@ -50,31 +56,36 @@ export function usePlayerForm(
   const target =
     labels.find((label) => label === typingIn && matching(label).length > 0) ??
     labels.find((label) => !nameAt(label));
+  const replace = (label: string, entry: Entry): void =>
+    setEntries({ ...entries, [label]: { ...entry, version: (entries[label]?.version ?? 0) + 1 } });
 
   return {
     field: (label) => ({
-      key: `${label}-${entries[label]?.picks ?? 0}`,
+      key: `${label}-${entries[label]?.version ?? 0}`,
+      autoFocus: entries[label]?.autoFocus,
       defaultValue: nameAt(label),
       error: wasSubmitted && !isValid(label) ? t('common.tooLong', { limit: LIMITS.nameLength }) : undefined,
       onFocus: () => setTypingIn(label),
       onChangeText: (name) =>
-        setEntries((current) => ({ ...current, [label]: { name, picks: current[label]?.picks } })),
+        setEntries((current) => ({ ...current, [label]: { name, version: current[label]?.version } })),
     }),
-    hasNames: Object.keys(entries).some((label) => nameAt(label).trim()),
+    hasNames: Object.keys(entries).some((label) => cleanLine(nameAt(label))),
     suggestions: target ? matching(target) : [],
     pick({ name, userId }) {
-      if (target)
-        setEntries({ ...entries, [target]: { name, userId, picks: (entries[target]?.picks ?? 0) + 1 } });
+      if (target) replace(target, { name, userId });
       setTypingIn(undefined);
     },
     submit() {
       setSubmitted(true);
-      return labels.every(isValid)
-        ? labels.map((label) => ({
-            name: optionalNameSchema.parse(nameAt(label)),
-            userId: entries[label]?.userId,
-          }))
-        : null;
+      const wrong = labels.find((label) => !isValid(label));
+      if (wrong) {
+        replace(wrong, { name: nameAt(wrong), autoFocus: true });
+        return null;
+      }
+      return labels.map((label) => ({
+        name: optionalNameSchema.parse(nameAt(label)),
+        userId: entries[label]?.userId,
+      }));
     },
   };
 }

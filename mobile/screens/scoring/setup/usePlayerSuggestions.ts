@@ -1,10 +1,13 @@
 import { comparable } from '@pickleball/core/common/text';
+import { playerLabel } from '@pickleball/core/scoring/teams';
 import { useMemo } from 'react';
 import { matches } from '@/slices/scoringSlice';
 import { useMemberSuggestions, type PlayerSuggestion } from '@/hooks/useMemberSuggestions';
 import { useRecordList } from '@/hooks/useRecordList';
 
 const MATCHES_CONSULTED = 100;
+/** "New partners" gives unnamed players these names. */
+const UNNAMED = [0, 1, 2, 3].map((player) => playerLabel('doubles', player));
 
 /** Who the pickers offer: the member and their partners, then the other names of recent matches, latest first. */
 export function usePlayerSuggestions(): PlayerSuggestion[] {
@@ -12,7 +15,7 @@ export function usePlayerSuggestions(): PlayerSuggestion[] {
   const members = useMemberSuggestions();
   return useMemo(() => {
     const players = [...members];
-    const offered = new Set(members.map(({ name }) => comparable(name)));
+    const offered = new Set([...UNNAMED, ...members.map(({ name }) => name)].map(comparable));
     for (const { name } of summaries.slice(0, MATCHES_CONSULTED).flatMap((match) => match.players)) {
       if (name && !offered.has(comparable(name))) players.push({ name, label: name });
       offered.add(comparable(name));

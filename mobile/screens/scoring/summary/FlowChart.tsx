@@ -4,7 +4,7 @@ import type { Team } from '@pickleball/core/scoring/types';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Line, Polyline, Text } from 'react-native-svg';
-import { DRAWING_FONT } from '@/components/share/ShareSheet';
+import { DRAWING_FONT } from '@/components/share/DrawnLines';
 import type { Theme } from '@/constants/theme';
 
 const HEIGHT = 150;

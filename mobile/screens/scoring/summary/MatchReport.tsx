@@ -2,7 +2,7 @@ import { matchStats } from '@pickleball/core/analysis/matchStats';
 import { isPublishable } from '@pickleball/core/replays/snapshot';
 import type { Match } from '@pickleball/core/scoring/match';
 import type { MatchState } from '@pickleball/core/scoring/types';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RallyLogSheet } from '../menu/RallyLogSheet';
@@ -19,7 +19,8 @@ import { StatsSection } from './StatsSection';
 export function MatchReport({ match, state }: { match: Match; state: MatchState }): ReactElement {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'share' | 'log' | null>(null);
-  const stats = useMemo(() => matchStats(match.setup, match.log), [match]);
+  const stats = matchStats(match.setup, match.log);
+  const hasRallies = stats.flow.length > 0;
   const close = (): void => setSheet(null);
   return (
     <>
@@ -34,17 +35,19 @@ export function MatchReport({ match, state }: { match: Match; state: MatchState 
             style={grow}
             testID="share-result"
           />
-          <Button
-            variant="outline"
-            icon="list"
-            label={t('scoring.log')}
-            onPress={() => setSheet('log')}
-            style={grow}
-            testID="summary-log"
-          />
+          {hasRallies && (
+            <Button
+              variant="outline"
+              icon="list"
+              label={t('scoring.log')}
+              onPress={() => setSheet('log')}
+              style={grow}
+              testID="summary-log"
+            />
+          )}
         </Row>
       </View>
-      {stats.flow.length > 0 && (
+      {hasRallies && (
         <>
           <FlowSection match={match} flow={stats.flow} />
           <StatsSection match={match} stats={stats} />

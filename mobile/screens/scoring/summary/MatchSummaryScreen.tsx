@@ -1,41 +1,72 @@
+import { isLongOver } from '@pickleball/core/scoring/log';
 import type { Match } from '@pickleball/core/scoring/match';
-import { other } from '@pickleball/core/scoring/teams';
+import { firstServerOf, type Rotation } from '@pickleball/core/scoring/nextMatch';
 import type { MatchState } from '@pickleball/core/scoring/types';
-import type { ReactElement } from 'react';
+import dayjs from 'dayjs';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScoreTable } from '../ScoreTable';
-import { UndoResultButton } from '../UndoResultButton';
-import { MatchReport } from './MatchReport';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { IconButton } from '@/components/ui/IconButton';
 import { grow, Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { SPACE } from '@/constants/theme';
 import { useAppDispatch } from '@/hooks/useStore';
-import { formatText, teamNames } from '../matchText';
 import { goBack, replaceWith } from '@/lib/navigation';
-import { startMatch } from '@/slices/scoringActions';
+import { startNextMatch, undoLast } from '@/slices/scoringSlice';
+import { formatText } from '../matchText';
+import { RenameSheet } from '../menu/RenameSheet';
+import { MatchReport } from './MatchReport';
+import { NextMatchSection } from './NextMatchSection';
+import { ResultBoard } from './ResultBoard';
 
-export function MatchSummaryScreen({ match, state }: { match: Match; state: MatchState }): ReactElement {
+interface MatchSummaryScreenProps {
+  match: Match;
+  state: MatchState;
+  /** It ended on this screen, and was not opened as a finished match. */
+  justEnded: boolean;
+}
+
+export function MatchSummaryScreen({ match, state, justEnded }: MatchSummaryScreenProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { setup, mode, players } = match;
+  const [open, setOpen] = useState<'rename' | 'reopen' | null>(null);
+  const [firstServer, setFirstServer] = useState(() => firstServerOf(match));
+  const session = match.sessionId ? (`/session/${match.sessionId}` as const) : undefined;
+  const close = (): void => setOpen(null);
+  const reopen = (): void => dispatch(undoLast(match.id));
+  const playOn = (rotation: Rotation): void =>
+    replaceWith(`/match/${dispatch(startNextMatch(match, rotation, firstServer))}`);
+
   const footer = (
     <>
-      <UndoResultButton matchId={match.id} />
-      {match.sessionId ? (
+      <Button
+        variant="outline"
+        icon="arrow-undo"
+        label={t('scoring.undo')}
+        action="undo"
+        onPress={() => (justEnded && !isLongOver(match, Date.now()) ? reopen() : setOpen('reopen'))}
+        large
+        testID="undo"
+      />
+      {session ? (
         <Button
           label={t('common.done')}
-          onPress={() => goBack(`/session/${match.sessionId}`)}
+          onPress={() => goBack(session)}
+          once
           large
           style={grow}
           testID="back-to-session"
         />
       ) : (
         <Button
+          icon="repeat"
           label={t('scoring.rematch')}
-          onPress={() => replaceWith(`/match/${dispatch(startMatch({ setup, mode, players }))}`)}
+          onPress={() => playOn('rematch')}
+          once
           large
           style={grow}
           testID="rematch"
@@ -44,29 +75,55 @@ export function MatchSummaryScreen({ match, state }: { match: Match; state: Matc
     </>
   );
   return (
-    <Screen title={t('scoring.summaryTitle')} footer={footer} testID="match-summary">
-      <Card>
-        <Row wrap>
-          {state.winner === null ? (
-            <Badge label={t('scoring.abandoned')} />
-          ) : (
-            <Badge tone="success" icon="trophy" label={t('scoring.winner')} />
-          )}
-          {state.winner !== null && (
-            <AppText variant="title" userText style={grow} testID="winner">
-              {teamNames(match, state.winner)}
+    <Screen
+      title={t('scoring.summaryTitle')}
+      backTo={session}
+      actions={
+        <IconButton
+          icon="create-outline"
+          label={t('scoring.rename')}
+          onPress={() => setOpen('rename')}
+          testID="open-rename"
+        />
+      }
+      footer={footer}
+      testID="match-summary"
+    >
+      <View>
+        <ResultBoard match={match} state={state} />
+        <Row style={styles.details}>
+          <View style={grow}>
+            <AppText variant="label" testID="match-date">
+              {dayjs(match.createdAt).format('lll')}
             </AppText>
-          )}
+            <AppText variant="caption" muted>
+              {formatText(match.setup)}
+            </AppText>
+          </View>
+          {state.winner === null && <Badge label={t('scoring.abandoned')} />}
         </Row>
-        <ScoreTable match={match} games={state.games} winner={state.winner} large />
-        {state.ending === 'retired' && state.winner !== null && (
-          <AppText>{t('scoring.retires', { names: teamNames(match, other(state.winner)) })}</AppText>
-        )}
-        <AppText variant="caption" muted>
-          {formatText(setup)}
-        </AppText>
-      </Card>
+      </View>
+      {!session && (
+        <NextMatchSection
+          match={match}
+          firstServer={firstServer}
+          onChooseServer={setFirstServer}
+          onNewPartners={() => playOn('newPartners')}
+        />
+      )}
       <MatchReport match={match} state={state} />
+      {open === 'rename' && <RenameSheet match={match} onClose={close} />}
+      {open === 'reopen' && (
+        <ConfirmDialog
+          title={t('scoring.reopenTitle')}
+          detail={t('scoring.reopenDetail')}
+          confirmLabel={t('scoring.undo')}
+          onConfirm={reopen}
+          onCancel={close}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ details: { marginTop: SPACE.s } });

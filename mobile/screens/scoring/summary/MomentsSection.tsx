@@ -16,12 +16,12 @@ interface MomentsSectionProps {
 }
 
 /** A list of comebacks or key points. */
-export function MomentsSection({ title, match, moments, testID }: MomentsSectionProps): ReactElement {
+export function MomentsSection({ title, match, moments, testID }: MomentsSectionProps): ReactElement | null {
   const { t } = useTranslation();
+  if (moments.length === 0) return null;
   return (
     <Section title={title} testID={testID}>
       <Card>
-        {moments.length === 0 && <AppText muted>{t('scoring.noMoments')}</AppText>}
         {moments.map(({ label, team, gameIndex, score }, index) => (
           <Row key={index}>
             <View style={grow}>

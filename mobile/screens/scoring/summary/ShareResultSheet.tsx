@@ -1,109 +1,160 @@
+import { wrapText } from '@pickleball/core/common/textLayout';
 import { scoreLine } from '@pickleball/core/replays/snapshot';
-import type { Match } from '@pickleball/core/scoring/match';
-import { other, TEAMS } from '@pickleball/core/scoring/teams';
-import type { MatchState } from '@pickleball/core/scoring/types';
+import { playerName, type Match } from '@pickleball/core/scoring/match';
+import { retiredTeam, wonGame } from '@pickleball/core/scoring/result';
+import { byTeam, playersOf, TEAMS } from '@pickleball/core/scoring/teams';
+import type { MatchState, Team } from '@pickleball/core/scoring/types';
 import dayjs from 'dayjs';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { G, Rect, Text } from 'react-native-svg';
-import { DRAWING_FONT, ShareSheet } from '@/components/share/ShareSheet';
+import { G, Path, Rect } from 'react-native-svg';
+import { DrawnLines, LINE_HEIGHT } from '@/components/share/DrawnLines';
+import { ShareSheet } from '@/components/share/ShareSheet';
+import { BALL } from '@/components/ui/Icon';
 import { THEMES } from '@/constants/theme';
 import { formatText, teamNames } from '../matchText';
+import { standingText } from './ResultBoard';
 
-const CARD = { width: 400, height: 270, margin: 20, column: 44 } as const;
+const CARD = { width: 400, margin: 20, header: 76, gap: 8 } as const;
+const ROOM = CARD.width - 2 * CARD.margin;
+const PADDING = 14;
+const TILE = { width: 46, height: 54, gap: 6 } as const;
+const SIZE = { name: 18, score: 26, small: 13 } as const;
 /** The picture looks the same whichever theme the sender uses. */
 const theme = THEMES.dark;
+const { fill: page, border: panel, text: faint } = theme.tints.info;
 
-/** SVG text cannot wrap, so long text is set smaller. Sizes are estimated, with wide scripts at a full em. */
-function fitted(text: string, room: number, largest: number): { fontSize: number; children: string } {
-  const ems = [...text].reduce(
-    (sum, letter) => sum + (/[\u1100-\u{10FFFF}MWmw]/u.test(letter) ? 1.05 : 0.68),
-    0,
-  );
-  return { fontSize: Math.min(largest, room / ems), children: text };
-}
-
-export function ShareResultSheet({
-  match,
-  state,
-  onClose,
-}: {
+interface ResultProps {
   match: Match;
   state: MatchState;
-  onClose(): void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { games, winner, ending } = state;
-  const day = dayjs(match.createdAt);
-  const outcome =
-    winner === null ? t('scoring.abandoned') : `${t('scoring.winner')}: ${teamNames(match, winner)}`;
-  const retirement =
-    ending === 'retired' && winner !== null
-      ? t('scoring.retires', { names: teamNames(match, other(winner)) })
-      : '';
-  const format = formatText(match.setup);
-  const text = [
+}
+
+function resultText({ match, state: { games, winner } }: ResultProps): string {
+  const retired = retiredTeam({ setup: match.setup, games, winner });
+  return [
     `${teamNames(match, 0)} – ${teamNames(match, 1)}`,
     scoreLine(games),
-    outcome,
-    retirement,
-    format,
-    day.format('LL'),
+    winner === null ? t('scoring.abandoned') : `${t('scoring.winner')}: ${teamNames(match, winner)}`,
+    retired !== null && t('scoring.retires', { names: teamNames(match, retired) }),
+    formatText(match.setup),
+    dayjs(match.createdAt).format('LL'),
   ]
     .filter(Boolean)
     .join('\n');
-  const room = CARD.width - 2 * CARD.margin;
-  const left = { x: CARD.margin, fontFamily: DRAWING_FONT };
+}
+
+export function ShareResultSheet({ match, state, onClose }: ResultProps & { onClose(): void }): ReactElement {
+  const day = dayjs(match.createdAt);
+  const nameRoom = ROOM - 2 * PADDING - state.games.length * (TILE.width + TILE.gap);
+  const names = byTeam((team) =>
+    playersOf(match.setup.type, team).flatMap((player) =>
+      wrapText(playerName(match, player), nameRoom / SIZE.name),
+    ),
+  );
+  const mostLines = Math.max(names[0].length, names[1].length);
+  const rowHeight = Math.ceil((mostLines * SIZE.name + SIZE.small) * LINE_HEIGHT) + 2 * PADDING;
+  const footerTop = CARD.header + 2 * (rowHeight + CARD.gap) + CARD.gap;
+  const footer = [
+    ...(state.winner === null ? [t('scoring.abandoned')] : []),
+    ...wrapText(formatText(match.setup), ROOM / SIZE.small),
+  ];
+  const height = Math.ceil(footerTop + footer.length * SIZE.small * LINE_HEIGHT) + CARD.margin;
+  const small = { x: CARD.margin, fontSize: SIZE.small, fill: faint };
   return (
     <ShareSheet
       title={t('common.share')}
       fileName={`pickleball-${day.format('YYYY-MM-DD')}`}
-      text={text}
+      text={resultText({ match, state })}
       width={CARD.width}
-      height={CARD.height}
+      height={height}
       onClose={onClose}
     >
-      <Rect width={CARD.width} height={CARD.height} fill={theme.card} />
-      <Text
-        {...left}
-        y={32}
-        fill={theme.muted}
-        {...fitted(`${t('common.appName')} · ${day.format('LL')}`, room, 13)}
+      <Rect width={CARD.width} height={height} fill={page} />
+      <DrawnLines
+        lines={[t('common.appName')]}
+        x={CARD.margin}
+        top={16}
+        fontSize={SIZE.name}
+        fontWeight="bold"
+        fill={theme.text}
       />
-      <Text {...left} y={64} fill={theme.court.ball} fontWeight="bold" {...fitted(outcome, room, 20)} />
-      {TEAMS.map((team) => {
-        const top = 86 + team * 62;
-        const ink = {
-          y: top + 35,
-          fill: theme.text,
-          fontFamily: DRAWING_FONT,
-          fontWeight: team === winner ? 'bold' : 'normal',
-        };
+      <DrawnLines {...small} lines={[day.format('LL')]} top={42} />
+      <Path d={BALL} fillRule="evenodd" fill={theme.court.ball} transform="translate(344 20) scale(1.5)" />
+      {TEAMS.map((team) => (
+        <TeamRow
+          key={team}
+          match={match}
+          state={state}
+          team={team}
+          names={names[team]}
+          top={CARD.header + team * (rowHeight + CARD.gap)}
+          height={rowHeight}
+        />
+      ))}
+      <DrawnLines {...small} lines={footer} top={footerTop} />
+    </ShareSheet>
+  );
+}
+
+function TeamRow({
+  match: { setup },
+  state: { games, winner },
+  team,
+  names,
+  top,
+  height,
+}: ResultProps & { team: Team; names: string[]; top: number; height: number }): ReactElement {
+  const standing = standingText({ setup, games, winner }, team);
+  const middle = top + height / 2;
+  const tagHeight = standing ? SIZE.small * LINE_HEIGHT : 0;
+  const textTop = middle - (tagHeight + names.length * SIZE.name * LINE_HEIGHT) / 2;
+  const left = { x: CARD.margin + PADDING + 2, fontWeight: 'bold' };
+  return (
+    <G>
+      <Rect x={CARD.margin} y={top} width={ROOM} height={height} rx={12} fill={panel} />
+      <Rect
+        x={CARD.margin}
+        y={top + 12}
+        width={5}
+        height={height - 24}
+        rx={2}
+        fill={theme.teams[team].color}
+      />
+      {standing && (
+        <DrawnLines
+          {...left}
+          lines={[standing]}
+          top={textTop}
+          fontSize={SIZE.small}
+          fill={team === winner ? theme.court.ball : faint}
+        />
+      )}
+      <DrawnLines {...left} lines={names} top={textTop + tagHeight} fontSize={SIZE.name} fill={theme.text} />
+      {games.map((game, index) => {
+        const x = CARD.margin + ROOM - TILE.gap - (games.length - index) * (TILE.width + TILE.gap);
+        const won = wonGame(setup, game, team);
         return (
-          <G key={team}>
-            <Rect x={CARD.margin} y={top} width={room} height={54} fill={theme.field} />
-            <Rect x={CARD.margin} y={top} width={5} height={54} fill={theme.teams[team].color} />
-            <Text
-              {...ink}
-              x={CARD.margin + 16}
-              {...fitted(teamNames(match, team), room - 24 - games.length * CARD.column, 20)}
+          <G key={index}>
+            <Rect
+              x={x}
+              y={middle - TILE.height / 2}
+              width={TILE.width}
+              height={TILE.height}
+              rx={8}
+              fill={won ? theme.court.ball : page}
             />
-            {games.map(({ a, b }, index) => (
-              <Text
-                {...ink}
-                key={index}
-                x={CARD.margin + room - 4 - (games.length - index - 0.5) * CARD.column}
-                fontSize={26}
-                textAnchor="middle"
-              >
-                {String(team === 0 ? a : b)}
-              </Text>
-            ))}
+            <DrawnLines
+              lines={[String(team === 0 ? game.a : game.b)]}
+              x={x + TILE.width / 2}
+              top={middle - (SIZE.score * LINE_HEIGHT) / 2}
+              fontSize={SIZE.score}
+              fontWeight="bold"
+              textAnchor="middle"
+              fill={won ? page : theme.text}
+            />
           </G>
         );
       })}
-      <Text {...left} y={228} fill={theme.muted} {...fitted(format, room, 13)} />
-      {retirement !== '' && <Text {...left} y={250} fill={theme.muted} {...fitted(retirement, room, 13)} />}
-    </ShareSheet>
+    </G>
   );
 }
