@@ -1,20 +1,29 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
-const LONGEST_SIDE = 2048;
+export interface PickedPhoto {
+  /** For a preview. */
+  uri: string;
+  file: Blob;
+}
 
-/** A JPEG, since the server cannot read HEIC, and small enough for a gym's connection. */
-export async function toUploadFile({ uri }: ImagePickerAsset): Promise<Blob> {
+/** An upright JPEG, since the server cannot read HEIC. */
+export async function shrinkPhoto(
+  asset: ImagePickerAsset,
+  longestSide: number,
+  quality: number,
+): Promise<PickedPhoto> {
   // The picker's own sizes can be 0, or those before rotation.
-  const upright = await ImageManipulator.manipulate(uri).renderAsync();
+  const upright = await ImageManipulator.manipulate(asset.uri).renderAsync();
   const { width, height } = upright;
-  const side = Math.min(LONGEST_SIDE, Math.max(width, height));
+  const side = Math.min(longestSide, Math.max(width, height));
   const fitted = await ImageManipulator.manipulate(upright)
     .resize(width > height ? { width: side } : { height: side })
     .renderAsync();
-  const saved = await fitted.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  const { uri } = await fitted.saveAsync({ format: SaveFormat.JPEG, compress: quality });
   upright.release();
   fitted.release();
-  // React Native's FormData takes a file in this shape.
-  return { uri: saved.uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob;
+  // Expo's fetch sends a File, and refuses React Native's `{ uri }` parts.
+  return { uri, file: new File(uri) };
 }

@@ -11,6 +11,6 @@ export const LIMITS = {
   shotsPerRally: 200,
   bytesPerJsonRequest: 2_000_000,
   bytesPerPhoto: 15_000_000,
-  pixelsPerPhoto: 50_000_000,
+  pixelsPerPhoto: 64_000_000,
   rowsPerVenueImport: 100_000,
 } as const;

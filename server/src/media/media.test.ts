@@ -62,10 +62,28 @@ describe('an upload', () => {
     const claimsToBeVast = await plainPicture().jpeg().toBuffer();
     const frameHeader = claimsToBeVast.indexOf('ffc0', 0, 'hex');
     claimsToBeVast.writeUInt16BE(8000, frameHeader + 5);
-    claimsToBeVast.writeUInt16BE(8000, frameHeader + 7);
+    claimsToBeVast.writeUInt16BE(8001, frameHeader + 7);
     const vast = await refusalOf(claimsToBeVast);
     expect(vast).toMatchObject({ status: 413, code: 'photo_too_large' });
     expect(vast.message).toContain(`${LIMITS.pixelsPerPhoto} pixels`);
+  });
+
+  test('from a 50-megapixel camera is taken', async () => {
+    const photo = await stored(await plainPicture(8192, 6144).jpeg().toBuffer());
+    expect(await sharp(photo).metadata()).toMatchObject({ width: 1600, height: 1200 });
+  });
+
+  test('past the queue is told that the server is busy, and is taken later', async () => {
+    const member = await server.signIn();
+    const slow = await plainPicture(5000, 4000).jpeg({ progressive: true }).toBuffer();
+    // Bytes after a JPEG's end are ignored.
+    const heavy = Buffer.concat([slow], LIMITS.bytesPerPhoto - 1);
+    const answers = await Promise.all(
+      Array.from({ length: 8 }, async () => member.post('/media', await photoForm(heavy))),
+    );
+    const outcomes = new Set(answers.map(({ status, body }) => `${status} ${body.code ?? 'stored'}`));
+    expect(outcomes).toEqual(new Set(['201 stored', '503 busy']));
+    expect((await member.post('/media', await photoForm(heavy))).status).toBe(201);
   });
 
   test('with no file is refused', async () => {

@@ -1,14 +1,13 @@
 import fastifyMultipart from '@fastify/multipart';
 import { and, eq } from 'drizzle-orm';
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { LIMITS } from '@pickleball/core/common/limits';
 import { mediaKeySchema, type UploadedMedia } from '@pickleball/core/media/schema';
-import { ApiError, notFound } from '../http/errors';
+import { notFound } from '../http/errors';
 import { memberOf, requireMember } from '../http/guards';
 import { repeatWhileOpen } from '../http/repeat';
 import type { App } from '../http/types';
-import { reencodePhoto } from './photo';
+import { createPhotoReceiver } from './receiving';
 import { media } from './tables';
 import { storeUpload, sweepUnattached } from './uploads';
 
@@ -18,12 +17,13 @@ const UPLOADS_PER_MINUTE = 60;
 export async function mediaRoutes(app: App): Promise<void> {
   await app.register(fastifyMultipart, { limits: { fileSize: LIMITS.bytesPerPhoto, parts: 5 } });
   repeatWhileOpen(app, SWEEP_MS, () => sweepUnattached(app.db));
+  const receivePhoto = createPhotoReceiver();
 
   app.post(
     '/media',
     { onRequest: requireMember, config: { rateLimit: { max: UPLOADS_PER_MINUTE, timeWindow: '1 minute' } } },
     async (request, reply): Promise<UploadedMedia> => {
-      const jpeg = await reencodePhoto(await readUpload(request));
+      const jpeg = await receivePhoto(request);
       const key = await storeUpload(app.db, memberOf(request).id, jpeg);
       void reply.code(201);
       return { key };
@@ -48,20 +48,4 @@ export async function mediaRoutes(app: App): Promise<void> {
       return isCached ? reply.code(304).send() : reply.type('image/jpeg').send(photo.jpeg);
     },
   );
-}
-
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const file = await request.file();
-    if (!file) throw new Error('it has no file');
-    return await file.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
-      throw new ApiError(413, 'photo_too_large', `A photo holds at most ${LIMITS.bytesPerPhoto} bytes`);
-    throw new ApiError(
-      400,
-      'invalid_request',
-      `The upload is not one multipart file: ${(error as Error).message}`,
-    );
-  }
 }
