@@ -1,7 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const SERVER_TESTS = ['server/src/**/*.test.ts'];
-const ON_DATA_DIR = 'server/src/main.test.ts';
+const ON_DATA_DIR = ['server/src/main.test.ts', 'server/src/db/durability.test.ts'];
 
 export default defineConfig({
   test: {
@@ -15,7 +15,7 @@ export default defineConfig({
         ? [
             {
               extends: true as const,
-              test: { name: 'server-postgres', include: SERVER_TESTS, exclude: [ON_DATA_DIR] },
+              test: { name: 'server-postgres', include: SERVER_TESTS, exclude: ON_DATA_DIR },
             },
           ]
         : []),

@@ -43,7 +43,7 @@ const FEATURES = [
   relayRoutes,
 ];
 
-export function buildApp(settings: Settings, { db, pool }: Connection, webRoot: string): App {
+export function buildApp(settings: Settings, { db, pool, disk }: Connection, webRoot: string): App {
   const app = Fastify({
     logger: loggerOptions(settings),
     logController: new LogController({ disableRequestLogging: true }),
@@ -53,7 +53,8 @@ export function buildApp(settings: Settings, { db, pool }: Connection, webRoot: 
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.decorate('db', db).decorate('pool', pool).decorate('settings', settings).decorate('webRoot', webRoot);
+  app.decorate('db', db).decorate('pool', pool).decorate('disk', disk);
+  app.decorate('settings', settings).decorate('webRoot', webRoot);
   app.decorateRequest('member', null);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

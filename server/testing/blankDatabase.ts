@@ -24,8 +24,10 @@ async function template(): Promise<string> {
   return folder;
 }
 
-export async function blankDump(): Promise<Blob> {
-  return new Blob([await fs.readFile(path.join(await template(), 'dump.tar'))]);
+export async function blankInMemory(): Promise<PGlite> {
+  return PGlite.create({
+    loadDataDir: new Blob([await fs.readFile(path.join(await template(), 'dump.tar'))]),
+  });
 }
 
 /** A new temporary DATA_DIR, which the caller removes. */

@@ -8,11 +8,15 @@ import { signIn } from './signIn';
 export type BuiltServer = Awaited<ReturnType<typeof startBuiltServer>>;
 
 /** The built server with the stand-in identity provider, on a throwaway DATA_DIR unless given a DATABASE_URL. */
-export async function startBuiltServer(environment: NodeJS.ProcessEnv = {}, onLog?: (line: string) => void) {
+export async function startBuiltServer(
+  environment: NodeJS.ProcessEnv = {},
+  onLog?: (line: string) => void,
+  wrapper?: string[],
+) {
   const [provider, dataDir] = await Promise.all([startIdentityProvider(), blankDataDir()]);
   const settings = { ...provider.settings, DATA_DIR: dataDir, ...environment };
   const cleanUp = () => Promise.all([provider.close(), fs.rm(dataDir, { recursive: true })]);
-  let running = await startServerProcess(settings, onLog).catch(async (error) => {
+  let running = await startServerProcess(settings, onLog, wrapper).catch(async (error) => {
     await cleanUp();
     throw error;
   });
@@ -21,6 +25,7 @@ export async function startBuiltServer(environment: NodeJS.ProcessEnv = {}, onLo
   return {
     url,
     provider,
+    pid: () => running.pid,
     settings,
     guest: createClient(url),
     signIn: (name?: string, subject?: string) => signIn(url, provider, name, subject),

@@ -19,12 +19,14 @@ export async function runBuiltCommand(settings: NodeJS.ProcessEnv, ...argv: stri
     .stdout;
 }
 
-/** Starts the built server on loopback. `settings` must name a DATA_DIR or a DATABASE_URL. */
+/** Starts the built server on loopback. `settings` must name a DATA_DIR or a DATABASE_URL. `wrapper` execs it. */
 export async function startServerProcess(
   settings: NodeJS.ProcessEnv,
   onLog: (line: string) => void = console.error,
+  wrapper: string[] = [],
 ) {
-  const child = spawn(process.execPath, [MAIN], {
+  const [program, ...args] = [...wrapper, process.execPath, MAIN];
+  const child = spawn(program, args, {
     env: environmentWith(settings),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -39,6 +41,7 @@ export async function startServerProcess(
   });
   return {
     url,
+    pid: child.pid!,
     /** Resolves to the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
       child.kill(signal);

@@ -8,7 +8,7 @@ import { openEmbedded } from '../src/db/embedded';
 import { openPostgres } from '../src/db/postgres';
 import { readSettings } from '../src/settings';
 import { users } from '../src/account/tables';
-import { blankDump } from './blankDatabase';
+import { blankInMemory } from './blankDatabase';
 import { createClient } from './client';
 import { startIdentityProvider } from './identityProvider';
 import { QUIET_SETTINGS } from './serverProcess';
@@ -22,7 +22,7 @@ const WEB_ROOT = path.join(import.meta.dirname, '../../mobile/public');
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 async function openThrowaway(): Promise<Connection> {
-  if (!process.env.TEST_DATABASE_URL) return openEmbedded({ loadDataDir: await blankDump() }, MIGRATIONS);
+  if (!process.env.TEST_DATABASE_URL) return openEmbedded(await blankInMemory(), MIGRATIONS);
   const { url, drop } = await createThrowawayDatabase(process.env.TEST_DATABASE_URL);
   const connection = await openPostgres(url, 10, MIGRATIONS);
   return { ...connection, close: () => connection.close().finally(drop) };

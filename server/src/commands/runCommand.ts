@@ -1,11 +1,10 @@
 import path from 'node:path';
-import { DrizzleQueryError } from 'drizzle-orm';
-import { backupCommands } from '../db/commands';
+import { backupCommands } from '../backup/commands';
 import type { Connection } from '../db/database';
 import { moderationCommands } from '../moderation/commands';
 import { userCommands } from '../account/commands';
 import { venueCommands } from '../venues/commands';
-import type { Command } from './command';
+import { messageOf, type Command } from './command';
 
 const COMMANDS = [...userCommands, ...moderationCommands, ...venueCommands, ...backupCommands];
 
@@ -35,17 +34,11 @@ export function findCommand([name, ...args]: string[]): Command {
   return command;
 }
 
-export function messageOf(error: unknown): string {
-  if (error instanceof DrizzleQueryError) return messageOf(error.cause);
-  if (error instanceof AggregateError) return error.errors.map(messageOf).join('; ');
-  return error instanceof Error ? error.message : String(error);
-}
-
-export async function runCommand({ db, embedded }: Connection, { argv, cwd }: Invocation): Promise<Outcome> {
+export async function runCommand(connection: Connection, { argv, cwd }: Invocation): Promise<Outcome> {
   const lines: string[] = [];
   try {
     await findCommand(argv).run(
-      { db, embedded, print: (line) => lines.push(line), resolvePath: (file) => path.resolve(cwd, file) },
+      { ...connection, print: (line) => lines.push(line), resolvePath: (file) => path.resolve(cwd, file) },
       argv.slice(1),
     );
     return { lines, error: null };

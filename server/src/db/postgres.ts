@@ -29,7 +29,7 @@ export async function openPostgres(
       client.release();
     }
   };
-  return { db, pool, embedded: null, close: () => pool.end() };
+  return { db, pool, disk: null, migrations: migrationsFolder, close: () => pool.end() };
 }
 
 /** Instances that start together take turns. The lock ends with the connection. */

@@ -3,6 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { ApiErrorBody } from '@pickleball/core/common/apiError';
 import { LIMITS } from '@pickleball/core/common/limits';
+import { isStorageFull, STORAGE_FULL } from '../db/database';
 import { ApiError } from './errors';
 
 const CODES: Record<number, string> = { 403: 'forbidden', 404: 'not_found', 413: 'too_large' };
@@ -33,6 +34,7 @@ function toApiError(error: FastifyError): ApiError {
     return new ApiError(413, 'too_large', `A request holds at most ${LIMITS.bytesPerJsonRequest} bytes`);
   if (statusCode >= 400 && statusCode < 500)
     return new ApiError(statusCode, CODES[statusCode] ?? 'invalid_request', message);
+  if (isStorageFull(error)) return new ApiError(503, 'storage_full', STORAGE_FULL);
   return fromDatabaseError(error instanceof DrizzleQueryError && error.cause ? error.cause : error);
 }
 

@@ -7,7 +7,7 @@ import type {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
-import type { Database } from '../db/database';
+import type { Connection, Database } from '../db/database';
 import type { Settings } from '../settings';
 import type { Member } from '../account/tables';
 
@@ -16,6 +16,7 @@ declare module 'fastify' {
     db: Database;
     /** Null on the embedded database, which only ever serves one instance. */
     pool: Pool | null;
+    disk: Connection['disk'];
     settings: Settings;
     webRoot: string;
   }

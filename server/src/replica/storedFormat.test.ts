@@ -5,7 +5,7 @@ import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { scoreMatch } from '@pickleball/core/scoring/scoreMatch';
-import { blankDump } from '../../testing/blankDatabase';
+import { blankInMemory } from '../../testing/blankDatabase';
 import { MIGRATIONS } from '../../testing/testServer';
 import { openEmbedded } from '../db/embedded';
 import { exchange } from './exchange';
@@ -24,7 +24,7 @@ beforeAll(async () => {
   const journalFile = path.join(firstOnly, 'meta/_journal.json');
   const journal = JSON.parse(await fs.readFile(journalFile, 'utf8'));
   await fs.writeFile(journalFile, JSON.stringify({ ...journal, entries: journal.entries.slice(0, 1) }));
-  connection = await openEmbedded({ loadDataDir: await blankDump() }, firstOnly);
+  connection = await openEmbedded(await blankInMemory(), firstOnly);
   await fs.rm(firstOnly, { recursive: true });
 
   for (const [table, rows] of Object.entries(serverRows)) {

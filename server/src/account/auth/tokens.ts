@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { and, eq, gt, isNull, lt } from 'drizzle-orm';
-import type { Database } from '../../db/database';
+import { isStorageFull, type Database } from '../../db/database';
 import { users, type Member } from '../tables';
 import { authTokens } from './tables';
 
@@ -31,7 +31,13 @@ export async function memberOfToken(db: Database, token: string): Promise<Member
   if (!found) return null;
   const renewed = new Date(Date.now() + LIFETIME_MS);
   if (renewed.getTime() - found.expiresAt.getTime() > DAY_MS)
-    await db.update(authTokens).set({ expiresAt: renewed }).where(isToken);
+    await db
+      .update(authTokens)
+      .set({ expiresAt: renewed })
+      .where(isToken)
+      .catch((error: unknown) => {
+        if (!isStorageFull(error)) throw error;
+      });
   return found.member;
 }
 
