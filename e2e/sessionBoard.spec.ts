@@ -1,26 +1,15 @@
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { play } from './support/scoreboard';
-import { startSession } from './support/sessions';
+import { enterScore, playerCard, pressPad, startSession, teamsOf } from './support/sessions';
 
 const NAMES = ['Ana', 'Ben', 'Cho', 'Dev', 'Eli', 'Fay', 'Gus', 'Hana', 'Ivo', 'Jun'];
-const teamsOf = (round) => round.getByTestId('team').allTextContents();
 
 async function addPlayer(page, name) {
   await page.getByTestId('view-players').click();
   await page.getByTestId('session-board').getByTestId('player-name').fill(name);
   await page.getByTestId('session-board').getByTestId('add-player').click();
   await page.getByTestId('view-rounds').click();
-}
-
-async function pressPad(page, keys) {
-  for (const key of keys) await page.getByTestId(`pad-${key}`).click();
-}
-
-async function enterScore(page, game, a, b) {
-  await game.getByTestId('enter-score').click();
-  await pressPad(page, [...a, 'otherTeam', ...b]);
-  await page.getByTestId('save-score').click();
 }
 
 test('acceptance 07: with 10 players on 2 courts, 2 rest and games stay level', async ({ page }) => {
@@ -79,11 +68,7 @@ test('a whole evening offline', async ({ page, context }) => {
   await expect(current).toContainText('Zoe');
   const [leaver] = (await teamsOf(first))[0].split(' / ');
   await page.getByTestId('view-players').click();
-  await page
-    .getByTestId('board-player')
-    .filter({ has: page.getByText(leaver, { exact: true }) })
-    .getByTestId('toggle-player')
-    .click();
+  await playerCard(page, leaver).getByTestId('toggle-player').click();
   await page.getByTestId('view-rounds').click();
   await page.getByTestId('replace').click();
   await page.getByTestId('pick-player').first().click();

@@ -1,5 +1,5 @@
 import { expectAccessible } from './support/accessibility';
-import { expect, test } from './support/fixtures';
+import { completeSignIn, expect, expireToken, signIn, test } from './support/members';
 import { setUpSession, startSession } from './support/sessions';
 
 test('setup counts who rests, assigns pairs and keeps what was entered', async ({ page }) => {
@@ -56,4 +56,47 @@ test('a started session is listed, offers its names again and can be deleted', a
   await expect(id('no-sessions')).toBeVisible();
   await page.reload();
   await expect(id('no-sessions')).toBeVisible();
+});
+
+test('a pasted message shows what it leaves out, and the form survives a reload until it starts', async ({
+  page,
+}) => {
+  const id = (name) => page.getByTestId(name);
+  await page.goto('/session/new');
+  await id('paste-toggle').click();
+  await id('paste-list').fill(
+    'Wednesday 7pm, Court 3:\n1. Ana 2. Bo (paid, late)\n3. Cy\n4.\u2060\nWaitlist:\nDi',
+  );
+  await expect(id('pasted-out')).toHaveText([
+    /Wednesday.*not look like a name/,
+    /Waitlist/,
+    /Di.*waiting or away/,
+  ]);
+  await expectAccessible(page);
+  await id('pasted-out').last().click();
+  await id('pasted-in').first().click();
+  await id('format-singles').click();
+  await page.reload();
+  await id('add-pasted').click();
+  await id('courts-1').click();
+  await page.reload();
+  await expect(id('attendee')).toHaveText(['Bo', 'Cy', 'Di']);
+  await expect(id('courts-1')).toBeChecked();
+  await id('start-session').click();
+  await expect(id('current-round')).toBeVisible();
+  await page.goto('/session/new');
+  await expect(id('recent-name')).toHaveCount(3);
+  await expect(id('attendee')).toHaveCount(0);
+});
+
+test('a roster picked before a sign-in expires is not left for the next member', async ({ page }) => {
+  const id = (name) => page.getByTestId(name);
+  await signIn(page, 'Aya');
+  await setUpSession(page, ['Ana', 'Bo']);
+  await id('player-name').fill('Cy');
+  await expireToken(page);
+  await id('from-plan').click();
+  await completeSignIn(page, 'Ken');
+  await expect(id('player-name')).toHaveValue('');
+  await expect(id('attendee')).toHaveCount(0);
 });

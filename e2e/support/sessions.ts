@@ -15,4 +15,20 @@ export async function startSession(page, names, choices = []) {
   await setUpSession(page, names, choices);
   await page.getByTestId('start-session').click();
   await expect(page).toHaveURL(/\/session\/[\da-f-]{36}/);
+  await expect(page.getByTestId('current-round')).toBeVisible();
+}
+
+export const teamsOf = (round) => round.getByTestId('team').allTextContents();
+
+export const playerCard = (page, name) =>
+  page.getByTestId('board-player').filter({ has: page.getByText(name, { exact: true }) });
+
+export async function pressPad(page, keys) {
+  for (const key of keys) await page.getByTestId(`pad-${key}`).click();
+}
+
+export async function enterScore(page, game, a, b) {
+  await game.getByTestId('enter-score').click();
+  await pressPad(page, [...a, 'otherTeam', ...b]);
+  await page.getByTestId('save-score').click();
 }

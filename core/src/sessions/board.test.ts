@@ -11,6 +11,7 @@ import {
   setActive,
   setCourtCount,
   setCourtOpen,
+  sittingOut,
   sortArrivals,
   withoutPartner,
 } from './rosterChanges';
@@ -30,7 +31,18 @@ import { advance, board, FIRST_GAME, NO_MATCHES } from './testing/boards';
 const game = (a, b, scoreA, scoreB) => ({ court: 1, teamA: [a], teamB: [b], scoreA, scoreB });
 const table = (...courts) => standings({ rounds: [{ number: 1, courts, resting: [] }] });
 const singles = () => board('singles', ['a-b'], 'c');
-const match = (status, a, b, winner = null) => new Map([['m', { status, winner, games: [{ a, b }] }]]);
+const match = (status, a, b, winner = null) =>
+  new Map([
+    [
+      'm',
+      {
+        setup: { target: 11, bestOf: 1 },
+        status,
+        winner,
+        games: status === 'live' || a + b > 0 ? [{ a, b }] : [],
+      },
+    ],
+  ]);
 const firstGame = (session) => session.rounds[0].courts[0];
 const lineUp = ({ courts, resting }) => [
   ...courts.map(({ teamA, teamB }) => `${teamA.join('')}-${teamB.join('')}`),
@@ -232,6 +244,13 @@ test('fixed pairs can be changed, and a late arrival and a leaver’s partner ne
   expect([...'abcd'].map((id) => partnerOf(changed, id).id)).toEqual([...'cdab']);
   const session = addPlayers(setActive(changed, 'a', false), [{ id: 'e', name: 'e' }]);
   expect(withoutPartner(session).map(({ id }) => id)).toEqual([...'ce']);
+});
+
+test('the odd person in fixed pairs sits out, unless standing in for someone', () => {
+  const session = board('fixed', ['ab-cd'], 'efg');
+  expect(sittingOut(session, upcomingRound(session))).toHaveLength(3);
+  const replaced = substitute(session, 'a', 'g', NO_MATCHES);
+  expect(sittingOut(replaced, replaced.rounds[0])).toEqual(['e', 'f']);
 });
 
 test('a leaver is known by name, however it is typed', () => {

@@ -1,12 +1,13 @@
 import { parseWholeNumber } from '../common/text';
 import { isFinalScore } from '../scoring/format';
 import type { MatchSummary } from '../scoring/match';
+import { retiredTeam } from '../scoring/result';
 import { leaderOf, other } from '../scoring/teams';
 import type { Target, Team } from '../scoring/types';
 import { mapGames, type GameResult, type Session, type SessionGame } from './session';
 
 export type Score = Pick<GameResult, 'scoreA' | 'scoreB'>;
-export type LiveMatch = Pick<MatchSummary, 'status' | 'games' | 'winner'>;
+export type LiveMatch = Pick<MatchSummary, 'setup' | 'status' | 'games' | 'winner'>;
 /** The matches started from a session's "Score live", by id. */
 export type LiveMatches = ReadonlyMap<string, LiveMatch>;
 
@@ -80,10 +81,10 @@ export function linkedMatch({ matchId }: GameResult, matches: LiveMatches): Live
   return matchId === undefined ? undefined : matches.get(matchId);
 }
 
-function scoreOf({ target }: Session, { status, games, winner }: LiveMatch): GameResult {
-  if (status !== 'finished' || winner === null) return {};
-  const { a, b } = games[0] ?? { a: 0, b: 0 };
-  return { scoreA: a, scoreB: b, retiredTeam: isFinalScore(target, a, b) ? undefined : other(winner) };
+function scoreOf(match: LiveMatch): GameResult {
+  if (match.status !== 'finished') return {};
+  const { a, b } = match.games[0] ?? { a: 0, b: 0 };
+  return { scoreA: a, scoreB: b, retiredTeam: retiredTeam(match) ?? undefined };
 }
 
 /**
@@ -93,6 +94,6 @@ function scoreOf({ target }: Session, { status, games, winner }: LiveMatch): Gam
 export function withLiveResults(session: Session, matches: LiveMatches): Session {
   return mapGames(session, (game) => {
     const match = linkedMatch(game, matches);
-    return match ? withResult(game, { ...scoreOf(session, match), matchId: game.matchId }) : game;
+    return match ? withResult(game, { ...scoreOf(match), matchId: game.matchId }) : game;
   });
 }

@@ -1,15 +1,59 @@
+import { z } from 'zod';
+import { cleanLine } from '../common/text';
 import { roundCapacity } from '../pairing/capacity';
 import { nextRound } from '../pairing/nextRound';
 import type { RecordBase } from '../replica/recordKind';
-import type { Session } from './session';
+import { storedSessionSchema } from './schema';
+import { visibleName, type Session } from './session';
 
-export type SessionSetup = Omit<Session, keyof RecordBase | 'seed' | 'rounds'>;
+export type SessionSetup = Pick<
+  Session,
+  'planId' | 'format' | 'courts' | 'mixGroups' | 'target' | 'scoring' | 'roster'
+>;
 
 /** A new session with its first round drawn. Choices that do not apply to its format or size are dropped. */
 export function planSession(setup: SessionSetup, seed: number): Omit<Session, keyof RecordBase> {
-  const roster =
-    setup.format === 'fixed' ? setup.roster : setup.roster.map(({ pairId: _pairId, ...player }) => player);
+  const roster = setup.roster.map(({ pairId, ...player }) => ({
+    ...player,
+    name: visibleName(player.name),
+    pairId: setup.format === 'fixed' ? pairId : undefined,
+  }));
   const mixGroups = setup.mixGroups && roundCapacity(setup).canMixGroups;
   const session = { ...setup, roster, mixGroups, seed, rounds: [] };
   return { ...session, rounds: [nextRound(session)] };
 }
+
+/** Text that was typed or pasted, but not yet added to a roster. */
+export const namesDraftSchema = z.object({
+  typed: z.string(),
+  pasted: z.string(),
+  isPasting: z.boolean(),
+  switchedKeys: z.array(z.string()),
+});
+export type NamesDraft = z.infer<typeof namesDraftSchema>;
+
+export const NO_NAMES: NamesDraft = { typed: '', pasted: '', isPasting: false, switchedKeys: [] };
+
+export function holdsNames({ typed, pasted }: NamesDraft): boolean {
+  return cleanLine(typed + pasted) !== '';
+}
+
+const {
+  sessionFormat: format,
+  courts,
+  mixGroups,
+  target,
+  scoring,
+  planId,
+  roster,
+} = storedSessionSchema.shape;
+
+/** Session Setup, half filled in. */
+export const setupDraftSchema = z.object({
+  choices: z.object({ format, courts, mixGroups, target, scoring }),
+  planId,
+  /** Absent until it is changed by hand. Until then it follows the plan's answers. */
+  roster: roster.optional(),
+  names: namesDraftSchema,
+});
+export type SetupDraft = z.infer<typeof setupDraftSchema>;

@@ -2,9 +2,9 @@ import { LIMITS } from '../common/limits';
 import { nameSchema } from '../common/schema';
 import { characterCount, cleanLine, comparable } from '../common/text';
 import { openCourts, roundCapacity } from '../pairing/capacity';
-import type { RosterEntry } from '../pairing/types';
+import type { RosterEntry, Round } from '../pairing/types';
 import { unusedPairId } from './assignPairs';
-import { displayNames, visibleName, type Session } from './session';
+import { displayNames, playersIn, visibleName, type Session } from './session';
 
 export type NewPlayer = Pick<RosterEntry, 'id' | 'name' | 'userId'>;
 export type NamesProblem = { reason: 'empty' | 'tooMany' } | { reason: 'tooLong'; name: string };
@@ -33,8 +33,15 @@ export function withPlayers(roster: readonly RosterEntry[], players: readonly Ne
   ];
 }
 
-export function addPlayers(session: Session, players: readonly NewPlayer[]): Session {
-  return redraw(session, { roster: withPlayers(session.roster, players) });
+export function addPlayers(
+  session: Session,
+  players: readonly NewPlayer[],
+  returningIds: readonly string[] = [],
+): Session {
+  const roster = session.roster.map((entry) =>
+    returningIds.includes(entry.id) ? { ...entry, active: true } : entry,
+  );
+  return redraw(session, { roster: withPlayers(roster, players) });
 }
 
 export function setActive(session: Session, id: string, active: boolean): Session {
@@ -79,6 +86,12 @@ export function sortArrivals(roster: readonly RosterEntry[], names: readonly str
 export function withoutPartner(session: Session): RosterEntry[] {
   const { needingPartner } = roundCapacity(session);
   return session.roster.filter(({ id }) => needingPartner.includes(id));
+}
+
+/** Who has no game in the current or the next round: those who rest, then those who need a partner. */
+export function sittingOut(session: Session, { courts, resting }: Round): string[] {
+  const placed = [...courts.flatMap(playersIn), ...resting];
+  return [...resting, ...roundCapacity(session).needingPartner.filter((id) => !placed.includes(id))];
 }
 
 /** A player's fixed partner, while that partner is present. */

@@ -1,4 +1,4 @@
-import { canTakeBackRound, startNextRound, takeBackRound } from '@pickleball/core/sessions/boardChanges';
+import { canTakeBackRound, startRound, takeBackRound } from '@pickleball/core/sessions/roundChanges';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -13,12 +13,12 @@ export function RoundButtons({ board }: { board: Board }): ReactElement {
 
   function takeBack(): void {
     setAsking(false);
-    board.change(takeBackRound);
+    board.change((latest) => takeBackRound(latest, board.liveMatches));
   }
 
   return (
     <>
-      {canTakeBackRound(board.session) && (
+      {canTakeBackRound(board.session, board.liveMatches) && (
         <Button
           variant="outline"
           label={t('scoring.undo')}
@@ -30,7 +30,7 @@ export function RoundButtons({ board }: { board: Board }): ReactElement {
       <Button
         label={t('sessions.nextRound')}
         icon="play-forward"
-        onPress={() => board.change(startNextRound)}
+        onPress={() => board.change((latest) => startRound(latest, board.next))}
         once
         disabled={board.next.courts.length === 0}
         large

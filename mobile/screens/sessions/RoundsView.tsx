@@ -1,129 +1,189 @@
-import { setScore, substitute, substitutes, withoutPartner } from '@pickleball/core/sessions/boardChanges';
-import { isScored } from '@pickleball/core/sessions/gameScores';
-import type { SessionGame } from '@pickleball/core/sessions/session';
+import { isScored, setScore, type GamePlace } from '@pickleball/core/sessions/gameScores';
+import { hasMatch } from '@pickleball/core/sessions/liveGames';
+import { sittingOut, withoutPartner } from '@pickleball/core/sessions/rosterChanges';
+import {
+  leaversToReplace,
+  substitute,
+  substitutes,
+  swappables,
+} from '@pickleball/core/sessions/roundChanges';
+import type { SessionRound } from '@pickleball/core/sessions/session';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { grow, Row } from '@/components/ui/Row';
+import { pageContent } from '@/components/ui/Screen';
+import { SPACE } from '@/constants/theme';
+import { GameRow } from './GameRow';
 import { PlayerPicker } from './PlayerPicker';
 import { RoundSection } from './RoundSection';
 import { ScoreSheet } from './ScoreSheet';
+import { SwapSheet } from './SwapSheet';
 import type { Board } from './useBoard';
 
-export function RoundsView({ board }: { board: Board }): ReactElement {
-  const { t } = useTranslation();
-  const { session, next } = board;
-  const [scoring, setScoring] = useState<{ round: number; game: SessionGame }>();
-  const [leaver, setLeaver] = useState<string>();
-  const [showsEarlier, setShowsEarlier] = useState(false);
-  const [current, ...earlier] = [...session.rounds].reverse();
-  const unpaired = withoutPartner(session).map(({ id }) => board.nameOf(id));
+type Task =
+  ({ kind: 'score' } & GamePlace) | { kind: 'swap'; round: number } | { kind: 'replace'; leaver: string };
 
-  const scoreButtons = (round: number, game: SessionGame): ReactElement => (
-    <Row>
-      <Button
-        variant="outline"
-        label={t(isScored(game) ? 'sessions.editScore' : 'sessions.enterScore')}
-        onPress={() => setScoring({ round, game })}
-        style={grow}
-        testID="enter-score"
+interface RoundProps {
+  board: Board;
+  round: SessionRound;
+  onTask(task: Task): void;
+}
+
+function PlayableGames({ board, round, onTask }: RoundProps): ReactElement[] {
+  const isCurrent = round === board.session.rounds.at(-1);
+  return round.courts.map((game) => {
+    const canReopen = hasMatch(game, board.liveMatches);
+    return (
+      <GameRow
+        key={game.court}
+        game={game}
+        teamName={board.teamName}
+        isCurrent={isCurrent}
+        hasMatch={canReopen}
+        onScore={() => onTask({ kind: 'score', round: round.number, court: game.court })}
+        onLive={
+          canReopen || (isCurrent && !isScored(game)) ? () => board.scoreLive(round.number, game) : undefined
+        }
       />
-      {(board.hasMatch(game) || (round === current?.number && !isScored(game))) && (
-        <Button
-          variant="soft"
-          label={t(board.hasMatch(game) ? 'sessions.openMatch' : 'sessions.scoreLive')}
-          onPress={() => board.scoreLive(round, game)}
-          style={grow}
-          testID="score-live"
-        />
-      )}
-    </Row>
-  );
-  const replaceButtons = (game: SessionGame): ReactElement[] =>
-    isScored(game) || board.hasMatch(game)
-      ? []
-      : session.roster
-          .filter(({ id, active }) => !active && [...game.teamA, ...game.teamB].includes(id))
-          .map(({ id }) => (
-            <Button
-              key={id}
-              variant="warning"
-              icon="swap-horizontal"
-              label={t('sessions.replace', { name: board.nameOf(id) })}
-              onPress={() => setLeaver(id)}
-              testID="replace"
-            />
-          ));
+    );
+  });
+}
 
+function NowAndNext({ board, onTask }: Omit<RoundProps, 'round'>): ReactElement {
+  const { t } = useTranslation();
+  const { session, next, liveMatches, nameOf } = board;
+  const current = session.rounds.at(-1)!;
+  const unpaired = withoutPartner(session).map(({ id }) => nameOf(id));
+  const swapIn = (round: SessionRound): (() => void) | undefined =>
+    swappables(session, round, liveMatches).length > 1
+      ? () => onTask({ kind: 'swap', round: round.number })
+      : undefined;
   return (
     <>
-      {current && (
-        <RoundSection
-          board={board}
-          round={current}
-          title={t('sessions.currentRound', { number: current.number })}
-          testID="current-round"
-          actions={(game) => (
-            <>
-              {replaceButtons(game)}
-              {scoreButtons(current.number, game)}
-            </>
-          )}
+      <RoundSection
+        title={t('sessions.currentRound', { number: current.number })}
+        isCurrent
+        restingNames={sittingOut(session, current).map(nameOf)}
+        onSwap={swapIn(current)}
+        testID="current-round"
+      >
+        <PlayableGames board={board} round={current} onTask={onTask} />
+      </RoundSection>
+      {leaversToReplace(session, liveMatches).map(({ id }) => (
+        <Button
+          key={id}
+          variant="warning"
+          icon="swap-horizontal"
+          label={t('sessions.replace', { name: nameOf(id) })}
+          onPress={() => onTask({ kind: 'replace', leaver: id })}
+          testID="replace"
         />
-      )}
+      ))}
       {unpaired.length > 0 && <Notice text={`${t('sessions.needsPartner')}: ${unpaired.join(', ')}`} />}
       {next.courts.length > 0 ? (
         <RoundSection
-          board={board}
-          round={next}
           title={t('sessions.upNext', { number: next.number })}
+          restingNames={sittingOut(session, next).map(nameOf)}
+          onSwap={swapIn(next)}
           testID="upcoming-round"
-        />
+        >
+          {next.courts.map((game) => (
+            <GameRow key={game.court} game={game} teamName={board.teamName} />
+          ))}
+        </RoundSection>
       ) : (
         <Notice text={t('sessions.notEnoughForNext')} testID="board-not-enough" />
       )}
-      {earlier.length > 0 && (
-        <Button
-          variant="text"
-          icon={showsEarlier ? 'chevron-up' : 'chevron-down'}
-          label={t('sessions.earlierRounds')}
-          onPress={() => setShowsEarlier(!showsEarlier)}
-          testID="earlier-rounds"
-        />
+    </>
+  );
+}
+
+/** Looks its game or round up afresh, since another device can change the session while it is open. */
+function TaskSheet({
+  board,
+  task,
+  onClose,
+}: {
+  board: Board;
+  task: Task;
+  onClose(): void;
+}): ReactElement | undefined {
+  const { t } = useTranslation();
+  const { session, next, change } = board;
+  if (task.kind === 'replace')
+    return (
+      <PlayerPicker
+        title={t('sessions.replace', { name: board.nameOf(task.leaver) })}
+        choices={substitutes(session).map(({ id }) => ({ id, title: board.nameOf(id) }))}
+        onPick={(id) => change((latest) => substitute(latest, task.leaver, id, board.liveMatches))}
+        onClose={onClose}
+      />
+    );
+  const round = [...session.rounds, next].find(({ number }) => number === task.round);
+  if (task.kind === 'swap') return round && <SwapSheet board={board} round={round} onClose={onClose} />;
+  const game = round === next ? undefined : round?.courts.find(({ court }) => court === task.court);
+  return (
+    game && (
+      <ScoreSheet
+        board={board}
+        game={game}
+        onSave={(score) => change((latest) => setScore(latest, task, score))}
+        onClose={onClose}
+      />
+    )
+  );
+}
+
+function RoundList({ board, onTask }: Omit<RoundProps, 'round'>): ReactElement {
+  const { t } = useTranslation();
+  const [showsEarlier, setShowsEarlier] = useState(false);
+  const earlier = board.session.rounds.slice(0, -1).reverse();
+  return (
+    <FlatList
+      data={showsEarlier ? earlier : []}
+      keyExtractor={({ number }) => String(number)}
+      initialNumToRender={1}
+      maxToRenderPerBatch={1}
+      windowSize={5}
+      tabIndex={0}
+      contentContainerStyle={[pageContent, { gap: SPACE.s, paddingTop: 0 }]}
+      ListHeaderComponentStyle={{ gap: SPACE.s }}
+      ListHeaderComponent={
+        <>
+          <NowAndNext board={board} onTask={onTask} />
+          {earlier.length > 0 && (
+            <Button
+              variant="text"
+              icon={showsEarlier ? 'chevron-up' : 'chevron-down'}
+              label={t('sessions.earlierRounds')}
+              onPress={() => setShowsEarlier(!showsEarlier)}
+              testID="earlier-rounds"
+            />
+          )}
+        </>
+      }
+      renderItem={({ item }) => (
+        <RoundSection
+          title={t('sessions.round', { number: item.number })}
+          restingNames={item.resting.map(board.nameOf)}
+          testID={`round-${item.number}`}
+        >
+          <PlayableGames board={board} round={item} onTask={onTask} />
+        </RoundSection>
       )}
-      {showsEarlier &&
-        earlier.map((round) => (
-          <RoundSection
-            key={round.number}
-            board={board}
-            round={round}
-            title={t('sessions.round', { number: round.number })}
-            actions={(game) => scoreButtons(round.number, game)}
-            testID={`round-${round.number}`}
-          />
-        ))}
-      {scoring && (
-        <ScoreSheet
-          board={board}
-          game={scoring.game}
-          onClose={() => setScoring(undefined)}
-          onSave={(score) =>
-            board.change((latest) =>
-              setScore(latest, { round: scoring.round, court: scoring.game.court }, score),
-            )
-          }
-        />
-      )}
-      {leaver !== undefined && (
-        <PlayerPicker
-          board={board}
-          title={t('sessions.replace', { name: board.nameOf(leaver) })}
-          players={substitutes(session)}
-          onPick={(id) => board.change((latest) => substitute(latest, leaver, id))}
-          onClose={() => setLeaver(undefined)}
-        />
-      )}
+    />
+  );
+}
+
+export function RoundsView({ board }: { board: Board }): ReactElement {
+  const [task, setTask] = useState<Task>();
+  return (
+    <>
+      {/* Each round gets a new list, which starts at its top: left where it was, it could show only "Up next". */}
+      <RoundList key={board.session.rounds.length} board={board} onTask={setTask} />
+      {task && <TaskSheet board={board} task={task} onClose={() => setTask(undefined)} />}
     </>
   );
 }

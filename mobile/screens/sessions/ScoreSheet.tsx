@@ -44,6 +44,7 @@ export function ScoreSheet({ board, game, onSave, onClose }: ScoreSheetProps): R
   function submit(): void {
     setSubmitted(true);
     if (!isScored(score)) entry.activate(score.scoreA === undefined ? 0 : 1);
+    else if (!isChanged) onClose();
     else if (isUnlikelyScore(target, score.scoreA, score.scoreB)) setQuestion('unlikely');
     else save(score);
   }

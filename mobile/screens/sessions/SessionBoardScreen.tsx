@@ -1,3 +1,4 @@
+import { holdsNames, namesDraftSchema, NO_NAMES } from '@pickleball/core/sessions/planSession';
 import type { Session } from '@pickleball/core/sessions/session';
 import { standings } from '@pickleball/core/sessions/standings';
 import { useState, type ReactElement } from 'react';
@@ -13,9 +14,10 @@ import { UnopenedRecord } from '@/components/replica/UnopenedRecord';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
+import { pageContent, Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { SPACE } from '@/constants/theme';
+import { useDraft } from '@/hooks/useDraft';
 import { useRecord } from '@/hooks/useRecord';
 import { sessions } from '@/slices/sessionsSlice';
 
@@ -35,12 +37,13 @@ function OpenSession({ stored }: { stored: Session }): ReactElement {
   const board = useBoard(stored);
   const [view, setView] = useState<(typeof VIEWS)[number]>('rounds');
   const [isSharing, setSharing] = useState(false);
-  const [hasDraft, setHasDraft] = useState(false);
+  const names = useDraft(`arrivals/${stored.id}`, namesDraftSchema, NO_NAMES);
   const canShare = view === 'rounds' || (view === 'standings' && standings(board.session).length > 0);
   return (
     <Screen
       title={t('sessions.boardTitle')}
       backTo="/sessions"
+      scroll={false}
       testID="session-board"
       actions={
         canShare && (
@@ -54,20 +57,27 @@ function OpenSession({ stored }: { stored: Session }): ReactElement {
       }
       footer={view === 'rounds' && <RoundButtons board={board} />}
     >
-      <Segmented
-        label={t('sessions.boardTitle')}
-        hideLabel
-        value={view}
-        onChange={setView}
-        options={VIEWS.map((value) => ({ value, label: t(`sessions.${value}`), testID: `view-${value}` }))}
-      />
-      {board.isUnsaved && <Notice tone="error" text={t('common.notSavedDetail')} />}
+      <View
+        style={[pageContent, { flexGrow: 0, gap: SPACE.s, paddingTop: SPACE.s, paddingBottom: SPACE.xs }]}
+      >
+        <Segmented
+          label={t('sessions.boardTitle')}
+          hideLabel
+          value={view}
+          onChange={setView}
+          options={VIEWS.map((value) => ({ value, label: t(`sessions.${value}`), testID: `view-${value}` }))}
+        />
+        {board.isUnsaved && <Notice tone="error" text={t('common.notSavedDetail')} />}
+      </View>
       {view === 'rounds' && <RoundsView board={board} />}
-      {/* Names not yet added wait while another view is open. */}
-      {(view === 'players' || hasDraft) && (
-        <View style={{ gap: SPACE.l, display: view === 'players' ? 'flex' : 'none' }}>
-          <PlayersView board={board} onDraftChange={setHasDraft} />
-        </View>
+      {view === 'players' && names.isLoaded && (
+        <PlayersView
+          board={board}
+          draft={names.draft}
+          onDraftChange={(draft) =>
+            draft.typed || draft.pasted || draft.isPasting ? names.setDraft(draft) : names.clearDraft()
+          }
+        />
       )}
       {view === 'standings' && <StandingsView board={board} />}
       {isSharing && (
@@ -77,7 +87,7 @@ function OpenSession({ stored }: { stored: Session }): ReactElement {
           onClose={() => setSharing(false)}
         />
       )}
-      <DiscardGuard hasEntries={hasDraft} />
+      <DiscardGuard hasEntries={holdsNames(names.draft)} onDiscard={names.clearDraft} />
     </Screen>
   );
 }

@@ -3,8 +3,17 @@ import type { RosterEntry } from '@pickleball/core/pairing/types';
 import { attendingRoster } from '@pickleball/core/plans/plan';
 import { sessionFormatSchema } from '@pickleball/core/sessions/schema';
 import { completePairs } from '@pickleball/core/sessions/assignPairs';
-import { planSession, type SessionSetup } from '@pickleball/core/sessions/planSession';
-import { useRef, useState, type ReactElement } from 'react';
+import {
+  holdsNames,
+  NO_NAMES,
+  planSession,
+  setupDraftSchema,
+  type SessionSetup,
+  type SetupDraft,
+} from '@pickleball/core/sessions/planSession';
+import { withPlayers } from '@pickleball/core/sessions/rosterChanges';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { replaceWith } from '@/lib/navigation';
@@ -29,47 +38,58 @@ import { SPACE } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { usePlan } from '@/screens/plans/usePlans';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { newId } from '@/lib/ids';
+import { useDraft } from '@/hooks/useDraft';
 import { sessions } from '@/slices/sessionsSlice';
 
-const SEED_RANGE = 2 ** 31;
-
-type Choices = Omit<SessionSetup, 'roster' | 'planId'>;
+const newSeed = (): number => Math.floor(Math.random() * 2 ** 31);
 
 export function SessionSetupScreen({ planId: initialPlanId }: { planId?: string }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { target, scoring } = useAppSelector(({ preferences }) => preferences.lastSetup);
-  const [choices, setChoices] = useState<Choices>({
-    format: 'rotating',
-    courts: 2,
-    mixGroups: false,
-    target,
-    scoring,
-  });
+  const owner = useAppSelector((state) => state.owner);
+  const navigation = useNavigation();
   const { isSignedIn } = useAccount();
-  const [planId, setPlanId] = useState(initialPlanId);
+  // A plan's "Start session" has a draft of its own, so that it never opens with another evening's players.
+  const { draft, setDraft, clearDraft, isLoaded } = useDraft(
+    `session/${initialPlanId ?? 'new'}`,
+    setupDraftSchema,
+    {
+      choices: { format: 'rotating', courts: 2, mixGroups: false, target, scoring },
+      planId: initialPlanId,
+      names: NO_NAMES,
+    },
+  );
+  const { choices, planId } = draft;
   const planQuery = usePlan(planId);
   const plan = planQuery.data;
-  // The roster follows the plan's answers until it is changed by hand.
-  const [changedRoster, setChangedRoster] = useState<RosterEntry[]>();
-  const roster = changedRoster ?? completePairs(plan ? attendingRoster(plan) : []);
-  const hasEntries = Boolean(changedRoster?.length);
+  const roster = draft.roster ?? completePairs(plan ? attendingRoster(plan) : []);
+  const hasEntries = Boolean(draft.roster?.length);
+  const hasUnaddedNames = holdsNames(draft.names);
+  const isWorthAsking = hasEntries || hasUnaddedNames;
   const setup: SessionSetup = { ...choices, roster, planId: plan?.id };
-  const [hasDraft, setHasDraft] = useState(false);
   const [isAsking, setAsking] = useState(false);
-  const hasStarted = useRef(false);
   const { format, courts, mixGroups } = choices;
   const { courtsUsed, restingCount, canMixGroups } = roundCapacity(setup);
-  const change = (changes: Partial<Choices>): void => setChoices((current) => ({ ...current, ...changes }));
-  const changeRoster = (players: RosterEntry[]): void => setChangedRoster(completePairs(players));
+
+  function edit(changes: Partial<SetupDraft>): void {
+    if (isLoaded) setDraft((latest) => ({ ...latest, ...changes }));
+  }
+
+  const change = (changes: Partial<SetupDraft['choices']>): void =>
+    edit({ choices: { ...choices, ...changes } });
+  const changeRoster = (players: RosterEntry[]): void => edit({ roster: completePairs(players) });
+
+  // Leaving with no question discards too, or a plan picked today would fill next week's roster.
+  useEffect(
+    () => (isLoaded && !isWorthAsking ? navigation.addListener('beforeRemove', clearDraft) : undefined),
+    [navigation, isLoaded, isWorthAsking, clearDraft],
+  );
 
   function start(): void {
-    if (hasStarted.current) return;
-    hasStarted.current = true;
     setAsking(false);
-    const session = planSession(setup, Math.floor(Math.random() * SEED_RANGE));
-    replaceWith(`/session/${dispatch(sessions.create(session))}`);
+    replaceWith(`/session/${dispatch(sessions.create(planSession(setup, newSeed())))}`);
+    clearDraft();
   }
 
   return (
@@ -89,7 +109,8 @@ export function SessionSetupScreen({ planId: initialPlanId }: { planId?: string 
           <Button
             label={t('sessions.start')}
             icon="play"
-            onPress={hasDraft ? () => setAsking(true) : start}
+            once
+            onPress={hasUnaddedNames ? () => setAsking(true) : start}
             disabled={courtsUsed === 0}
             large
             testID="start-session"
@@ -101,18 +122,18 @@ export function SessionSetupScreen({ planId: initialPlanId }: { planId?: string 
       <FromPlan
         plan={plan}
         hasEntries={hasEntries}
-        onPick={(id) => {
-          setPlanId(id);
-          setChangedRoster(undefined);
-        }}
+        onPick={(id) => edit({ planId: id, roster: undefined })}
       />
-      <AddPlayers
-        onDraftChange={setHasDraft}
-        roster={roster}
-        onAdd={(names, userId) =>
-          changeRoster([...roster, ...names.map((name) => ({ id: newId(), name, userId, active: true }))])
-        }
-      />
+      {/* Its fields hold their own text, so they wait for the draft and start afresh for another user. */}
+      {isLoaded && (
+        <AddPlayers
+          key={owner}
+          roster={roster}
+          draft={draft.names}
+          onDraftChange={(names) => edit({ names })}
+          onAdd={(players) => changeRoster(withPlayers(roster, players))}
+        />
+      )}
       <Section title={t('sessions.playerCount', { number: roster.length })}>
         <RosterChips
           roster={roster}
@@ -148,7 +169,7 @@ export function SessionSetupScreen({ planId: initialPlanId }: { planId?: string 
           onCancel={() => setAsking(false)}
         />
       )}
-      <DiscardGuard hasEntries={hasEntries || hasDraft} />
+      <DiscardGuard hasEntries={isWorthAsking} onDiscard={clearDraft} />
     </Screen>
   );
 }

@@ -1,15 +1,20 @@
 import { standings } from '@pickleball/core/sessions/standings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { grow, Row } from '@/components/ui/Row';
+import { pageContent } from '@/components/ui/Screen';
+import { SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
 import { STANDING_COLUMNS, standingCell } from './standingColumns';
 import type { Board } from './useBoard';
 
+const ROWS_ON_A_PHONE = 18;
+
 export function StandingsView({ board }: { board: Board }): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const rows = standings(board.session);
   if (rows.length === 0)
@@ -22,8 +27,12 @@ export function StandingsView({ board }: { board: Board }): ReactElement {
       />
     );
   return (
-    <>
-      <Card>
+    <FlatList
+      data={rows}
+      initialNumToRender={ROWS_ON_A_PHONE}
+      tabIndex={0}
+      contentContainerStyle={[pageContent, { gap: 0, paddingTop: 0 }]}
+      ListHeaderComponent={
         <Row style={styles.row}>
           <AppText variant="tiny" muted style={grow}>
             {t('sessions.players')}
@@ -34,36 +43,39 @@ export function StandingsView({ board }: { board: Board }): ReactElement {
             </AppText>
           ))}
         </Row>
-        {rows.map((row) => (
-          <Row key={row.id} style={styles.row} testID="standing">
-            <AppText variant="strong" muted style={styles.rank}>
-              {row.rank}
+      }
+      renderItem={({ item: row }) => (
+        <Row style={styles.row} testID="standing">
+          <AppText variant="strong" muted style={styles.rank}>
+            {row.rank}
+          </AppText>
+          <AppText variant="strong" userText style={grow}>
+            {board.nameOf(row.id)}
+          </AppText>
+          {STANDING_COLUMNS.map((column) => (
+            <AppText
+              key={column}
+              variant={column === 'wins' ? 'strong' : 'body'}
+              style={styles.cell}
+              testID={column}
+            >
+              {standingCell(row, column)}
             </AppText>
-            <AppText variant="strong" userText style={grow}>
-              {board.nameOf(row.id)}
-            </AppText>
-            {STANDING_COLUMNS.map((column) => (
-              <AppText
-                key={column}
-                variant={column === 'wins' ? 'strong' : 'body'}
-                style={styles.cell}
-                testID={column}
-              >
-                {standingCell(row, column)}
-              </AppText>
-            ))}
-          </Row>
-        ))}
-      </Card>
-      <AppText variant="caption" muted>
-        {t('sessions.order')}
-      </AppText>
-    </>
+          ))}
+        </Row>
+      )}
+      ListFooterComponent={
+        <AppText variant="caption" muted style={styles.order}>
+          {t('sessions.order')}
+        </AppText>
+      }
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  row: { minHeight: 32, gap: 2 },
-  rank: { minWidth: 26 },
-  cell: { width: 42, textAlign: 'right', fontVariant: ['tabular-nums'] },
-});
+const useStyles = themedStyles((theme) => ({
+  row: { minHeight: 40, gap: 2, paddingVertical: SPACE.xs, borderBottomWidth: 1, borderColor: theme.border },
+  rank: { minWidth: 32 },
+  cell: { width: 44, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  order: { paddingTop: SPACE.l },
+}));

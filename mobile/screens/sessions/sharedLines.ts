@@ -1,4 +1,6 @@
+import { TEAMS } from '@pickleball/core/scoring/teams';
 import { isScored } from '@pickleball/core/sessions/gameScores';
+import { sittingOut, withoutPartner } from '@pickleball/core/sessions/rosterChanges';
 import type { SessionRound } from '@pickleball/core/sessions/session';
 import { standings } from '@pickleball/core/sessions/standings';
 import { t } from 'i18next';
@@ -29,20 +31,32 @@ export function standingsLines({ session, nameOf }: Board): SharedLine[] {
 /** The current round and the next. */
 export function pairingLines({ session, next, nameOf, teamName }: Board): SharedLine[] {
   const rounds: SessionRound[] = [...session.rounds.slice(-1), next];
-  return rounds
+  const unpaired = withoutPartner(session).map(({ id }) => nameOf(id));
+  const lines = rounds
     .filter(({ courts }) => courts.length > 0)
-    .flatMap(({ number, courts, resting }) => [
-      ...courts.flatMap((game) => [
-        {
-          text: `${t('sessions.round', { number })} · ${t('sessions.court', { number: game.court })}`,
-          heading: true,
-        },
-        { text: teamName(game.teamA), cells: isScored(game) ? [String(game.scoreA)] : [] },
-        { text: teamName(game.teamB), cells: isScored(game) ? [String(game.scoreB)] : [] },
-      ]),
-      ...(resting.length > 0
-        ? [{ text: `${t('sessions.round', { number })} · ${t('sessions.resting')}`, heading: true }]
-        : []),
-      ...resting.map((id) => ({ text: nameOf(id) })),
-    ]);
+    .flatMap((round): SharedLine[] => {
+      const heading = (text: string): SharedLine => ({
+        text: `${t('sessions.round', { number: round.number })} · ${text}`,
+        heading: true,
+      });
+      const resting = sittingOut(session, round).map(nameOf);
+      return [
+        ...round.courts.flatMap((game) => [
+          heading(t('sessions.court', { number: game.court })),
+          ...TEAMS.map((team) => {
+            const names = teamName(team ? game.teamB : game.teamA);
+            return {
+              text: game.retiredTeam === team ? t('scoring.retires', { names }) : names,
+              cells: isScored(game) ? [String(team ? game.scoreB : game.scoreA)] : [],
+            };
+          }),
+        ]),
+        ...(resting.length > 0
+          ? [heading(t('sessions.restingNow', { number: resting.length })), { text: resting.join(', ') }]
+          : []),
+      ];
+    });
+  if (unpaired.length > 0)
+    lines.push({ text: t('sessions.needsPartner'), heading: true }, { text: unpaired.join(', ') });
+  return lines;
 }

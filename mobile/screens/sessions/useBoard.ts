@@ -1,33 +1,33 @@
-import { nextRound } from '@pickleball/core/pairing/nextRound';
-import type { PairingInput, Round } from '@pickleball/core/pairing/types';
-import { LIMITS } from '@pickleball/core/common/limits';
-import { linkMatch, pairingInputOf } from '@pickleball/core/sessions/boardChanges';
-import { withLiveResults } from '@pickleball/core/sessions/gameScores';
+import type { Round } from '@pickleball/core/pairing/types';
+import { withLiveResults, type LiveMatches } from '@pickleball/core/sessions/gameScores';
+import { hasMatch, linkMatch, matchFor, strandedMatchIds } from '@pickleball/core/sessions/liveGames';
+import { drawInputOf, upcomingRound, type DrawInput } from '@pickleball/core/sessions/roundChanges';
 import { displayNames, type Session, type SessionGame } from '@pickleball/core/sessions/session';
 import { useMemo } from 'react';
 import { useRecordList } from '@/hooks/useRecordList';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { goTo } from '@/lib/navigation';
-import { startMatch } from '@/slices/scoringActions';
-import { matches } from '@/slices/scoringSlice';
+import { matches, startMatch } from '@/slices/scoringSlice';
 import { sessions } from '@/slices/sessionsSlice';
 
-export interface Board {
-  session: Session;
-  next: Round;
-  isUnsaved: boolean;
+export interface Naming {
   nameOf(id: string): string;
   teamName(ids: readonly string[]): string;
+}
+
+export interface Board extends Naming {
+  session: Session;
+  next: Round;
+  liveMatches: LiveMatches;
+  isUnsaved: boolean;
   change(update: (session: Session) => Session): void;
-  /** Whether the game has a match to go back to. */
-  hasMatch(game: SessionGame): boolean;
   /** Opens the game's match, starting one if it has none. */
   scoreLive(round: number, game: SessionGame): void;
 }
 
 export function useBoard(stored: Session): Board {
   const dispatch = useAppDispatch();
-  const { id, roster, target, scoring } = stored;
+  const { id, roster } = stored;
   const { summaries } = useRecordList(matches);
   const isUnsaved = useAppSelector((state) => sessions.select(state).unsavedIds.includes(id));
   const liveMatches = useMemo(
@@ -37,52 +37,40 @@ export function useBoard(stored: Session): Board {
   // A match scored on another device can arrive ahead of its session.
   const session = useMemo(() => withLiveResults(stored, liveMatches), [stored, liveMatches]);
   // Compared as text, since every change makes new objects and a draw can take a phone several frames.
-  const pairingInput = JSON.stringify(pairingInputOf(stored));
-  const next = useMemo(() => nextRound(JSON.parse(pairingInput) as PairingInput), [pairingInput]);
-  const names = useMemo(() => displayNames(roster), [roster]);
+  const drawInput = useMemo(() => JSON.stringify(drawInputOf(stored)), [stored]);
+  const next = useMemo(() => upcomingRound(JSON.parse(drawInput) as DrawInput), [drawInput]);
+  const naming = useMemo((): Naming => {
+    const names = displayNames(roster);
+    const nameOf: Naming['nameOf'] = (player) => names[player] ?? '';
+    return { nameOf, teamName: (ids) => ids.map(nameOf).join(' / ') };
+  }, [roster]);
 
-  const nameOf: Board['nameOf'] = (player) => names[player] ?? '';
-  const change: Board['change'] = (update) => dispatch(sessions.update(id, update));
-  const hasMatch: Board['hasMatch'] = ({ matchId }) => {
-    const match = matchId === undefined ? undefined : liveMatches.get(matchId);
-    return match !== undefined && match.status !== 'abandoned';
-  };
-
-  function startGame(round: number, { court, teamA, teamB }: SessionGame): string {
-    const matchId = dispatch(
-      startMatch({
-        setup: {
-          type: teamA.length === 1 ? 'singles' : 'doubles',
-          target,
-          scoring,
-          bestOf: 1,
-          firstServingTeam: 0,
-        },
-        mode: 'score',
-        players: [...teamA, ...teamB].map((player) => ({
-          name: matchName(player),
-          userId: roster.find((entry) => entry.id === player)?.userId,
-        })),
-        sessionId: id,
+  function change(update: (session: Session) => Session): void {
+    let stranded: string[] = [];
+    dispatch(
+      sessions.update(id, (latest) => {
+        const changed = update(latest);
+        stranded = strandedMatchIds(latest, changed, liveMatches);
+        return changed;
       }),
     );
-    change((current) => linkMatch(current, { round, court }, matchId));
+    for (const matchId of stranded) void dispatch(matches.remove(matchId));
+  }
+
+  function startGame(round: number, game: SessionGame): string {
+    const matchId = dispatch(startMatch(matchFor(session, game)));
+    change((latest) => linkMatch(latest, { round, court: game.court }, matchId));
     return matchId;
   }
 
-  /** The mark that tells namesakes apart can take a name past the length that a match stores. */
-  function matchName(player: string): string {
-    return [...nameOf(player)].slice(0, LIMITS.nameLength).join('');
-  }
-
   return {
+    ...naming,
     session,
     next,
+    liveMatches,
     isUnsaved,
-    nameOf,
-    teamName: (ids) => ids.map(nameOf).join(' / '),
     change,
-    hasMatch,
-    scoreLive: (round, game) => goTo(`/match/${hasMatch(game) ? game.matchId : startGame(round, game)}`),
+    scoreLive: (round, game) =>
+      goTo(`/match/${hasMatch(game, liveMatches) ? game.matchId : startGame(round, game)}`),
   };
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { cleanLine } from '../../common/text';
-import { readList, withSwitches } from './readList';
+import { previewList, readList } from './readList';
 
 const namesIn = (text: string, reason?: string) =>
   readList(text)
@@ -176,9 +176,13 @@ test('shows all that it leaves out, and why', () => {
 
 test('a switch turns one entry, and stays with it when lines are added above', () => {
   const list = 'Ken\nKen\nWaitlist: Bo';
-  const [, secondKen, , bo] = withSwitches(readList(list), []);
-  const chosen = withSwitches(readList(`Ana\n${list}`), [secondKen.key, bo.key]);
+  const [, secondKen, , bo] = previewList(list, []);
+  const chosen = previewList(`Ana\n${list}`, [secondKen.key, bo.key]);
   expect(chosen.map(({ isIn }) => isIn)).toEqual([true, true, false, false, true]);
+});
+
+test('refuses text far longer than any roster', () => {
+  for (const text of ['Ana\n'.repeat(401), 'a'.repeat(20_001)]) expect(previewList(text, [])).toBe('tooLong');
 });
 
 test('no text gives an entry with nothing to see', () => {

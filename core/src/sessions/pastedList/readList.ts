@@ -13,7 +13,8 @@ export interface ListEntry {
 }
 
 /** Far more than a full roster with a remark on every line. Longer text is refused unread. */
-export const LONGEST_LIST = 30_000;
+const LONGEST_LIST = 20_000;
+const MOST_ENTRIES = 2 * LIMITS.playersPerSession;
 
 const MOST_WORDS_IN_A_NAME = 5;
 const EMOJI_NAME = /^[\u{1F300}-\u{1FAFF}]/u;
@@ -121,8 +122,11 @@ export interface ChosenEntry extends ListEntry {
   isIn: boolean;
 }
 
-/** Applies the organiser's switches, each of which turns one entry the other way. */
-export function withSwitches(entries: readonly ListEntry[], switchedKeys: readonly string[]): ChosenEntry[] {
+/** Reads a list and applies the organiser's switches, each of which turns one entry the other way. */
+export function previewList(text: string, switchedKeys: readonly string[]): ChosenEntry[] | 'tooLong' {
+  if (text.length > LONGEST_LIST) return 'tooLong';
+  const entries = readList(text);
+  if (entries.length > MOST_ENTRIES) return 'tooLong';
   const seen = new Map<string, number>();
   return entries.map((entry) => {
     const label = `${entry.leftOut ?? 'in'} ${entry.name}`;

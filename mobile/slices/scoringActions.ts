@@ -1,1 +1,0 @@
-export { startMatch } from './scoringSlice';
