@@ -59,7 +59,6 @@ export const scoring = {
   startingServer: 'Starting server, {{team}}',
   firstEnd: 'At the top or left end',
   coinToss: 'Toss a coin',
-  tossResult: 'The toss goes to {{names}}, who serve first',
   correct: 'Correct the score',
   correctDetail: 'Or join a game in progress, or enter a final score',
   gameInPlay: 'Game in play',
@@ -103,7 +102,6 @@ export const scoring = {
   duration: 'Duration: {{minutes}} min {{seconds}} s',
   comebacks: 'Comebacks',
   comeback: 'Won from {{deficit}} points down',
-  noMoments: 'None in this match',
   keyPoints: 'Key points',
   key_gamePointWon: 'Game point won',
   key_gamePointSaved: 'Game point saved',
@@ -155,4 +153,5 @@ export const scoring = {
   nextMatch: 'Next match',
   firstServer: 'Who serves first?',
   gamesWonInRun: 'Games won so far',
+  nameOf: '{{label}} name',
 } as const;

@@ -61,7 +61,6 @@ export const scoring: Strings<'scoring'> = {
   startingServer: 'Server awal {{team}}',
   firstEnd: 'Di sisi atas atau kiri',
   coinToss: 'Lempar koin',
-  tossResult: 'Undian dimenangi {{names}}, yang servis lebih dulu',
   correct: 'Koreksi skor',
   correctDetail: 'Atau masuk di tengah gim, atau isi skor akhir',
   gameInPlay: 'Gim yang berjalan',
@@ -106,7 +105,6 @@ export const scoring: Strings<'scoring'> = {
   duration: 'Durasi: {{minutes}} mnt {{seconds}} dtk',
   comebacks: 'Membalikkan keadaan',
   comeback: 'Menang setelah tertinggal {{deficit}} poin',
-  noMoments: 'Tidak ada di pertandingan ini',
   keyPoints: 'Poin penting',
   key_gamePointWon: 'Game point dimenangkan',
   key_gamePointSaved: 'Game point digagalkan',
@@ -159,4 +157,5 @@ export const scoring: Strings<'scoring'> = {
   nextMatch: 'Pertandingan berikutnya',
   firstServer: 'Siapa servis pertama?',
   gamesWonInRun: 'Gim yang dimenangi sejauh ini',
+  nameOf: 'Nama {{label}}',
 };

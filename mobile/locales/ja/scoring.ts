@@ -61,7 +61,6 @@ export const scoring: Strings<'scoring'> = {
   startingServer: '{{team}}の最初のサーバー',
   firstEnd: '上（左）側のエンド',
   coinToss: 'コイントス',
-  tossResult: 'トスは{{names}}。先にサーブします',
   correct: 'スコアを修正',
   correctDetail: '途中からの記録や最終スコアの入力もできます',
   gameInPlay: '進行中のゲーム',
@@ -105,7 +104,6 @@ export const scoring: Strings<'scoring'> = {
   duration: '試合時間：{{minutes}}分{{seconds}}秒',
   comebacks: '逆転勝ち',
   comeback: '{{deficit}}点差から逆転',
-  noMoments: 'この試合ではありません',
   keyPoints: '重要なポイント',
   key_gamePointWon: 'ゲームポイント獲得',
   key_gamePointSaved: 'ゲームポイントをしのぐ',
@@ -158,4 +156,5 @@ export const scoring: Strings<'scoring'> = {
   nextMatch: '次の試合',
   firstServer: '最初のサーバーは？',
   gamesWonInRun: 'ここまでの獲得ゲーム数',
+  nameOf: '{{label}}の名前',
 };

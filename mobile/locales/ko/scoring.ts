@@ -61,7 +61,6 @@ export const scoring: Strings<'scoring'> = {
   startingServer: '{{team}} 시작 서버',
   firstEnd: '위쪽 또는 왼쪽 코트',
   coinToss: '동전 던지기',
-  tossResult: '동전 던지기 결과: {{names}} 먼저 서브',
   correct: '점수 수정',
   correctDetail: '진행 중인 게임부터 기록하거나 최종 점수를 입력할 수도 있습니다',
   gameInPlay: '진행 중인 게임',
@@ -105,7 +104,6 @@ export const scoring: Strings<'scoring'> = {
   duration: '경기 시간: {{minutes}}분 {{seconds}}초',
   comebacks: '역전승',
   comeback: '{{deficit}}점 차에서 역전',
-  noMoments: '이 경기에는 없습니다',
   keyPoints: '주요 포인트',
   key_gamePointWon: '게임 포인트 획득',
   key_gamePointSaved: '게임 포인트 방어',
@@ -157,4 +155,5 @@ export const scoring: Strings<'scoring'> = {
   nextMatch: '다음 경기',
   firstServer: '누가 먼저 서브하나요?',
   gamesWonInRun: '지금까지 이긴 게임 수',
+  nameOf: '{{label}} 이름',
 };

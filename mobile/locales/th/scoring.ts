@@ -61,7 +61,6 @@ export const scoring: Strings<'scoring'> = {
   startingServer: 'ผู้เสิร์ฟคนแรกของ{{team}}',
   firstEnd: 'อยู่แดนบนหรือแดนซ้าย',
   coinToss: 'โยนเหรียญ',
-  tossResult: '{{names}} ชนะการเสี่ยงและได้เสิร์ฟก่อน',
   correct: 'แก้ไขคะแนน',
   correctDetail: 'หรือเริ่มนับกลางเกม หรือกรอกคะแนนสุดท้าย',
   gameInPlay: 'เกมที่กำลังเล่น',
@@ -104,7 +103,6 @@ export const scoring: Strings<'scoring'> = {
   duration: 'ระยะเวลา: {{minutes}} นาที {{seconds}} วินาที',
   comebacks: 'การพลิกกลับมาชนะ',
   comeback: 'ชนะหลังตามอยู่ {{deficit}} แต้ม',
-  noMoments: 'ไม่มีในแมตช์นี้',
   keyPoints: 'แต้มสำคัญ',
   key_gamePointWon: 'ชนะเกมพอยต์',
   key_gamePointSaved: 'เซฟเกมพอยต์',
@@ -156,4 +154,5 @@ export const scoring: Strings<'scoring'> = {
   nextMatch: 'แมตช์ถัดไป',
   firstServer: 'ใครเสิร์ฟก่อน',
   gamesWonInRun: 'จำนวนเกมที่ชนะจนถึงตอนนี้',
+  nameOf: 'ชื่อ {{label}}',
 };

@@ -61,7 +61,6 @@ export const scoring: Strings<'scoring'> = {
   startingServer: '{{team}}首位发球员',
   firstEnd: '位于上方或左侧场地',
   coinToss: '抛硬币',
-  tossResult: '{{names}} 赢得掷币，先发球',
   correct: '更正比分',
   correctDetail: '也可从中途开始记分，或输入最终比分',
   gameInPlay: '当前局',
@@ -104,7 +103,6 @@ export const scoring: Strings<'scoring'> = {
   duration: '时长：{{minutes}} 分 {{seconds}} 秒',
   comebacks: '逆转',
   comeback: '落后 {{deficit}} 分后获胜',
-  noMoments: '本场比赛没有',
   keyPoints: '关键分',
   key_gamePointWon: '拿下局点',
   key_gamePointSaved: '挽救局点',
@@ -156,4 +154,5 @@ export const scoring: Strings<'scoring'> = {
   nextMatch: '下一场',
   firstServer: '谁先发球？',
   gamesWonInRun: '目前获胜局数',
+  nameOf: '{{label}} 姓名',
 };

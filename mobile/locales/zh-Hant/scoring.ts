@@ -61,7 +61,6 @@ export const scoring: Strings<'scoring'> = {
   startingServer: '{{team}}首位發球員',
   firstEnd: '位於上方或左側場地',
   coinToss: '擲硬幣',
-  tossResult: '{{names}} 贏得擲幣，先發球',
   correct: '更正比分',
   correctDetail: '也可從中途開始計分，或輸入最終比分',
   gameInPlay: '目前局數',
@@ -104,7 +103,6 @@ export const scoring: Strings<'scoring'> = {
   duration: '時間：{{minutes}} 分 {{seconds}} 秒',
   comebacks: '逆轉',
   comeback: '落後 {{deficit}} 分後獲勝',
-  noMoments: '本場比賽沒有',
   keyPoints: '關鍵分',
   key_gamePointWon: '拿下局點',
   key_gamePointSaved: '化解局點',
@@ -156,4 +154,5 @@ export const scoring: Strings<'scoring'> = {
   nextMatch: '下一場',
   firstServer: '誰先發球？',
   gamesWonInRun: '目前獲勝局數',
+  nameOf: '{{label}} 姓名',
 };
