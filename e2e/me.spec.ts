@@ -87,7 +87,7 @@ test("deleting the account erases it from the server and the device, and revokes
   await page.route('**/api/me', (route) => route.abort());
   await askToDeleteAccount(page);
   await page.getByTestId('dialog-confirm').click();
-  await expect(page.getByTestId('toast')).toContainText('No connection');
+  await expect(page.getByTestId('toast')).toContainText('may or may not be deleted');
   expect(await stored()).toContain('Rival');
 
   await page.unroute('**/api/me');

@@ -151,3 +151,20 @@ test('a profile invites to practice, removes and blocks', async ({ page, server 
   await page.getByTestId('unblock').click();
   await expect(page.getByTestId('no-blocked')).toBeVisible();
 });
+
+test('an open list shows an invite being accepted, and an unused one can be withdrawn', async ({
+  page,
+  server,
+}) => {
+  const [aya, ken] = [await signIn(page, 'Aya'), await server.signIn('Ken')];
+  const [accepted, unused] = [await sendInvite(aya), await sendInvite(aya)];
+  await openPartners(page);
+  await expect(page.getByTestId('open-invite')).toHaveCount(2);
+  await ken.post(`/api/invites/${accepted}/accept`);
+  await expect(page.getByTestId('partner')).toContainText('Ken');
+  await expect(page.getByTestId('open-invite')).toHaveCount(1);
+  await page.getByTestId('withdraw-invite').click();
+  await expect(page.getByTestId('open-invite')).toHaveCount(0);
+  await openInvite(page, unused);
+  await expect(page.getByTestId('invite-unknown')).toBeVisible();
+});

@@ -143,10 +143,15 @@ test('the editor takes a venue and a partner from its link, refuses bad times an
   await id('save-plan').click();
   await expect(id('plan-not-saved')).toContainText('No connection');
   await context.setOffline(false);
+  await expect(id('plan-not-saved')).toBeHidden();
   const planId = await savePlan(page);
   await expect(id('plan-where')).toHaveText('Plan Test Park');
   await id('answer-attending').click();
   await expect(id('plan-person')).toHaveText([/Zoe.*Attending/, /Bo.*No answer yet/]);
+  await id('show-on-map').click();
+  await expect(page).toHaveURL(`/map?venue=${(await findVenue(server, 'Plan Test Park')).id}`);
+  await expect(id('venue-sheet')).toContainText('Plan Test Park');
+  await page.goBack();
 
   await id('edit-plan').click();
   await id('remove-venue').click();

@@ -34,7 +34,7 @@ test('a deleted account leaves only the device’s own settings behind', async (
   const expectStored = (part: string) => expect.poll(async () => (await storedKeys()).join()).toContain(part);
 
   await signIn(page, member);
-  await expectStored('announced');
+  await expectStored('news');
   await openPartners(page);
   await expectStored('partners');
   await openPlans(page);

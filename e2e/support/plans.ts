@@ -21,7 +21,7 @@ export async function fillPlan(page, fields: Record<string, string>) {
 export async function savePlan(page) {
   await page.getByTestId('save-plan').click();
   await expect(page).toHaveURL(/\/plan\/[\da-f-]{36}$/);
-  await expect(page.getByTestId('plan-screen')).toBeVisible();
+  await expect(page.getByTestId('plan-screen').last()).toBeVisible();
   return page.url().split('/').at(-1);
 }
 

@@ -45,7 +45,7 @@ export const STACK = {
     async () => (await import('@/screens/sessions/SessionBoardScreen')).SessionBoardScreen,
   ),
   newPlan: route(
-    '/plan/new?venueId&invite',
+    '/plan/new?venueId&invite&again',
     async () => (await import('@/screens/plans/NewPlanScreen')).NewPlanScreen,
   ),
   plan: route('/plan/:id', async () => (await import('@/screens/plans/PlanScreen')).PlanScreen),

@@ -18,6 +18,11 @@ export function errorCode(failure: unknown): string {
   return apiErrorSchema.safeParse(data).data?.code ?? (status === undefined ? 'internal' : 'unavailable');
 }
 
+/** Such a request may still have been carried out. */
+export function isUnanswered(failure: unknown): boolean {
+  return ['offline', 'timeout', 'unavailable'].includes(errorCode(failure));
+}
+
 /** Words a failed request. A feature adds or overrides a code with an `error_<code>` string in its catalogue. */
 export function errorMessage(failure: unknown, feature: keyof Catalogue = 'account'): string {
   const code = errorCode(failure);
@@ -25,8 +30,8 @@ export function errorMessage(failure: unknown, feature: keyof Catalogue = 'accou
   return t((key ?? 'account.error_internal') as ParseKeys);
 }
 
-/** A toast, except where sign-in opens or another user took over, which say enough. */
+/** A toast, except where sign-in opens or the account has gone from the device, which say enough. */
 export function showRequestError(failure: unknown, feature?: keyof Catalogue): void {
-  if (!['unauthorized', 'account_changed'].includes(errorCode(failure)))
+  if (!['unauthorized', 'account_changed', 'account_deleted'].includes(errorCode(failure)))
     showError(errorMessage(failure, feature));
 }

@@ -9,6 +9,8 @@ const preferencesSchema = z.object({
   language: z.enum(LANGUAGES).nullable().catch(null),
   /** The user whose account has yet to hear of that choice. */
   languageUnsavedFor: z.string().nullable().catch(null),
+  /** The choice made before a member signed in, which comes back when they leave. */
+  guestLanguage: z.enum(LANGUAGES).nullable().catch(null),
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   lastSetup: matchSetupSchema.catch({
     type: 'doubles',

@@ -1,17 +1,26 @@
 import type { Provider } from '@pickleball/core/account/schema';
 import { t } from 'i18next';
 import { z } from 'zod';
+import { errorCode } from '@/lib/apiErrors';
+import { deviceLanguage } from '@/lib/i18n';
 import type { Credential } from '@/lib/identity/types';
 import { showError } from '@/lib/toast';
-import { eraseAccount, writeAccount } from '@/services/account/accountStorage';
+import {
+  changeUnrevokedTokens,
+  DELETED_ACCOUNTS,
+  eraseAccount,
+  readUnrevokedTokens,
+  writeAccount,
+} from '@/services/account/accountStorage';
 import type { StoredValue } from '@/services/storedValues';
 import type { AppThunk } from '@/store';
 import { accountApi } from './accountApi';
-import { selectToken, signedIn, signedOut } from './accountSlice';
-import { selectLanguage } from './preferencesSlice';
+import { selectToken, selectUser, signedIn, signedOut } from './accountSlice';
+import { preferencesChanged } from './preferencesSlice';
 import { forgetOwner } from './replicaActions';
 
 const { exchangeCredential, revokeToken, deleteAccount: deleteOnServer } = accountApi.endpoints;
+const DELETION = 'deletion';
 const UNTRACKED = { track: false };
 
 /** Apple gives the name only once, so it waits on the device in case that sign-in never reaches our server. */
@@ -33,7 +42,11 @@ export function signIn(provider: Provider, credential: Credential, nonce: string
     // Storage that is full or blocked must not stop the sign-in.
     if (appleName && credential.name) await values.write(appleName, credential.name).catch(() => undefined);
     const name = appleName && (await values.read(appleName));
-    const request = { ...credential, provider, nonce, name, locale: selectLanguage(getState()) };
+    const { account, preferences } = getState();
+    if (!account) dispatch(preferencesChanged({ guestLanguage: preferences.language }));
+    // The language on show may be that of a member whose sign-in has expired.
+    const locale = getState().preferences.guestLanguage ?? deviceLanguage();
+    const request = { ...credential, provider, nonce, name, locale };
     const { user, token } = await dispatch(exchangeCredential.initiate(request, UNTRACKED)).unwrap();
     await Promise.all([
       writeAccount(values, user, token),
@@ -48,12 +61,28 @@ const leaveAccount: AppThunk<Promise<void>> = async (dispatch, _getState, { valu
   await eraseAccount(values).catch(() => showError(t('common.settingNotSaved')));
 };
 
-/** Works offline. The token is then gone from the device, and the server lets it expire. */
+function revoke(token: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(revokeToken.initiate(token, UNTRACKED)).unwrap();
+    await changeUnrevokedTokens((tokens) => tokens.filter((other) => other !== token));
+  };
+}
+
+/** Those that fail wait for the next call. */
+export const revokeSignedOutTokens: AppThunk<Promise<void>> = async (dispatch) => {
+  const tokens = await readUnrevokedTokens().catch(() => []);
+  await Promise.allSettled(tokens.map((token) => dispatch(revoke(token))));
+};
+
+/** Works offline. The token is then revoked once the server can be reached. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const token = selectToken(getState());
-    await dispatch(leaveAccount);
-    if (token) await dispatch(revokeToken.initiate(token, UNTRACKED));
+    await Promise.allSettled([
+      token && changeUnrevokedTokens((tokens) => [...tokens, token]),
+      dispatch(leaveAccount),
+    ]);
+    if (token) await dispatch(revoke(token)).catch(() => {});
   };
 }
 
@@ -61,8 +90,19 @@ export function signOut(): AppThunk<Promise<void>> {
 export function deleteAccount(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { owner } = getState();
-    await dispatch(deleteOnServer.initiate(undefined, UNTRACKED)).unwrap();
+    const { error } = await dispatch(deleteOnServer.initiate(undefined, { fixedCacheKey: DELETION }));
+    if (error && errorCode(error) !== 'account_deleted') return Promise.reject(error);
     await dispatch(leaveAccount);
     await dispatch(forgetOwner(owner)).catch(() => showError(t('common.notDeleted')));
   };
 }
+
+/** Signs out of an account that the server no longer has. Its records stay until the user has been asked. */
+export const leaveDeletedAccount: AppThunk<Promise<void>> = async (dispatch, getState, { values }) => {
+  const userId = selectUser(getState())?.id;
+  if (!userId || deleteOnServer.select(DELETION)(getState()).isLoading) return;
+  await Promise.allSettled([
+    values.update(DELETED_ACCOUNTS, (ids) => [...new Set([...ids, userId])]),
+    dispatch(leaveAccount),
+  ]);
+};

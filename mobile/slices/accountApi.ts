@@ -1,6 +1,7 @@
 import type { ProfileChange, Provider, SignedIn, SignInRequest, User } from '@pickleball/core/account/schema';
 import type { Dispatch } from '@reduxjs/toolkit';
 import type { FetchArgs } from '@reduxjs/toolkit/query';
+import { isUnanswered } from '@/lib/apiErrors';
 import { updateStoredUser } from '@/services/account/accountStorage';
 import type { RootState, Services } from '@/store';
 import { selectUser, userUpdated } from './accountSlice';
@@ -57,8 +58,15 @@ export const accountApi = baseApi.injectEndpoints({
       extraOptions: background,
       onQueryStarted: keepUser,
     }),
-    deleteAccount: build.mutation<void, void>({ query: () => ({ url: '/api/me', method: 'DELETE' }) }),
+    deleteAccount: build.mutation<unknown, void>({
+      // If only the answer was lost, the second try is told that the account is deleted.
+      async queryFn(_none, _api, _options, send) {
+        const request = { url: '/api/me', method: 'DELETE' };
+        const first = await send(request);
+        return isUnanswered(first.error) ? send(request) : first;
+      },
+    }),
   }),
 });
 
-export const { useChangeProfileMutation } = accountApi;
+export const { useChangeProfileMutation, useLazyOwnProfileQuery } = accountApi;

@@ -5,8 +5,17 @@ import { AppState } from 'react-native';
 import { onStorageChange } from '@/lib/storageChanges';
 import { ACCOUNT_KEYS, eraseToken, readAccount, type Account } from '@/services/account/accountStorage';
 import type { AppThunk, RootState, Wiring } from '@/store';
+import { leaveDeletedAccount, revokeSignedOutTokens } from './accountActions';
 import { accountApi } from './accountApi';
-import { selectToken, selectUser, signedIn, signedOut, tokenExpired, userUpdated } from './accountSlice';
+import {
+  foundDeleted,
+  selectToken,
+  selectUser,
+  signedIn,
+  signedOut,
+  tokenExpired,
+  userUpdated,
+} from './accountSlice';
 import { baseApi, refetchShownQueries } from './baseApi';
 import { ownerChanged } from './ownerSlice';
 import { preferencesChanged, selectLanguage } from './preferencesSlice';
@@ -29,11 +38,19 @@ export const followAccount: Middleware<object, { owner: string }> =
     return result;
   };
 
-export function followOwner({ listen, services }: Wiring): void {
+export function followOwner({ dispatch, getState, listen, services }: Wiring): void {
   // What cannot be erased stays under its owner's id, where nobody else is shown it.
   listen({
     actionCreator: ownerChanged,
     effect: ({ payload }) => services.values.changeOwner(payload).catch(() => {}),
+  });
+  listen({ actionCreator: foundDeleted, effect: () => dispatch(leaveDeletedAccount) });
+  listen({
+    actionCreator: signedOut,
+    effect: () =>
+      void dispatch(
+        preferencesChanged({ language: getState().preferences.guestLanguage, languageUnsavedFor: null }),
+      ),
   });
   // If this fails, the next launch meets the same refusal.
   listen({ actionCreator: tokenExpired, effect: () => eraseToken().catch(() => {}) });
@@ -98,7 +115,10 @@ export function followProfile({ dispatch, getState, listen }: Wiring): void {
     },
   });
 
-  const refresh = (): void => void dispatch(refreshProfile());
+  function refresh(): void {
+    dispatch(refreshProfile());
+    void dispatch(revokeSignedOutTokens);
+  }
   listen({
     predicate: (_action, state, previous) =>
       state.online && (!previous.online || selectToken(state) !== selectToken(previous)),

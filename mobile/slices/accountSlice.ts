@@ -1,5 +1,5 @@
 import type { User } from '@pickleball/core/account/schema';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Account } from '@/services/account/accountStorage';
 import type { RootState } from '@/store';
 import { ownerChanged } from './ownerSlice';
@@ -21,6 +21,9 @@ export const accountSlice = createSlice({
 });
 
 export const { signedIn, signedOut, tokenExpired, userUpdated } = accountSlice.actions;
+
+/** The server has said that the signed-in account no longer exists. */
+export const foundDeleted = createAction('account/foundDeleted');
 
 export function selectUser(state: RootState): User | null {
   return state.account?.user ?? null;

@@ -12,7 +12,7 @@ import { checkReachability } from '@/lib/reachability';
 import { SERVER_URL } from '@/lib/serverAddress';
 import type { Account } from '@/services/account/accountStorage';
 import { openSignIn } from '@/services/account/signInPrompt';
-import { tokenExpired } from './accountSlice';
+import { foundDeleted, tokenExpired } from './accountSlice';
 
 export interface RequestOptions {
   /** For an endpoint's `extraOptions`. Nobody asked for this request, so a 401 opens no sign-in. */
@@ -55,6 +55,7 @@ const sendAsOwner: BaseQueryFn<
 
   const token = before.account?.token;
   const isRenewed = Boolean(after.account?.token) && after.account?.token !== token;
+  if (code === 'account_deleted') api.dispatch(foundDeleted());
   if (code === 'unauthorized' && !isRenewed) {
     if (after.account?.token) api.dispatch(tokenExpired());
     // A screen that reads without a token offers sign-in itself.

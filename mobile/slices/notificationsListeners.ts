@@ -6,11 +6,11 @@ import { notifier } from '@/lib/notifier';
 import { selectToken } from './accountSlice';
 import { selectIsOnline } from './onlineSlice';
 import type { Wiring } from '@/store';
-import { announceInvitations } from './notificationsActions';
+import { announceNews } from './notificationsActions';
 
 const POLL_MS = 60_000;
 
-/** Announces a member's invitations from now on. Call it once, after the first screen is drawn. It asks for no permission. */
+/** Announces a member's news from now on. Call it once, after the first screen is drawn. It asks for no permission. */
 export function startNotifier({ dispatch, getState, listen }: Wiring): void {
   let checks = Promise.resolve();
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -19,10 +19,10 @@ export function startNotifier({ dispatch, getState, listen }: Wiring): void {
     clearTimeout(timer);
     if (!selectToken(getState()) || AppState.currentState === 'background') return;
     timer = setTimeout(check, POLL_MS);
-    await dispatch(announceInvitations());
+    await dispatch(announceNews());
   }
 
-  /** One at a time, or two would announce the same invitation. One that fails leaves it to the next. */
+  /** One at a time, or two would announce the same news. One that fails leaves it to the next. */
   function check(): void {
     checks = checks.then(checkNow).catch(() => {});
   }
@@ -33,7 +33,7 @@ export function startNotifier({ dispatch, getState, listen }: Wiring): void {
       selectToken(state) !== selectToken(previous) || (selectIsOnline(state) && !selectIsOnline(previous)),
     effect: check,
   });
-  // Whoever uses the device next must not read this member's invitations.
+  // Whoever uses the device next must not read this member's news.
   listen({
     predicate: (_action, state, previous) => previous.owner !== GUEST && state.owner !== previous.owner,
     effect: () => notifier.clear(),

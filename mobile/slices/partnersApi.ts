@@ -2,6 +2,7 @@ import {
   partnerSchema,
   type InviteLink,
   type InviteStatus,
+  type OpenInvite,
   type Partner,
 } from '@pickleball/core/partners/schema';
 import type { StoredValue } from '@/services/storedValues';
@@ -38,6 +39,15 @@ export const partnersApi = baseApi.enhanceEndpoints({ addTagTypes: ['Partners'] 
     inviteLink: build.query<InviteLink, string>({
       query: (token) => ({ url: '/api/invites', method: 'POST', body: { token } }),
     }),
+    openInvites: build.query<OpenInvite[], void>({
+      query: () => '/api/invites',
+      extraOptions: { background: true },
+      providesTags: ['Partners'],
+    }),
+    withdrawInvite: build.mutation<void, string>({
+      query: (id) => ({ url: `/api/invites/${id}`, method: 'DELETE' }),
+      invalidatesTags: ['Partners'],
+    }),
     acceptInvite: build.query<Partner, string>({
       query: (token) => ({ url: `/api/invites/${token}/accept`, method: 'POST' }),
       keepUnusedDataFor: 0,
@@ -59,6 +69,8 @@ export const {
   usePartnersQuery,
   useRemovePartnerMutation,
   useInviteLinkQuery,
+  useOpenInvitesQuery,
+  useWithdrawInviteMutation,
   useAcceptInviteQuery,
   useInviteStatusQuery,
 } = partnersApi;

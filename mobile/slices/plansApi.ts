@@ -1,4 +1,5 @@
-import { planSchema, type Answer, type Plan, type PlanFields } from '@pickleball/core/plans/schema';
+import { newerCopy } from '@pickleball/core/plans/plan';
+import { planSchema, type AnswerRequest, type Plan, type PlanFields } from '@pickleball/core/plans/schema';
 import { errorCode } from '@/lib/apiErrors';
 import type { StoredValue } from '@/services/storedValues';
 import type { AppDispatch, AppThunk } from '@/store';
@@ -25,20 +26,25 @@ interface Request<Result> {
 
 const planPath = (id: string): string => `/api/plans/${encodeURIComponent(id)}`;
 
+function latestOf(seen: Plan[], arrived: Plan): Plan {
+  const held = seen.find(({ id }) => id === arrived.id);
+  return newerCopy(held, arrived);
+}
+
 async function rememberPlan(
   { id }: { id: string },
   { queryFulfilled, dispatch }: Request<Plan>,
 ): Promise<void> {
   const others = (plans: Plan[]): Plan[] => plans.filter((plan) => plan.id !== id);
   await queryFulfilled.then(
-    ({ data }) => dispatch(changeSeenPlans((plans) => [...others(plans), data])),
+    ({ data }) => dispatch(changeSeenPlans((plans) => [...others(plans), latestOf(plans, data)])),
     ({ error }) => (errorCode(error) === 'not_found' ? dispatch(changeSeenPlans(others)) : undefined),
   );
 }
 
 async function rememberList(_none: void, { queryFulfilled, dispatch }: Request<Plan[]>): Promise<void> {
   await queryFulfilled.then(
-    ({ data }) => dispatch(changeSeenPlans(() => data)),
+    ({ data }) => dispatch(changeSeenPlans((plans) => data.map((plan) => latestOf(plans, plan)))),
     () => {},
   );
 }
@@ -62,7 +68,7 @@ export const plansApi = baseApi.enhanceEndpoints({ addTagTypes: ['Plans'] }).inj
       ...changing,
       query: ({ id }) => ({ url: `${planPath(id)}/cancel`, method: 'POST' }),
     }),
-    answerPlan: build.mutation<Plan, { id: string; status: Answer }>({
+    answerPlan: build.mutation<Plan, AnswerRequest & { id: string }>({
       ...changing,
       query: ({ id, ...body }) => ({ url: `${planPath(id)}/answer`, method: 'PUT', body }),
     }),
@@ -72,6 +78,7 @@ export const plansApi = baseApi.enhanceEndpoints({ addTagTypes: ['Plans'] }).inj
 export const {
   usePlansQuery,
   usePlanQuery,
+  useLazyPlanQuery,
   useSavePlanMutation,
   useCancelPlanMutation,
   useAnswerPlanMutation,

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export interface PlanFacts {
   planId: string;
   title: string;
@@ -31,3 +33,26 @@ export type News<Kind extends NewsKind = NewsKind> = {
 }[Kind];
 
 export const NEWS_LIMITS = { unseenListed: 200, invitationsListed: 10 } as const;
+
+/** A device's copy, which may know more than has reached the server. */
+export type HeldNews = News & { seen: boolean };
+
+const envelopeSchema = z.object({
+  id: z.string(),
+  kind: z.string(),
+  announced: z.boolean(),
+  seen: z.boolean(),
+});
+export const heldNewsSchema = z.custom<HeldNews>((value) => envelopeSchema.safeParse(value).success);
+
+/** Keeps what this device did, so that a report which never reached the server raises nothing twice. */
+export function mergeNews(held: HeldNews[], fetched: News[]): HeldNews[] {
+  return fetched.map((news) => {
+    const { announced = false, seen = false } = held.find(({ id }) => id === news.id) ?? {};
+    return { ...news, seen, announced: news.announced || announced || seen };
+  });
+}
+
+export function isUnseenPlanNews({ kind, seen }: HeldNews): boolean {
+  return !seen && kind.startsWith('plan_');
+}

@@ -1,12 +1,3 @@
-/** An invitation that waits on the server. It holds facts, so that each device words it in its own language. */
-export interface Invitation {
-  id: string;
-  planId: string;
-  title: string;
-  startsAt: number;
-  fromName: string;
-}
-
 export interface Message {
   /** Sending an id again replaces its notification. */
   id: string;

@@ -1,9 +1,6 @@
 import type { RosterEntry } from '../pairing/types';
 import type { Attendance, Plan, PlanFields } from './schema';
 
-const HOUR_MS = 3_600_000;
-export const USUAL_LENGTH_MS = 2 * HOUR_MS;
-
 /** Those who answered "attending", and nobody else. */
 export function attendingRoster({ people }: Pick<Plan, 'people'>): RosterEntry[] {
   return people

@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Section } from '@/components/ui/Section';
 import { useAppDispatch } from '@/hooks/useStore';
-import { showRequestError } from '@/lib/apiErrors';
-import { showSuccess } from '@/lib/toast';
+import { isUnanswered, showRequestError } from '@/lib/apiErrors';
+import { showError, showSuccess } from '@/lib/toast';
 import { deleteAccount, signOut } from '@/slices/accountActions';
 
 export function AccountSection(): ReactElement {
@@ -14,12 +14,17 @@ export function AccountSection(): ReactElement {
   const [question, setQuestion] = useState<'signOut' | 'deleteAccount' | null>(null);
   const [isDeleting, setDeleting] = useState(false);
 
+  function showFailure(failure: unknown): void {
+    if (isUnanswered(failure)) showError(t('account.deletionUnconfirmed'));
+    else showRequestError(failure);
+  }
+
   function confirm(): void {
     setQuestion(null);
     if (question === 'signOut') return void dispatch(signOut());
     setDeleting(true);
     void dispatch(deleteAccount())
-      .then(() => showSuccess(t('account.accountDeleted')), showRequestError)
+      .then(() => showSuccess(t('account.accountDeleted')), showFailure)
       .finally(() => setDeleting(false));
   }
 

@@ -14,38 +14,51 @@ import { grow, Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { SPACE } from '@/constants/theme';
+import { useFailure } from '@/hooks/useFailure';
 import { errorCode, errorMessage } from '@/lib/apiErrors';
 import { pickPhotos, type PickedPhoto } from '@/lib/photoPicker';
-import { useChangeProfileMutation } from '@/slices/accountApi';
+import { useChangeProfileMutation, useLazyOwnProfileQuery } from '@/slices/accountApi';
 import { useUploadPhotoMutation } from '@/slices/mediaApi';
 
 export function ProfileSheet({ user, onClose }: { user: User; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const [uploadPhoto, upload] = useUploadPhotoMutation();
   const [changeProfile, change] = useChangeProfileMutation();
+  const [readProfile] = useLazyOwnProfileQuery();
   const [name, setName] = useState(user.displayName);
   /** Null removes the photo, and undefined leaves it. */
   const [photo, setPhoto] = useState<PickedPhoto | null>();
-  const [nameError, setNameError] = useState<string>();
-  const [failure, setFailure] = useState<unknown>();
+  /** The profile that the edit builds on. The member's own may change under the open sheet. */
+  const [seen, setSeen] = useState(user);
+  const [openingName] = useState(user.displayName);
+  const [wasSubmitted, setSubmitted] = useState(false);
+  const [failure, setFailure] = useFailure();
   const [isLeaving, setLeaving] = useState(false);
-  const hasChanges = name !== user.displayName || photo !== undefined;
+  const isRenamed = name !== openingName;
+  const hasChanges = isRenamed || photo !== undefined;
   const hasPhoto = photo === undefined ? user.avatarUrl !== null : photo !== null;
+  // Only what was changed here is sent, so a new photo cannot undo a rename made elsewhere.
+  const parsed = profileChangeSchema.safeParse(isRenamed ? { displayName: name } : {});
+  const nameProblem = cleanLine(name)
+    ? t('common.tooLong', { limit: LIMITS.nameLength })
+    : t('common.required');
+
+  function changePhoto(picked: PickedPhoto | null): void {
+    setPhoto(picked);
+    setFailure(undefined);
+  }
 
   async function save(): Promise<void> {
-    const parsed = profileChangeSchema.safeParse({ displayName: name });
-    const problem = cleanLine(name)
-      ? t('common.tooLong', { limit: LIMITS.nameLength })
-      : t('common.required');
-    setNameError(parsed.success ? undefined : problem);
+    setSubmitted(true);
     setFailure(undefined);
     if (!parsed.success) return;
     try {
       const avatarKey: ProfileChange['avatarKey'] = photo && (await uploadPhoto(photo).unwrap()).key;
-      await changeProfile({ ...parsed.data, avatarKey }).unwrap();
+      await changeProfile({ ...parsed.data, avatarKey, seen }).unwrap();
       onClose();
     } catch (error) {
-      if (errorCode(error) !== 'unauthorized') setFailure(error);
+      if (errorCode(error) === 'profile_changed') setSeen((await readProfile()).data ?? seen);
+      setFailure(error);
     }
   }
 
@@ -74,14 +87,14 @@ export function ProfileSheet({ user, onClose }: { user: User; onClose(): void })
             variant="soft"
             icon="image"
             label={t('account.choosePhoto')}
-            onPress={() => void pickPhotos().then(([picked]) => picked && setPhoto(picked))}
+            onPress={() => void pickPhotos().then(([picked]) => picked && changePhoto(picked))}
             testID="choose-avatar"
           />
           {hasPhoto && (
             <Button
               variant="text"
               label={t('account.removePhoto')}
-              onPress={() => setPhoto(null)}
+              onPress={() => changePhoto(null)}
               testID="remove-avatar"
             />
           )}
@@ -94,7 +107,7 @@ export function ProfileSheet({ user, onClose }: { user: User; onClose(): void })
         onSubmitEditing={() => void save()}
         autoComplete="name"
         returnKeyType="done"
-        error={nameError}
+        error={wasSubmitted && !parsed.success ? nameProblem : undefined}
         testID="profile-name"
       />
       <AppText variant="caption" muted>
@@ -103,6 +116,7 @@ export function ProfileSheet({ user, onClose }: { user: User; onClose(): void })
       {failure !== undefined && <Notice tone="error" text={errorMessage(failure)} testID="profile-error" />}
       <Button
         large
+        once
         label={t('common.save')}
         busy={upload.isLoading || change.isLoading}
         onPress={() => void save()}

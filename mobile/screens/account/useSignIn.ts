@@ -1,6 +1,7 @@
 import type { Provider } from '@pickleball/core/account/schema';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
+import { useFailure } from '@/hooks/useFailure';
 import { localFailure } from '@/lib/apiErrors';
 import type { IdentityFlow } from '@/lib/identity/types';
 import { newId } from '@/lib/ids';
@@ -19,7 +20,7 @@ export function useSignIn(): SignInAttempts {
   const dispatch = useAppDispatch();
   const latest = useRef<AbortController>(null);
   const [checking, setChecking] = useState<Provider | null>(null);
-  const [failure, setFailure] = useState<unknown>();
+  const [failure, setFailure] = useFailure();
   useEffect(() => () => latest.current?.abort(), []);
 
   async function start(provider: Provider, flow: IdentityFlow): Promise<void> {

@@ -9,13 +9,12 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAccount } from '@/hooks/useAccount';
+import { useInvitePollingInterval } from '@/hooks/usePartners';
 import { useAppDispatch } from '@/hooks/useStore';
 import { newInviteToken } from '@/lib/inviteToken';
 import { shareText } from '@/lib/share';
 import { partnersApi, useInviteLinkQuery, useInviteStatusQuery } from '@/slices/partnersApi';
 import { CopyableText } from '@/components/share/CopyableText';
-
-const POLL_MS = 3000;
 
 export function InviteSheet({ onClose }: { onClose(): void }): ReactElement | null {
   const { t } = useTranslation();
@@ -41,12 +40,13 @@ function Invite({ token }: { token: string }): ReactElement {
   const dispatch = useAppDispatch();
   const query = useInviteLinkQuery(token);
   const link = query.data;
+  const pollingInterval = useInvitePollingInterval();
   // Someone who scans the code is standing right there, and both want to see that it worked.
-  const isUsed =
-    useInviteStatusQuery(token, { skip: !link, pollingInterval: POLL_MS }).data?.status === 'used';
+  const isUsed = useInviteStatusQuery(token, { skip: !link, pollingInterval }).data?.status === 'used';
+  // The lists behind the sheet change when the invite is made, and again when it is used.
   useEffect(() => {
-    if (isUsed) dispatch(partnersApi.util.invalidateTags(['Partners']));
-  }, [isUsed, dispatch]);
+    if (link) dispatch(partnersApi.util.invalidateTags(['Partners']));
+  }, [link, isUsed, dispatch]);
 
   const share = (url: string): void =>
     void reportShare(shareText({ text: t('partners.shareMessage', { url }), fileName: 'invite' }));

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { SignInGate } from '@/components/account/SignInGate';
 import { QueryStatus } from '@/components/network/QueryStatus';
-import { InviteSheet } from './InviteSheet';
 import { PersonRow } from '@/components/account/PersonRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,11 +11,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import type { HeaderProps } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { grow } from '@/components/ui/Row';
-import { Screen } from '@/components/ui/Screen';
-import { usePartners } from '@/hooks/usePartners';
+import { pageContent, Screen } from '@/components/ui/Screen';
+import { SPACE } from '@/constants/theme';
+import { useInvitePollingInterval, usePartners, type LabelledPartner } from '@/hooks/usePartners';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useTheme } from '@/hooks/useTheme';
 import { goTo } from '@/lib/navigation';
+import { InviteSheet } from './InviteSheet';
+import { OpenInvites } from './OpenInvites';
 
 export function PartnersScreen(): ReactElement {
   const { t } = useTranslation();
@@ -29,13 +32,13 @@ export function PartnersScreen(): ReactElement {
 
 function PartnerList({ header }: { header: HeaderProps }): ReactElement {
   const { t } = useTranslation();
-  const theme = useTheme();
   const requireSignIn = useRequireSignIn();
-  const { partners, query } = usePartners();
+  const { partners, query } = usePartners(useInvitePollingInterval());
   const [isInviting, setInviting] = useState(false);
   return (
     <Screen
       {...header}
+      scroll={false}
       testID="partners"
       footer={
         <Button
@@ -48,30 +51,42 @@ function PartnerList({ header }: { header: HeaderProps }): ReactElement {
         />
       }
     >
-      <QueryStatus query={query} />
-      {query.data !== undefined && partners.length === 0 && (
-        <EmptyState
-          icon="people"
-          title={t('partners.empty')}
-          detail={t('partners.emptyDetail')}
-          testID="no-partners"
-        />
-      )}
-      {partners.map((partner) => (
-        <Card key={partner.id} onPress={() => goTo(`/partners/${partner.id}`)} testID="partner">
-          <PersonRow user={partner} detail={t('partners.since', { date: dayjs(partner.since).format('ll') })}>
-            <Icon name="chevron-forward" color={theme.muted} />
-          </PersonRow>
-        </Card>
-      ))}
-      {isInviting && (
-        <InviteSheet
-          onClose={() => {
-            setInviting(false);
-            void query.refetch();
-          }}
-        />
-      )}
+      <FlatList
+        data={partners}
+        contentContainerStyle={pageContent}
+        tabIndex={0}
+        ListHeaderComponentStyle={{ gap: SPACE.l }}
+        ListHeaderComponent={
+          <>
+            <QueryStatus query={query} />
+            <OpenInvites />
+          </>
+        }
+        ListEmptyComponent={
+          query.data === undefined ? null : (
+            <EmptyState
+              icon="people"
+              title={t('partners.empty')}
+              detail={t('partners.emptyDetail')}
+              testID="no-partners"
+            />
+          )
+        }
+        renderItem={({ item }) => <PartnerCard partner={item} />}
+      />
+      {isInviting && <InviteSheet onClose={() => setInviting(false)} />}
     </Screen>
+  );
+}
+
+function PartnerCard({ partner }: { partner: LabelledPartner }): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  return (
+    <Card onPress={() => goTo(`/partners/${partner.id}`)} testID="partner">
+      <PersonRow user={partner} detail={t('partners.since', { date: dayjs(partner.since).format('ll') })}>
+        <Icon name="chevron-forward" color={theme.muted} />
+      </PersonRow>
+    </Card>
   );
 }

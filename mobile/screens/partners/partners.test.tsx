@@ -42,7 +42,7 @@ test("an invite goes to the phone's share sheet and clipboard, and a refused cop
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   let url;
   serve(async (path, request) => {
-    if (path !== '/api/invites') return [path === '/api/partners' ? [] : { status: 'open' }];
+    if (request.method === 'GET') return [path.startsWith('/api/invites/') ? { status: 'open' } : []];
     url = `https://club.example/invite/${(await request.json()).token}`;
     return [{ url, expiresAt: 1 }];
   });

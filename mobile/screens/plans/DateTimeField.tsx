@@ -1,7 +1,4 @@
-import DateTimePicker, {
-  DateTimePickerAndroid,
-  type DateTimePickerEvent,
-} from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -23,9 +20,7 @@ export function DateTimeField({ label, value, onChange, error, testID }: DateTim
   const theme = useTheme();
   const picker = {
     value: new Date(value),
-    onChange({ type }: DateTimePickerEvent, picked?: Date): void {
-      if (type === 'set' && picked) onChange(picked.getTime());
-    },
+    onValueChange: (_event: unknown, picked: Date): void => onChange(picked.getTime()),
   };
   return (
     <DateTimeFrame label={label} error={error}>

@@ -1,11 +1,12 @@
 import { timestampSchema } from '@pickleball/core/common/schema';
+import type { PickedTime } from '@pickleball/core/plans/draft';
 import dayjs from 'dayjs';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { formatMoment } from '@/lib/planText';
-import { DateTimeFrame, type DateTimeFieldProps, type PickedTime } from './DateTimeFrame';
+import { DateTimeFrame, type DateTimeFieldProps } from './DateTimeFrame';
 
 function toWallClock(time: number): string {
   return dayjs(time).locale('en').format('YYYY-MM-DD[T]HH:mm');

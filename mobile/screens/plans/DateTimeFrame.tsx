@@ -1,11 +1,9 @@
+import type { PickedTime } from '@pickleball/core/plans/draft';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { FieldError } from '@/components/ui/FieldError';
 import { FieldLabel } from '@/components/ui/FieldLabel';
 import { SPACE } from '@/constants/theme';
-
-/** An instant, or why what was typed names none. */
-export type PickedTime = number | 'incomplete' | 'skipped';
 
 export interface DateTimeFieldProps {
   label: string;

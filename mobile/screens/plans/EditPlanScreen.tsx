@@ -1,13 +1,13 @@
+import { draftOf } from '@pickleball/core/plans/draft';
 import type { Plan } from '@pickleball/core/plans/schema';
 import { useFocusEffect } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PlanEditor } from './PlanEditor';
+import { LoadingEditor, PlanEditor } from './PlanEditor';
 import { WithPlan } from './WithPlan';
 import type { HeaderProps } from '@/components/ui/Header';
 import { useAccount } from '@/hooks/useAccount';
 import { replaceWith } from '@/lib/navigation';
-import { draftOf, type PlanDraft } from './usePlanForm';
 
 export function EditPlanScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
@@ -31,10 +31,11 @@ function ShowPlanInstead({ id }: { id: string }): null {
   return null;
 }
 
-/** Waits for the server once, since saving the device's older copy would undo edits made elsewhere. */
+/** Waits for the server once, so that the form does not open on the device's older copy. */
 function LatestPlanEditor(props: { header: HeaderProps; plan: Plan; isFetching: boolean }): ReactElement {
   const { header, plan, isFetching } = props;
-  const [initial, setInitial] = useState<PlanDraft>();
-  if (!initial && !isFetching) setInitial(draftOf(plan));
-  return <PlanEditor header={header} plan={plan} initial={initial} />;
+  const [isReady, setReady] = useState(false);
+  if (!isReady && !isFetching) setReady(true);
+  if (!isReady) return <LoadingEditor header={header} />;
+  return <PlanEditor header={header} name={plan.id} plan={plan} initial={draftOf(plan)} />;
 }

@@ -3,10 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { MenuRow } from '@/components/ui/MenuRow';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAccount } from '@/hooks/useAccount';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { PlanList } from './PlanList';
+import { usePlan } from './usePlans';
 
 interface FromPlanProps {
   plan: Plan | undefined;
@@ -40,6 +42,7 @@ export function FromPlan({ plan, hasEntries, onPick }: FromPlanProps): ReactElem
         onPress={() => (isSignedIn ? setOpen(true) : requireSignIn(() => setOpen(true)))}
         testID="from-plan"
       />
+      {plan && <AnswersStatus key={plan.id} id={plan.id} />}
       {isOpen && (
         <Sheet title={t('plans.fromPlan')} onClose={() => setOpen(false)} testID="plan-picker">
           <PlanList hideCancelled onPress={pick} />
@@ -57,5 +60,18 @@ export function FromPlan({ plan, hasEntries, onPick }: FromPlanProps): ReactElem
         />
       )}
     </>
+  );
+}
+
+/** The roster comes from the device's copy until the server has answered. */
+function AnswersStatus({ id }: { id: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const [openedAt] = useState(Date.now);
+  const { fulfilledTimeStamp = 0, error, isFetching } = usePlan(id);
+  if (fulfilledTimeStamp >= openedAt) return null;
+  return error && !isFetching ? (
+    <Notice text={t('plans.answersUnchecked')} testID="answers-unchecked" />
+  ) : (
+    <Notice tone="info" icon="refresh" text={t('plans.checkingAnswers')} testID="checking-answers" />
   );
 }

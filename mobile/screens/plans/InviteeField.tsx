@@ -8,13 +8,13 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { goTo } from '@/lib/navigation';
-import type { Invitable } from './useInvitable';
 import type { PlanForm } from './usePlanForm';
 
-export function InviteeField({ form, invitable }: { form: PlanForm; invitable: Invitable }): ReactElement {
+export function InviteeField({ form }: { form: PlanForm }): ReactElement {
   const { t } = useTranslation();
-  const { choices, query, onOffer } = invitable;
+  const { choices, query, onOffer } = form.invitable;
   const chosen = onOffer(form.draft.inviteeIds);
+  const hasAll = chosen.length === choices.length;
   const toggle = (id: string): void =>
     form.change({
       inviteeIds: chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id],
@@ -33,6 +33,16 @@ export function InviteeField({ form, invitable }: { form: PlanForm; invitable: I
           />
         </>
       )}
+      {choices.length > 1 && (
+        <Button
+          variant="soft"
+          icon={hasAll ? 'close' : 'people'}
+          label={t(hasAll ? 'plans.inviteNone' : 'plans.inviteAll')}
+          onPress={() => form.change({ inviteeIds: hasAll ? [] : choices.map(({ id }) => id) })}
+          testID={hasAll ? 'invite-none' : 'invite-all'}
+        />
+      )}
+      {form.errors.inviteeIds !== undefined && <Notice tone="error" text={form.errors.inviteeIds} />}
       <Row wrap>
         {choices.map(({ id, label }) => (
           <Chip
@@ -46,7 +56,6 @@ export function InviteeField({ form, invitable }: { form: PlanForm; invitable: I
           />
         ))}
       </Row>
-      {form.errors.inviteeIds !== undefined && <Notice tone="error" text={form.errors.inviteeIds} />}
     </Section>
   );
 }

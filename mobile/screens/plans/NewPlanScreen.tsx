@@ -1,30 +1,46 @@
+import { blankDraft, planAgain, type PlanDraft } from '@pickleball/core/plans/draft';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInGate } from '@/components/account/SignInGate';
-import { PlanEditor } from './PlanEditor';
+import type { HeaderProps } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
-import { newDraft, type PlanDraft } from './usePlanForm';
 import { useVenueQuery } from '@/slices/venuesApi';
+import { LoadingEditor, PlanEditor } from './PlanEditor';
+import { WithPlan } from './WithPlan';
 
-export type NewPlanParams = { venueId?: string; invite?: string };
+/** `again` is the id of a plan to copy. */
+export type NewPlanParams = { venueId?: string; invite?: string; again?: string };
 
-export function NewPlanScreen({ venueId, invite }: NewPlanParams): ReactElement {
+export function NewPlanScreen({ venueId, invite, again }: NewPlanParams): ReactElement {
   const { t } = useTranslation();
-  const header = { title: t('plans.newPlan'), backTo: '/plans' } as const;
+  const header: HeaderProps = { title: t('plans.newPlan'), backTo: '/plans' };
+  const name = ['new', venueId, invite, again].filter(Boolean).join('+');
+  const [openedAt] = useState(Date.now);
   const [initial, setInitial] = useState<PlanDraft>();
   // Settled once, so that reading the venue again never restarts the form.
   const venue = useVenueQuery(venueId && !initial ? venueId : skipToken);
   if (!initial && !venue.isFetching)
-    setInitial(newDraft({ venue: venue.data ?? null, inviteeIds: invite ? [invite] : [] }));
+    setInitial({ ...blankDraft(openedAt), venue: venue.data ?? null, inviteeIds: invite ? [invite] : [] });
 
+  if (again)
+    return (
+      <WithPlan id={again} header={header}>
+        {(plan) => <PlanEditor header={header} name={name} initial={planAgain(plan, openedAt)} />}
+      </WithPlan>
+    );
   return (
     <SignInGate icon="calendar" reason={t('plans.signInReason')} screen={header}>
-      <PlanEditor
-        header={header}
-        initial={initial}
-        notice={Boolean(venueId) && !initial?.venue && <Notice text={t('plans.venueNotLoaded')} />}
-      />
+      {initial ? (
+        <PlanEditor
+          header={header}
+          name={name}
+          initial={initial}
+          placeNotice={Boolean(venueId) && !initial.venue && <Notice text={t('plans.venueNotLoaded')} />}
+        />
+      ) : (
+        <LoadingEditor header={header} />
+      )}
     </SignInGate>
   );
 }

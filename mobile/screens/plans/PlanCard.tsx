@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { useAccount } from '@/hooks/useAccount';
 import { formatSpan } from '@/lib/planText';
 import { AttendanceBadge } from './AttendanceBadge';
-import { DetailLine, PlaceLine } from './DetailLine';
+import { DetailLine, OrganizerLine, PlaceLine } from './DetailLine';
 
 export function PlanCard({ plan, onPress }: { plan: Plan; onPress(): void }): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +21,7 @@ export function PlanCard({ plan, onPress }: { plan: Plan; onPress(): void }): Re
       </AppText>
       <DetailLine icon="time-outline" text={formatSpan(plan)} />
       <PlaceLine plan={plan} />
+      <OrganizerLine plan={plan} />
       <Row wrap>
         {plan.cancelled ? (
           <Badge label={t('plans.cancelled')} tone="error" icon="close-circle" />

@@ -1,9 +1,11 @@
-import type { Plan } from '@pickleball/core/plans/schema';
+import { setsPastStart } from '@pickleball/core/plans/draft';
+import type { PlanFields } from '@pickleball/core/plans/schema';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OfflineBanner } from '@/components/network/OfflineBanner';
 import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import type { HeaderProps } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
@@ -12,76 +14,62 @@ import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TextField } from '@/components/ui/TextField';
 import { SPACE } from '@/constants/theme';
-import { useInvitable } from './useInvitable';
 import { useLeaveWhenDone } from '@/hooks/useLeaveWhenDone';
-import { usePlanForm, type PlanDraft } from './usePlanForm';
-import { errorCode, errorMessage } from '@/lib/apiErrors';
-import { newId } from '@/lib/ids';
 import { replaceWith } from '@/lib/navigation';
-import { useSavePlanMutation } from '@/slices/plansApi';
+import { formatMoment } from '@/lib/planText';
 import { DateTimeField } from './DateTimeField';
 import { InviteeField } from './InviteeField';
 import { PlaceField } from './PlaceField';
+import { usePlanForm, type PlanForm, type PlanFormSource } from './usePlanForm';
 
-interface PlanEditorProps {
+interface PlanEditorProps extends PlanFormSource {
   header: HeaderProps;
-  /** Undefined while it loads. */
-  initial: PlanDraft | undefined;
-  /** Left out for a new one. */
-  plan?: Plan;
-  notice?: ReactNode;
+  /** Shown until the plan has a place. */
+  placeNotice?: ReactNode;
 }
 
-export function PlanEditor({ initial, ...props }: PlanEditorProps): ReactElement {
-  return initial ? (
-    <DraftEditor {...props} initial={initial} />
-  ) : (
-    <Screen {...props.header}>
+export function LoadingEditor({ header }: { header: HeaderProps }): ReactElement {
+  return (
+    <Screen {...header}>
       <Skeleton />
     </Screen>
   );
 }
 
-function DraftEditor({
-  header,
-  initial,
-  plan,
-  notice,
-}: PlanEditorProps & { initial: PlanDraft }): ReactElement {
+export function PlanEditor({ header, placeNotice, ...source }: PlanEditorProps): ReactElement {
   const { t } = useTranslation();
-  const [id] = useState(() => plan?.id ?? newId());
-  const form = usePlanForm(initial);
-  const invitable = useInvitable(plan);
-  const [savePlan, saving] = useSavePlanMutation();
-  const [isDone, leave] = useLeaveWhenDone(`/plan/${id}`);
-  const { draft, errors, change } = form;
-  const hasErrors = Object.keys(errors).length > 0;
+  const form = usePlanForm(source);
+  const [, leave] = useLeaveWhenDone(header.backTo ?? '/plans');
+  const [questioned, setQuestioned] = useState<PlanFields>();
 
-  async function save(): Promise<void> {
-    const fields = form.submit();
-    if (!fields) return;
-    const { error } = await savePlan({ ...fields, id, inviteeIds: invitable.onOffer(fields.inviteeIds) });
-    if (!error) return plan ? leave() : replaceWith(`/plan/${id}`);
-    if (errorCode(error) === 'not_a_partner') invitable.query.refetch();
+  async function save(fields: PlanFields): Promise<void> {
+    setQuestioned(undefined);
+    const saved = await form.save(fields);
+    if (!saved) return;
+    if (source.plan) leave();
+    else replaceWith(`/plan/${saved.id}`);
   }
 
+  function submit(): void {
+    const fields = form.submit();
+    if (!fields) return;
+    if (setsPastStart(fields, source.plan, Date.now())) setQuestioned(fields);
+    else void save(fields);
+  }
+
+  if (!form.isLoaded) return <LoadingEditor header={header} />;
   return (
     <Screen
       {...header}
       testID="plan-editor"
       footer={
         <View style={[grow, { gap: SPACE.s }]}>
-          {(hasErrors || saving.isError) && (
-            <Notice
-              tone="error"
-              text={hasErrors ? t('plans.checkFields') : errorMessage(saving.error, 'plans')}
-              testID="plan-not-saved"
-            />
-          )}
+          {form.problem !== undefined && <Notice tone="error" text={form.problem} testID="plan-not-saved" />}
           <Button
             label={t('common.save')}
-            onPress={() => void save()}
-            busy={saving.isLoading}
+            onPress={submit}
+            busy={form.isSaving}
+            once
             large
             testID="save-plan"
           />
@@ -89,7 +77,29 @@ function DraftEditor({
       }
     >
       <OfflineBanner />
-      {notice}
+      {!form.draft.venue && !form.draft.placeText && placeNotice}
+      <Fields key={form.version} form={form} />
+      {questioned && (
+        <ConfirmDialog
+          title={t('plans.pastTitle')}
+          detail={formatMoment(questioned.startsAt)}
+          confirmLabel={t('plans.saveAnyway')}
+          cancelLabel={t('plans.changeTime')}
+          onConfirm={() => void save(questioned)}
+          onCancel={() => setQuestioned(undefined)}
+        />
+      )}
+      <DiscardGuard hasEntries={form.isChanged} onDiscard={form.discard} />
+    </Screen>
+  );
+}
+
+function Fields({ form }: { form: PlanForm }): ReactElement {
+  const { t } = useTranslation();
+  const { draft, errors, change } = form;
+  const [initial] = useState(draft);
+  return (
+    <>
       <TextField
         label={t('plans.title')}
         defaultValue={initial.title}
@@ -112,7 +122,7 @@ function DraftEditor({
         testID="plan-end"
       />
       <PlaceField form={form} />
-      <InviteeField form={form} invitable={invitable} />
+      <InviteeField form={form} />
       <TextField
         label={t('plans.note')}
         multiline
@@ -121,7 +131,6 @@ function DraftEditor({
         error={errors.note}
         testID="plan-note"
       />
-      <DiscardGuard hasEntries={form.isChanged && !isDone} />
-    </Screen>
+    </>
   );
 }

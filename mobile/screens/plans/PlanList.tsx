@@ -1,6 +1,6 @@
 import { splitByTime } from '@pickleball/core/plans/plan';
 import type { Plan } from '@pickleball/core/plans/schema';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryStatus } from '@/components/network/QueryStatus';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,7 +17,8 @@ export function PlanList({ onPress, hideCancelled }: PlanListProps): ReactElemen
   const { t } = useTranslation();
   const query = usePlans();
   const plans = query.data?.filter(({ cancelled }) => !(cancelled && hideCancelled));
-  const halves = splitByTime(plans ?? [], Date.now());
+  const [openedAt] = useState(Date.now);
+  const halves = splitByTime(plans ?? [], query.startedTimeStamp ?? openedAt);
   return (
     <>
       <QueryStatus query={query} feature="plans" />

@@ -5,8 +5,9 @@ import { QueryStatus } from '@/components/network/QueryStatus';
 import { AnswerChoice } from './AnswerChoice';
 import { CalendarButtons } from './CalendarButtons';
 import { CancelPlanButton } from './CancelPlanButton';
-import { DetailLine, PlaceLine } from './DetailLine';
+import { DetailLine, OrganizerLine, PlaceLine } from './DetailLine';
 import { PeopleSection } from './PeopleSection';
+import { MarkNewsSeen } from './PlanNews';
 import { WithPlan } from './WithPlan';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -20,6 +21,8 @@ import { goTo } from '@/lib/navigation';
 import { formatSpan } from '@/lib/planText';
 
 function Details({ plan }: { plan: Plan }): ReactElement {
+  const { t } = useTranslation();
+  const { venue } = plan;
   return (
     <Card testID="plan-details">
       <AppText variant="title" role="heading" userText>
@@ -27,7 +30,17 @@ function Details({ plan }: { plan: Plan }): ReactElement {
       </AppText>
       <DetailLine icon="time-outline" text={formatSpan(plan)} testID="plan-when" />
       <PlaceLine plan={plan} />
+      <OrganizerLine plan={plan} />
       {plan.note !== '' && <DetailLine icon="document-text-outline" text={plan.note} />}
+      {venue && (
+        <Button
+          variant="soft"
+          icon="map-outline"
+          label={t('plans.showOnMap')}
+          onPress={() => goTo(`/map?venue=${venue.id}`)}
+          testID="show-on-map"
+        />
+      )}
     </Card>
   );
 }
@@ -67,6 +80,7 @@ export function PlanScreen({ id }: { id: string }): ReactElement {
           }
         >
           <QueryStatus query={query} feature="plans" />
+          {!query.isFetching && !query.error && <MarkNewsSeen planId={id} />}
           {plan.cancelled && (
             <Notice tone="error" text={t('plans.error_plan_cancelled')} testID="plan-cancelled" />
           )}
@@ -77,6 +91,15 @@ export function PlanScreen({ id }: { id: string }): ReactElement {
               <AnswerChoice plan={plan} />
               <CalendarButtons plan={plan} />
             </>
+          )}
+          {plan.ownerId === user?.id && (
+            <Button
+              variant="outline"
+              icon="copy-outline"
+              label={t('plans.planAgain')}
+              onPress={() => goTo(`/plan/new?again=${id}`)}
+              testID="plan-again"
+            />
           )}
           <PeopleSection plan={plan} />
           {canChange(plan) && <CancelPlanButton id={id} />}

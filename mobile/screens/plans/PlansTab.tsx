@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SignInGate } from '@/components/account/SignInGate';
 import { NotificationOffer } from './NotificationOffer';
 import { PlanList } from './PlanList';
+import { PlanNews } from './PlanNews';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { goTo } from '@/lib/navigation';
@@ -19,6 +20,7 @@ export function PlansTab(): ReactElement {
           large
           testID="new-plan"
         />
+        <PlanNews />
         <NotificationOffer />
         <PlanList onPress={({ id }) => goTo(`/plan/${id}`)} />
       </SignInGate>

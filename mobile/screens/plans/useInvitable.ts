@@ -1,5 +1,5 @@
 import type { Plan } from '@pickleball/core/plans/schema';
-import { usePartners, type Partners } from '@/hooks/usePartners';
+import { useInvitePollingInterval, usePartners, type Partners } from '@/hooks/usePartners';
 
 export interface Invitable {
   choices: { id: string; label: string }[];
@@ -10,7 +10,7 @@ export interface Invitable {
 
 /** The member's partners, and anyone still on the plan who no longer is one. */
 export function useInvitable(plan?: Plan): Invitable {
-  const { partners, query } = usePartners();
+  const { partners, query } = usePartners(useInvitePollingInterval());
   const former = (plan?.people ?? [])
     .filter(({ id }) => id !== plan?.ownerId && !partners.some((partner) => partner.id === id))
     .map(({ id, displayName }) => ({ id, label: displayName }));

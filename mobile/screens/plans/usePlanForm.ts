@@ -1,52 +1,58 @@
-import { USUAL_LENGTH_MS } from '@pickleball/core/plans/plan';
-import { PLAN_LIMITS, planFieldsSchema, type Plan, type PlanFields } from '@pickleball/core/plans/schema';
 import { cleanLine } from '@pickleball/core/common/text';
-import dayjs from 'dayjs';
+import {
+  changeDraft,
+  draftOf,
+  isDraftChanged,
+  parseDraft,
+  planDraftSchema,
+  rebaseDraft,
+  type PlanDraft,
+} from '@pickleball/core/plans/draft';
+import { PLAN_LIMITS, type Plan, type PlanFields } from '@pickleball/core/plans/schema';
 import { t } from 'i18next';
 import { useState } from 'react';
-import type { PickedTime } from './DateTimeFrame';
+import { z } from 'zod';
+import { useDraft } from '@/hooks/useDraft';
+import { useFailure } from '@/hooks/useFailure';
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { errorCode, errorMessage } from '@/lib/apiErrors';
+import { newId } from '@/lib/ids';
+import { SEEN_PLANS, useLazyPlanQuery, useSavePlanMutation } from '@/slices/plansApi';
+import { useInvitable, type Invitable } from './useInvitable';
 
-export interface PlanDraft {
-  title: string;
-  startsAt: PickedTime;
-  endsAt: PickedTime;
-  venue: Plan['venue'];
-  placeText: string;
-  note: string;
-  inviteeIds: string[];
+/** A draft with the plan and revision that it began from, so that a save after a restart is still a safe one. */
+const editSchema = z.object({
+  id: z.string(),
+  revision: z.int(),
+  base: planDraftSchema,
+  draft: planDraftSchema,
+});
+
+export interface PlanFormSource {
+  /** Tells this form's kept draft from the others. */
+  name: string;
+  initial: PlanDraft;
+  /** Left out for a new one. */
+  plan?: Plan;
 }
 
 export interface PlanForm {
+  isLoaded: boolean;
   draft: PlanDraft;
+  /** Changes when the draft is replaced from outside, which its text fields must then show. */
+  version: string;
   isChanged: boolean;
+  isSaving: boolean;
+  invitable: Invitable;
   errors: Partial<Record<keyof PlanFields, string>>;
+  /** Why the last try saved nothing. */
+  problem: string | undefined;
   change(changes: Partial<PlanDraft>): void;
   /** The plan to save, or null once its errors are on show. */
   submit(): PlanFields | null;
-}
-
-export function newDraft(given: Pick<PlanDraft, 'venue' | 'inviteeIds'>): PlanDraft {
-  const startsAt = dayjs().add(1, 'hour').startOf('hour').valueOf();
-  return { title: '', startsAt, endsAt: startsAt + USUAL_LENGTH_MS, placeText: '', note: '', ...given };
-}
-
-export function draftOf({
-  title,
-  startsAt,
-  endsAt,
-  venue,
-  placeText,
-  note,
-  people,
-  ownerId,
-}: Plan): PlanDraft {
-  const inviteeIds = people.map(({ id }) => id).filter((id) => id !== ownerId);
-  return { title, startsAt, endsAt, venue, placeText, note, inviteeIds };
-}
-
-function lengthOf({ startsAt, endsAt }: PlanDraft): number | undefined {
-  const isSpan = typeof startsAt === 'number' && typeof endsAt === 'number' && endsAt > startsAt;
-  return isSpan ? endsAt - startsAt : undefined;
+  /** Resolves to undefined when it failed. */
+  save(fields: PlanFields): Promise<Plan | undefined>;
+  discard(): void;
 }
 
 function errorText(field: keyof PlanFields, draft: PlanDraft): string {
@@ -71,32 +77,79 @@ function errorText(field: keyof PlanFields, draft: PlanDraft): string {
 }
 
 /** Errors show from the first try at saving, and each goes as its field is put right. */
-export function usePlanForm(initial: PlanDraft): PlanForm {
-  const [draft, setDraft] = useState(initial);
-  const [saved] = useState(initial);
-  const [length, setLength] = useState(lengthOf(initial) ?? USUAL_LENGTH_MS);
+export function usePlanForm({ name, initial, plan }: PlanFormSource): PlanForm {
+  const [opening] = useState(() => ({
+    id: plan?.id ?? newId(),
+    revision: plan?.revision ?? 0,
+    base: initial,
+    draft: initial,
+  }));
+  const kept = useDraft(`plan/${name}`, editSchema, opening);
+  const seenPlans = useStoredValue(SEEN_PLANS);
+  const invitable = useInvitable(plan);
+  const [savePlan, saving] = useSavePlanMutation();
+  const [readPlan, reading] = useLazyPlanQuery();
+  const [failure, setFailure] = useFailure();
+  const [isMerged, setMerged] = useState(false);
   const [wasSubmitted, setSubmitted] = useState(false);
-  const { venue, placeText } = draft;
-  const parsed = planFieldsSchema.safeParse({
-    ...draft,
-    venueId: venue?.id,
-    placeText: venue ? '' : placeText,
-  });
-  const faulty = (wasSubmitted && parsed.error?.issues.map(({ path }) => path[0] as keyof PlanFields)) || [];
+
+  // A new plan's draft outlives a save whose answer was lost, and writing over it would edit that plan.
+  const isSpent = !plan && !wasSubmitted && seenPlans.value?.some((seen) => seen.id === kept.draft.id);
+  const edit = isSpent ? opening : kept.draft;
+  const { id, revision, base, draft } = edit;
+  const faulty =
+    (wasSubmitted && parseDraft(draft).error?.issues.map(({ path }) => path[0] as keyof PlanFields)) || [];
+
+  function problem(): string | undefined {
+    if (faulty.length > 0) return t('plans.checkFields');
+    if (failure === undefined) return undefined;
+    return isMerged ? t('plans.merged') : errorMessage(failure, 'plans');
+  }
+
+  async function takeInLatest(): Promise<boolean> {
+    const { data: latest, isSuccess } = await readPlan({ id });
+    if (!isSuccess) return false;
+    const theirs = draftOf(latest);
+    kept.setDraft((mine) => ({
+      id,
+      revision: latest.revision,
+      base: theirs,
+      draft: rebaseDraft(mine.base, mine.draft, theirs),
+    }));
+    return true;
+  }
 
   return {
+    isLoaded: kept.isLoaded && seenPlans.isLoaded,
     draft,
-    isChanged: JSON.stringify(draft) !== JSON.stringify(saved),
+    version: `${id}/${revision}`,
+    isChanged: isDraftChanged(base, draft),
+    isSaving: saving.isLoading || reading.isFetching,
+    invitable,
     errors: Object.fromEntries(faulty.map((field) => [field, errorText(field, draft)])),
+    problem: problem(),
     change(changes) {
-      if (changes.endsAt !== undefined) setLength(lengthOf({ ...draft, ...changes }) ?? length);
-      // As in a calendar, the end follows the start.
-      const end = typeof changes.startsAt === 'number' && { endsAt: changes.startsAt + length };
-      setDraft((current) => ({ ...current, ...changes, ...end }));
+      if (!isMerged) setFailure(undefined);
+      const changed = changeDraft(draft, changes);
+      // An edit that was undone must not come back later in place of a newer plan.
+      if (!isDraftChanged(base, changed) && base === opening.base) kept.clearDraft();
+      else kept.setDraft({ ...edit, draft: changed });
     },
     submit() {
       setSubmitted(true);
-      return parsed.data ?? null;
+      if (isSpent) kept.clearDraft();
+      return parseDraft(draft).data ?? null;
     },
+    async save(fields) {
+      setFailure(undefined);
+      const inviteeIds = invitable.onOffer(fields.inviteeIds);
+      const { data: saved, error } = await savePlan({ ...fields, id, inviteeIds, seenRevision: revision });
+      if (saved) kept.clearDraft();
+      if (errorCode(error) === 'not_a_partner') invitable.query.refetch();
+      setMerged(errorCode(error) === 'plan_changed' && (await takeInLatest()));
+      setFailure(error);
+      return saved;
+    },
+    discard: kept.clearDraft,
   };
 }

@@ -1,3 +1,4 @@
+import { newerCopy } from '@pickleball/core/plans/plan';
 import type { Plan } from '@pickleball/core/plans/schema';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
@@ -11,6 +12,9 @@ export interface SeenQuery<Data> {
   data: Data | undefined;
   error?: unknown;
   isFetching: boolean;
+  /** When the server was last asked, and when it last answered. */
+  startedTimeStamp?: number;
+  fulfilledTimeStamp?: number;
   refetch(): unknown;
 }
 
@@ -29,7 +33,7 @@ export function usePlan(id: string | undefined): SeenQuery<Plan> {
   const seen = useStoredValue(SEEN_PLANS).value?.find((plan) => plan.id === id);
   const fetched = query.currentData;
   // Those seen follow the server a moment later, and lack a plan too old for the list.
-  const latest = seen && seen.revision >= (fetched?.revision ?? 0) ? seen : fetched;
+  const latest = seen ? newerCopy(fetched, seen) : fetched;
   const data = errorCode(query.error) === 'not_found' || !isSignedIn ? undefined : latest;
   return { ...query, data };
 }

@@ -1,11 +1,14 @@
+import { isUnseenPlanNews } from '@pickleball/core/notifications/news';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CONTENT_WIDTH, TAB_ACCENTS } from '@/constants/theme';
+import { useStoredValue } from '@/hooks/useStoredValue';
 import { themedStyles } from '@/hooks/useTheme';
 import { playHaptic } from '@/lib/haptics';
+import { HELD_NEWS } from '@/slices/notificationsApi';
 import { TabButton } from './TabButton';
 
 const TABS = [
@@ -19,6 +22,7 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const hasPlanNews = useStoredValue(HELD_NEWS).value.some(isUnseenPlanNews);
   const current = state.routes[state.index]?.name;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -31,6 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             icon={name === current ? icon : `${icon}-outline`}
             accent={accent}
             selected={name === current}
+            mark={name === 'plans' && hasPlanNews ? t('plans.news') : undefined}
             testID={`tab-${name}`}
             onPress={() => {
               playHaptic('selection');

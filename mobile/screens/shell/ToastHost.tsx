@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/theme';
 import { TopLayer } from './TopLayer';
 
-const drawToast: (tone: 'success' | 'error') => ToastConfig[string] = (tone) =>
+const drawToast: (tone: 'success' | 'error' | 'info') => ToastConfig[string] = (tone) =>
   function ToastBody({ text1, text2, isVisible }) {
     if (!isVisible) return null;
     return (
@@ -16,7 +16,11 @@ const drawToast: (tone: 'success' | 'error') => ToastConfig[string] = (tone) =>
     );
   };
 
-const CONFIG: ToastConfig = { success: drawToast('success'), error: drawToast('error') };
+const CONFIG: ToastConfig = {
+  success: drawToast('success'),
+  error: drawToast('error'),
+  info: drawToast('info'),
+};
 
 /** Toasts take no touches, so they never swallow a tap on the scoreboard. */
 export function ToastHost(): ReactElement {

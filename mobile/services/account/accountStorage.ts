@@ -47,3 +47,22 @@ export async function writeAccount(values: StoredValues, user: User, token: stri
 export async function eraseAccount(values: StoredValues): Promise<void> {
   await Promise.all([values.write(USER, undefined), eraseToken()]);
 }
+
+const UNREVOKED_KEY = 'account.unrevoked';
+
+/** Tokens that were signed out, of which the server has yet to hear. They still work, so they stay secret. */
+export async function readUnrevokedTokens(): Promise<string[]> {
+  return (await readSecret(UNREVOKED_KEY))?.split(' ') ?? [];
+}
+
+export async function changeUnrevokedTokens(change: (tokens: string[]) => string[]): Promise<void> {
+  await writeSecret(UNREVOKED_KEY, change(await readUnrevokedTokens()).join(' ') || null);
+}
+
+/** Accounts that were deleted while signed in here, whose records wait for the user to keep or erase them. */
+export const DELETED_ACCOUNTS: StoredValue<string[]> = {
+  key: 'account.deleted',
+  scope: 'device',
+  schema: z.array(z.string()),
+  fallback: [],
+};
