@@ -52,7 +52,6 @@ export const plans = {
   allowNotifications: 'Turn on notifications',
   allowNotificationsDetail: 'See invitations and changes when you open the app',
   channel: 'Invitations and changes',
-  invitation: '{{name}} invited you to practice',
   error_plan_cancelled: 'This plan was cancelled.',
   error_not_a_partner: 'Someone you chose is no longer your partner. Check the list and save again.',
   error_no_such_venue: 'That venue is no longer on the map. Choose another place.',

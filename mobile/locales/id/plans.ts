@@ -54,7 +54,6 @@ export const plans: Strings<'plans'> = {
   allowNotifications: 'Aktifkan notifikasi',
   allowNotificationsDetail: 'Lihat undangan dan perubahan saat membuka aplikasi',
   channel: 'Undangan dan perubahan',
-  invitation: '{{name}} mengundang Anda berlatih',
   error_plan_cancelled: 'Jadwal ini sudah dibatalkan.',
   error_not_a_partner: 'Ada pilihan yang bukan partner Anda lagi. Periksa daftar lalu simpan lagi.',
   error_no_such_venue: 'Tempat itu tidak ada lagi di peta. Pilih lokasi lain.',

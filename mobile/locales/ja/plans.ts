@@ -54,7 +54,6 @@ export const plans: Strings<'plans'> = {
   allowNotifications: '通知をオンにする',
   allowNotificationsDetail: 'アプリを開いたときに招待や変更をお知らせします',
   channel: '招待と変更',
-  invitation: '{{name}}さんから練習に招待されました',
   error_plan_cancelled: 'この予定は中止になりました。',
   error_not_a_partner: 'パートナーではなくなった人がいます。確認してもう一度保存してください。',
   error_no_such_venue: 'その施設は地図にありません。別の場所を選んでください。',

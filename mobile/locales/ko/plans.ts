@@ -54,7 +54,6 @@ export const plans: Strings<'plans'> = {
   allowNotifications: '알림 켜기',
   allowNotificationsDetail: '앱을 열 때 초대와 변경 사항을 알려 드립니다',
   channel: '초대 및 변경',
-  invitation: '{{name}} 님이 연습에 초대했습니다',
   error_plan_cancelled: '이 일정은 취소되었습니다.',
   error_not_a_partner: '더 이상 파트너가 아닌 사람이 있습니다. 확인 후 다시 저장하세요.',
   error_no_such_venue: '지도에 없는 장소입니다. 다른 장소를 선택하세요.',

@@ -54,7 +54,6 @@ export const plans: Strings<'plans'> = {
   allowNotifications: 'เปิดการแจ้งเตือน',
   allowNotificationsDetail: 'ดูคำเชิญและการเปลี่ยนแปลงเมื่อเปิดแอป',
   channel: 'คำเชิญและการเปลี่ยนแปลง',
-  invitation: '{{name}} ชวนคุณไปซ้อม',
   error_plan_cancelled: 'นัดนี้ถูกยกเลิกแล้ว',
   error_not_a_partner: 'บางคนที่เลือกไม่ได้เป็นพาร์ตเนอร์แล้ว ตรวจรายชื่อแล้วบันทึกอีกครั้ง',
   error_no_such_venue: 'สนามนี้ไม่อยู่ในแผนที่แล้ว โปรดเลือกที่อื่น',

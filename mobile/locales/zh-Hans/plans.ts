@@ -54,7 +54,6 @@ export const plans: Strings<'plans'> = {
   allowNotifications: '开启通知',
   allowNotificationsDetail: '打开应用时查看邀请和变更',
   channel: '邀请和变更',
-  invitation: '{{name}}邀请你参加练习',
   error_plan_cancelled: '此计划已取消。',
   error_not_a_partner: '所选的人中有人已不是你的球友。请检查后重新保存。',
   error_no_such_venue: '该场地已不在地图上。请另选地点。',

@@ -54,7 +54,6 @@ export const plans: Strings<'plans'> = {
   allowNotifications: '開啟通知',
   allowNotificationsDetail: '開啟應用程式時查看邀請與變更',
   channel: '邀請與變更',
-  invitation: '{{name}}邀請你參加練習',
   error_plan_cancelled: '此計畫已取消。',
   error_not_a_partner: '所選的人中有人已不是你的球友。請檢查後重新儲存。',
   error_no_such_venue: '該場地已不在地圖上。請另選地點。',
