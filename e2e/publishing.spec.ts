@@ -1,8 +1,9 @@
 import { recordedMatch } from '@pickleball/core/replays/testing/recordedMatches';
 import { publishMatch } from '../server/src/replays/testing/publishMatch';
 import { expectAccessible } from './support/accessibility';
-import { completeSignIn, expect, test } from './support/members';
-import { openFeed, openStoredMatch, publishAs } from './support/replays';
+import { completeSignIn, expect, signIn, test } from './support/members';
+import { openFeed, openPublish, openStoredMatch, publishAs } from './support/replays';
+import { chooseFromMenu, play, startMatch } from './support/scoreboard';
 import { screenshot } from './support/screenshots';
 
 test.use({ viewport: { width: 360, height: 740 }, permissions: ['clipboard-read', 'clipboard-write'] });
@@ -68,6 +69,43 @@ test('a guest signs in and publishes, a visitor watches and likes, and unpublish
   await expect(page.getByTestId('publish-error')).toContainText('A moderator has hidden this replay');
   await page.reload();
   await expect(page.getByTestId('replay-hidden')).toBeVisible();
+});
+
+test('a match that is played on after publishing says so, and Update moves its default title too', async ({
+  page,
+  newDevice,
+}) => {
+  await signIn(page, 'Aiko');
+  await startMatch(page, ['scoring-rally']);
+  await play(page, 'A'.repeat(11));
+  await openPublish(page);
+  const link = await publishAs(page, '11–0');
+  await page.goBack();
+  await expect(page.getByTestId('open-publish')).toContainText('Published');
+
+  await page.getByTestId('undo').click();
+  await chooseFromMenu(page, 'open-publish');
+  await expect(page.getByTestId('unpublish')).toBeEnabled();
+  await page.goBack();
+  await play(page, 'BBA');
+  await expect(page.getByTestId('replay-outdated')).toContainText('11–0');
+  await openPublish(page);
+  await expect(page.getByTestId('publish-screen').getByTestId('replay-outdated')).toBeVisible();
+  await page.getByTestId('publish').click();
+  await expect(page.getByTestId('replay-outdated')).toHaveCount(0);
+
+  const visitor = await newDevice();
+  await visitor.clock.install();
+  await openFeed(visitor);
+  const card = visitor.getByTestId('feed-card').filter({ hasText: 'Aiko' }).filter({ hasText: '11–2' });
+  await expect(card).toHaveCount(1);
+  await page.goto(link);
+  await expect(page.getByTestId('replay-title')).toHaveText('11–2');
+  await page.getByTestId('unpublish').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('replay-gone')).toBeVisible();
+  await visitor.clock.fastForward(15_000);
+  await expect(card).toHaveCount(0);
 });
 
 test('the feed pages, follows a like made on a replay, and says when it is offline', async ({

@@ -8,14 +8,14 @@ import { screenshot } from './support/screenshots';
 
 test.use({ viewport: { width: 360, height: 740 } });
 
-/** A marker's centre in court coordinates. The court lies on its side, with 44 inches behind each baseline. */
+/** A marker's centre in court coordinates. The court stands upright, with at least 36 inches beside it and 44 behind. */
 async function spotOf(page, testId) {
   const [court, marker] = await Promise.all(
     ['replay-court', testId].map((id) => page.getByTestId(id).boundingBox()),
   );
-  const inch = court.width / (528 + 88);
+  const inch = Math.min(court.width / (240 + 72), court.height / (528 + 88));
   const offset = (axis, size) => (marker[axis] + marker[size] / 2 - court[axis] - court[size] / 2) / inch;
-  return { x: 0.5 + offset('y', 'height') / 240, y: 0.5 - offset('x', 'width') / 528 };
+  return { x: 0.5 + offset('x', 'width') / 240, y: 0.5 + offset('y', 'height') / 528 };
 }
 
 const expectAt = (page, testId, { x, y }) =>
@@ -62,6 +62,19 @@ test('players move to their hits and the ball to its bounces, under commentary',
   await seekRally(page, 7);
   await expect(commentary).toContainText('Ends switched6-0-2');
   await expectAt(page, 'replay-player-0', { x: 0.25, y: -0.03 });
+
+  for (const [width, height, button, call] of [
+    [390, 844, 'replay-next', '7-0-2'],
+    [844, 390, 'replay-previous', '6-0-2'],
+  ] as const) {
+    await page.setViewportSize({ width, height });
+    await page.getByTestId(button).click();
+    await expect(commentary).toContainText(call);
+    for (const part of ['replay-court', 'commentary', 'replay-score', 'scrubber'])
+      await expect(page.getByTestId(part)).toBeInViewport({ ratio: 0.99 });
+    const court = await page.getByTestId('replay-court').boundingBox();
+    expect((court.width * court.height) / (width * height)).toBeGreaterThan(width < height ? 0.5 : 0.35);
+  }
 });
 
 test('a score-mode match replays its calls and flow, and the scrubber drags', async ({ page }) => {

@@ -11,24 +11,49 @@ import { syncRecordNow } from './replicaActions';
 
 const publicationPath = (matchId: string): string => `/api/matches/${matchId}/replay`;
 
+/** With the public copy, if there is one, to hold against the match. */
+export type OwnPublication = Publication & { replay?: PublicReplay };
+
+const replayAddress = (slug: string): string => `/api/replays/${encodeURIComponent(slug)}`;
+
 // Nothing is kept once its screen closes, so a replay that was taken down does not reappear from the cache.
-export const replaysApi = baseApi.injectEndpoints({
+export const replaysApi = baseApi.enhanceEndpoints({ addTagTypes: ['Replay'] }).injectEndpoints({
   endpoints: (build) => ({
     feed: build.infiniteQuery<FeedPage, void, string>({
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.next },
       query: ({ pageParam }) => ({ url: '/api/feed', params: { after: pageParam || undefined } }),
+      providesTags: ['Replay'],
       keepUnusedDataFor: 0,
     }),
     publicReplay: build.query<PublicReplay, string>({
-      query: (slug) => `/api/replays/${encodeURIComponent(slug)}`,
+      query: replayAddress,
+      providesTags: ['Replay'],
       keepUnusedDataFor: 0,
     }),
     setLike: build.mutation<Likes, { slug: string; liked: boolean }>({
       query: ({ slug, liked }) => ({ url: `/api/replays/${slug}/like`, method: liked ? 'PUT' : 'DELETE' }),
+      invalidatesTags: (_likes, error) => (error?.status === 404 ? ['Replay'] : []),
       onQueryStarted: ({ slug }, { dispatch, queryFulfilled }): Promise<void> =>
         queryFulfilled.then(({ data }) => showLikes(dispatch, slug, data), leaveToCaller),
     }),
-    publication: build.query<Publication, string>({ query: publicationPath, keepUnusedDataFor: 0 }),
+    publication: build.query<OwnPublication, string>({
+      queryFn: async (matchId, _api, _options, send) => {
+        const status = await send(publicationPath(matchId));
+        if (status.error) return { error: status.error };
+        const publication = status.data as Publication;
+        if (publication.status !== 'published') return { data: publication };
+        const { data, error } = await send(replayAddress(publication.slug));
+        return error ? { error } : { data: { ...publication, replay: data as PublicReplay } };
+      },
+      providesTags: ['Replay'],
+      // A summary reads it unasked, which is no reason to open sign-in.
+      extraOptions: { background: true },
+      keepUnusedDataFor: 0,
+    }),
+    unpublishReplay: build.mutation<Publication, string>({
+      query: (slug) => ({ url: replayAddress(slug), method: 'DELETE' }),
+      invalidatesTags: ['Replay'],
+    }),
     /** With no title, unpublishes. */
     setPublication: build.mutation<Publication, { matchId: string; body?: PublishRequest }>({
       queryFn: async ({ matchId, body }, { dispatch }, _options, send) => {
@@ -42,11 +67,7 @@ export const replaysApi = baseApi.injectEndpoints({
         });
         return error ? { error } : { data: data as Publication };
       },
-      onQueryStarted: ({ matchId }, { dispatch, queryFulfilled }): Promise<void> =>
-        queryFulfilled.then(
-          ({ data }) => void dispatch(replaysApi.util.updateQueryData('publication', matchId, () => data)),
-          leaveToCaller,
-        ),
+      invalidatesTags: (_publication, error) => (error ? [] : ['Replay']),
     }),
   }),
 });
@@ -80,4 +101,5 @@ export const {
   useSetLikeMutation,
   usePublicationQuery,
   useSetPublicationMutation,
+  useUnpublishReplayMutation,
 } = replaysApi;

@@ -1,33 +1,39 @@
 import { remarksBy } from '@pickleball/core/replays/commentary';
 import type { Scene } from '@pickleball/core/replays/script';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { SPACE } from '@/constants/theme';
 import type { Lineup } from '@/screens/scoring/matchText';
 import { remarkText } from './remarkText';
 
-const LINE_HEIGHT = 22;
+const THREE_LINES = 66;
 
 interface CommentaryProps {
   match: Lineup;
   scene: Scene;
   time: number;
-  /** Lines of room to keep, so that what is below stays put as remarks come and go. */
-  lines: number;
 }
 
-export function Commentary({ match, scene, time, lines }: CommentaryProps): ReactElement {
+/** Its height is fixed, so that the court stays put as remarks come and go. The latest is always in view. */
+export function Commentary({ match, scene, time }: CommentaryProps): ReactElement {
   const { t } = useTranslation();
+  const box = useRef<ScrollView>(null);
   const remarks = remarksBy(scene.remarks, time - scene.start);
   return (
     <Card>
-      <View
+      <ScrollView
+        ref={box}
+        tabIndex={0}
+        nestedScrollEnabled
         aria-live="polite"
         role="log"
         aria-label={t('replays.commentary')}
-        style={{ minHeight: lines * LINE_HEIGHT }}
+        style={styles.box}
+        contentContainerStyle={styles.remarks}
+        onContentSizeChange={() => box.current?.scrollToEnd({ animated: false })}
         testID="commentary"
       >
         {remarks.map((remark, index) => (
@@ -35,7 +41,12 @@ export function Commentary({ match, scene, time, lines }: CommentaryProps): Reac
             {remarkText(match, scene.rally, remark)}
           </AppText>
         ))}
-      </View>
+      </ScrollView>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { height: THREE_LINES },
+  remarks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.l },
+});

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { FeedCard } from './FeedCard';
@@ -11,11 +12,19 @@ import { SPACE } from '@/constants/theme';
 import { useOnline } from '@/hooks/useOnline';
 import { useFeedInfiniteQuery } from '@/slices/replaysApi';
 
+/** What was taken down leaves a feed that is left open within this time. */
+const REFRESH_MS = 15_000;
+
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const query = useFeedInfiniteQuery();
+  const isFocused = useIsFocused();
+  const query = useFeedInfiniteQuery(undefined, {
+    pollingInterval: isFocused ? REFRESH_MS : 0,
+    skipPollingIfUnfocused: true,
+  });
   const { data, refetch, fetchNextPage, hasNextPage, isFetching, isError } = query;
+  useEffect(() => void (isFocused && refetch()), [isFocused, refetch]);
 
   const refresh = (
     <IconButton

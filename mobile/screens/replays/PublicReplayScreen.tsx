@@ -8,19 +8,21 @@ import { OfflineBanner } from '@/components/network/OfflineBanner';
 import { QueryStatus } from '@/components/network/QueryStatus';
 import { LazyReplayPlayer } from './LazyReplayPlayer';
 import { shareReplayLink } from './shareReplay';
+import { UnpublishButton } from './UnpublishButton';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { errorCode } from '@/lib/apiErrors';
+import { errorCode, showRequestError } from '@/lib/apiErrors';
 import { returnTo } from '@/lib/navigation';
 import { usePublicLink } from '@/slices/configApi';
-import { usePublicReplayQuery } from '@/slices/replaysApi';
+import { usePublicReplayQuery, useUnpublishReplayMutation } from '@/slices/replaysApi';
 
 export function PublicReplayScreen({ slug }: { slug: string }): ReactElement {
   const { t } = useTranslation();
   const publicLink = usePublicLink();
   const query = usePublicReplayQuery(slug);
+  const [unpublish, { isLoading }] = useUnpublishReplayMutation();
   const replay = query.data;
   const snapshot = replay?.snapshot;
   const match = useMemo(() => snapshot && openSnapshot(snapshot), [snapshot]);
@@ -58,7 +60,16 @@ export function PublicReplayScreen({ slug }: { slug: string }): ReactElement {
       <AppText variant="heading" role="heading" userText testID="replay-title">
         {replay.title}
       </AppText>
-      <Byline entry={replay}>{!replay.isOwn && <ReportButton kind="replay" id={slug} />}</Byline>
+      <Byline entry={replay}>
+        {replay.isOwn ? (
+          <UnpublishButton
+            disabled={isLoading}
+            onConfirm={() => void unpublish(slug).unwrap().catch(showRequestError)}
+          />
+        ) : (
+          <ReportButton kind="replay" id={slug} />
+        )}
+      </Byline>
     </LazyReplayPlayer>
   );
 }

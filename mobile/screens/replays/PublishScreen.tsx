@@ -1,6 +1,7 @@
-import { resultOf, scoreLine } from '@pickleball/core/replays/snapshot';
+import { titleToOffer } from '@pickleball/core/replays/publicCopy';
+import { resultOf } from '@pickleball/core/replays/snapshot';
 import { LIMITS } from '@pickleball/core/common/limits';
-import { publishSchema, type Publication, type PublishRequest } from '@pickleball/core/replays/schema';
+import { publishSchema, type PublishRequest } from '@pickleball/core/replays/schema';
 import { cleanLine } from '@pickleball/core/common/text';
 import type { Match } from '@pickleball/core/scoring/match';
 import { useState, type ReactElement } from 'react';
@@ -8,12 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { SignInGate } from '@/components/account/SignInGate';
 import { QueryStatus } from '@/components/network/QueryStatus';
 import { UnopenedRecord } from '@/components/replica/UnopenedRecord';
+import { OutOfDateNotice } from './OutOfDateNotice';
 import { PublishedCard } from './PublishedCard';
 import { ResultPreview } from './ResultPreview';
+import { UnpublishButton } from './UnpublishButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { HeaderProps } from '@/components/ui/Header';
@@ -26,7 +28,7 @@ import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { errorMessage } from '@/lib/apiErrors';
 import { showSuccess } from '@/lib/toast';
 import { matches } from '@/slices/scoringSlice';
-import { usePublicationQuery, useSetPublicationMutation } from '@/slices/replaysApi';
+import { usePublicationQuery, useSetPublicationMutation, type OwnPublication } from '@/slices/replaysApi';
 
 export function PublishScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
@@ -51,13 +53,14 @@ interface PublicationProps {
 function MatchPublication({ match, header }: PublicationProps): ReactElement {
   const { t } = useTranslation();
   const query = usePublicationQuery(match.id);
+  const publication = query.data;
   const status = <QueryStatus query={query} rows={2} />;
-  if (query.data && query.data.status !== 'hidden')
-    return <PublishForm match={match} header={header} publication={query.data} status={status} />;
+  if (publication && publication.status !== 'hidden')
+    return <PublishForm match={match} header={header} publication={publication} status={status} />;
   return (
     <Screen {...header}>
       {status}
-      {query.data && (
+      {publication && (
         <EmptyState icon="eye-off" title={t('replays.error_replay_hidden')} testID="replay-hidden" />
       )}
     </Screen>
@@ -69,17 +72,17 @@ function PublishForm({
   header,
   publication,
   status,
-}: PublicationProps & { publication: Publication; status: ReactElement }): ReactElement {
+}: PublicationProps & { publication: OwnPublication; status: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
   const [setPublication, { isLoading, error, originalArgs }] = useSetPublicationMutation();
   const result = resultOf(match);
   const published = publication.status === 'published' ? publication : undefined;
-  const [offeredTitle] = useState(published?.title ?? scoreLine(result.games));
+  const { replay } = publication;
+  const [offeredTitle] = useState(titleToOffer(match, replay));
   const [title, setTitle] = useState(offeredTitle);
   const [savedTitle, setSavedTitle] = useState(offeredTitle);
   const [titleError, setTitleError] = useState<string>();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function send(body?: PublishRequest): void {
     requireSignIn(async () => {
@@ -101,17 +104,7 @@ function PublishForm({
 
   const footer = (
     <>
-      {published && (
-        <Button
-          variant="danger"
-          label={t('replays.unpublish')}
-          disabled={isLoading}
-          onPress={() => setIsConfirming(true)}
-          large
-          style={grow}
-          testID="unpublish"
-        />
-      )}
+      {published && <UnpublishButton disabled={isLoading} onConfirm={() => send()} large style={grow} />}
       <Button
         variant={published ? 'outline' : 'filled'}
         label={t(published ? 'replays.update' : 'replays.publish')}
@@ -130,6 +123,7 @@ function PublishForm({
       {error !== undefined && (
         <Notice tone="error" text={errorMessage(error, 'replays')} testID="publish-error" />
       )}
+      <OutOfDateNotice replay={replay} match={match} />
       {published && <PublishedCard slug={published.slug} url={published.url} />}
       <TextField
         label={t('replays.titleField')}
@@ -144,19 +138,6 @@ function PublishForm({
       </Card>
       <AppText muted>{t('replays.privacy')}</AppText>
       <DiscardGuard hasEntries={cleanLine(title) !== savedTitle} />
-      {isConfirming && (
-        <ConfirmDialog
-          destructive
-          title={t('replays.unpublishTitle')}
-          detail={t('replays.unpublishDetail')}
-          confirmLabel={t('replays.unpublish')}
-          onCancel={() => setIsConfirming(false)}
-          onConfirm={() => {
-            setIsConfirming(false);
-            send();
-          }}
-        />
-      )}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ const { scenes } = scriptOf(match.setup, match.log);
 const pass = (ms) => act(async () => void jest.advanceTimersByTime(ms));
 const placeOf = (testId) => Object.assign({}, ...getAnimatedStyle(screen.getByTestId(testId)).transform);
 const layOut = (testId, width) =>
-  fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: { width } } });
+  fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: { width, height: 190 } } });
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -52,4 +52,12 @@ test('a finger and a screen reader both move the scrubber', async () => {
   expect(scrubber).toHaveAccessibilityValue({ text: 'Rally 7 of 11' });
   expect(screen.getByTestId('commentary')).toHaveTextContent(/^Ends switched6-0-2/);
   expect(placeOf('replay-player-0').translateX).toBeGreaterThan(before.translateX + 250);
+});
+
+test('previous and next step by one rally, and stop at the first', () => {
+  fireEvent.press(screen.getByLabelText('Pause'));
+  expect(screen.getByLabelText('Previous rally')).toBeDisabled();
+  for (const label of ['Next rally', 'Next rally', 'Previous rally'])
+    fireEvent.press(screen.getByLabelText(label));
+  expect(screen.getByText('Rally 2 of 11')).toBeOnTheScreen();
 });

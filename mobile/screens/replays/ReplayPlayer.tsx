@@ -3,24 +3,24 @@ import { scriptOf, type Scene, type Script } from '@pickleball/core/replays/scri
 import type { Replayable } from '@pickleball/core/replays/snapshot';
 import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ScoreTable } from '@/screens/scoring/ScoreTable';
 import { FlowSection } from '@/screens/scoring/summary/FlowSection';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { HeaderProps } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { SPACE } from '@/constants/theme';
 import { Commentary } from './Commentary';
 import { PlayButton } from './PlayButton';
 import { ReplayCourt } from './ReplayCourt';
+import { ReplayLayout } from './ReplayLayout';
 import { Scrubber } from './Scrubber';
 import { usePlayback } from './usePlayback';
 
 export interface ReplayPlayerProps {
   match: Replayable;
   header: HeaderProps;
-  /** Shown above the score. */
+  /** What is said of a public replay, such as its title. */
   children?: ReactNode;
 }
 
@@ -38,36 +38,49 @@ export default function ReplayPlayer(props: ReplayPlayerProps): ReactElement {
 }
 
 function Playing({ match, header, script, children }: ReplayPlayerProps & { script: Script }): ReactElement {
+  const { t } = useTranslation();
   const { scenes } = script;
   const { clock, time, isPlaying, toggle, seek } = usePlayback(script);
   const index = scenes.findLastIndex(({ start }) => start <= time);
   const scene = scenes[index]!;
   const progress = { match, scene, isScored: time >= scene.scoredAt };
-  const lines = useMemo(
-    () => Math.max(...scenes.map(({ remarks }) => new Set(remarks.map(({ kind }) => kind)).size)),
-    [scenes],
-  );
   const seekRally = useCallback((rally: number) => seek(scenes[rally]!.start), [scenes, seek]);
   const controls = (
     <>
+      <IconButton
+        icon="play-skip-back"
+        label={t('replays.previous')}
+        disabled={index === 0}
+        onPress={() => seekRally(index - 1)}
+        testID="replay-previous"
+      />
       <PlayButton isPlaying={isPlaying} onPress={toggle} />
+      <IconButton
+        icon="play-skip-forward"
+        label={t('replays.next')}
+        disabled={index === scenes.length - 1}
+        onPress={() => seekRally(index + 1)}
+        testID="replay-next"
+      />
       <Scrubber index={index} count={scenes.length} onSeek={seekRally} />
     </>
   );
   return (
-    <Screen {...header} footer={controls} testID="replay">
-      <View style={{ gap: SPACE.s }}>
-        {children}
-        <ScoreSoFar {...progress} />
-        <ReplayCourt match={match} scene={scene} clock={clock} />
-        <Commentary match={match} scene={scene} time={time} lines={lines} />
-      </View>
-      <FlowSoFar
-        match={match}
-        gameIndex={scene.rally.gameIndex}
-        upTo={scene.rally.numberInGame - (progress.isScored ? 0 : 1)}
-      />
-    </Screen>
+    <ReplayLayout
+      header={header}
+      about={children}
+      score={<ScoreSoFar {...progress} />}
+      court={<ReplayCourt match={match} scene={scene} clock={clock} />}
+      commentary={<Commentary match={match} scene={scene} time={time} />}
+      controls={controls}
+      flow={
+        <FlowSoFar
+          match={match}
+          gameIndex={scene.rally.gameIndex}
+          upTo={scene.rally.numberInGame - (progress.isScored ? 0 : 1)}
+        />
+      }
+    />
   );
 }
 

@@ -1,5 +1,4 @@
 import { matchStats } from '@pickleball/core/analysis/matchStats';
-import { isPublishable } from '@pickleball/core/replays/snapshot';
 import type { Match } from '@pickleball/core/scoring/match';
 import type { MatchState } from '@pickleball/core/scoring/types';
 import { useState, type ReactElement } from 'react';
@@ -25,7 +24,7 @@ export function MatchReport({ match, state }: { match: Match; state: MatchState 
   return (
     <>
       <View style={{ gap: SPACE.s }}>
-        {isPublishable(match) && <ReplayActions matchId={match.id} />}
+        <ReplayActions match={match} />
         <Row>
           <Button
             variant="outline"
