@@ -12,6 +12,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { chooseFromMenu, expectServe, play } from './support/scoreboard';
 import { screenshot } from './support/screenshots';
+import { doubleTap } from './support/taps';
 
 test('acceptance 09: a double tap outside the far baseline after a hit by team A gives B the rally', async ({
   page,
@@ -70,9 +71,30 @@ test('every kind of mark is recorded, undone and kept over a reload', async ({ p
   ]);
 
   await tapCourt(page, SPOTS.nearRight);
+  await doubleTap(page.getByTestId('undo'), 200);
+  await expectCaption(page, 'Last rally: service fault');
   await page.getByTestId('undo').click();
   await expectServe(page, '4-0-2');
-  await expect(page.getByTestId('undo-shot')).toBeDisabled();
+});
+
+test('a double press scores one rally and turns Bounce off, and the ending can be taken back', async ({
+  page,
+}) => {
+  await startAnalysis(page);
+  await tapCourt(page, SPOTS.farBaseline);
+  await tapCourt(page, SPOTS.nearRight);
+  await page.getByTestId('mark-bounce').click();
+  await doubleTap(page.getByTestId('double-bounce'), 200);
+  await expectServe(page, '1-0-2');
+  await expect(page.getByTestId('mark-bounce')).not.toBeChecked();
+
+  await page.getByRole('button', { name: 'Undo ending' }).click();
+  await expectServe(page, '0-0-2');
+  await expectCaption(page, 'Shot 3: A1');
+  await doubleTap(page.getByTestId('kitchen-fault'), 200);
+  await tapCourt(page, { x: 0.75, y: 1.03 });
+  await expectCaption(page, 'Shot 2: A1');
+  await expect.poll(() => storedRallies(page)).toEqual(['B kitchenFault: serve hit hit']);
 });
 
 test('outcomes stay right after ends switch and on a turned phone, through to the summary', async ({

@@ -3,16 +3,7 @@ import { toInches } from '../../core/src/analysis/court';
 import { matchKind } from '../../core/src/replica/matchKind';
 import { startMatch } from './scoreboard';
 
-/** Stored court coordinates. Team A starts at the near end, where y is above 0.5. */
-export const SPOTS = {
-  farBox: { x: 0.25, y: 0.15 },
-  farBaseline: { x: 0.25, y: -0.02 },
-  farKitchen: { x: 0.75, y: 0.41 },
-  beyondFarBaseline: { x: 0.7, y: -0.06 },
-  nearRight: { x: 0.75, y: 0.9 },
-  nearLeft: { x: 0.25, y: 0.7 },
-  tape: { x: 0.5, y: 0.5 },
-};
+export { SPOTS } from '../../core/src/analysis/testing/recordings';
 
 export async function startAnalysis(page, choices = [], names = {}) {
   await startMatch(page, ['mode-analysis', ...choices], names);

@@ -101,7 +101,15 @@ tour('analysis', async ({ page, newDevice, shoot }) => {
   await shootTurned(page, shoot, 'analysis');
   await signal.drop();
   await assistant.shootWith('link-down', 'assistant-offline');
+  await tapCourt(page, SPOTS.nearLeft);
+  await tapCourt(phone, SPOTS.farKitchen);
+  await doubleTapCourt(page, SPOTS.tape);
+  await shootWith('rally-question', 'analysis-question');
+  await shootTurned(page, shoot, 'analysis-question');
+  await press('rally-to-b');
   signal.restore();
+  await shootWith('dispute', 'analysis-dispute');
+  await press('mend-result');
   await chooseFromMenu(page, 'open-end-early');
   await press('abandon');
   await assistant.shootWith('assistant-over', 'assistant-over');
@@ -124,6 +132,7 @@ tour('replays', async ({ page, server, shoot }) => {
   await seekRally(page, 15);
   await page.getByTestId('scrubber').press('End');
   await shoot('replay');
+  await shootTurned(page, shoot, 'replay');
   await page.goBack();
   await press('open-publish');
   await completeSignIn(page, 'Aiko');

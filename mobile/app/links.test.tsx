@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as ExpoLinking from 'expo-linking';
-import { socketRelay } from '@/services/assistant/socketRelay';
+import { socketRelay } from '@/services/relay/socketRelay';
 import { renderApp } from '@/testing/renderApp';
 
-jest.mock('@/services/assistant/socketRelay', () => {
-  const relay = { join: jest.fn(() => ({ close() {}, report() {} })) };
+jest.mock('@/services/relay/socketRelay', () => {
+  const real = jest.requireActual('@/services/relay/socketRelay').socketRelay('');
+  const relay = { ...real, join: jest.fn(() => ({ close() {}, report() {} })) };
   return { socketRelay: () => relay };
 });
 

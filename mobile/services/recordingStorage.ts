@@ -1,6 +1,7 @@
 import type { Recording } from '@pickleball/core/analysis/recording';
 import { idSchema } from '@pickleball/core/common/schema';
 import { recordingSchema } from '@pickleball/core/analysis/markSchema';
+import { roomSeatSchema, type RoomSeat } from '@pickleball/core/relay/hostRoom';
 import { z } from 'zod';
 import type { StoredValue, StoredValues } from '@/services/storedValues';
 
@@ -9,6 +10,8 @@ export interface Recorder {
   recording: Recording;
   /** The secret of the match's assistant room, from the first invitation on. */
   roomKey?: string;
+  /** Stored, so that a recorder reloaded without a signal still knows whose marks it lacks. */
+  seats: RoomSeat[];
 }
 
 const PREFIX = 'recording/';
@@ -18,6 +21,7 @@ const storedSchema = z.object({
   savedAt: z.number(),
   recording: recordingSchema,
   roomKey: idSchema.optional(),
+  seats: z.array(roomSeatSchema).default([]),
 });
 
 function recorderOf(matchId: string): StoredValue<(Recorder & { savedAt: number }) | undefined> {

@@ -1,7 +1,5 @@
-import type { RallyMark } from '@pickleball/core/analysis/marks';
-import { followLog, recordMark, swapHitter, type Recorded } from '@pickleball/core/analysis/recording';
+import { followLog, type Recorded } from '@pickleball/core/analysis/recording';
 import { LIMITS } from '@pickleball/core/common/limits';
-import type { Match } from '@pickleball/core/scoring/match';
 import { t } from 'i18next';
 import { newId } from '@/lib/ids';
 import { showError } from '@/lib/toast';
@@ -10,84 +8,68 @@ import type { AppThunk } from '@/store';
 import { recorderChanged, selectRecorder } from './analysisSlice';
 import { matches } from './scoringSlice';
 
-/** The match and its recorder, brought in line with the log. Undefined until both have been read. */
-export function currentRecorder(matchId: string): AppThunk<(Recorder & { match: Match }) | undefined> {
-  return (dispatch, getState) => {
-    const match = matches.selectRecord(getState(), matchId);
-    const held = selectRecorder(getState(), matchId);
-    if (!match || !held) return undefined;
-    const recorder = { ...held, recording: followLog(held.recording, match.log, newId()) };
-    if (recorder.recording !== held.recording) dispatch(hold(matchId, recorder));
-    return { ...recorder, match };
-  };
-}
-
-/** An empty rally is worth storing only once an assistant may know its id. */
-function hold(matchId: string, recorder: Recorder): AppThunk {
-  return (dispatch) =>
-    void dispatch(recorder.roomKey ? save(matchId, recorder) : recorderChanged({ matchId, recorder }));
-}
-
-function save(matchId: string, recorder: Recorder): AppThunk<Promise<boolean>> {
-  return (dispatch, _getState, { values }) => {
-    dispatch(recorderChanged({ matchId, recorder }));
-    return writeRecorder(values, matchId, recorder).then(
-      () => true,
-      () => {
-        showError(t('common.notSaved'), t('common.notSavedDetail'));
-        return false;
-      },
-    );
-  };
-}
-
-export function openRecorder(matchId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { values }) => {
-    const stored = await readRecorder(values, matchId);
-    const match = matches.selectRecord(getState(), matchId);
-    if (!match || selectRecorder(getState(), matchId)) return;
-    dispatch(hold(matchId, { ...stored, recording: followLog(stored?.recording, match.log, newId()) }));
-  };
-}
-
-/** Makes room for a match that is about to be recorded. Failing to only leaves a few kilobytes behind. */
-export function forgetOldRecorders(matchId: string): AppThunk {
-  return (_dispatch, _getState, { values }) => void pruneRecorders(values, matchId).catch(() => undefined);
-}
-
 const LIMIT_MESSAGES: Record<NonNullable<Recorded['limit']>, () => string> = {
   shotsPerRally: () => t('analysis.shotLimit', { limit: LIMITS.shotsPerRally }),
   bytesPerMatch: () => t('analysis.sizeLimit', { megabytes: LIMITS.bytesPerMatch / 1e6 }),
   eventsPerMatch: () => t('scoring.eventLimit', { limit: LIMITS.eventsPerMatch }),
 };
 
-/** The marks show at once. Resolves to whether they are stored, which an assistant waits for. */
-export function addMarks(matchId: string, marks: RallyMark[]): AppThunk<Promise<boolean>> {
-  return async (dispatch) => {
-    const before = dispatch(currentRecorder(matchId));
-    if (!before) return false;
-    let after: Recorded = before;
-    for (const mark of marks) {
-      after = recordMark(after, mark, { rallyId: newId(), at: Date.now() });
-      if (after.limit) showError(LIMIT_MESSAGES[after.limit]());
-    }
-    // The match goes first: if the app stops in between, the rally is scored, and its marks are dropped as stale.
-    dispatch(matches.update(matchId, () => after.match));
-    return dispatch(save(matchId, { roomKey: before.roomKey, recording: after.recording }));
+export function openRecorder(matchId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { values }) => {
+    const stored = await readRecorder(values, matchId);
+    const match = dispatch(matches.held(matchId));
+    if (!match || selectRecorder(getState(), matchId)) return;
+    const recording = followLog(stored?.recording, match.log, Date.now());
+    dispatch(recorderChanged({ matchId, recorder: { seats: [], ...stored, recording } }));
   };
 }
 
-export function swapLastHitter(matchId: string): AppThunk {
+/** The match with its recording, brought in line with the log. Undefined until both have been read. */
+export function readRecorded(matchId: string): AppThunk<Recorded | undefined> {
+  return (dispatch, getState) => {
+    const match = dispatch(matches.held(matchId));
+    const held = selectRecorder(getState(), matchId);
+    if (!match || !held) return undefined;
+    const recording = followLog(held.recording, match.log, Date.now());
+    if (recording !== held.recording) void dispatch(saveRecorder(matchId, { recording }));
+    return { match, recording };
+  };
+}
+
+/** Shows at once. Resolves to whether it is stored, which an assistant waits for. */
+export function saveRecorded({ match, recording, limit }: Recorded): AppThunk<Promise<boolean>> {
   return (dispatch) => {
-    const now = dispatch(currentRecorder(matchId));
-    if (now)
-      void dispatch(save(matchId, { roomKey: now.roomKey, recording: swapHitter(now.match, now.recording) }));
+    if (limit) showError(LIMIT_MESSAGES[limit]());
+    // The match goes first: if the app stops in between, the rally is scored, and its marks are dropped as stale.
+    dispatch(matches.update(match.id, () => match));
+    return dispatch(saveRecorder(match.id, { recording }));
+  };
+}
+
+export function saveRecorder(matchId: string, fields: Partial<Recorder>): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { values }) => {
+    const held = selectRecorder(getState(), matchId);
+    if (!held) return false;
+    const recorder = { ...held, ...fields };
+    dispatch(recorderChanged({ matchId, recorder }));
+    try {
+      await writeRecorder(values, matchId, recorder);
+      return true;
+    } catch {
+      showError(t('common.notSaved'), t('common.notSavedDetail'));
+      return false;
+    }
   };
 }
 
 export function openRoom(matchId: string): AppThunk {
-  return (dispatch) => {
-    const now = dispatch(currentRecorder(matchId));
-    if (now && !now.roomKey) void dispatch(save(matchId, { roomKey: newId(), recording: now.recording }));
+  return (dispatch, getState) => {
+    if (!selectRecorder(getState(), matchId)?.roomKey)
+      void dispatch(saveRecorder(matchId, { roomKey: newId() }));
   };
+}
+
+/** Makes room for a match that is about to be recorded. Failing to only leaves a few kilobytes behind. */
+export function forgetOldRecorders(matchId: string): AppThunk {
+  return (_dispatch, _getState, { values }) => void pruneRecorders(values, matchId).catch(() => undefined);
 }

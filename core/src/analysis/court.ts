@@ -52,6 +52,14 @@ export function isInBounds(point: CourtPoint): boolean {
   return x >= 0 && x <= COURT.width && y >= 0 && y <= COURT.length;
 }
 
+export function isBehindBaseline(point: CourtPoint, end: End): boolean {
+  return endOf(point) === end && inchesFromNet(point) > NET;
+}
+
+export function inchesBetween(first: CourtPoint, second: CourtPoint): number {
+  return Math.hypot((first.x - second.x) * COURT.width, (first.y - second.y) * COURT.length);
+}
+
 /** Either kitchen, with its lines. */
 export function isInKitchen(point: CourtPoint): boolean {
   return isInBounds(point) && inchesFromNet(point) <= COURT.kitchen;

@@ -21,19 +21,33 @@ export const markSchema = z.discriminatedUnion('kind', [
   markBase.extend({ kind: z.literal('award'), team: zeroOrOneSchema }),
 ]);
 
-const assistantBase = markBase.extend({ source: z.literal('assistant'), side: zeroOrOneSchema });
+/** What a finger says on either phone, before it is given its time and its maker. */
+export const tapSchema = z.discriminatedUnion('kind', [
+  z.object({ id: idSchema, ...spot, takesBack: idSchema.optional() }),
+  z.object({ id: idSchema, kind: z.literal('takeBack'), takesBack: idSchema }),
+]);
+export type Tap = z.infer<typeof tapSchema>;
 
-export const assistantMarkSchema = z.object({
-  rallyId: idSchema,
-  mark: z.discriminatedUnion('kind', [
-    assistantBase.extend(spot),
-    assistantBase.extend({ kind: z.literal('takeBack') }),
-  ]),
+// The defaults open recordings that were stored before those fields existed.
+const markedRally = z.object({
+  basis: z.string().default(''),
+  since: timestampSchema.default(0),
+  marks: z.array(markSchema).readonly(),
 });
 
-const markedRally = z.object({ id: idSchema, marks: z.array(markSchema) });
-
-export const recordingSchema = z.object({
-  open: markedRally.extend({ basis: z.string() }),
-  ended: z.array(markedRally.extend({ lastMark: markSchema, index: z.int(), at: timestampSchema })),
-});
+export const recordingSchema = z
+  .object({
+    open: markedRally.extend({ question: z.enum(['winner', 'repeat']).optional() }),
+    ended: z.array(
+      markedRally.extend({
+        lastMark: markSchema,
+        index: z.int(),
+        at: timestampSchema,
+        status: z.enum(['settled', 'changed', 'disputed']).default('settled'),
+      }),
+    ),
+  })
+  .transform(({ open, ended }) => ({
+    open: { ...open, since: open.since || (ended.at(-1)?.lastMark.ts ?? 0) },
+    ended,
+  }));

@@ -1,54 +1,45 @@
-import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { LIMITS } from '../common/limits';
+import { undo, withEvent } from '../scoring/log';
 import { packMatch, storedMatchSchema, unpackMatch } from '../scoring/schema';
 import { recordingSchema } from './markSchema';
-import { undo } from '../scoring/log';
-import { DOUBLES } from '../scoring/testing/fixtures';
-import { followLog, recordMark, swapHitter } from './recording';
-import { isRepeat, landingOf, storablePoint } from './taps';
+import { fileMark, followLog, openPlay, swapHitter } from './recording';
+import { answerQuestion, settle } from './settle';
+import { isRepeat, storablePoint } from './taps';
+import { ralliesOf, SPOTS, unrecordedMatch } from './testing/recordings';
+import { undoRally, undoShot } from './undo';
 
-let serial = 0;
-const newId = () => `00000000-0000-4000-8000-${String(serial++).padStart(12, '0')}`;
-const ASSISTANT = { source: 'assistant', side: 1 };
-
-function recorder(log = [], setup = DOUBLES) {
-  const players = [1, 2, 3, 4].map(() => ({ name: '' }));
-  const match = { id: newId(), createdAt: 0, updatedAt: 0, setup, mode: 'analysis', players, log };
+/** One phone with no assistant. Each step comes `pause` milliseconds after the one before. */
+function recorder(match = unrecordedMatch()) {
+  let now = 0;
   const phone = {
     match,
-    recording: followLog(undefined, log, newId()),
+    recording: followLog(undefined, match.log, now),
     limit: undefined,
-    /** A mark for the rally that is open now. It may be delivered later. */
-    mark: (kind, ts, x, y, extra = {}) => ({
-      rallyId: phone.recording.open.id,
-      mark: {
-        id: newId(),
-        kind,
-        ts,
-        source: 'recorder',
-        ...(x !== undefined && storablePoint({ x, y })),
-        ...extra,
-      },
-    }),
-    doubleTap(ts, x, y, extra = {}) {
-      const first = phone.mark('hit', ts, x, y, extra);
-      return [first, landingOf(first, newId())];
+    pause: 2000,
+    edit(change) {
+      now += phone.pause;
+      const after = settle(change({ match: phone.match, recording: phone.recording }, now), {
+        now,
+        assistants: [],
+      });
+      Object.assign(phone, { limit: undefined }, after, {
+        recording: followLog(after.recording, after.match.log, now),
+      });
     },
-    take(...marks) {
-      for (const mark of marks)
-        Object.assign(phone, { limit: undefined }, recordMark(phone, mark, { rallyId: newId(), at: serial }));
+    press(kind, fields = {}) {
+      const id = randomUUID();
+      phone.edit((recorded, ts) => fileMark(recorded, { id, kind, ts, source: 'recorder', ...fields }));
+      return id;
     },
-    setLog(next) {
-      phone.match = { ...phone.match, log: next };
-      phone.recording = followLog(phone.recording, next, newId());
+    tap: (spot) => phone.press('hit', storablePoint(spot)),
+    doubleTap: (spot) => phone.press('land', { ...storablePoint(spot), takesBack: phone.tap(spot) }),
+    rally(hits) {
+      for (let hit = 0; hit < hits; hit++) phone.tap(hit % 2 ? SPOTS.nearRight : SPOTS.farBox);
     },
-    /** Such as "1 out: serve hit land". */
-    rallies: () =>
-      phone.match.log.map(
-        ({ winnerTeam, endReason, shots = [] }) =>
-          `${winnerTeam} ${endReason}: ${shots.map(({ kind }) => kind).join(' ')}`,
-      ),
+    rallies: () => ralliesOf(phone.match),
+    strokes: () => openPlay(phone).strokes,
   };
   return phone;
 }
@@ -62,134 +53,144 @@ test('taps pair up only when close in both time and place', () => {
 
 test('a double tap in the kitchen on a serve ends one rally, not two', () => {
   const phone = recorder();
-  phone.take(...phone.doubleTap(0, 0.3, 0.4));
-  expect(phone.rallies()).toEqual(['1 serviceFault: serve land']);
-  expect(phone.recording.open.marks).toEqual([]);
+  phone.doubleTap(SPOTS.farKitchen);
+  expect([phone.rallies(), phone.recording.open.marks]).toEqual([['B serviceFault: serve land'], []]);
 });
+
+test.each(['doubleBounce', 'kitchenFault'])(
+  'a double press on %s scores one rally, and a later press another',
+  (kind) => {
+    const phone = recorder();
+    phone.rally(2);
+    phone.pause = 400;
+    for (let press = 0; press < 3; press++) phone.press(kind);
+    expect(phone.rallies()).toHaveLength(1);
+    phone.pause = 2000;
+    phone.press(kind);
+    expect(phone.rallies()).toHaveLength(2);
+  },
+);
 
 test('what is recorded is stored and read back unchanged, even a tap far outside', () => {
   const phone = recorder();
-  phone.take(
-    phone.mark('hit', 1, 0.3012, -0.031, ASSISTANT),
-    phone.mark('hit', 2000, 0.7, 0.9),
-    ...phone.doubleTap(4000, 9, -9),
-  );
+  phone.tap({ x: 0.3012, y: -0.031 });
+  phone.doubleTap({ x: 9, y: 9 });
   expect(unpackMatch(storedMatchSchema.parse(packMatch(phone.match)))).toEqual(phone.match);
   expect(recordingSchema.parse(JSON.parse(JSON.stringify(phone.recording)))).toEqual(phone.recording);
 });
 
-test('an undo renews the rally, so marks for the undone or the abandoned one are dropped, but a time-out does not', () => {
+test('a rally in play that the first release stored is played on', () => {
   const phone = recorder();
-  const forUndone = phone.doubleTap(0, 0.3, 0.1, ASSISTANT);
-  phone.take(phone.mark('doubleBounce', 1000));
-  const forAbandoned = phone.doubleTap(9000, 0.3, 0.1, ASSISTANT);
-  phone.setLog(undo(phone.match).log);
-  phone.take(...forUndone, ...forAbandoned);
-  expect([phone.match.log, phone.recording.open.marks]).toEqual([[], []]);
-
-  phone.take(phone.mark('hit', 20_000, 0.3, 0.1));
-  phone.setLog([{ kind: 'timeout', team: 0, at: 1 }]);
-  expect(phone.recording.open.marks).toHaveLength(1);
+  const marks = [{ id: randomUUID(), kind: 'hit', ts: 5, source: 'recorder', ...SPOTS.farBox }];
+  phone.recording = recordingSchema.parse({ open: { id: randomUUID(), basis: '-1@0', marks }, ended: [] });
+  phone.doubleTap(SPOTS.tape);
+  expect(phone.rallies()).toEqual(['A net: serve hit land']);
 });
 
-test('a shot can be taken back, by an assistant only if it is its own', () => {
+test.each([
+  ['Undo shot', undoShot],
+  ["a result's own Undo", (recorded) => ({ ...recorded, match: undo(recorded.match) })],
+])('%s takes back an accidental ending and keeps the shots', (_, takeBack) => {
   const phone = recorder();
-  const [own, recorders] = [phone.mark('hit', 0, 0.3, 0.1, ASSISTANT), phone.mark('hit', 2000, 0.7, 0.9)];
-  const takeBack = ({ mark }) =>
-    phone.mark('takeBack', 3000, undefined, undefined, { ...ASSISTANT, takesBack: mark.id });
-  phone.take(own, recorders, takeBack(own), takeBack(recorders), phone.mark('doubleBounce', 4000));
-  expect(phone.rallies()).toEqual(['0 doubleBounce: serve hit']);
+  phone.rally(3);
+  for (const end of [() => phone.doubleTap(SPOTS.nearLeft), () => phone.press('kitchenFault')]) {
+    end();
+    phone.edit(takeBack);
+    expect([phone.rallies(), phone.strokes()]).toEqual([[], 4]);
+  }
+  phone.edit(undoShot);
+  phone.doubleTap(SPOTS.farBox);
+  expect(phone.rallies()).toEqual(['A winner: serve hit hit land']);
+});
+
+test('Undo rally throws away the rally in play, and only with none the last result', () => {
+  const phone = recorder();
+  phone.rally(2);
+  phone.doubleTap(SPOTS.farBox);
+  phone.rally(2);
+  phone.edit(undoRally);
+  expect([phone.rallies().length, phone.strokes()]).toEqual([1, 1]);
+  phone.edit(undoRally);
+  expect([phone.rallies().length, phone.strokes()]).toEqual([0, 1]);
+});
+
+test('a time-out leaves the rally in play, and a correction does not', () => {
+  const phone = recorder();
+  const add = (event) =>
+    phone.edit((recorded, at) => ({ ...recorded, match: withEvent(recorded.match, { ...event, at }) }));
+  phone.rally(1);
+  add({ kind: 'timeout', team: 0 });
+  expect(phone.strokes()).toBe(2);
+  add({ kind: 'correction', a: 2, b: 0, serverPlayer: 0, serverNumber: 1 });
+  expect(phone.strokes()).toBe(1);
+});
+
+test("with the far hits untapped, a ball beyond the near baseline is not taken for the near team's", () => {
+  const phone = recorder();
+  phone.tap(SPOTS.nearRight);
+  phone.doubleTap(SPOTS.beyondNearBaseline);
+  expect([phone.rallies(), phone.recording.open.question]).toEqual([[], 'winner']);
+  phone.edit(undoShot);
+  expect([phone.strokes(), phone.recording.open.question]).toEqual([3, undefined]);
+  phone.doubleTap(SPOTS.beyondNearBaseline);
+  phone.edit((recorded, now) => answerQuestion(recorded, 0, now));
+  expect(phone.rallies()).toEqual(['A tap: serve hit land']);
+  expect(phone.recording.ended).toMatchObject([{ status: 'settled' }]);
 });
 
 test('one tap gives the last hit to the partner, and another gives it back', () => {
   const phone = recorder();
-  phone.take(phone.mark('hit', 0, 0.3, 0.1), phone.mark('hit', 1, 0.7, 0.9));
-  const swapped = swapHitter(phone.match, phone.recording);
-  expect(swapped.open.marks[1].player).toBe(1);
-  expect(swapHitter(phone.match, swapped).open.marks[1].player).toBe(0);
+  phone.rally(2);
+  expect([swapHitter(phone), swapHitter(swapHitter(phone))].map((each) => openPlay(each).hitter)).toEqual([
+    1, 0,
+  ]);
 });
 
 test('an awarded rally has no shots, and none is scored between games', () => {
-  const phone = recorder([], { ...DOUBLES, bestOf: 3 });
-  for (let tap = 0; tap < 12; tap++) phone.take(phone.mark('award', tap, undefined, undefined, { team: 0 }));
-  expect(phone.rallies()).toEqual(Array(11).fill('0 tap: '));
-});
-
-test("however two phones' marks interleave or repeat, a rally that both end is scored once with every shot", () => {
-  const anyTurns = fc.array(fc.boolean(), { minLength: 12, maxLength: 12 });
-  fc.assert(
-    fc.property(anyTurns, fc.integer({ min: -600, max: 600 }), (turns, lag) => {
-      const phone = recorder();
-      const fromRecorder = [phone.mark('hit', 4000, 0.7, 0.9), ...phone.doubleTap(6000, 0.4, -0.05)];
-      const fromAssistant = [
-        phone.mark('bounce', 1000, 0.3, 0.2, ASSISTANT),
-        phone.mark('hit', 2000, 0.3, 0, ASSISTANT),
-        ...phone.doubleTap(6000 + lag, 0.6, -0.08, ASSISTANT),
-      ];
-      // The third shot is tapped seconds before the landing, so the recorder has it by then.
-      phone.take(fromRecorder.shift());
-      let sent = 0;
-      for (const isRecorders of turns)
-        phone.take(...(isRecorders ? fromRecorder.splice(0, 1) : fromAssistant.slice(0, ++sent)));
-      phone.take(...fromRecorder, ...fromAssistant);
-      expect(phone.rallies()).toEqual(['1 out: serve bounce hit hit land']);
-      expect(phone.recording.open.marks).toEqual([]);
-    }),
-    { seed: 7, numRuns: 300 },
-  );
-});
-
-test("the slower phone's ending does not end the next rally, though a later one does", () => {
-  const phone = recorder();
-  phone.take(...phone.doubleTap(0, 0.3, 0.1));
-  phone.take(...phone.doubleTap(900, 0.3, 0.1, ASSISTANT));
-  expect(phone.rallies()).toEqual(['0 winner: serve land']);
-  phone.take(...phone.doubleTap(8000, 0.3, 0.1, ASSISTANT));
-  expect(phone.rallies()).toEqual(['0 winner: serve land', '1 serviceFault: serve land']);
-});
-
-test('late marks add shots to their rally and never change who won it', () => {
-  const phone = recorder();
-  const late = [phone.mark('hit', 1000, 0.3, 0.1, ASSISTANT), phone.mark('hit', 60_000, 0.3, 0.1, ASSISTANT)];
-  phone.take(phone.mark('doubleBounce', 3000));
-  phone.take(phone.mark('doubleBounce', 20_000), ...late, ...late);
-  expect(phone.rallies()).toEqual(['0 doubleBounce: serve hit', '0 doubleBounce: serve']);
+  const phone = recorder(unrecordedMatch([], { bestOf: 3 }));
+  phone.pause = 100;
+  for (let tap = 0; tap < 12; tap++) phone.press('award', { team: 0 });
+  expect(phone.rallies()).toEqual(Array(11).fill('A tap:'));
 });
 
 test('a rally refuses shots past its limit and can still end', () => {
   const phone = recorder();
-  for (let hit = 0; hit < 210; hit++) phone.take(phone.mark('hit', hit, 0.3, hit % 2 ? 0.9 : 0.1));
+  phone.rally(210);
   expect(phone.limit).toBe('shotsPerRally');
-  phone.take(...phone.doubleTap(500, 0.3, 0.1));
-  expect(phone.match.log[0]).toMatchObject({
-    winnerTeam: 0,
-    endReason: 'winner',
-    shots: { length: LIMITS.shotsPerRally },
-  });
+  phone.doubleTap(SPOTS.farBox);
+  expect(phone.match.log).toMatchObject([
+    { winnerTeam: 0, endReason: 'winner', shots: { length: LIMITS.shotsPerRally } },
+  ]);
 });
 
 test('near the size limit shots are refused, and the match is scored to its last event within it', () => {
   const shots = Array(200).fill({ player: 0, kind: 'hit', x: 0.5, y: 0.5, source: 'recorder' });
-  const even = (count, fields) =>
-    Array.from({ length: count }, (_, index) => ({ kind: 'rally', winnerTeam: index % 2, ...fields }));
-  const phone = recorder(even(260, { endReason: 'winner', shots }), { ...DOUBLES, scoring: 'rally' });
+  const even = (from, count, fields) =>
+    Array.from({ length: count }, (_, index) => ({
+      kind: 'rally',
+      winnerTeam: (from + index) % 2,
+      ...fields(index),
+    }));
+  const phone = recorder(
+    unrecordedMatch(
+      even(0, 260, () => ({ endReason: 'winner', shots })),
+      { scoring: 'rally' },
+    ),
+  );
   for (let rally = 0; rally < 40 && !phone.limit; rally++) {
-    for (let hit = 0; hit < 100; hit++) phone.take(phone.mark('hit', hit, 0.3, hit % 2 ? 0.9 : 0.1));
-    phone.take(phone.mark('award', 200, undefined, undefined, { team: rally % 2 }));
+    phone.rally(100);
+    phone.press('award', { team: rally % 2 });
   }
   expect(phone.limit).toBe('bytesPerMatch');
   expect(phone.match.log.at(-1).shots).toBeUndefined();
 
-  const bare = even(LIMITS.eventsPerMatch - phone.match.log.length, { endReason: 'kitchenFault' });
-  phone.setLog([
-    ...phone.match.log,
-    ...bare.map((event, index) => ({
-      ...event,
-      winnerTeam: (phone.match.log.length + index) % 2,
-      at: index * 86_400_000,
-    })),
-  ]);
+  const { log } = phone.match;
+  const bare = even(log.length, LIMITS.eventsPerMatch - log.length, (index) => ({
+    endReason: 'kitchenFault',
+    at: index * 86_400_000,
+  }));
+  phone.edit((recorded) => ({ ...recorded, match: { ...recorded.match, log: [...log, ...bare] } }));
   expect(JSON.stringify(packMatch(phone.match)).length).toBeLessThan(LIMITS.bytesPerMatch);
-  phone.take(phone.mark('doubleBounce', 0));
+  phone.press('doubleBounce');
   expect(phone.limit).toBe('eventsPerMatch');
 });

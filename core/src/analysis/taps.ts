@@ -1,7 +1,6 @@
 import { COURT, fromInches, toInches, type CourtPoint } from './court';
-import type { RallyMark, SpotMark } from './marks';
 
-const DOUBLE_TAP = { milliseconds: 300, screenPoints: 24 } as const;
+export const DOUBLE_TAP = { milliseconds: 300, screenPoints: 24 } as const;
 
 /** A touch on the screen, timed by any steady clock. */
 export interface Touch {
@@ -15,17 +14,6 @@ export function isRepeat(previous: Touch, touch: Touch): boolean {
     touch.time - previous.time <= DOUBLE_TAP.milliseconds &&
     Math.hypot(touch.x - previous.x, touch.y - previous.y) <= DOUBLE_TAP.screenPoints
   );
-}
-
-/**
- * What a double tap's second half says. It belongs to the first half's rally and moment, so that a first half
- * that already ended its rally does not end the next one too.
- */
-export function landingOf<Spot extends SpotMark>(
-  { rallyId, mark }: RallyMark<Spot>,
-  id: string,
-): RallyMark<Spot> {
-  return { rallyId, mark: { ...mark, id, kind: 'land', takesBack: mark.id } };
 }
 
 /** The nearest point that can be stored, so that a shot is judged where its replay will show it. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { assistantMarkSchema } from '../analysis/markSchema';
-import { updateSchema } from '../assistant/schema';
+import { tapSchema } from '../analysis/markSchema';
+import { boardSchema } from '../assistant/schema';
 import { idSchema, zeroOrOneSchema } from '../common/schema';
 import { storedMatchSchema } from '../scoring/schema';
 
@@ -15,7 +15,7 @@ const remoteTapSchema = z.object({
 });
 
 const SCHEMAS = {
-  assistant: { view: updateSchema.shape.board, event: assistantMarkSchema },
+  assistant: { view: boardSchema, event: tapSchema },
   remote: { view: shownSchema.extend({ refusedId: idSchema.optional() }), event: remoteTapSchema },
   display: { view: shownSchema, event: z.never() },
   /** Another device of the member who is scoring. */

@@ -1,22 +1,23 @@
-import { judgeRally } from '@pickleball/core/analysis/judgeRally';
-import { standingMarks, type Call, type Mark, type RallyMark } from '@pickleball/core/analysis/marks';
-import { serveOf, type Recording } from '@pickleball/core/analysis/recording';
+import { judgeRally, serveOf } from '@pickleball/core/analysis/judgeRally';
+import type { Call } from '@pickleball/core/analysis/marks';
+import { recordOwnMark } from '@pickleball/core/analysis/settle';
 import { lastDecisionIndex } from '@pickleball/core/scoring/log';
 import { playerName, type Match } from '@pickleball/core/scoring/match';
 import { TEAMS } from '@pickleball/core/scoring/teams';
 import type { MatchState } from '@pickleball/core/scoring/types';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CourtTools } from './CourtTools';
 import { RallyCaption } from './RallyCaption';
 import { RallyCourt } from './RallyCourt';
+import { RallyQuestion } from './RallyQuestion';
 import { TeamTile } from './TeamTile';
 import { useCourtTaps } from './useCourtTaps';
+import type { OpenRecorder } from './useRecorder';
 import { AssistantBadge } from '@/screens/assistant/AssistantBadge';
 import { InviteSheet } from '@/screens/assistant/InviteSheet';
-import type { Room } from '@/screens/assistant/useRoom';
 import { boardLayout, GUTTER } from '@/screens/scoring/board/boardLayout';
 import { CallBar } from '@/screens/scoring/board/CallBar';
 import { GameResult } from '@/screens/scoring/board/GameResult';
@@ -28,13 +29,12 @@ import { MIN_TOUCH, SPACE } from '@/constants/theme';
 import { useAppDispatch } from '@/hooks/useStore';
 import { themedStyles } from '@/hooks/useTheme';
 import { newId } from '@/lib/ids';
-import { addMarks, forgetOldRecorders } from '@/slices/analysisActions';
+import { forgetOldRecorders } from '@/slices/analysisActions';
 
 interface AnalysisCourtProps {
   match: Match;
   state: MatchState;
-  rally: Recording['open'];
-  room: Room;
+  recorder: OpenRecorder;
   sheet: MatchSheet | null;
   onSheetChange(sheet: MatchSheet | null): void;
 }
@@ -42,8 +42,7 @@ interface AnalysisCourtProps {
 export function AnalysisCourt({
   match,
   state,
-  rally,
-  room,
+  recorder,
   sheet,
   onSheetChange,
 }: AnalysisCourtProps): ReactElement {
@@ -52,23 +51,19 @@ export function AnalysisCourt({
   const dispatch = useAppDispatch();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const layout = useMemo(() => boardLayout(width, height, insets), [width, height, insets]);
+  const layout = boardLayout(width, height, insets);
   const { landscape } = layout;
   useEffect(() => dispatch(forgetOldRecorders(match.id)), [dispatch, match.id]);
 
+  const { seats, edit } = recorder;
+  const rally = recorder.recording.open;
+  const assistants = seats.filter(({ device }) => device);
   const serve = serveOf(match.setup.type, state);
   const play = judgeRally(serve, rally.marks);
   const names = match.players.map((_, player) => playerName(match, player));
-  const stamp = <Fields,>(
-    fields: Fields,
-  ): { rallyId: string; mark: Fields & Pick<Mark, 'ts' | 'source'> } => ({
-    rallyId: rally.id,
-    mark: { ...fields, ts: Date.now(), source: 'recorder' },
-  });
-  const record = (mark: RallyMark): void => void dispatch(addMarks(match.id, [mark]));
-  const call = (fields: Call, takesBack?: string): void =>
-    record(stamp({ ...fields, id: newId(), takesBack }));
-  const taps = useCourtTaps(stamp, record);
+  const taps = useCourtTaps(rally.since, (tap) => edit((recorded, now) => recordOwnMark(recorded, tap, now)));
+  const call = (fields: Call): void =>
+    edit((recorded, now) => recordOwnMark(recorded, { ...fields, id: newId() }, now));
 
   const last = match.log[lastDecisionIndex(match.log)];
   const lastReason = last?.kind === 'rally' && last.endReason !== 'tap' ? last.endReason : undefined;
@@ -113,7 +108,18 @@ export function AnalysisCourt({
             <View style={styles.body}>
               <View style={styles.court}>
                 {landscape && tiles}
-                <RallyCourt serve={serve} play={play} names={names} onTap={taps.onTap} />
+                <View style={grow}>
+                  <RallyCourt
+                    serve={serve}
+                    play={play}
+                    names={names}
+                    covered={assistants}
+                    onTap={taps.onTap}
+                  />
+                  {rally.question && (
+                    <RallyQuestion match={match} question={rally.question} recorder={recorder} />
+                  )}
+                </View>
                 <Row style={styles.caption}>
                   <View style={grow}>
                     <RallyCaption
@@ -122,14 +128,16 @@ export function AnalysisCourt({
                       before={lastReason ? t(`analysis.ended_${lastReason}`) : t('analysis.hint')}
                     />
                   </View>
-                  <AssistantBadge room={room} onPress={() => onSheetChange('invite')} />
+                  {assistants.map((seat) => (
+                    <AssistantBadge key={seat.side} seat={seat} onPress={() => onSheetChange('invite')} />
+                  ))}
                 </Row>
               </View>
               <CourtTools
                 match={match}
                 play={play}
                 taps={taps}
-                lastMarkId={standingMarks(rally.marks).at(-1)?.id}
+                recorder={recorder}
                 wide={landscape}
                 onCall={call}
               />
@@ -138,7 +146,7 @@ export function AnalysisCourt({
         )}
       </View>
       {sheet === 'invite' ? (
-        <InviteSheet match={match} state={state} room={room} onClose={() => onSheetChange(null)} />
+        <InviteSheet match={match} state={state} recorder={recorder} onClose={() => onSheetChange(null)} />
       ) : (
         sheet && <MatchSheets sheet={sheet} onChange={onSheetChange} match={match} state={state} />
       )}

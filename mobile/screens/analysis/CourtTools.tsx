@@ -1,32 +1,32 @@
 import type { Play } from '@pickleball/core/analysis/judgeRally';
 import type { Call } from '@pickleball/core/analysis/marks';
-import { lastDecisionIndex } from '@pickleball/core/scoring/log';
+import { swapHitter } from '@pickleball/core/analysis/recording';
+import { undoableIn, undoRally, undoShot } from '@pickleball/core/analysis/undo';
 import { playerName, type Match } from '@pickleball/core/scoring/match';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/screens/scoring/board/boardLayout';
-import { useAppDispatch } from '@/hooks/useStore';
-import { swapLastHitter } from '@/slices/analysisActions';
-import { undoLast } from '@/slices/scoringSlice';
 import { BounceButton } from './BounceButton';
 import { ToolButton } from './ToolButton';
 import type { CourtTaps } from './useCourtTaps';
+import type { OpenRecorder } from './useRecorder';
 
 interface CourtToolsProps {
   match: Match;
   play: Play;
   taps: CourtTaps;
-  /** The mark that "Undo shot" takes back. */
-  lastMarkId: string | undefined;
+  recorder: OpenRecorder;
   /** Two columns, for a window too low for one. */
   wide: boolean;
-  onCall(call: Call, takesBack?: string): void;
+  onCall(call: Call): void;
 }
 
-export function CourtTools({ match, play, taps, lastMarkId, wide, onCall }: CourtToolsProps): ReactElement {
+export function CourtTools({ match, play, taps, recorder, wide, onCall }: CourtToolsProps): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { recording, edit } = recorder;
+  const undoable = undoableIn({ match, recording });
+  const hasEnded = play.ending !== undefined;
   return (
     <View style={wide ? styles.twoColumns : styles.oneColumn}>
       <View style={styles.group}>
@@ -34,12 +34,14 @@ export function CourtTools({ match, play, taps, lastMarkId, wide, onCall }: Cour
         <ToolButton
           icon="pulse"
           label={t('analysis.doubleBounce')}
+          disabled={hasEnded}
           onPress={() => onCall({ kind: 'doubleBounce' })}
           testID="double-bounce"
         />
         <ToolButton
           icon="footsteps"
           label={t('analysis.kitchenFault')}
+          disabled={hasEnded}
           onPress={() => onCall({ kind: 'kitchenFault' })}
           testID="kitchen-fault"
         />
@@ -51,24 +53,25 @@ export function CourtTools({ match, play, taps, lastMarkId, wide, onCall }: Cour
             label={t('analysis.notHitter', { name: playerName(match, play.hitter) })}
             userText
             disabled={!play.guessedMarkId}
-            onPress={() => dispatch(swapLastHitter(match.id))}
+            onPress={() => edit(swapHitter)}
             testID="swap-hitter"
           />
         )}
         <ToolButton
           icon="backspace"
           tone="warning"
-          label={t('analysis.undoShot')}
-          disabled={!lastMarkId}
-          onPress={() => onCall({ kind: 'takeBack' }, lastMarkId)}
+          label={t(undoable.shot === 'ending' ? 'analysis.undoEnding' : 'analysis.undoShot')}
+          disabled={!undoable.shot}
+          onPress={() => edit(undoShot)}
           testID="undo-shot"
         />
         <ToolButton
           icon="arrow-undo"
           tone="warning"
-          label={t('analysis.undoRally')}
-          disabled={lastDecisionIndex(match.log) < 0}
-          onPress={() => dispatch(undoLast(match.id))}
+          label={t(undoable.rally === 'inPlay' ? 'analysis.clearRally' : 'analysis.undoRally')}
+          action={undoable.rally === 'result' ? 'undo' : undefined}
+          disabled={!undoable.rally}
+          onPress={() => edit(undoRally)}
           testID="undo"
         />
       </View>

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Circle, G, Polyline, Text } from 'react-native-svg';
 import { turnOf, type CourtView } from '@/components/court/courtView';
 import { useTheme } from '@/hooks/useTheme';
-import { initials } from '@/lib/initials';
+import { distinctInitials } from '@/lib/initials';
 
 /** A long rally would hide the court under its own trail. */
 const SHOTS_DRAWN = 8;
@@ -23,6 +23,7 @@ export function RallyDrawing({
   names: string[];
 }): ReactElement {
   const { court, teams } = useTheme();
+  const initials = distinctInitials(names);
   const trail = play.shots.slice(-SHOTS_DRAWN);
   const firstDrawn = play.shots.length - trail.length;
   const uprightAt = (point: CourtPoint): string => {
@@ -73,7 +74,7 @@ export function RallyDrawing({
               textAnchor="middle"
               fill={onColor}
             >
-              {initials(names[player] ?? '')}
+              {initials[player]}
             </Text>
           </G>
         );

@@ -1,12 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BoardText } from '@/screens/scoring/board/BoardText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import type { TapRules } from '@/components/ui/strayTaps';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH, RADIUS, SPACE, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-interface ToolButtonProps {
+interface ToolButtonProps extends TapRules {
   icon: IconName;
   label: string;
   onPress(): void;
@@ -19,7 +20,7 @@ interface ToolButtonProps {
 }
 
 /** One of the buttons beside the court, which share their row or column equally. */
-export const ToolButton = memo(function ToolButton({
+export function ToolButton({
   icon,
   label,
   tone = 'neutral',
@@ -35,6 +36,7 @@ export const ToolButton = memo(function ToolButton({
     <Touchable
       {...props}
       role={on === undefined ? 'button' : 'switch'}
+      aria-label={label}
       aria-checked={on}
       style={[styles.button, { backgroundColor: fill, borderColor: border }]}
     >
@@ -44,7 +46,7 @@ export const ToolButton = memo(function ToolButton({
       </BoardText>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

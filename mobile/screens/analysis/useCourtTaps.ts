@@ -1,11 +1,9 @@
 import type { CourtPoint } from '@pickleball/core/analysis/court';
-import type { RallyMark, SpotMark } from '@pickleball/core/analysis/marks';
-import { isRepeat, landingOf, type Touch } from '@pickleball/core/analysis/taps';
+import type { Tap } from '@pickleball/core/analysis/markSchema';
+import { isRepeat, type Touch } from '@pickleball/core/analysis/taps';
 import { useRef, useState } from 'react';
 import { playHaptic } from '@/lib/haptics';
 import { newId } from '@/lib/ids';
-
-export type Spot = Pick<SpotMark, 'id' | 'kind' | 'x' | 'y'>;
 
 export interface CourtTaps {
   /** Whether the next tap is a bounce. */
@@ -14,29 +12,27 @@ export interface CourtTaps {
   onTap(point: CourtPoint, touch: Touch): void;
 }
 
-/** Turns taps into marks. `stamp` adds who made one and when, or declines it. */
-export function useCourtTaps<Stamped extends SpotMark>(
-  stamp: (spot: Spot) => RallyMark<Stamped> | undefined,
-  onMark: (mark: RallyMark<Stamped>) => void,
-): CourtTaps {
-  const [isBounceNext, setBounceNext] = useState(false);
-  const last = useRef<{ touch: Touch; single?: RallyMark<Stamped> }>(undefined);
+/** Turns touches into hits, bounces and landings. `rally` names the one in play, which Bounce does not outlast. */
+export function useCourtTaps(rally: number, send: (tap: Tap) => void): CourtTaps {
+  const [bounceIn, setBounceIn] = useState<number>();
+  const last = useRef<{ touch: Touch; landing?: Tap }>(undefined);
+  const isBounceNext = bounceIn === rally;
+  if (bounceIn !== undefined && !isBounceNext) setBounceIn(undefined);
 
   function onTap(point: CourtPoint, touch: Touch): void {
     const previous = last.current;
     if (previous && isRepeat(previous.touch, touch)) {
       // A third tap on the spot is a slip, not the start of the next rally.
       last.current = { touch };
-      if (previous.single) onMark(landingOf(previous.single, newId()));
+      if (previous.landing) send(previous.landing);
       return;
     }
-    const single = stamp({ id: newId(), kind: isBounceNext ? 'bounce' : 'hit', ...point });
-    last.current = { touch, single };
-    if (!single) return;
-    setBounceNext(false);
+    const id = newId();
+    last.current = { touch, landing: { id: newId(), kind: 'land', takesBack: id, ...point } };
+    setBounceIn(undefined);
     playHaptic('selection');
-    onMark(single);
+    send({ id, kind: isBounceNext ? 'bounce' : 'hit', ...point });
   }
 
-  return { isBounceNext, toggleBounce: () => setBounceNext(!isBounceNext), onTap };
+  return { isBounceNext, toggleBounce: () => setBounceIn(isBounceNext ? undefined : rally), onTap };
 }

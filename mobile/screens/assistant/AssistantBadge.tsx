@@ -1,23 +1,31 @@
+import type { RoomSeat } from '@pickleball/core/relay/hostRoom';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/ui/IconButton';
-import { useTheme } from '@/hooks/useTheme';
-import type { Room } from './useRoom';
+import { StyleSheet } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH } from '@/constants/theme';
 
-/** Shows beside the court whether the assistants are still there. Nothing without one. */
-export function AssistantBadge({ room, onPress }: { room: Room; onPress(): void }): ReactElement | null {
+/** Names the half that an assistant has, and shows whether it is being heard. */
+export function AssistantBadge({
+  seat: { side, isHeard },
+  onPress,
+}: {
+  seat: RoomSeat;
+  onPress(): void;
+}): ReactElement {
   const { t } = useTranslation();
-  const { tints } = useTheme();
-  const taken = room.seats.filter(({ device }) => device);
-  if (taken.length === 0) return null;
-  const isHeard = taken.every((seat) => seat.isHeard);
+  const end = t(`assistant.end${side}`);
   return (
-    <IconButton
-      icon={isHeard ? 'link' : 'cloud-offline'}
-      color={tints[isHeard ? 'success' : 'warning'].text}
-      label={`${t('assistant.title')}: ${t(isHeard ? 'assistant.connected' : 'assistant.away')}`}
+    <Touchable
+      aria-label={`${t('assistant.title')}, ${end}: ${t(isHeard ? 'relay.connected' : 'relay.away')}`}
       onPress={onPress}
+      style={styles.target}
       testID={isHeard ? 'assistant-connected' : 'assistant-away'}
-    />
+    >
+      <Badge label={end} icon={isHeard ? 'link' : 'cloud-offline'} tone={isHeard ? 'success' : 'warning'} />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ target: { minHeight: MIN_TOUCH, justifyContent: 'center' } });

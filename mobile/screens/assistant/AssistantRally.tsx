@@ -1,7 +1,6 @@
-import { judgeRally } from '@pickleball/core/analysis/judgeRally';
-import { standingMarks } from '@pickleball/core/analysis/marks';
-import { isOnSide, marksShown, recorderTime } from '@pickleball/core/assistant/link';
-import type { AssistantMark, Board, Link } from '@pickleball/core/assistant/schema';
+import { assistedRally, isOnSide } from '@pickleball/core/assistant/board';
+import type { Board } from '@pickleball/core/assistant/schema';
+import type { Link } from '@pickleball/core/relay/link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,7 +8,7 @@ import { BounceButton } from '@/screens/analysis/BounceButton';
 import { RallyCaption } from '@/screens/analysis/RallyCaption';
 import { RallyCourt } from '@/screens/analysis/RallyCourt';
 import { ToolButton } from '@/screens/analysis/ToolButton';
-import { useCourtTaps, type Spot } from '@/screens/analysis/useCourtTaps';
+import { useCourtTaps } from '@/screens/analysis/useCourtTaps';
 import { BoardText } from '@/screens/scoring/board/BoardText';
 import { Numerals } from '@/screens/scoring/board/Numerals';
 import { Badge } from '@/components/ui/Badge';
@@ -17,33 +16,24 @@ import { grow, Row } from '@/components/ui/Row';
 import { SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { newId } from '@/lib/ids';
-import type { Assistant } from './useAssisting';
-
-type Stamp = Pick<AssistantMark['mark'], 'ts' | 'source' | 'side'>;
+import type { Linking } from '@/screens/relay/useLink';
 
 export function AssistantRally({
-  assistant,
+  linking: { isRecorderHeard, send },
   link,
   board,
 }: {
-  assistant: Assistant;
-  link: Link;
+  linking: Linking<'assistant'>;
+  link: Link<'assistant'>;
   board: Board;
 }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const { width, height } = useWindowDimensions();
-  const { side } = link;
-  const { serve, names, rallyId } = board;
-  const marks = marksShown(link);
-  const play = judgeRally(serve, marks);
-  const lastOwn = standingMarks(marks).findLast((mark) => mark.side === side);
-
-  const stamp = (): Stamp => ({ ts: recorderTime(link, Date.now()), source: 'assistant', side });
-  const taps = useCourtTaps<Spot & Stamp>(
-    (spot) => (isOnSide(spot, side) && !play.ending ? { rallyId, mark: { ...spot, ...stamp() } } : undefined),
-    assistant.add,
-  );
+  const { side, outbox } = link;
+  const { serve, names } = board;
+  const { play, isWhole, lastOwn } = assistedRally(board, outbox, side);
+  const taps = useCourtTaps(board.since, send);
 
   return (
     <View style={[styles.page, width > height && styles.sideBySide]}>
@@ -58,8 +48,8 @@ export function AssistantRally({
             heading
             testID="call"
           />
-          {assistant.isRecorderHeard ? (
-            <Badge tone="success" icon="link" label={t('assistant.connected')} testID="link-up" />
+          {isRecorderHeard ? (
+            <Badge tone="success" icon="link" label={t('relay.connected')} testID="link-up" />
           ) : (
             <Badge
               tone="warning"
@@ -69,14 +59,22 @@ export function AssistantRally({
             />
           )}
         </Row>
-        <RallyCourt serve={serve} play={play} names={names} side={side} onTap={taps.onTap} />
+        <RallyCourt
+          serve={serve}
+          play={play}
+          names={names}
+          side={side}
+          onTap={(point, touch) => isOnSide(point, side) && taps.onTap(point, touch)}
+        />
       </View>
       <View style={width > height ? styles.toolColumn : styles.toolRow}>
         <BounceButton taps={taps} />
         <View style={[grow, styles.caption]}>
-          {play.ending ? (
+          {!isWhole ? (
             <BoardText size={13} numberOfLines={4} centered testID="rally-caption">
-              {t('assistant.phase_waiting')}
+              {outbox.length > 0
+                ? t('assistant.unsent', { total: outbox.length })
+                : t('assistant.phase_waiting')}
             </BoardText>
           ) : (
             <RallyCaption play={play} names={names} before={t('assistant.hint')} lines={4} />
@@ -86,13 +84,8 @@ export function AssistantRally({
           icon="backspace"
           tone="warning"
           label={t('analysis.undoShot')}
-          disabled={!lastOwn || play.ending !== undefined}
-          onPress={() =>
-            assistant.add({
-              rallyId,
-              mark: { kind: 'takeBack', id: newId(), takesBack: lastOwn?.id, ...stamp() },
-            })
-          }
+          disabled={!lastOwn}
+          onPress={() => lastOwn && send({ kind: 'takeBack', id: newId(), takesBack: lastOwn.id })}
           testID="undo-shot"
         />
       </View>

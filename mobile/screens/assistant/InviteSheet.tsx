@@ -1,8 +1,7 @@
 import { ENDS, teamAtEnd, type End } from '@pickleball/core/analysis/court';
-import type { Refusal, SeatAnswer } from '@pickleball/core/assistant/schema';
 import type { Match } from '@pickleball/core/scoring/match';
 import type { MatchState } from '@pickleball/core/scoring/types';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -11,42 +10,31 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAppDispatch } from '@/hooks/useStore';
 import { teamNames } from '@/screens/scoring/matchText';
+import type { OpenRecorder } from '@/screens/analysis/useRecorder';
+import { Invitation } from '@/screens/relay/Invitation';
+import { JoinedDevice } from '@/screens/relay/JoinedDevice';
+import { useSeatRequests } from '@/screens/relay/useSeatRequests';
 import { openRoom } from '@/slices/analysisActions';
-import { Invitation } from './Invitation';
-import { JoinedDevice } from './JoinedDevice';
-import type { Room } from './useRoom';
 
 const FAR_END: End = 1;
 
 export function InviteSheet({
   match,
   state,
-  room,
+  recorder: { seats, requests },
   onClose,
 }: {
   match: Match;
   state: MatchState;
-  room: Room;
+  recorder: OpenRecorder;
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [side, setSide] = useState(room.seats[0]?.side ?? FAR_END);
-  const [isBusy, setBusy] = useState(false);
-  const [refusal, setRefusal] = useState<Refusal>();
-  const { requests } = room;
-  const seat = room.seats.find((each) => each.side === side);
-
-  const attempt = useCallback(async (request: Promise<SeatAnswer>): Promise<void> => {
-    setBusy(true);
-    setRefusal(undefined);
-    const answer = await request;
-    if ('refusal' in answer) setRefusal(answer.refusal);
-    setBusy(false);
-  }, []);
-
+  const [side, setSide] = useState(seats[0]?.side ?? FAR_END);
+  const { isBusy, failure, attempt } = useSeatRequests(requests, side);
+  const seat = seats.find((each) => each.side === side);
   useEffect(() => dispatch(openRoom(match.id)), [dispatch, match.id]);
-  useEffect(() => void (requests && attempt(requests.inviteIfEmpty(side))), [attempt, requests, side]);
 
   return (
     <Sheet title={t('assistant.invite')} onClose={onClose} testID="invite-sheet">
@@ -63,22 +51,19 @@ export function InviteSheet({
       <AppText variant="caption" muted userText>
         {t('assistant.sideDetail', { names: teamNames(match, teamAtEnd(state, side)) })}
       </AppText>
-      {refusal && (
-        <Notice
-          tone="error"
-          text={t(`assistant.refusal_${refusal === 'tooManyTries' ? refusal : 'unavailable'}`)}
-          testID="invite-error"
-        />
-      )}
-      {seat && !seat.device && <Invitation key={seat.code} seat={seat} />}
-      {room.seats.map(
+      {failure && <Notice tone="error" text={t(failure)} testID="invite-error" />}
+      {seat && !seat.device && <Invitation role="assistant" seat={seat} />}
+      {seats.map(
         ({ device, ...joined }) =>
           device && (
             <JoinedDevice
               key={joined.side}
-              {...joined}
+              role="assistant"
+              title={t(`assistant.end${joined.side}`)}
+              side={joined.side}
+              isHeard={joined.isHeard}
               device={device}
-              onRemove={() => requests && void attempt(requests.remove(joined.side))}
+              onRemove={() => requests && attempt(requests.remove(joined.side))}
             />
           ),
       )}
@@ -88,9 +73,7 @@ export function InviteSheet({
           icon="refresh"
           label={t('assistant.newCode')}
           busy={isBusy}
-          onPress={() =>
-            requests && void attempt(seat ? requests.invite(side) : requests.inviteIfEmpty(side))
-          }
+          onPress={() => requests && attempt(seat ? requests.invite(side) : requests.inviteIfEmpty(side))}
           testID="new-code"
         />
       )}

@@ -1,3 +1,4 @@
+import { linkOfFormat1Schema } from '@pickleball/core/assistant/schema';
 import { parseCode, parsePass } from '@pickleball/core/relay/code';
 import { joinRoom, type Joined } from '@pickleball/core/relay/joinRoom';
 import { linkSchema, newLink, type Link } from '@pickleball/core/relay/link';
@@ -35,7 +36,7 @@ function storedLink<R extends InvitedRole>(role: R): StoredValue<Link<R> | undef
 export const REMOTE_LINK = storedLink('remote');
 /** A display stores nothing, since its address holds its pass. */
 const STORED_LINKS: { [R in InvitedRole]?: StoredValue<Link<R> | undefined> } = {
-  assistant: storedLink('assistant'),
+  assistant: { ...storedLink('assistant'), schema: linkSchema('assistant').or(linkOfFormat1Schema) },
   remote: REMOTE_LINK,
 };
 

@@ -1,0 +1,73 @@
+import { other } from '../scoring/teams';
+import { endOf, isBehindBaseline, isOnNetTape, type End } from './court';
+import { hasUntappedStrokes, hittersEnd, verdictAfterReply, type Play, type Serve } from './judgeRally';
+import { canBeSameBall, isSpot, standingMarks, type Mark, type SpotMark } from './marks';
+import { DOUBLE_TAP } from './taps';
+
+/** How much the recorder has heard. Times are by its clock. */
+export interface Hearing {
+  now: number;
+  /** For each end that has an assistant, the time up to which none of its marks is missing. */
+  assistants: readonly { side: End; completeUntil: number }[];
+}
+
+/** Until this long after a tap, a second may still make it a landing. */
+export const SECOND_TAP_MS = DOUBLE_TAP.milliseconds + 100;
+/** One person can tap this much later than another. */
+export const SLOW_HAND_MS = 1000;
+
+export function hasHeardAll({ now, assistants }: Hearing, until: number): boolean {
+  return now >= until && assistants.every(({ completeUntil }) => completeUntil >= until);
+}
+
+/** Whether the ended rally's winner hangs on a mark that may be missing, mistaken or out of order. */
+export function isWinnerInDoubt(serve: Serve, play: Play, marks: readonly Mark[], hearing: Hearing): boolean {
+  const { ending } = play;
+  if (!ending || verdictAfterReply(serve, play, ending.mark)?.winnerTeam === ending.winnerTeam) return false;
+  const hits = standingMarks(marks).filter(
+    (mark): mark is SpotMark => mark.kind === 'hit' && mark !== ending.mark,
+  );
+  return (
+    mayBeHalfOfLanding(hits.at(-1), ending.mark, hearing) ||
+    mayBeOutOfOrder(hits) ||
+    mayLackReply(serve, play, ending.mark, hearing)
+  );
+}
+
+/** A ball on its hitter's own half is lost either way, but it may be the other team's winner and no fault. */
+export function isReasonInDoubt(serve: Serve, play: Play, last: Mark, hearing: Hearing): boolean {
+  const end = hittersEnd(serve, play);
+  return isSpot(last) && !isOnNetTape(last) && endOf(last) === end && isUnheard(other(end), last, hearing);
+}
+
+function isUnheard(end: End, last: Mark, { assistants }: Hearing): boolean {
+  // A phone's marks arrive in order, so the one that ended the rally has none outstanding.
+  return (
+    last.side !== end && assistants.some(({ side, completeUntil }) => side === end && completeUntil < last.ts)
+  );
+}
+
+function mayLackReply(serve: Serve, play: Play, last: Mark, hearing: Hearing): boolean {
+  const end = hittersEnd(serve, play);
+  // Nobody hits a ball out over their own baseline.
+  if (isSpot(last) && isBehindBaseline(last, other(end))) return false;
+  const wentBackwards = isSpot(last) && isBehindBaseline(last, end);
+  const hasGaps = hasUntappedStrokes(play);
+  // A recorder alone has seen every mark before ending the rally, so it takes both signs to question that.
+  if (hearing.assistants.length === 0) return wentBackwards && hasGaps;
+  return wentBackwards || hasGaps || isUnheard(other(end), last, hearing);
+}
+
+/** When both phones double-tap one landing, the first tap of one passes for the last hit until its second comes. */
+function mayBeHalfOfLanding(hit: Mark | undefined, last: Mark, { now, assistants }: Hearing): boolean {
+  if (!hit || hit.side === last.side || !canBeSameBall(hit, last)) return false;
+  const heardUntil = assistants.find(({ side }) => side === hit.side)?.completeUntil ?? now;
+  return heardUntil < hit.ts + SECOND_TAP_MS;
+}
+
+/** Two hits on one half and at once another phone's on the other: that one may belong between them. */
+function mayBeOutOfOrder(hits: readonly SpotMark[]): boolean {
+  const [first, second, third] = hits.slice(-3);
+  if (!first || !second || !third) return false;
+  return endOf(first) === endOf(second) && third.side !== second.side && third.ts - second.ts <= SLOW_HAND_MS;
+}

@@ -1,4 +1,0 @@
-/** Phones decode QR codes natively. */
-export function prepareDecoder(): Promise<void> {
-  return Promise.resolve();
-}
