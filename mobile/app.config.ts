@@ -37,7 +37,7 @@ const config: ExpoConfig = {
     })),
   },
   locales: permissionLocales,
-  web: { output: 'single', favicon: ICON },
+  web: { output: 'single' },
   experiments: { reactCompiler: true },
   plugins: [
     // Without the scene life cycle, an Xcode 27 build stops at launch on iOS 27.

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { restartApp } from '@/lib/hostWindow';
+import { useOnline } from '@/hooks/useOnline';
+import { CrashBoundary } from '@/screens/shell/CrashBoundary';
 import type { Route } from './route';
 import type { TABS } from './routes';
 
@@ -27,26 +28,32 @@ export function RouteScreen({ route, params, tab }: RouteScreenProps): ReactElem
   const { t } = useTranslation();
   const [Loaded, setLoaded] = useState(() => route.screen);
   const [hasFailed, setFailed] = useState(false);
+  const isOnline = useOnline();
+  // Also runs on "Try again", and when the connection returns.
   useEffect(() => {
-    if (Loaded || hasFailed) return;
+    if (Loaded) return;
     route.load().then(
       () => setLoaded(() => route.screen),
       () => setFailed(true),
     );
-  }, [route, Loaded, hasFailed]);
+  }, [route, Loaded, hasFailed, isOnline]);
 
   if (Loaded) {
     const inPath = pick(params, route.pathParams);
-    return <Loaded key={Object.values(inPath).join('/')} {...inPath} {...pick(params, route.queryParams)} />;
+    return (
+      <CrashBoundary key={Object.values(inPath).join('/')} tab={Boolean(tab)}>
+        <Loaded {...inPath} {...pick(params, route.queryParams)} />
+      </CrashBoundary>
+    );
   }
   return (
     <Screen tab={Boolean(tab)} title={tab ? t(`common.tab_${tab}`) : t('common.appName')}>
       {hasFailed ? (
         <EmptyState
           icon="cloud-offline"
-          title={t('common.crashed')}
+          title={t(isOnline ? 'common.crashed' : 'common.offline')}
           detail={t('common.crashedDetail')}
-          action={{ label: t('common.retry'), onPress: () => restartApp(() => setFailed(false)) }}
+          action={{ label: t('common.retry'), onPress: () => setFailed(false) }}
           testID="screen-not-loaded"
         />
       ) : (

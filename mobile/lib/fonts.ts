@@ -1,5 +1,5 @@
 import type { Language } from '@pickleball/core/common/language';
-import { isLoaded, loadAsync } from 'expo-font';
+import { FontDisplay, isLoaded, loadAsync } from 'expo-font';
 import { Platform } from 'react-native';
 
 export const NUMERAL_FONT = 'BebasNeue';
@@ -47,8 +47,8 @@ export async function loadLanguageFonts(language: Language): Promise<void> {
   const files = SUBSETS[language];
   if (files)
     await loadAsync({
-      [familyName(language, false)]: files.regular,
-      [familyName(language, true)]: files.bold,
+      [familyName(language, false)]: { uri: files.regular, display: FontDisplay.SWAP },
+      [familyName(language, true)]: { uri: files.bold, display: FontDisplay.SWAP },
     }).catch(() => undefined);
 }
 

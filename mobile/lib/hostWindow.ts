@@ -15,3 +15,8 @@ export function restartApp(renderAgain: () => void): void {
 export function fullScreenToggle(): (() => void) | undefined {
   return undefined;
 }
+
+/** Has the whole app stored for use with no connection, and says whether it could. A phone app already is. */
+export async function cacheWholeApp(): Promise<boolean> {
+  return true;
+}

@@ -22,3 +22,8 @@ export function fullScreenToggle(): (() => void) | undefined {
       ? document.exitFullscreen()
       : document.documentElement.requestFullscreen());
 }
+
+/** Browsers offer service workers only over HTTPS or on localhost, and some refuse them in a private window. */
+export async function cacheWholeApp(): Promise<boolean> {
+  return Boolean(await navigator.serviceWorker?.register('/sw.js').catch(() => undefined));
+}

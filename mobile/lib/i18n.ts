@@ -5,6 +5,7 @@ import localizedFormat from 'dayjs/plugin/localizedFormat';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import * as english from '@/locales/en';
 import type { LanguagePack } from '@/locales/types';
 import { loadLanguageFonts } from './fonts';
@@ -42,7 +43,8 @@ export function currentLanguage(): Language {
 /** Loads a language's strings, dates and fonts, then switches to it. */
 export async function activateLanguage(language: Language): Promise<void> {
   latestRequest = language;
-  const [pack] = await Promise.all([PACKS[language](), loadLanguageFonts(language)]);
+  // A browser draws in the system font and swaps in ours when it arrives, which a phone cannot do.
+  const [pack] = await Promise.all([PACKS[language](), Platform.OS !== 'web' && loadLanguageFonts(language)]);
   if (latestRequest !== language) return;
   i18next.addResourceBundle(language, 'translation', pack.catalogue);
   dayjs.locale(pack.dateLocale);

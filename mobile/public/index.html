@@ -6,6 +6,7 @@
     <meta name="theme-color" content="#0A1834" />
     <title>Pickleball Scoreboard</title>
     <link rel="manifest" href="/manifest.json" />
+    <link rel="icon" href="/icon-48.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       html,
@@ -25,14 +26,5 @@
   </head>
   <body>
     <div id="root"></div>
-    <script>
-      // Browsers offer service workers only over HTTPS or on localhost.
-      if ('serviceWorker' in navigator)
-        addEventListener('load', () =>
-          navigator.serviceWorker
-            .register('/sw.js')
-            .catch((error) => console.warn('The app will not open offline.', error)),
-        );
-    </script>
   </body>
 </html>

@@ -10,7 +10,7 @@ const CACHE = path.join(root, '.cache/fonts');
 const FAMILIES = { ja: 'JP', 'zh-Hans': 'SC', 'zh-Hant': 'TC', ko: 'KR', th: 'Thai' };
 const WEIGHTS = { regular: '400Regular', bold: '700Bold' };
 const DAYJS_LOCALES = { ja: 'ja', 'zh-Hans': 'zh-cn', 'zh-Hant': 'zh-tw', ko: 'ko', th: 'th' };
-const ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 32 + index));
+export const ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 32 + index));
 
 /** Whole Noto fonts weigh 5 to 11 MB each, so each is cut to the characters its catalogue and dates use. */
 async function subset(language, weight) {

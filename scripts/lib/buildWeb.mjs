@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import sharp from 'sharp';
 import { generateSW } from 'workbox-build';
+import { buildPage } from './buildPage.mjs';
 import { root, run } from './run.mjs';
 import { filesIn, hashOf } from './stale.mjs';
 
@@ -65,6 +66,7 @@ async function writeServiceWorker() {
 export async function buildWeb() {
   fs.rmSync(OUTPUT, { recursive: true, force: true });
   run('expo', ['export', '--platform', 'web', '--output-dir', '../dist/web'], { cwd: 'mobile' });
+  buildPage(OUTPUT);
   await writeIcons();
   copyQrDecoder();
   await writeServiceWorker();

@@ -23,6 +23,7 @@ export function TextField({ label, hideLabel, error, ...props }: TextFieldProps)
   return (
     <View style={styles.field}>
       {!hideLabel && <FieldLabel>{label}</FieldLabel>}
+      {/* eslint-disable-next-line react-hooks/static-components -- one of two fixed components */}
       <Input
         {...props}
         aria-label={label}

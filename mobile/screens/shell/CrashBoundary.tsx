@@ -1,15 +1,13 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useTheme } from '@/hooks/useTheme';
+import { Screen } from '@/components/ui/Screen';
 import { restartApp } from '@/lib/hostWindow';
 
-function CrashScreen({ onRetry }: { onRetry(): void }): ReactElement {
+function CrashScreen({ tab, onRetry }: { tab?: boolean; onRetry(): void }): ReactElement {
   const { t } = useTranslation();
-  const theme = useTheme();
   return (
-    <View style={{ flex: 1, backgroundColor: theme.page }}>
+    <Screen tab={tab} title={t('common.appName')}>
       <EmptyState
         icon="alert"
         title={t('common.crashed')}
@@ -17,11 +15,15 @@ function CrashScreen({ onRetry }: { onRetry(): void }): ReactElement {
         action={{ label: t('common.retry'), onPress: () => restartApp(onRetry) }}
         testID="crashed"
       />
-    </View>
+    </Screen>
   );
 }
 
-export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
+/** Around each screen, so that the others still work, and around the app for its sheets. */
+export class CrashBoundary extends Component<
+  { children: ReactNode; tab?: boolean },
+  { hasCrashed: boolean }
+> {
   state = { hasCrashed: false };
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
@@ -30,6 +32,6 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrash
 
   render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
-    return <CrashScreen onRetry={() => this.setState({ hasCrashed: false })} />;
+    return <CrashScreen tab={this.props.tab} onRetry={() => this.setState({ hasCrashed: false })} />;
   }
 }

@@ -1,0 +1,61 @@
+import { firstVisit, FIRST_VISIT_BYTES } from './support/firstVisit';
+import { expect, test } from './support/fixtures';
+
+const ME_TAB = '**/MeTab-*.js';
+
+for (const locale of ['en-US', 'ja-JP', 'th-TH'])
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test('a first visit shows New match within its budget of bytes', async ({ page }) => {
+      const { bytes } = await firstVisit(page);
+      expect(bytes).toBeGreaterThan(100_000);
+      expect(bytes).toBeLessThanOrEqual(FIRST_VISIT_BYTES);
+    });
+  });
+
+test('a screen that vanished in a deploy is shown after one reload', async ({ page }) => {
+  await page.goto('/');
+  let reloads = 0;
+  page.on('request', (request) => (reloads += Number(request.isNavigationRequest())));
+  await page.route(ME_TAB, (route) => (reloads === 0 ? route.fulfill({ status: 404 }) : route.continue()));
+  await page.getByTestId('tab-me').click();
+  await expect(page.getByText('Match history')).toBeVisible();
+  await expect(page).toHaveURL('/me');
+  expect(reloads).toBe(1);
+});
+
+test('a screen that the new build lacks too does not reload for ever', async ({ page }) => {
+  let loads = 0;
+  page.on('request', (request) => (loads += Number(request.isNavigationRequest())));
+  await page.route(ME_TAB, (route) => route.fulfill({ status: 404 }));
+  await page.goto('/me');
+  await expect(page.getByTestId('screen-not-loaded')).toBeVisible();
+  expect(loads).toBe(2);
+});
+
+test('with no stored app, sessions open offline, and another tab opens when the connection returns', async ({
+  page,
+  context,
+}) => {
+  const lastAhead = page.waitForResponse('**/SessionBoardScreen-*.js');
+  await page.goto('/');
+  await (await lastAhead).finished();
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await page.getByTestId('tab-sessions').click();
+  await expect(page.getByTestId('no-sessions')).toBeVisible();
+  await page.getByTestId('tab-me').click();
+  await expect(page.getByTestId('screen-not-loaded')).toContainText("You're offline");
+  await context.setOffline(false);
+  await expect(page.getByText('Match history')).toBeVisible();
+});
+
+test('an unknown address says so and leads to the Score tab', async ({ page }) => {
+  await page.goto('/no/such/page');
+  await expect(page.getByText('There is no such page')).toBeVisible();
+  await expect(page).toHaveURL('/no/such/page');
+  await page.getByText('Go to Score').click();
+  await expect(page.getByTestId('new-match')).toBeVisible();
+  await expect(page).toHaveURL('/');
+});
