@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, inArray, lte, ne, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { PLAN_LIMITS, type Plan } from '@pickleball/core/plans/schema';
 import type { Database } from '../db/database';
 import { notFound } from '../http/errors';
@@ -7,6 +7,43 @@ import { publicUserColumns } from '../account/profile';
 import { users } from '../account/tables';
 import { venues } from '../venues/tables';
 import { planInvites, plans } from './tables';
+
+type Person = Plan['people'][number];
+type Reply = [userId: string, status: Person['status'], changedSinceAnswer: boolean];
+
+/** A club's plans repeat the same people, so each is read once, and a plan's answers come as one row. */
+async function peopleByPlan(db: Database, planIds: string[]): Promise<Map<string, Person[]>> {
+  const { userId, status, changedSinceAnswer } = planInvites;
+  const rows = await db
+    .select({
+      id: plans.id,
+      ownerId: plans.ownerId,
+      replies: sql<Reply[]>`json_agg(json_build_array(${userId}, ${status}, ${changedSinceAnswer}))`,
+    })
+    .from(planInvites)
+    .innerJoin(plans, eq(plans.id, planInvites.planId))
+    // A plan says where its owner will be, so an invite lapses while the owner blocks its holder.
+    .where(and(inArray(plans.id, planIds), notBlocked(plans.ownerId, userId)))
+    .groupBy(plans.id);
+  const memberIds = new Set(rows.flatMap(({ replies }) => replies.map(([id]) => id)));
+  const members = await db
+    .select(publicUserColumns)
+    .from(users)
+    .where(sql`${users.id} = any(${sql.param([...memberIds])})`)
+    .orderBy(users.displayName, users.createdAt);
+
+  function peopleOf({ ownerId, replies }: (typeof rows)[number]): Person[] {
+    const replyOf = new Map(replies.map((reply) => [reply[0], reply]));
+    return members
+      .filter(({ id }) => replyOf.has(id))
+      .sort((a, b) => Number(b.id === ownerId) - Number(a.id === ownerId))
+      .map(({ id, displayName, avatarUrl }) => {
+        const [, status, changedSinceAnswer] = replyOf.get(id)!;
+        return { id, displayName, avatarUrl, status, changedSinceAnswer };
+      });
+  }
+  return new Map(rows.map((row) => [row.id, peopleOf(row)]));
+}
 
 async function selectPlans(
   db: Database,
@@ -26,29 +63,16 @@ async function selectPlans(
     .where(and(eq(planInvites.userId, viewerId), neitherBlocks(plans.ownerId, planInvites.userId), which))
     .orderBy(order, plans.id)
     .limit(limit);
-  const people = new Map(rows.map(({ plan }): [string, Plan['people']] => [plan.id, []]));
-  const invites = await db
-    .select({
-      planId: planInvites.planId,
-      ...publicUserColumns,
-      status: planInvites.status,
-      changedSinceAnswer: planInvites.changedSinceAnswer,
-    })
-    .from(planInvites)
-    .innerJoin(users, eq(users.id, planInvites.userId))
-    .innerJoin(plans, eq(plans.id, planInvites.planId))
-    // A plan says where its owner will be, so an invite lapses while the owner blocks its holder.
-    .where(
-      and(inArray(planInvites.planId, [...people.keys()]), notBlocked(plans.ownerId, planInvites.userId)),
-    )
-    .orderBy(ne(users.id, plans.ownerId), users.displayName, users.createdAt);
-  for (const { planId, ...person } of invites) people.get(planId)!.push(person);
+  const people = await peopleByPlan(
+    db,
+    rows.map(({ plan }) => plan.id),
+  );
   return rows.map(({ plan: { venueId: _venueId, ...plan }, ...joined }) => ({
     ...plan,
     ...joined,
     startsAt: plan.startsAt.getTime(),
     endsAt: plan.endsAt.getTime(),
-    people: people.get(plan.id)!,
+    people: people.get(plan.id) ?? [],
   }));
 }
 
