@@ -12,10 +12,14 @@ export async function openProfileSheet(page) {
   await expect(page.getByTestId('profile-name')).toBeVisible();
 }
 
-export async function chooseAvatar(page, buffer) {
+export async function offerAvatar(page, buffer) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByTestId('choose-avatar').click();
   await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+export async function chooseAvatar(page, buffer) {
+  await offerAvatar(page, buffer);
   await expect(page.getByTestId('remove-avatar')).toBeVisible();
 }
 

@@ -1,5 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -23,8 +29,15 @@ const STACK_OPTIONS: NativeStackNavigationOptions = {
 };
 
 function Tabs(): ReactElement {
+  const { key } = useRoute();
+  // A tab opened over another screen, like the map over a plan, goes back to that screen.
+  const isBottom = useNavigationState(({ routes }) => routes[0]?.key === key);
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      backBehavior={isBottom ? 'firstRoute' : 'none'}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       {(Object.keys(TABS) as (keyof typeof TABS)[]).map((name) => (
         <Tab.Screen key={name} name={name}>
           {({ route }) => (
