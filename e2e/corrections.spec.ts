@@ -22,6 +22,17 @@ test('joining at 7-5 keeps who was put on the right, and moves nobody', async ({
   expect(await firstPanel(page)).toBe('A');
 });
 
+test('the + button stays under the finger as the score becomes a final one', async ({ page }) => {
+  await startMatch(page);
+  await enterCorrection(page, 10, 7);
+  const plus = page.getByTestId('correct-a-plus');
+  await plus.hover();
+  const place = await plus.boundingBox();
+  await plus.click();
+  await expect(page.getByTestId('correct-preview')).toHaveText('11–7 · Winner: A1 / A2');
+  expect(await plus.boundingBox()).toEqual(place);
+});
+
 test('game 1 corrected in the break keeps the break, and a retirement there adds no game', async ({
   page,
 }) => {

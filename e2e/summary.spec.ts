@@ -51,7 +51,7 @@ test('the shared image wraps long names at full size, and no text touches anothe
   const drawn = await lines.evaluateAll((texts) =>
     texts.map((text) => {
       const { x, width } = text.getBBox();
-      const [y, size] = ['y', 'font-size'].map((name) => Number(text.getAttribute(name)));
+      const [y, size] = [text.getAttribute('y'), getComputedStyle(text).fontSize].map(parseFloat);
       return { text: text.textContent, size, left: x, right: x + width, top: y - size, bottom: y };
     }),
   );

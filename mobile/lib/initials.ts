@@ -23,16 +23,24 @@ export function initials(name: string): string {
 
 /** For players drawn together: Mark and Mary are Mk and My, and two Kens are K1 and K2. */
 export function distinctInitials(names: readonly string[]): string[] {
-  const choices = names.map(choicesFor);
-  const isSame = (one: string, another: string): boolean => one.toLowerCase() === another.toLowerCase();
-  const picked: string[] = [];
-  for (const own of choices) {
-    const others = choices.filter((each) => each !== own);
-    const rivals = others.filter(([best]) => isSame(best!, own[0]!));
-    const taken = [...picked, ...rivals.flat(), ...others.map(([best]) => best!)];
-    const first = own.reduce((shortest, choice) => (choice.length < shortest.length ? choice : shortest));
-    const numbered = Array.from({ length: taken.length + 1 }, (_, index) => `${first}${index + 1}`);
-    picked.push([...own, ...numbered].find((choice) => !taken.some((each) => isSame(each, choice)))!);
-  }
-  return picked;
+  const people = names.map(choicesFor).map((choices) => ({ choices, keys: choices.map(keyOf) }));
+  const taken = new Set<string>();
+  const firstChoices = new Set(people.map(({ keys }) => keys[0]));
+  return people.map((person) => {
+    const { choices, keys } = person;
+    const rivals = people.filter((other) => other !== person && other.keys[0] === keys[0]);
+    const isFree = (key: string): boolean => !taken.has(key) && (key === keys[0] || !firstChoices.has(key));
+    const unshared = choices.filter((choice) => !rivals.some((rival) => rival.keys.includes(keyOf(choice))));
+    const hasNamesake = rivals.some((rival) => rival.keys.join() === keys.join());
+    let picked = hasNamesake ? undefined : [...unshared, ...choices].find((choice) => isFree(keyOf(choice)));
+    const first = choices.reduce((shortest, choice) => (choice.length < shortest.length ? choice : shortest));
+    for (let number = 1; picked === undefined; number++)
+      if (isFree(keyOf(first + number))) picked = first + number;
+    taken.add(keyOf(picked));
+    return picked;
+  });
+}
+
+function keyOf(choice: string): string {
+  return choice.toLowerCase();
 }

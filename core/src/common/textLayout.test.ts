@@ -5,8 +5,9 @@ test('Thai marks take no width', () => {
   expect(textWidth('ที่นี่')).toBe(textWidth('ทน'));
 });
 
-test('text breaks at spaces where it can', () => {
+test('text breaks at spaces and hyphens where it can', () => {
   expect(wrapText('Alexandra Montgomery Bo', 10)).toEqual(['Alexandra', 'Montgomery Bo']);
+  expect(wrapText('Montgomery-Delacroix', 10)).toEqual(['Montgomery-', 'Delacroix']);
   expect(wrapText('', 10)).toEqual(['']);
 });
 

@@ -23,13 +23,15 @@ export function textWidth(text: string): number {
   );
 }
 
-/** Lines at most `ems` wide, broken at spaces, and inside a word only when it fits no line. */
+/** Lines at most `ems` wide, broken at spaces and hyphens, and inside a word only when it fits no line. */
 export function wrapText(text: string, ems: number): string[] {
-  const pieces = text.split(/( )/).flatMap((word) => (textWidth(word) > ems ? word.match(CLUSTER)! : word));
+  const pieces = (text.match(/[^ -]*-|[^ -]+| /g) ?? []).flatMap((word) =>
+    textWidth(word) > ems ? word.match(CLUSTER)! : word,
+  );
   const lines = [''];
   for (const piece of pieces) {
     const line = lines.at(-1)!;
-    if (piece !== ' ' && piece && line && textWidth(line + piece) > ems) lines.push(piece);
+    if (piece !== ' ' && line && textWidth(line + piece) > ems) lines.push(piece);
     else lines[lines.length - 1] = line + piece;
   }
   return lines.map((line) => line.trim());

@@ -1,9 +1,20 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { LIMITS } from '../common/limits';
-import { cancelTimeout, canRedo, canUndo, redo, refusalOf, undidTimeout, undo, withEvent } from './log';
+import {
+  cancelTimeout,
+  canRedo,
+  canUndo,
+  currentTimeout,
+  isLongOver,
+  redo,
+  refusalOf,
+  undidTimeout,
+  undo,
+  withEvent,
+} from './log';
 import { stateOf } from './match';
-import { anyAmendedMatch, BEST_OF_THREE, DOUBLES, rallies } from './testing/fixtures';
+import { anyAmendedMatch, BEST_OF_THREE, correction, DOUBLES, rallies } from './testing/fixtures';
 
 const [POINT] = rallies('A');
 const GAME = rallies('A'.repeat(11));
@@ -48,6 +59,16 @@ test('undoing into game 1 does not charge it a time-out of game 2', () => {
   const undone = undo(matchOf([...GAME, { kind: 'nextGame' }, timeout()], BEST_OF_THREE));
   expect(stateOf(undone)).toMatchObject({ call: '10-0-2', timeoutsLeft: [2, 2] });
   expect(undidTimeout(undone)).toBe(true);
+});
+
+test('a time-out runs on through a correction, until a rally', () => {
+  const log = [timeout(), correction(3, 1, 0, 1)];
+  expect([currentTimeout(log), currentTimeout([...log, POINT])]).toEqual([timeout(), undefined]);
+});
+
+test('an undo is a second thought only for five minutes after the last point', () => {
+  const match = matchOf(GAME.map((rally) => ({ ...rally, at: 0 })));
+  expect([4, 6].map((minutes) => isLongOver(match, minutes * 60_000))).toEqual([false, true]);
 });
 
 test('a new event ends the chance to redo', () => {

@@ -70,9 +70,10 @@ export function undidTimeout({ undone }: Match): boolean {
   return undone?.at(-1)?.events.some(({ kind }) => kind === 'timeout') ?? false;
 }
 
-/** The time-out taken since the last rally, if any. */
+/** The time-out taken since the last rally, if any. Correcting the score meanwhile does not end it. */
 export function currentTimeout(log: readonly MatchEvent[]): TimeoutEvent | undefined {
-  return log.slice(lastDecisionIndex(log) + 1).findLast((event) => event.kind === 'timeout');
+  const last = log.findLast(({ kind }) => kind !== 'correction' && kind !== 'lineup');
+  return last?.kind === 'timeout' ? last : undefined;
 }
 
 /** Gives the current time-out back to its team. */

@@ -10,12 +10,14 @@ interface AvatarProps {
   user: Pick<PublicUser, 'displayName' | 'avatarUrl'>;
   /** A photo on the device, shown in place of the user's. */
   previewUri?: string;
+  /** In a list, from `distinctInitials`. */
+  letters?: string;
   size?: number;
   testID?: string;
 }
 
 /** Decoration beside a name. The initials show until the photo covers them, and so also when it cannot load. */
-export function Avatar({ user, previewUri, size = 40, testID }: AvatarProps): ReactElement {
+export function Avatar({ user, previewUri, letters, size = 40, testID }: AvatarProps): ReactElement {
   const { fill, text } = useTheme().tints.info;
   const uri = previewUri ?? (user.avatarUrl && serverUrl(user.avatarUrl));
   return (
@@ -31,7 +33,7 @@ export function Avatar({ user, previewUri, size = 40, testID }: AvatarProps): Re
         color={text}
         style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}
       >
-        {initials(user.displayName)}
+        {letters ?? initials(user.displayName)}
       </AppText>
       {uri !== null && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
     </View>

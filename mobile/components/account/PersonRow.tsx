@@ -8,16 +8,17 @@ import { SPACE } from '@/constants/theme';
 
 interface PersonRowProps {
   user: PublicUser & { label?: string };
+  letters?: string;
   detail?: string;
   /** Goes at the end of the row. */
   children?: ReactNode;
   testID?: string;
 }
 
-export function PersonRow({ user, detail, children, testID }: PersonRowProps): ReactElement {
+export function PersonRow({ user, letters, detail, children, testID }: PersonRowProps): ReactElement {
   return (
     <Row style={{ gap: SPACE.m }} testID={testID}>
-      <Avatar user={user} />
+      <Avatar user={user} letters={letters} />
       <View style={grow}>
         <AppText variant="strong" userText numberOfLines={2} testID="person-name">
           {user.label ?? user.displayName}

@@ -6,11 +6,14 @@ import { stateOf, type Match } from '@pickleball/core/scoring/match';
 import { byTeam, playersOf, TEAMS } from '@pickleball/core/scoring/teams';
 import type { ByTeam, PlayerIndex } from '@pickleball/core/scoring/types';
 import { t } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { grow, Row } from '@/components/ui/Row';
 import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
+import { SPACE } from '@/constants/theme';
 import { useAppDispatch } from '@/hooks/useStore';
 import { appendEvent } from '@/slices/scoringSlice';
 import { serveText, teamNames, teamTitle } from '../matchText';
@@ -58,29 +61,44 @@ export function CorrectionSheet({ match, state, onClose }: MatchSheetProps): Rea
         onChange={(scores) => change({ scores })}
         testIdOf={(game) => (game === draft.gameIndex ? 'correct' : `correct-game-${game + 1}`)}
       />
-      {asksFirstServe && (
-        <TeamChoice
-          label={t('scoring.servedFirst')}
-          match={match}
-          value={draft.firstServingTeam}
-          onChange={(firstServingTeam) => change({ firstServingTeam })}
-          testID="correct-first-serve"
-        />
-      )}
-      {event.kind === 'correction' && (
-        <ServeChoices match={match} draft={draft} rightPlayers={rightPlayers} onChange={change} />
-      )}
-      {problem ? (
-        <Notice
-          tone="error"
-          text={t(`scoring.problem_${problem}`, { target: setup.target })}
-          testID="correct-problem"
-        />
-      ) : (
-        <Notice tone="info" text={previewText(withEvent(match, event))} testID="correct-preview" />
-      )}
+      <KeepsHeight>
+        {asksFirstServe && (
+          <TeamChoice
+            label={t('scoring.servedFirst')}
+            match={match}
+            value={draft.firstServingTeam}
+            onChange={(firstServingTeam) => change({ firstServingTeam })}
+            testID="correct-first-serve"
+          />
+        )}
+        {event.kind === 'correction' && (
+          <ServeChoices match={match} draft={draft} rightPlayers={rightPlayers} onChange={change} />
+        )}
+        {problem ? (
+          <Notice
+            tone="error"
+            text={t(`scoring.problem_${problem}`, { target: setup.target })}
+            testID="correct-problem"
+          />
+        ) : (
+          <Notice tone="info" text={previewText(withEvent(match, event))} testID="correct-preview" />
+        )}
+      </KeepsHeight>
       <Button label={t('common.save')} onPress={apply} disabled={problem !== null} testID="correct-apply" />
     </Sheet>
+  );
+}
+
+/** A sheet rests on the bottom edge, so if this part shrank, + and - would slide from under the finger. */
+function KeepsHeight({ children }: { children: ReactNode }): ReactElement {
+  const [minHeight, setMinHeight] = useState(0);
+  return (
+    <View
+      style={{ gap: SPACE.m, minHeight }}
+      onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
+    >
+      {children}
+    </View>
   );
 }
 
@@ -115,20 +133,26 @@ function ServeChoices({ match, draft, rightPlayers, onChange }: ServeChoicesProp
           }))}
         />
       )}
-      {type === 'doubles' &&
-        TEAMS.map((team) => (
-          <PlayerChoice
-            key={team}
-            label={t('scoring.onTheRight', { team: teamTitle(team) })}
-            match={match}
-            players={playersOf(type, team)}
-            value={rightPlayers[team]}
-            onChange={(player) =>
-              onChange({ chosenRight: byTeam((each) => (each === team ? player : draft.chosenRight[each])) })
-            }
-            testID="correct-right"
-          />
-        ))}
+      {type === 'doubles' && (
+        <Row style={{ alignItems: 'flex-end' }}>
+          {TEAMS.map((team) => (
+            <View key={team} style={grow}>
+              <PlayerChoice
+                label={t('scoring.onTheRight', { team: teamTitle(team) })}
+                match={match}
+                players={playersOf(type, team)}
+                value={rightPlayers[team]}
+                onChange={(player) =>
+                  onChange({
+                    chosenRight: byTeam((each) => (each === team ? player : draft.chosenRight[each])),
+                  })
+                }
+                testID="correct-right"
+              />
+            </View>
+          ))}
+        </Row>
+      )}
     </>
   );
 }

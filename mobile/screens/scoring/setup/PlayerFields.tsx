@@ -38,7 +38,7 @@ export function PlayerFields({ type, form, children }: PlayerFieldsProps): React
                   {...field}
                   hideLabel
                   label={t('scoring.player', { label })}
-                  placeholder={label}
+                  placeholder={t('scoring.nameOf', { label })}
                   autoCapitalize="words"
                   autoCorrect={false}
                   autoComplete="off"

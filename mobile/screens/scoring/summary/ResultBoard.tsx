@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { grow, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { Numerals } from '../board/Numerals';
@@ -42,10 +42,11 @@ export function ResultBoard({
         return (
           <Row
             key={team}
+            wrap
             style={[styles.panel, { borderColor: color }, hasWon && { backgroundColor: color }]}
             testID={`result-${teamId(team)}`}
           >
-            <View style={grow}>
+            <View style={styles.names}>
               {standing && (
                 <Row style={styles.standing}>
                   <Icon name={hasWon ? 'trophy' : 'exit'} size={16} color={ink} />
@@ -63,23 +64,25 @@ export function ResultBoard({
                 {teamNames(match, team)}
               </AppText>
             </View>
-            {games.map((game, index) => (
-              <View
-                key={index}
-                style={[
-                  styles.game,
-                  games.length > 1 && wonGame(match.setup, game, team) && { borderBottomColor: ink },
-                ]}
-              >
-                <Numerals
-                  text={String(team === 0 ? game.a : game.b)}
-                  width={size}
-                  height={size}
-                  reserveDigits={2}
-                  color={ink}
-                />
-              </View>
-            ))}
+            <Row style={styles.games}>
+              {games.map((game, index) => (
+                <View
+                  key={index}
+                  style={[
+                    styles.game,
+                    games.length > 1 && wonGame(match.setup, game, team) && { borderBottomColor: ink },
+                  ]}
+                >
+                  <Numerals
+                    text={String(team === 0 ? game.a : game.b)}
+                    width={size}
+                    height={size}
+                    reserveDigits={2}
+                    color={ink}
+                  />
+                </View>
+              ))}
+            </Row>
           </Row>
         );
       })}
@@ -97,11 +100,15 @@ const useStyles = themedStyles((theme) => ({
   },
   panel: {
     minHeight: 88,
-    gap: SPACE.l,
+    justifyContent: 'flex-end',
+    alignContent: 'center',
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
     borderLeftWidth: 6,
   },
+  // On a narrow phone the scores go under the names.
+  names: { flexGrow: 1, flexBasis: 130 },
+  games: { gap: SPACE.l },
   standing: { gap: SPACE.xs },
   game: {
     borderTopWidth: 3,
