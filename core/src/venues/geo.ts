@@ -15,6 +15,7 @@ export interface MapView extends Area {
   zoom: number;
 }
 
+const EARTH_DIAMETER_KM = 12_742;
 export const MAX_ZOOM = 19;
 export const WORLD: Area = { south: -90, north: 90, west: -180, east: 180 };
 
@@ -44,6 +45,10 @@ function separation(a: Spot, b: Spot): number {
   return (
     haversine(a.lat - b.lat) + Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * haversine(a.lng - b.lng)
   );
+}
+
+export function kilometresBetween(a: Spot, b: Spot): number {
+  return EARTH_DIAMETER_KM * Math.asin(Math.sqrt(separation(a, b)));
 }
 
 export function nearestFirst<Place extends Spot>(places: readonly Place[], from: Spot): Place[] {

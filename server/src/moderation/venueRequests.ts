@@ -4,7 +4,7 @@ import type { Database } from '../db/database';
 import { ApiError, notFound } from '../http/errors';
 import { publicUserColumns } from '../account/profile';
 import { users } from '../account/tables';
-import { createVenue } from '../venues/createVenue';
+import { createVenue } from '../venues/changeVenues';
 import { venueRequests } from '../venues/tables';
 import { pageOf, ROWS_TO_READ } from './paging';
 

@@ -2,7 +2,12 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { afterAll, expect, test } from 'vitest';
+import { WORLD } from '@pickleball/core/venues/geo';
+import { pinsOf } from '@pickleball/core/venues/pins';
 import { useTestServer } from '../../testing/useTestServer';
+import { deleteVenue, settleVenues, updateVenues } from './changeVenues';
+import { readPins } from './pins';
+import { venueColumns, venues } from './tables';
 
 const server = useTestServer();
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'pickleball-venues-'));
@@ -33,3 +38,60 @@ test.each([[['--encoding', 'utf-16le']], [['--encoding=utf-16le']]])(
     expect(await found('ecole')).toMatchObject([{ name: 'École' }]);
   },
 );
+
+async function expectTruePins() {
+  const all = await server.db.select(venueColumns).from(venues);
+  for (let zoom = 0; zoom < 14; zoom++)
+    expect(new Set(await readPins(server.db, { zoom, ...WORLD }))).toEqual(new Set(pinsOf(all, zoom)));
+}
+
+test('a corrected row updates its venue, and a blank cell erases nothing', async () => {
+  await importFile('name,lat,lng,address,courts\nQuay Recration Centre,20,30,Mill Road,4');
+  const [{ id }] = await found('quay');
+  for (const [file, expected] of [
+    ['name,lat,lng,indoor,address\nQuay Recration Centre,20,30,yes,', { indoor: true }],
+    ['name,lat,lng\nQuay Recreation Centre,20,30', { name: 'Quay Recreation Centre', indoor: true }],
+    ['name,lat,lng\nQuay Recreation Centre,20.003,30', { lat: 20.003 }],
+    [`venueId,name,lat,lng\n${id},Quay Hall,-20,30`, { name: 'Quay Hall', lat: -20 }],
+  ]) {
+    expect(await importFile(file)).toContain('0 added, 1 updated, 0 already there');
+    expect(await found('quay')).toMatchObject([{ id, address: 'Mill Road', courtsCount: 4, ...expected }]);
+    await expectTruePins();
+  }
+});
+
+test('another venue on the same spot corrects nothing', async () => {
+  for (const name of [
+    'Hall A',
+    'Hall B',
+    'Hall I',
+    'Hall II',
+    'East Gym',
+    'West Gym',
+    '第一体育館',
+    '第二体育館',
+  ])
+    expect(await importFile(`name,lat,lng\n${name},40,50`)).toBe('1 added, 0 already there, 0 refused.');
+});
+
+test("an old list undoes nothing of a moderator's", async () => {
+  const file = 'name,lat,lng\nPier Closed,60,70\nPier Wrong,60.001,70';
+  await importFile(file);
+  const [[closed], [wrong]] = [await found('pier closed'), await found('pier wrong')];
+  await settleVenues(server.db, [closed, wrong]);
+  await deleteVenue(server.db, closed.id);
+  await updateVenues(server.db, [{ ...wrong, name: 'Pier Right' }]);
+  expect(await importFile(file)).toContain('0 added, 2 left as a moderator set them');
+  expect(await found('pier')).toMatchObject([{ name: 'Pier Right' }]);
+  await expectTruePins();
+});
+
+test('an oversized or missing file is refused in words', async () => {
+  const file = path.join(folder, 'vast.csv');
+  await expect(server.runCommand('import-venues', file)).rejects.toThrow(
+    `There is no file or folder at ${file}`,
+  );
+  fs.writeFileSync(file, '');
+  fs.truncateSync(file, 280e6);
+  await expect(server.runCommand('import-venues', file)).rejects.toThrow('at most 50 MB');
+});

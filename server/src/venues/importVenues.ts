@@ -1,33 +1,95 @@
-import { setImmediate as letRequestsRun } from 'node:timers/promises';
-import { sql } from 'drizzle-orm';
-import type { Venue } from '@pickleball/core/venues/schema';
+import { isDeepStrictEqual } from 'node:util';
+import { gt, sql } from 'drizzle-orm';
+import { CorrectableVenues, fingerprintOf, type ListedVenue } from '@pickleball/core/venues/identity';
 import { cellOf } from '@pickleball/core/venues/pins';
+import type { Venue } from '@pickleball/core/venues/schema';
 import type { Database } from '../db/database';
-import { createVenues } from './createVenue';
-import { venueCells, venues } from './tables';
+import { createPacer, type Pacer } from '../db/pacing';
+import { createVenues, updateVenues } from './changeVenues';
+import { settledVenues, venueCells, venueColumns, venues } from './tables';
 
-/** Each batch is its own transaction, so a running server keeps answering. */
-const ROWS_PER_BATCH = 500;
 /** Its cells are about 40 km wide. */
 const TOWN_ZOOM = 8;
 
-/** Neighbours share their stored pins, so a batch of them writes each pin once. */
-function byTown(candidates: Omit<Venue, 'id'>[]): Omit<Venue, 'id'>[] {
-  return candidates
-    .map((venue) => ({ venue, ...cellOf(venue, TOWN_ZOOM) }))
-    .sort((a, b) => a.x - b.x || a.y - b.y)
-    .map(({ venue }) => venue);
+type Update = { before: Venue; after: Venue };
+type ImportPlan = { additions: Omit<Venue, 'id'>[]; updates: Update[]; settled: number };
+
+async function readAllVenues(db: Database, pacer: Pacer): Promise<Map<string, Venue>> {
+  const byFingerprint = new Map<string, Venue>();
+  let last = '';
+  await pacer.inBatches(async (size) => {
+    const rows = await db
+      .select({ venue: venueColumns, fingerprint: venues.fingerprint })
+      .from(venues)
+      .where(gt(venues.fingerprint, last))
+      .orderBy(venues.fingerprint)
+      .limit(size);
+    for (const { venue, fingerprint } of rows) byFingerprint.set((last = fingerprint), venue);
+    return rows.length === size;
+  });
+  return byFingerprint;
 }
 
-/** Resolves to how many were not there yet. */
-export async function importVenues(db: Database, candidates: Omit<Venue, 'id'>[]): Promise<number> {
-  const sorted = byTown(candidates);
-  let added = 0;
-  for (let start = 0; start < sorted.length; start += ROWS_PER_BATCH) {
-    await letRequestsRun();
-    added += (await createVenues(db, sorted.slice(start, start + ROWS_PER_BATCH))).length;
+async function planImport(db: Database, listed: ListedVenue[], pacer: Pacer): Promise<ImportPlan> {
+  const rows = new Map<string, ListedVenue>();
+  for (const row of listed) {
+    await pacer.giveWay();
+    const fingerprint = fingerprintOf(row);
+    if (!rows.has(fingerprint)) rows.set(fingerprint, row);
   }
-  // The embedded database has no autovacuum to merge the search index and renew the statistics.
-  await db.execute(sql`vacuum analyze ${venues}, ${venueCells}`);
-  return added;
+  const known = await readAllVenues(db, pacer);
+  const settled = new Set((await db.select().from(settledVenues)).map(({ fingerprint }) => fingerprint));
+  const listedIds = new Set(listed.map(({ id }) => id));
+  const byId = new Map<string | undefined, Venue>();
+  const correctable = new CorrectableVenues<Venue>();
+  for (const [fingerprint, venue] of known) {
+    await pacer.giveWay();
+    if (listedIds.has(venue.id)) byId.set(venue.id, venue);
+    else if (!rows.has(fingerprint)) correctable.add(venue);
+  }
+
+  const plan: ImportPlan = { additions: [], updates: [], settled: 0 };
+  // Neighbours share their stored pins, so a batch of them writes each pin once.
+  const towns: Record<string, ImportPlan['additions']> = {};
+  for (const [fingerprint, { id, ...row }] of rows) {
+    await pacer.giveWay();
+    if (settled.has(fingerprint) && !byId.has(id)) {
+      plan.settled++;
+      continue;
+    }
+    const before = known.get(fingerprint) ?? byId.get(id) ?? correctable.take(row);
+    if (before) {
+      const after = { ...before, ...row };
+      if (!isDeepStrictEqual(before, after)) plan.updates.push({ before, after });
+    } else {
+      const { x, y } = cellOf(row, TOWN_ZOOM);
+      (towns[`${x} ${y}`] ??= []).push({ address: '', indoor: false, courtsCount: null, ...row });
+    }
+  }
+  return { ...plan, additions: Object.values(towns).flat() };
+}
+
+/** Each batch is its own transaction, so a running server keeps answering. */
+export async function importVenues(
+  db: Database,
+  listed: ListedVenue[],
+  pacer = createPacer(),
+): Promise<{ added: number; updates: Update[]; settled: number }> {
+  const { additions, updates, settled } = await planImport(db, listed, pacer);
+  const unwritten = updates.map(({ after }) => after);
+  await pacer.inBatches(async (size) => {
+    await updateVenues(db, unwritten.splice(0, size));
+    return unwritten.length > 0;
+  });
+  let added = 0;
+  await pacer.inBatches(async (size) => {
+    added += (await createVenues(db, additions.splice(0, size))).length;
+    return additions.length > 0;
+  });
+  // Searches need fresh statistics, and a small sample keeps the pause short.
+  await db.transaction(async (tx) => {
+    await tx.execute(sql`set local default_statistics_target = 5`);
+    await tx.execute(sql`analyze ${venues}, ${venueCells}`);
+  });
+  return { added, updates, settled };
 }

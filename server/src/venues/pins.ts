@@ -1,6 +1,6 @@
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, eq, or, sql } from 'drizzle-orm';
 import type { Pin, Venue } from '@pickleball/core/venues/schema';
-import { middleOf, type MapView } from '@pickleball/core/venues/geo';
+import { areaAround, middleOf, type MapView, type Spot } from '@pickleball/core/venues/geo';
 import { cellOf, pinsOf } from '@pickleball/core/venues/pins';
 import type { Database } from '../db/database';
 import { jsonRows } from '../db/jsonRows';
@@ -11,16 +11,44 @@ import { venueCells, venueColumns, venues } from './tables';
 const LAST_STORED_ZOOM = 13;
 const ROWS_PER_VIEW = 1000;
 
+/** At least the size of a cell at that zoom. */
+const CELL_DEGREES = 0.011;
+
+function cellRows(held: Venue[], zoom: number): object[] {
+  return pinsOf(held, zoom).map(({ count, area, venue }) => ({
+    zoom,
+    ...cellOf(middleOf(area), zoom),
+    count,
+    ...area,
+    venue_id: venue?.id,
+  }));
+}
+
+/** Works out again the cells over spots that venues left or came to: the smallest from venues, each other from its quarters. */
+export async function refreshCells(tx: Database, spots: Spot[]): Promise<void> {
+  if (spots.length === 0) return;
+  const isNear = or(...spots.map((spot) => liesIn(areaAround(spot, CELL_DEGREES))));
+  const near = await tx.select(venueColumns).from(venues).where(isNear);
+  for (let zoom = LAST_STORED_ZOOM; zoom >= 0; zoom--) {
+    const stale = sql`select distinct zoom, x, y from (${jsonRows(
+      venueCells,
+      spots.map((spot) => ({ zoom, ...cellOf(spot, zoom) })),
+    )}) cells`;
+    const fresh =
+      zoom === LAST_STORED_ZOOM
+        ? sql`${jsonRows(venueCells, cellRows(near, zoom))} where (zoom, x, y) in (${stale})`
+        : sql`select whole.*, sum(count), min(south), max(north), min(west), max(east),
+              case when sum(count) = 1 then (array_agg(venue_id))[1] end
+            from (${stale}) whole join ${venueCells} quarter on quarter.zoom = whole.zoom + 1
+              and quarter.x in (2 * whole.x, 2 * whole.x + 1) and quarter.y in (2 * whole.y, 2 * whole.y + 1)
+            group by 1, 2, 3`;
+    await tx.delete(venueCells).where(sql`(zoom, x, y) in (${stale})`);
+    await tx.insert(venueCells).select(fresh);
+  }
+}
+
 export async function addToCells(tx: Database, added: Venue[]): Promise<void> {
-  const cells = Array.from({ length: LAST_STORED_ZOOM + 1 }, (_, zoom) =>
-    pinsOf(added, zoom).map(({ count, area, venue }) => ({
-      zoom,
-      ...cellOf(middleOf(area), zoom),
-      count,
-      ...area,
-      venue_id: venue?.id,
-    })),
-  ).flat();
+  const cells = Array.from({ length: LAST_STORED_ZOOM + 1 }, (_, zoom) => cellRows(added, zoom)).flat();
   await tx
     .insert(venueCells)
     .select(jsonRows(venueCells, cells))

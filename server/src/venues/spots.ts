@@ -12,3 +12,9 @@ export function liesIn({ south, north, west, east }: Area): SQL {
 export function degreesFrom({ lat, lng }: Spot): SQL {
   return sql`${spot} <-> point(${lng}, ${lat})`;
 }
+
+/** The cosine of the angle to a spot: 1 there, and less with true distance. No index serves it. */
+export function closenessTo({ lat, lng }: Spot): SQL {
+  return sql`sin(radians(${venues.lat})) * sind(${lat})
+    + cos(radians(${venues.lat})) * cosd(${lat}) * cos(radians(${venues.lng} - ${lng}))`;
+}

@@ -15,7 +15,7 @@ import type { ReviewFields, VenueRequestStatus } from '@pickleball/core/venues/s
 import { instant } from '../db/columns';
 import { userReference } from '../account/tables';
 
-/** Add rows only through `createVenue` or `createVenues`, which keep the search keys and `venueCells` in step. */
+/** Change rows only through `changeVenues.ts`, which keeps the search keys and `venueCells` in step. */
 export const venues = pgTable(
   'venues',
   {
@@ -35,6 +35,9 @@ export const venues = pgTable(
     index().using('gin', table.searchKeys),
   ],
 );
+
+/** Names at spots that a moderator has edited, merged or removed. An import passes over rows that bear one. */
+export const settledVenues = pgTable('settled_venues', { fingerprint: text().primaryKey() });
 
 /** Selects a `Venue`. */
 export const venueColumns = {

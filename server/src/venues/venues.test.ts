@@ -5,7 +5,7 @@ import { VENUE_LIMITS, venueFieldsSchema } from '@pickleball/core/venues/schema'
 import { areaAround, MAX_ZOOM, WORLD } from '@pickleball/core/venues/geo';
 import { pinsOf } from '@pickleball/core/venues/pins';
 import { useTestServer } from '../../testing/useTestServer';
-import { createVenues } from './createVenue';
+import { createVenues } from './changeVenues';
 import { favorites, venueColumns, venueRequests, venues } from './tables';
 import { addTestVenue } from './testing/venues';
 
@@ -77,6 +77,22 @@ test('with no search the list starts at the nearest venue', async () => {
     'Harbour Park',
     '한빛 시민 체육관',
   ]);
+});
+
+test('the nearest matches come first at any distance, and punctuation matches nothing', async () => {
+  for (const [town, lat, lng] of [
+    ['Osaka', 34.69, 135.5],
+    ['Sapporo', 43.06, 141.35],
+  ])
+    await createVenues(
+      server.db,
+      Array.from({ length: 60 }, (_, index) =>
+        venueFieldsSchema.parse({ name: `${town} Dojo ${index}`, lat: lat + index / 1000, lng }),
+      ),
+    );
+  const expected = Array.from({ length: 30 }, (_, index) => `Sapporo Dojo ${59 - index}`);
+  for (const lat of [43.39, 60]) expect(await namesFound({ q: 'dojo', lat, lng: 141.35 })).toEqual(expected);
+  expect(await namesFound({ q: '-' })).toEqual([]);
 });
 
 test('at every zoom the pins are those of the venues themselves', async () => {

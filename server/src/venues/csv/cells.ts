@@ -2,27 +2,50 @@ import { comparable } from '@pickleball/core/common/text';
 
 // Each reader returns undefined for a blank cell, and text it cannot read as it is, for the schema to refuse.
 
-const YES = ['true', 'yes', 'y', 't', '1', 'indoor', 'indoors'];
-const NO = ['false', 'no', 'n', 'f', '0', 'outdoor', 'outdoors'];
-
-/** Takes a decimal comma too, since no coordinate or count reaches the thousands. */
-function readNumber(cell: string, pattern: RegExp): number | string | undefined {
-  const text = comparable(cell).replace(/^'/, '').replace(/^[−–]/, '-').replace(',', '.');
-  if (text === '') return undefined;
-  return pattern.test(text) ? Number.parseFloat(text) : cell;
+/** Words are compared by their letters alone, so Overpass's `@lon` is `lon`. */
+export function lettersOf(text: string): string {
+  return comparable(text).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-export function readDegrees(cell: string): number | string | undefined {
-  return readNumber(cell, /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?°?$/);
+export function wordList(words: string): string[] {
+  return words.split(' ').map(lettersOf);
+}
+
+const YES = wordList(
+  'true yes y t 1 indoor indoors both indoor/outdoor 屋内 室内 室內 실내 ในร่ม dalam-ruangan ya',
+);
+const NO = wordList(
+  'false no n f 0 outdoor outdoors 屋外 室外 户外 戶外 실외 야외 กลางแจ้ง luar-ruangan tidak',
+);
+
+/** Takes a decimal comma too, since no coordinate or count reaches the thousands. */
+function numberText(cell: string): string {
+  return comparable(cell).replace(/^'/, '').replace(/^[−–]/, '-').replace(',', '.');
+}
+
+const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)? ?°?$/;
+const WITH_HEMISPHERE =
+  /^([nsew]?) ?([\d.]+) ?(?:° ?(?:([\d.]+)['′’] ?(?:([\d.]+)(?:["”]|′′|''))?)?)? ?([nsew]?)$/;
+
+/** `hemispheres` holds the letters of the positive and the negative one, as in `21.3 N` or `157°41'W`. */
+export function readDegrees(cell: string, hemispheres: 'ns' | 'ew'): number | string | undefined {
+  const text = numberText(cell);
+  if (text === '') return undefined;
+  if (DECIMAL.test(text)) return Number.parseFloat(text);
+  const [, before = '', degrees, minutes = 0, seconds = 0, after = ''] = WITH_HEMISPHERE.exec(text) ?? [];
+  const sign = [1, -1][[...hemispheres].indexOf(before + after)];
+  if (!sign || Number(minutes) >= 60 || Number(seconds) >= 60) return cell;
+  return sign * (Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600);
 }
 
 /** Exports write 0 for a count they do not know. */
 export function readCount(cell: string): number | string | undefined {
-  return readNumber(cell, /^\+?\d+(\.0{1,2})?$/) || undefined;
+  const text = numberText(cell);
+  return (/^(\+?\d+(\.0{1,2})?)?$/.test(text) ? Number(text) : cell) || undefined;
 }
 
 export function readYesOrNo(cell: string): boolean | string | undefined {
-  const word = comparable(cell);
-  if (word === '') return undefined;
+  if (comparable(cell) === '') return undefined;
+  const word = lettersOf(cell);
   return YES.includes(word) || (NO.includes(word) ? false : cell);
 }

@@ -1,80 +1,92 @@
+import { Readable } from 'node:stream';
+import { CsvError, parse as parseStream, type Options } from 'csv-parse';
 import { parse } from 'csv-parse/sync';
 import { LIMITS } from '@pickleball/core/common/limits';
-import { comparable } from '@pickleball/core/common/text';
-import type { VenueFields } from '@pickleball/core/venues/schema';
+import { readDegrees } from './cells';
+import { fieldOf, REQUIRED, type Field } from './headings';
 
-export type Field = keyof VenueFields;
-
-/** Headings are compared by their letters alone, so Overpass's `@lon` is `lon`. */
-const HEADINGS: Record<Field, string[]> = {
-  name: ['name', 'venue', 'venuename'],
-  lat: ['lat', 'latitude'],
-  lng: ['lng', 'lon', 'long', 'longitude'],
-  address: ['address', 'addrfull', 'addrcity'],
-  indoor: ['indoor', 'indoors'],
-  courtsCount: ['courtscount', 'courtcount', 'courts'],
-};
-const REQUIRED: Field[] = ['name', 'lat', 'lng'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED_FOR_HEADINGS = 20;
+const CHUNK_BYTES = 16_384;
+const LENIENT = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+} satisfies Options;
+
+/** Numbered as a spreadsheet shows it. */
+type Row = { number: number; cells: string[] };
 
 export type Table = {
   /** The field each column holds, if any. */
   fields: (Field | undefined)[];
   ignoredHeadings: string[];
-  /** Numbered as a spreadsheet shows them. */
-  rows: { number: number; cells: string[] }[];
+  rows: AsyncIterable<Row>;
 };
 
 export const isBlank = (cell: string): boolean => cell.trim() === '';
 
-function fieldOf(heading: string): Field | undefined {
-  const letters = comparable(heading).replace(/[^\p{L}\p{N}]/gu, '');
-  return (Object.keys(HEADINGS) as Field[]).find((field) => HEADINGS[field].includes(letters));
-}
-
-function findHeadings(text: string): { delimiter: string; line: number } {
-  const lines = text.split(/\r\n|\n|\r/, ROWS_SEARCHED_FOR_HEADINGS);
-  for (const [index, line] of lines.entries()) {
-    const delimiter = DELIMITERS.find((candidate) => {
-      const fields = line.split(candidate).map(fieldOf);
-      return REQUIRED.every((field) => fields.includes(field));
-    });
-    if (delimiter) return { delimiter, line: index + 1 };
+function findHeadings(text: string): Row & { delimiter: string } {
+  for (const delimiter of DELIMITERS) {
+    const options = { ...LENIENT, delimiter, to: ROWS_SEARCHED_FOR_HEADINGS, skip_records_with_error: true };
+    for (const [index, cells] of parse(text.slice(0, 4 * CHUNK_BYTES), options).entries())
+      if (REQUIRED.every((field) => cells.map(fieldOf).includes(field)))
+        return { delimiter, number: index + 1, cells };
   }
   throw new Error(
     `None of the first ${ROWS_SEARCHED_FOR_HEADINGS} rows has the headings ${REQUIRED.join(', ')}.`,
   );
 }
 
-export function readTable(text: string): Table {
-  const { delimiter, line } = findHeadings(text);
-  let number = line - 1;
-  const table: Table['rows'] = [];
-  parse(text, {
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    from_line: line,
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: true,
-    on_record(cells: string[]) {
-      number += 1;
-      if (!cells.every(isBlank)) table.push({ number, cells });
-      if (table.length - 1 > LIMITS.rowsPerVenueImport)
+function* chunksOf(text: string): Generator<Buffer> {
+  const bytes = Buffer.from(text);
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES)
+    yield bytes.subarray(start, start + CHUNK_BYTES);
+}
+
+/** A quote left open runs on to the next one in the file, which gives one row with several pairs of coordinates. */
+function hasSwallowedRows(raw: string, delimiter: string): boolean {
+  const lines = raw.trim().split(/[\r\n]+/);
+  const hasCoordinates = (line: string): boolean =>
+    line
+      .split(delimiter)
+      .filter((cell) => typeof readDegrees(cell.replace(/[nsew]\s*$/i, ''), 'ns') === 'number').length > 1;
+  return lines.length > 1 && lines.filter(hasCoordinates).length > 1;
+}
+
+function unclosedQuote(row: number): Error {
+  return new Error(`Row ${row} opens a quote that it does not close. Nothing was imported.`);
+}
+
+async function* rowsBelow(headingRow: number, text: string, delimiter: string): AsyncGenerator<Row> {
+  const parser = Readable.from(chunksOf(text)).pipe(parseStream({ ...LENIENT, delimiter, raw: true }));
+  let [number, filled] = [0, 0];
+  try {
+    for await (const { record: cells, raw } of parser as AsyncIterable<{ record: string[]; raw: string }>) {
+      if (++number <= headingRow || cells.every(isBlank)) continue;
+      if (hasSwallowedRows(raw, delimiter)) throw unclosedQuote(number);
+      if (++filled > LIMITS.rowsPerVenueImport)
         throw new Error(
           `An import takes at most ${LIMITS.rowsPerVenueImport.toLocaleString('en')} rows. Split the file.`,
         );
-      return null;
-    },
-  });
-  const headings = table.shift()?.cells ?? [];
+      yield { number, cells };
+    }
+  } catch (error) {
+    throw error instanceof CsvError && error.code === 'CSV_QUOTE_NOT_CLOSED'
+      ? unclosedQuote(parser.info.records + 1)
+      : error;
+  }
+}
+
+export function readTable(text: string): Table {
+  const { delimiter, number, cells: headings } = findHeadings(text);
   const fields = headings.slice(0, headings.findLastIndex((heading) => !isBlank(heading)) + 1).map(fieldOf);
   const repeated = fields.find((field, column) => field && fields.indexOf(field) < column);
-  if (repeated) throw new Error(`Row ${line} has two columns for ${repeated}. Remove one.`);
+  if (repeated) throw new Error(`Row ${number} has two columns for ${repeated}. Remove one.`);
   return {
     fields,
     ignoredHeadings: headings.filter((heading) => !isBlank(heading) && !fieldOf(heading)),
-    rows: table,
+    rows: rowsBelow(number, text, delimiter),
   };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { VenueFields } from '@pickleball/core/venues/schema';
 import type { Database } from '../../db/database';
-import { createVenue } from '../createVenue';
+import { createVenue } from '../changeVenues';
 
 /** A made-up venue, with a name of its own unless given one. */
 export function addTestVenue(db: Database, fields: Partial<VenueFields> = {}) {

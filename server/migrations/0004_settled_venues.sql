@@ -1,0 +1,3 @@
+CREATE TABLE "settled_venues" (
+	"fingerprint" text PRIMARY KEY NOT NULL
+);
