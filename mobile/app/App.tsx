@@ -9,41 +9,45 @@ import '@/screens/scoring/ScoreTab';
 import { AppProviders } from '@/screens/shell/AppProviders';
 import type { WiredApp } from '@/store';
 import { Navigator } from './Navigator';
+import type { Route } from './route';
 import { STACK, TABS } from './routes';
 
 const NEEDED_NEXT = [STACK.newMatch, STACK.match];
 const NEEDED_OFFLINE = [STACK.history, TABS.sessions, STACK.newSession, STACK.session];
 
-/** Scoring and sessions work with no connection, also where a browser will not store the app. */
-async function loadAhead(): Promise<void> {
-  await Promise.allSettled(NEEDED_NEXT.map((route) => route.load()));
-  if (!(await cacheWholeApp())) await Promise.allSettled(NEEDED_OFFLINE.map((route) => route.load()));
-}
+const loadAll = (routes: Route[]): Promise<unknown> =>
+  Promise.allSettled(routes.map((route) => route.load()));
 
 export function App({ store, startUp, startBackgroundWork }: WiredApp): ReactElement | null {
-  const [isReady, setReady] = useState(false);
-  const [isDrawn, setDrawn] = useState(false);
+  const [stage, setStage] = useState<'starting' | 'ready' | 'drawn' | 'canScore'>('starting');
+  const language = useTranslation().i18n.language as Language;
+
   useEffect(() => {
-    void Promise.all([startUp(), TABS.score.load()]).finally(() => setReady(true));
+    void Promise.all([startUp(), TABS.score.load()]).finally(() => setStage('ready'));
   }, [startUp]);
+
   useEffect(() => {
-    if (!isDrawn) return;
+    if (stage !== 'drawn') return;
     void hideAsync();
-    const afterFirstScreen = setTimeout(() => {
+    const afterFirstScreen = setTimeout(async () => {
       startBackgroundWork();
-      void loadAhead();
+      await loadAll(NEEDED_NEXT);
+      setStage('canScore');
+      // Sessions work with no connection, also where a browser will not store the app.
+      if (!(await cacheWholeApp())) await loadAll(NEEDED_OFFLINE);
     });
     return () => clearTimeout(afterFirstScreen);
-  }, [isDrawn, startBackgroundWork]);
-  // A language's fonts weigh nearly as much as the web entry, so a browser fetches them after it.
-  const language = useTranslation().i18n.language as Language;
+  }, [stage, startBackgroundWork]);
+
+  // A language's fonts weigh nearly as much as the web entry, so a browser fetches the scoreboard first.
   useEffect(() => {
-    if (isDrawn) void loadLanguageFonts(language);
-  }, [isDrawn, language]);
-  if (!isReady) return null;
+    if (stage === 'canScore') void loadLanguageFonts(language);
+  }, [stage, language]);
+
+  if (stage === 'starting') return null;
   return (
     <AppProviders store={store}>
-      <Navigator onReady={() => setDrawn(true)} />
+      <Navigator onReady={() => setStage((reached) => (reached === 'ready' ? 'drawn' : reached))} />
     </AppProviders>
   );
 }
