@@ -70,4 +70,5 @@ export const venues = {
   requestSent: 'Request sent',
   requestSentDetail: 'It appears once a moderator approves it.',
   error_too_many_venue_requests: 'Too many of your requests are waiting for a moderator. Try again later.',
+  mapNotLoaded: 'The map could not be shown',
 } as const;

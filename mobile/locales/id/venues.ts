@@ -70,4 +70,5 @@ export const venues: Strings<'venues'> = {
   requestSent: 'Usulan terkirim',
   requestSentDetail: 'Akan tampil setelah disetujui moderator.',
   error_too_many_venue_requests: 'Terlalu banyak usulan Anda yang menunggu moderator. Coba lagi nanti.',
+  mapNotLoaded: 'Peta tidak dapat ditampilkan',
 };

@@ -70,4 +70,5 @@ export const venues: Strings<'venues'> = {
   requestSent: 'リクエストを送信しました',
   requestSentDetail: 'モデレーターの承認後に表示されます。',
   error_too_many_venue_requests: '承認待ちのリクエストが上限に達しています。後でもう一度お試しください。',
+  mapNotLoaded: '地図を表示できませんでした',
 };

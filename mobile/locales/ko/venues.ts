@@ -70,4 +70,5 @@ export const venues: Strings<'venues'> = {
   requestSent: '요청을 보냈습니다',
   requestSentDetail: '운영자가 승인하면 표시됩니다.',
   error_too_many_venue_requests: '승인을 기다리는 요청이 너무 많습니다. 나중에 다시 시도하세요.',
+  mapNotLoaded: '지도를 표시할 수 없습니다',
 };

@@ -70,4 +70,5 @@ export const venues: Strings<'venues'> = {
   requestSent: 'ส่งคำขอแล้ว',
   requestSentDetail: 'จะแสดงเมื่อผู้ดูแลอนุมัติ',
   error_too_many_venue_requests: 'คุณมีคำขอรอผู้ดูแลมากเกินไป โปรดลองใหม่ภายหลัง',
+  mapNotLoaded: 'ไม่สามารถแสดงแผนที่ได้',
 };
