@@ -22,7 +22,7 @@ test('a game result survives a reload, and Undo crosses game and match ends', as
   await play(page, 'A'.repeat(11));
   await page.reload();
   await expect(page.getByTestId('game-result')).toContainText('11-0');
-  await expect(page.getByTestId('break-clock')).toContainText(/Break [12]:/);
+  await expect(page.getByTestId('break-clock')).toContainText(/Break[12]:/);
   await expectAccessible(page);
   await page.getByTestId('undo').click();
   await expectServe(page, '10-0');

@@ -15,6 +15,12 @@ export async function play(page, winners) {
   for (const winner of winners) await page.getByTestId(`panel-${winner.toLowerCase()}`).click();
 }
 
+/** The same by a clicker's keys, with U for Undo. */
+export async function playByKeys(page, winners) {
+  for (const winner of winners)
+    await page.keyboard.press({ A: 'PageUp', B: 'PageDown', U: 'Backspace' }[winner]);
+}
+
 export async function expectServe(page, call, server, side) {
   await expect(page.getByTestId('call')).toHaveText(call);
   if (server) await expect(page.getByTestId('server-name')).toHaveText(server);

@@ -23,7 +23,15 @@ export interface Theme {
   skeleton: string;
   scrim: string;
   tints: Record<Tone, Tint>;
-  teams: ByTeam<{ color: string; onColor: string; servingFill: string }>;
+  /** `band` is the team's colour on the board, where everything keeps a contrast of 7. */
+  teams: ByTeam<{ color: string; onColor: string; band: string; onBand: string; servingFill: string }>;
+  /** The ink on a `servingFill`, which is dark where the page is light and light where it is dark. */
+  onServing: string;
+  /** The tile that shows the server's side. */
+  side: Omit<Tint, 'border'>;
+  banner: Omit<Tint, 'text'>;
+  clock: Tint;
+  clockWarning: Tint;
   court: { surface: string; kitchen: string; margin: string; line: string; net: string; ball: string };
 }
 
@@ -58,9 +66,14 @@ const light: Theme = {
     success: { fill: '#DCFCE7', border: '#BBF7D0', text: '#166534' },
   },
   teams: [
-    { color: '#1976D2', onColor: '#FFFFFF', servingFill: '#E0F2FE' },
-    { color: '#F59E0B', onColor: '#0F172A', servingFill: '#FEF3C7' },
+    { color: '#1976D2', onColor: '#FFFFFF', band: '#0F52B0', onBand: '#FFFFFF', servingFill: '#0A1834' },
+    { color: '#F59E0B', onColor: '#0F172A', band: '#F9AE1A', onBand: '#0F172A', servingFill: '#1A1610' },
   ],
+  onServing: '#FFFFFF',
+  side: { fill: court.ball, text: '#0F172A' },
+  banner: { fill: court.ball, border: '#0F172A' },
+  clock: { fill: '#BBF7D0', border: '#166534', text: '#052E16' },
+  clockWarning: { fill: '#991B1B', border: '#991B1B', text: '#FFFFFF' },
   court,
 };
 
@@ -86,9 +99,14 @@ const dark: Theme = {
     success: { fill: '#0B2A17', border: '#166534', text: '#86EFAC' },
   },
   teams: [
-    { color: '#7CC0FF', onColor: '#0B0C10', servingFill: '#0F2536' },
-    { color: '#FBBF24', onColor: '#0B0C10', servingFill: '#2B1D0A' },
+    { color: '#7CC0FF', onColor: '#0B0C10', band: '#7CC0FF', onBand: '#0B0C10', servingFill: '#E0F2FE' },
+    { color: '#FBBF24', onColor: '#0B0C10', band: '#FBBF24', onBand: '#0B0C10', servingFill: '#FEF3C7' },
   ],
+  onServing: '#0B0C10',
+  side: { fill: '#0B0C10', text: court.ball },
+  banner: { fill: '#333B00', border: court.ball },
+  clock: { fill: '#0B2A17', border: '#22C55E', text: '#DCFCE7' },
+  clockWarning: { fill: '#FCA5A5', border: '#FCA5A5', text: '#2A0606' },
   court,
 };
 
@@ -108,9 +126,12 @@ const sunlight: Theme = {
     warning: blackOn('#FFE600'),
   },
   teams: [
-    { color: '#002D9C', onColor: '#FFFFFF', servingFill: '#FFFFFF' },
-    { color: '#FFC400', onColor: '#000000', servingFill: '#FFFFFF' },
+    { color: '#002D9C', onColor: '#FFFFFF', band: '#002D9C', onBand: '#FFFFFF', servingFill: '#000000' },
+    { color: '#FFC400', onColor: '#000000', band: '#FFC400', onBand: '#000000', servingFill: '#000000' },
   ],
+  side: blackOn(court.ball),
+  clock: blackOn('#BBF7D0'),
+  clockWarning: { fill: '#6B0000', border: '#6B0000', text: '#FFFFFF' },
 };
 
 export const THEMES = { light, dark, sunlight };

@@ -1,9 +1,9 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { newId } from './ids';
 
-const TAG = 'match';
-
-/** Returns the function that lets the screen sleep again. */
+/** Returns the function that lets the screen sleep again, once no other caller keeps it awake. */
 export function keepScreenAwake(): () => void {
-  void activateKeepAwakeAsync(TAG);
-  return () => void deactivateKeepAwake(TAG);
+  const tag = newId();
+  void activateKeepAwakeAsync(tag);
+  return () => void deactivateKeepAwake(tag);
 }

@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@pickleball/core/common/language';
+import { KEY_ROLES } from '@pickleball/core/scoring/remoteKeys';
 import { matchModeSchema, matchSetupSchema } from '@pickleball/core/scoring/schema';
 import { z } from 'zod';
 import type { StoredValue } from '@/services/storedValues';
@@ -22,7 +23,11 @@ const preferencesSchema = z.object({
   lastMode: matchModeSchema.catch('score'),
   sunlight: z.boolean().catch(false),
   speakCall: z.boolean().catch(false),
-  pinPanels: z.boolean().catch(false),
+  speakServer: z.boolean().catch(false),
+  learnedKeys: z.partialRecord(z.enum(KEY_ROLES), z.string()).catch({}),
+  hasUsedKeys: z.boolean().catch(false),
+  touchLocked: z.boolean().catch(false),
+  pinnedMatchIds: z.array(z.string()).catch([]),
   swappedMatchIds: z.array(z.string()).catch([]),
   /** The time of the rally whose "ends switched" banner was dismissed. */
   dismissedBannerAt: z.number().catch(0),

@@ -25,6 +25,12 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void secrets.delete(key),
   };
 });
+jest.mock('expo-key-event/build/ExpoKeyEventModule', () => {
+  const keyboard = new (require('expo').EventEmitter)();
+  keyboard.startListening = () => (keyboard.isListening = true);
+  keyboard.stopListening = () => (keyboard.isListening = false);
+  return { __esModule: true, default: keyboard };
+});
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   getLinkingURL: jest.fn(),

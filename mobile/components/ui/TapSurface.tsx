@@ -8,6 +8,7 @@ export interface TapSurfaceProps extends TapRules {
   onPress(): void;
   /** Styles that mean the same to React Native and to CSS. */
   frame: { backgroundColor: string; borderRadius: number; borderColor?: string; borderWidth?: number };
+  disabled?: boolean;
   children: ReactNode;
   testID?: string;
 }
@@ -18,7 +19,15 @@ const LONGEST_PRESS_MS = 60_000;
  * Counts every completed tap once, however quick or slow, whatever other fingers are doing.
  * A Pressable cannot: React Native gives all fingers to the view that the first one touched.
  */
-export function TapSurface({ label, onPress, frame, action, once, ...props }: TapSurfaceProps): ReactElement {
+export function TapSurface({
+  label,
+  onPress,
+  frame,
+  action,
+  once,
+  disabled,
+  ...props
+}: TapSurfaceProps): ReactElement {
   const counts = useTapCounts(props.testID, { action, once });
   const [isPressed, setPressed] = useState(false);
   const landedAt = useRef(0);
@@ -31,6 +40,7 @@ export function TapSurface({ label, onPress, frame, action, once, ...props }: Ta
       if (counts({ x, y, landedAt: landedAt.current, liftedAt: performance.now() })) onPress();
     },
     onOver: () => setPressed(false),
+    disabled,
     testID: props.testID,
   });
   return (
@@ -41,8 +51,9 @@ export function TapSurface({ label, onPress, frame, action, once, ...props }: Ta
         collapsable={false}
         role="button"
         aria-label={label}
+        aria-disabled={disabled}
         accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={() => onPress()}
+        onAccessibilityAction={() => !disabled && onPress()}
         style={[styles.surface, frame, isPressed && styles.pressed]}
       />
     </GestureDetector>
@@ -53,10 +64,12 @@ function useTap(finger: {
   onLand(): void;
   onLift(x: number, y: number): void;
   onOver(): void;
+  disabled?: boolean;
   testID?: string;
 }): ReturnType<typeof Gesture.Tap> {
   return Gesture.Tap()
     .runOnJS(true)
+    .enabled(!finger.disabled)
     .maxDuration(LONGEST_PRESS_MS)
     .withTestId(`${finger.testID}-tap`)
     .onBegin(finger.onLand)

@@ -30,6 +30,7 @@ export function TapSurface({
   label,
   onPress,
   frame,
+  disabled,
   children,
   testID,
   ...rules
@@ -38,7 +39,7 @@ export function TapSurface({
   const presses = useRef(new Map<number, { landedAt: number; box: DOMRect }>());
 
   function land({ button, pointerId, timeStamp, currentTarget }: PointerEvent<HTMLElement>): void {
-    if (button !== 0) return;
+    if (button !== 0 || disabled) return;
     // Measured before the dimming, which would make the browser work out styles first.
     presses.current.set(pointerId, { landedAt: timeStamp, box: currentTarget.getBoundingClientRect() });
     currentTarget.style.setProperty('opacity', '0.8');
@@ -56,6 +57,7 @@ export function TapSurface({
   return (
     <button
       type="button"
+      disabled={disabled}
       aria-description={label}
       data-testid={testID}
       style={{ ...SURFACE, ...frame }}

@@ -7,29 +7,32 @@ import { TEAMS } from '@pickleball/core/scoring/teams';
 import type { MatchState } from '@pickleball/core/scoring/types';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { CourtTools } from './CourtTools';
 import { RallyCaption } from './RallyCaption';
 import { RallyCourt } from './RallyCourt';
 import { RallyQuestion } from './RallyQuestion';
+import { ServeInfo } from './ServeInfo';
 import { TeamTile } from './TeamTile';
 import { useCourtTaps } from './useCourtTaps';
 import type { OpenRecorder } from './useRecorder';
 import { AssistantBadge } from '@/screens/assistant/AssistantBadge';
 import { InviteSheet } from '@/screens/assistant/InviteSheet';
-import { boardLayout, GUTTER } from '@/screens/scoring/board/boardLayout';
+import { GUTTER, useBoardLayout } from '@/screens/scoring/board/boardLayout';
 import { CallBar } from '@/screens/scoring/board/CallBar';
 import { GameResult } from '@/screens/scoring/board/GameResult';
 import { MatchSheets, type MatchSheet } from '@/screens/scoring/menu/MatchSheets';
-import { ServeInfo } from '@/screens/scoring/board/ServeInfo';
+import { dismissEndsBanner, EndsBanner } from '@/screens/scoring/board/EndsBanner';
+import { LeaveButton, MenuButtons } from '@/screens/scoring/board/MatchButtons';
 import { StatusLine } from '@/screens/scoring/board/StatusLine';
 import { grow, Row } from '@/components/ui/Row';
 import { MIN_TOUCH, SPACE } from '@/constants/theme';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useMatchState } from '@/hooks/useMatchState';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { themedStyles } from '@/hooks/useTheme';
 import { newId } from '@/lib/ids';
 import { forgetOldRecorders } from '@/slices/analysisActions';
+import { appendEvent, matches, undoLast } from '@/slices/scoringSlice';
 
 interface AnalysisCourtProps {
   match: Match;
@@ -49,10 +52,10 @@ export function AnalysisCourt({
   const styles = useStyles();
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const layout = boardLayout(width, height, insets);
+  const layout = useBoardLayout();
   const { landscape } = layout;
+  const showsEndsSwitch = useMatchState(match.id, (view) => view.showsEndsSwitch);
+  const isUnsaved = useAppSelector((root) => matches.select(root).unsavedIds.includes(match.id));
   useEffect(() => dispatch(forgetOldRecorders(match.id)), [dispatch, match.id]);
 
   const { seats, edit } = recorder;
@@ -80,22 +83,41 @@ export function AnalysisCourt({
       ))}
     </View>
   );
-  const serveInfo = <ServeInfo scale={1} />;
-  // At a game's first rally the line would ask for a tap on the winner, which here is the exception.
-  const status = state.lastOutcome !== null && state.lastOutcome !== 'game' && <StatusLine scale={1} />;
+  const serveInfo = <ServeInfo match={match} state={state} />;
+  const status = showsEndsSwitch ? (
+    <View style={styles.banner}>
+      <EndsBanner
+        scale={0.8}
+        left={SPACE.xs}
+        right={SPACE.xs}
+        onDismiss={() => dispatch(dismissEndsBanner(match.id))}
+      />
+    </View>
+  ) : (
+    <StatusLine matchId={match.id} scale={0.85} notice={isUnsaved ? t('common.notSaved') : undefined} />
+  );
 
   return (
     <View style={[styles.page, layout.padding]} testID="analysis-court">
       <CallBar
         matchId={match.id}
         layout={layout}
-        onOpenSheet={onSheetChange}
+        leading={<LeaveButton matchId={match.id} />}
+        trailing={<MenuButtons matchId={match.id} onOpenMenu={() => onSheetChange('menu')} />}
         before={landscape && serveInfo}
         after={landscape && status}
       />
       <View style={grow}>
         {state.betweenGames ? (
-          <GameResult match={match} state={state} onChooseServers={() => onSheetChange('lineup')} />
+          <GameResult
+            matchId={match.id}
+            layout={layout}
+            controls={{
+              onUndo: () => dispatch(undoLast(match.id)),
+              onNextGame: () => dispatch(appendEvent(match.id, { kind: 'nextGame' })),
+              onChooseServers: () => onSheetChange('lineup'),
+            }}
+          />
         ) : (
           <>
             {!landscape && tiles}
@@ -158,6 +180,7 @@ const useStyles = themedStyles((theme) => ({
   page: { flex: 1, backgroundColor: theme.page, overflow: 'hidden' },
   tiles: { height: 52, flexDirection: 'row', gap: GUTTER },
   serve: { height: 52, justifyContent: 'space-between', paddingHorizontal: SPACE.xs },
+  banner: { width: 160, maxWidth: '100%', height: MIN_TOUCH + 4 },
   body: { flex: 1, flexDirection: 'row', gap: GUTTER },
   court: { flex: 1, minWidth: 0, gap: GUTTER },
   caption: { height: MIN_TOUCH },

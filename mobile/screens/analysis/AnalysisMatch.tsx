@@ -1,7 +1,6 @@
 import type { Match } from '@pickleball/core/scoring/match';
 import type { MatchState } from '@pickleball/core/scoring/types';
-import { useState, type ReactElement } from 'react';
-import { switchedHere } from '@/screens/assistant/switchedHere';
+import type { ReactElement } from 'react';
 import { UnopenedRecord } from '@/components/replica/UnopenedRecord';
 import type { MatchSheet } from '@/screens/scoring/menu/MatchSheets';
 import { AnalysisCourt } from './AnalysisCourt';
@@ -12,15 +11,15 @@ import { useRecorder } from './useRecorder';
 export function AnalysisMatch({
   match,
   state,
-  firstSheet,
+  sheet,
+  onSheetChange,
 }: {
   match: Match;
   state: MatchState;
-  firstSheet: MatchSheet | null;
+  sheet: MatchSheet | null;
+  onSheetChange(sheet: MatchSheet | null): void;
 }): ReactElement | null {
   const recorder = useRecorder(match);
-  const [sheet, setSheet] = useState(switchedHere.has(match.id) ? firstSheet : null);
-  if (state.ending && sheet) setSheet(null);
 
   if (!recorder) return state.ending ? null : <UnopenedRecord status={undefined} />;
   return (
@@ -31,7 +30,7 @@ export function AnalysisMatch({
           state={state}
           recorder={recorder}
           sheet={sheet}
-          onSheetChange={setSheet}
+          onSheetChange={onSheetChange}
         />
       )}
       <DisputeCard match={match} recorder={recorder} />

@@ -2,14 +2,16 @@ import { gamesToWin } from '@pickleball/core/scoring/format';
 import type { Match } from '@pickleball/core/scoring/match';
 import type { MatchState, Team } from '@pickleball/core/scoring/types';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BoardText } from '@/screens/scoring/board/BoardText';
 import { Numerals } from '@/screens/scoring/board/Numerals';
-import { TeamTag } from '@/screens/scoring/board/TeamTag';
+import { Countdown } from '@/screens/scoring/board/Countdown';
 import { Icon } from '@/components/ui/Icon';
 import { grow, Row } from '@/components/ui/Row';
 import { TapSurface } from '@/components/ui/TapSurface';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useMatchState } from '@/hooks/useMatchState';
 import { useTheme } from '@/hooks/useTheme';
 import { panelLabel, teamId, teamNames } from '@/screens/scoring/matchText';
 
@@ -26,6 +28,8 @@ export function TeamTile({
   onPress(): void;
 }): ReactElement {
   const { color, onColor } = useTheme().teams[team];
+  const { t } = useTranslation();
+  const timeoutEndsAt = useMatchState(match.id, ({ clock }) => clock?.team === team && clock.endsAt);
   const letter = teamId(team);
   return (
     <TapSurface
@@ -49,7 +53,21 @@ export function TeamTile({
                 </BoardText>
               </>
             )}
-            <TeamTag team={team} size={11} color={onColor} />
+            {timeoutEndsAt ? (
+              <Countdown
+                label={t('scoring.timeout')}
+                endsAt={timeoutEndsAt}
+                size={11}
+                color={onColor}
+                testID="timeout-clock"
+              />
+            ) : (
+              state.gamePointTeam === team && (
+                <BoardText size={11} color={onColor} testID={`stake-${letter}`}>
+                  {t(state.isMatchPoint ? 'scoring.matchPoint' : 'scoring.gamePoint')}
+                </BoardText>
+              )
+            )}
           </Row>
         </View>
         <Numerals

@@ -1,44 +1,61 @@
 import { stateOf, type Match } from '@pickleball/core/scoring/match';
-import { Suspense, useState, type ReactElement } from 'react';
+import type { MatchState } from '@pickleball/core/scoring/types';
+import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
 import { UnopenedRecord } from '@/components/replica/UnopenedRecord';
-import { CourtsideMode } from './board/CourtsideMode';
-import { followMatch } from './board/scoreFirst';
-import { useRecord } from '@/hooks/useRecord';
+import { useMatchState } from '@/hooks/useMatchState';
+import { useRecord, useRecordSelector } from '@/hooks/useRecord';
 import { AnalysisMatch } from '@/screens/analysis/lazyScreens';
 import { matches } from '@/slices/scoringSlice';
+import { CourtsideMode } from './board/CourtsideMode';
+import { Scoreboard } from './board/Scoreboard';
+import { MatchSheets, type MatchSheet } from './menu/MatchSheets';
 import { MatchSummaryScreen } from './summary/MatchSummaryScreen';
 import { useDropFalseStart } from './useDropFalseStart';
-import { Scoreboard } from './board/Scoreboard';
 
 /** One address shows a match in play and its summary, so Undo crosses between them at once. */
 export function MatchScreen({ id }: { id: string }): ReactElement {
-  const opened = useRecord(matches, id, followMatch);
-  return opened?.status === 'ready' ? (
-    <OpenMatch key={id} match={opened.record} />
-  ) : (
-    <UnopenedRecord status={opened?.status} />
-  );
+  const status = useRecordSelector(matches, id, (opened) => opened?.status);
+  return status === 'ready' ? <OpenMatch key={id} id={id} /> : <UnopenedRecord status={status} />;
 }
 
-function OpenMatch({ match }: { match: Match }): ReactElement {
-  const state = stateOf(match);
-  // Only "Invite assistant" changes the mode, so a changed mode opens on the invitation.
-  const [firstMode] = useState(match.mode);
-  const [wasInPlay, setWasInPlay] = useState(!state.ending);
-  if (!wasInPlay && !state.ending) setWasInPlay(true);
-  useDropFalseStart(match.id);
+function OpenMatch({ id }: { id: string }): ReactElement {
+  const isOver = useMatchState(id, ({ state }) => state.ending !== null);
+  const mode = useRecordSelector(matches, id, (opened) => opened?.status === 'ready' && opened.record.mode);
+  // Kept here, so that "Invite assistant" stays open as the match changes to analysis mode.
+  const [sheet, setSheet] = useState<MatchSheet | null>(null);
+  const [wasInPlay, setWasInPlay] = useState(!isOver);
+  if (!wasInPlay && !isOver) setWasInPlay(true);
+  if (isOver && sheet) setSheet(null);
+  useDropFalseStart(id);
   return (
-    <CourtsideMode match={match} state={state}>
-      {state.ending ? (
-        <MatchSummaryScreen match={match} state={state} justEnded={wasInPlay} />
+    <CourtsideMode matchId={id}>
+      {isOver && <Whole id={id}>{(whole) => <MatchSummaryScreen {...whole} justEnded={wasInPlay} />}</Whole>}
+      {mode === 'score' ? (
+        <>
+          <Scoreboard matchId={id} isCovered={sheet !== null} onOpenSheet={setSheet} />
+          {sheet && (
+            <Whole id={id}>{(whole) => <MatchSheets {...whole} sheet={sheet} onChange={setSheet} />}</Whole>
+          )}
+        </>
       ) : (
-        match.mode === 'score' && <Scoreboard match={match} state={state} />
-      )}
-      {match.mode === 'analysis' && (
-        <Suspense fallback={!state.ending && <UnopenedRecord status={undefined} />}>
-          <AnalysisMatch match={match} state={state} firstSheet={firstMode === 'score' ? 'invite' : null} />
+        <Suspense fallback={!isOver && <UnopenedRecord status={undefined} />}>
+          <Whole id={id}>
+            {(whole) => <AnalysisMatch {...whole} sheet={sheet} onSheetChange={setSheet} />}
+          </Whole>
         </Suspense>
       )}
     </CourtsideMode>
   );
+}
+
+/** For the parts that need the whole match, and so are redrawn at each change. The scoreboard is not one. */
+function Whole({
+  id,
+  children,
+}: {
+  id: string;
+  children(whole: { match: Match; state: MatchState }): ReactNode;
+}): ReactNode {
+  const opened = useRecord(matches, id);
+  return opened?.status === 'ready' && children({ match: opened.record, state: stateOf(opened.record) });
 }

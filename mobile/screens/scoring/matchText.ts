@@ -1,5 +1,5 @@
 import { playerName, type Match } from '@pickleball/core/scoring/match';
-import { leaderOf, playersOf } from '@pickleball/core/scoring/teams';
+import { playersOf } from '@pickleball/core/scoring/teams';
 import type { MatchSetup, MatchState, Team } from '@pickleball/core/scoring/types';
 import { t } from 'i18next';
 
@@ -46,25 +46,4 @@ export function panelLabel(match: Lineup, state: MatchState, team: Team): string
 /** The suffix of a team's test ids. */
 export function teamId(team: Team): string {
   return TEAM_LETTERS[team].toLowerCase();
-}
-
-/** What a referee says next. The numbers are set apart, since a voice reads "4-2-1" as a date or a sum. */
-export function spokenCall(match: Lineup, state: MatchState): string {
-  if (state.ending)
-    return state.winner === null
-      ? t('scoring.abandoned')
-      : `${t('scoring.outcome_match')}. ${t('scoring.winner')}: ${teamNames(match, state.winner)}`;
-  if (state.betweenGames) {
-    const number = state.games.length - 1;
-    return t('scoring.gameWonBy', { number, names: teamNames(match, leaderOf(state.games[number - 1]!)) });
-  }
-  const { lastOutcome } = state;
-  return [
-    (lastOutcome === 'sideOut' || lastOutcome === 'secondServer') && t(`scoring.outcome_${lastOutcome}`),
-    state.justSwitchedEnds && t('scoring.endsSwitched'),
-    state.gamePointTeam !== null && t(state.isMatchPoint ? 'scoring.matchPoint' : 'scoring.gamePoint'),
-    state.call.replaceAll('-', ', '),
-  ]
-    .filter(Boolean)
-    .join('. ');
 }

@@ -1,76 +1,56 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/ui/IconButton';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useMatchState } from '@/hooks/useMatchState';
 import { useTheme } from '@/hooks/useTheme';
-import { goBack } from '@/lib/navigation';
-import { matches, redoLast } from '@/slices/scoringSlice';
-import type { BoardLayout } from './boardLayout';
-import { LiveNumerals } from './LiveNumerals';
-import type { MatchSheet } from '../menu/MatchSheets';
+import type { BoardLayout, Size } from './boardLayout';
+import { Numerals } from './Numerals';
 
 interface CallBarProps {
   matchId: string;
   layout: Pick<BoardLayout, 'topBar' | 'call'>;
-  onOpenSheet(sheet: MatchSheet): void;
+  leading?: ReactNode;
+  trailing?: ReactNode;
   /** Shown on either side of the call, where a wide window has room. */
   before?: ReactNode;
   after?: ReactNode;
+  /** Lies behind the call and the buttons, in place of `before` and `after`. */
+  banner?: ReactNode;
 }
 
-export function CallBar({ matchId, layout, onOpenSheet, before, after }: CallBarProps): ReactElement {
-  const { t } = useTranslation();
+export function CallBar({
+  matchId,
+  layout,
+  leading,
+  trailing,
+  before,
+  after,
+  banner,
+}: CallBarProps): ReactElement {
   const theme = useTheme();
-  const dispatch = useAppDispatch();
-  const canRedo = useAppSelector((state) => Boolean(matches.selectRecord(state, matchId)?.undone));
-  const sessionId = useAppSelector((state) => {
-    const opened = matches.select(state).opened[matchId];
-    return opened?.status === 'ready' ? opened.record.sessionId : undefined;
-  });
   return (
-    <View style={[styles.row, { height: layout.topBar }]}>
-      <View style={[styles.row, styles.flank]}>
-        <IconButton
-          icon="chevron-back"
-          label={t('common.back')}
-          onPress={() => goBack(sessionId ? `/session/${sessionId}` : '/')}
-          testID="back"
-        />
-        <View style={styles.extra}>{before}</View>
+    <View style={[styles.bar, { height: layout.topBar }]}>
+      {banner}
+      <View style={styles.flank}>
+        {leading}
+        {!banner && <View style={styles.extra}>{before}</View>}
       </View>
-      <LiveNumerals
-        read={({ state }) => state.call}
-        {...layout.call}
-        reserveDigits={7}
-        color={theme.text}
-        heading
-        testID="call"
-      />
-      <View style={[styles.row, styles.flank, styles.end]}>
-        <View style={styles.extra}>{after}</View>
-        {canRedo && (
-          <IconButton
-            icon="arrow-redo"
-            label={t('scoring.redo')}
-            onPress={() => dispatch(redoLast(matchId))}
-            testID="redo"
-          />
-        )}
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('scoring.menu')}
-          onPress={() => onOpenSheet('menu')}
-          testID="match-menu"
-        />
+      <Call matchId={matchId} size={layout.call} color={theme.text} />
+      <View style={[styles.flank, styles.end]}>
+        {!banner && <View style={styles.extra}>{after}</View>}
+        {trailing}
       </View>
     </View>
   );
 }
 
+function Call({ matchId, size, color }: { matchId: string; size: Size; color: string }): ReactNode {
+  const call = useMatchState(matchId, ({ state }) => (state.ending ? null : state.call));
+  return call && <Numerals text={call} {...size} reserveDigits={7} color={color} heading testID="call" />;
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  flank: { flex: 1, minWidth: 0 },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: 3 },
+  flank: { flex: 1, minWidth: 0, flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
   end: { justifyContent: 'flex-end' },
   extra: { flex: 1, minWidth: 0, alignItems: 'center' },
 });

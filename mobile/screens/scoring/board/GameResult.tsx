@@ -1,92 +1,166 @@
-import { BREAK_SECONDS } from '@pickleball/core/scoring/format';
-import { lastDecisionIndex } from '@pickleball/core/scoring/log';
-import { playerName, type Match } from '@pickleball/core/scoring/match';
-import { leaderOf } from '@pickleball/core/scoring/teams';
-import type { MatchState } from '@pickleball/core/scoring/types';
+import { playerName } from '@pickleball/core/scoring/match';
+import { leaderOf, other } from '@pickleball/core/scoring/teams';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { UndoResultButton } from '../UndoResultButton';
-import { AppText } from '@/components/ui/AppText';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { grow, Row } from '@/components/ui/Row';
-import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
-import { useAppDispatch } from '@/hooks/useStore';
+import { grow } from '@/components/ui/Row';
+import { RADIUS } from '@/constants/theme';
+import { useMatchState } from '@/hooks/useMatchState';
 import { useTheme } from '@/hooks/useTheme';
 import { teamNames } from '../matchText';
-import { appendEvent } from '@/slices/scoringSlice';
-import { Countdown } from './Countdown';
+import { GUTTER, type BoardLayout, type Size } from './boardLayout';
+import { BoardText } from './BoardText';
+import { resultText } from './callText';
+import { Clock } from './Clock';
 import { Numerals } from './Numerals';
+import { UndoButton } from './UndoButton';
 
-/** Covers its parent from the last point of a game until "Next game". */
-export function GameResult({
-  match,
-  state,
-  onChooseServers,
-}: {
-  match: Match;
-  state: MatchState;
-  onChooseServers(): void;
-}): ReactElement {
+export interface ResultControls {
+  onUndo(): void;
+  onNextGame(): void;
+  onChooseServers?(): void;
+}
+
+interface GameResultProps {
+  matchId: string;
+  layout: BoardLayout;
+  controls?: ResultControls;
+}
+
+/** Stands in for the panels after a game's last point. Undo stays where it is on the board. */
+export function GameResult({ matchId, layout, controls }: GameResultProps): ReactElement {
   const { t } = useTranslation();
-  const theme = useTheme();
-  const dispatch = useAppDispatch();
-  const window = useWindowDimensions();
-  const number = state.games.length - 1;
-  const game = state.games[number - 1]!;
-  const endedAt = match.log[lastDecisionIndex(match.log)]?.at ?? match.updatedAt;
-  return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: theme.page }]} testID="game-result">
-      <ScrollView contentContainerStyle={styles.result} tabIndex={0}>
-        <AppText variant="title" role="heading" centered numberOfLines={2}>
-          {t('scoring.gameWonBy', { number, names: teamNames(match, leaderOf(game)) })}
-        </AppText>
-        <Numerals
-          text={`${Math.max(game.a, game.b)}-${Math.min(game.a, game.b)}`}
-          width={Math.min(window.width - 32, CONTENT_WIDTH)}
-          height={window.height * 0.24}
-          reserveDigits={4}
-          color={theme.text}
-        />
-        <AppText centered>{t('scoring.changeEnds', { name: playerName(match, state.serverPlayer) })}</AppText>
-        <Countdown
-          label={t('scoring.break')}
-          endsAt={endedAt + BREAK_SECONDS * 1000}
-          size={20}
-          testID="break-clock"
-        />
-      </ScrollView>
-      <Row wrap style={styles.actions}>
-        <UndoResultButton matchId={match.id} style={styles.action} />
+  const isBreak = useMatchState(matchId, ({ state }) => state.ending === null);
+  const { landscape, scale, body, undo } = layout;
+  const gap = GUTTER * scale;
+  const actionsHeight = controls ? undo.height + gap : 0;
+  const room = { width: body.width, height: body.height - actionsHeight };
+  const half = landscape
+    ? { ...room, width: (room.width - gap) / 2 }
+    : { ...room, height: (room.height - gap) / 2 };
+
+  const undoButton = controls && (
+    <UndoButton key="undo" matchId={matchId} layout={layout} onPress={controls.onUndo} />
+  );
+  const servers = (
+    <View key="servers" style={grow}>
+      {isBreak && controls?.onChooseServers && (
         <Button
           variant="outline"
           label={t('scoring.lineup')}
-          onPress={onChooseServers}
-          large
+          onPress={controls.onChooseServers}
           style={styles.action}
           testID="choose-servers"
         />
-        <Button
-          label={t('scoring.nextGame')}
-          onPress={() => dispatch(appendEvent(match.id, { kind: 'nextGame' }))}
-          large
-          style={[grow, styles.next]}
-          testID="next-game"
-        />
-      </Row>
+      )}
+    </View>
+  );
+  const actions = controls && (
+    <View style={[styles.row, { height: undo.height, gap }]}>
+      {landscape ? [servers, undoButton] : [undoButton, controls.onChooseServers && servers]}
+      <View style={grow}>
+        {isBreak && (
+          <Button
+            label={t('scoring.nextGame')}
+            onPress={controls.onNextGame}
+            style={styles.action}
+            testID="next-game"
+          />
+        )}
+      </View>
+    </View>
+  );
+  return (
+    <View style={[grow, { gap }]} testID="game-result">
+      <View style={[landscape && styles.row, { gap }]}>
+        <Outcome matchId={matchId} size={isBreak ? half : room} scale={scale} />
+        {!landscape && actions}
+        {isBreak && <Break matchId={matchId} size={half} scale={scale} />}
+      </View>
+      {landscape && actions}
+    </View>
+  );
+}
+
+interface CardProps {
+  matchId: string;
+  size: Size;
+  scale: number;
+}
+
+/** The game just won, or every game of a finished match, with the winners' points first. */
+function Outcome({ matchId, size, scale }: CardProps): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { match, state } = useMatchState(matchId, (view) => view);
+  const games = state.ending ? state.games : state.games.slice(-2, -1);
+  const winner = state.ending ? state.winner : leaderOf(games[0]!);
+  const colors =
+    winner === null
+      ? { band: theme.muted, onBand: theme.page, servingFill: theme.text }
+      : theme.teams[winner];
+  const scores = games.map(({ a, b }) => (winner === 1 ? `${b}-${a}` : `${a}-${b}`));
+  const lines = size.width > size.height ? [scores.join('\u00A0\u00A0\u00A0')] : scores;
+  return (
+    <View
+      style={[
+        styles.card,
+        size,
+        { backgroundColor: colors.servingFill, borderRadius: RADIUS.control * scale },
+      ]}
+    >
+      <View style={[styles.title, { backgroundColor: colors.band, padding: 6 * scale }]}>
+        <BoardText size={22 * scale} color={colors.onBand} role="heading" centered numberOfLines={2} userText>
+          {resultText(match, state)}
+        </BoardText>
+        {state.ending === 'retired' && winner !== null && (
+          <BoardText size={15 * scale} color={colors.onBand} centered userText>
+            {t('scoring.retires', { names: teamNames(match, other(winner)) })}
+          </BoardText>
+        )}
+      </View>
+      <View style={styles.spread}>
+        {lines.map((text, index) => (
+          <Numerals
+            key={index}
+            text={text}
+            width={size.width - 24 * scale}
+            height={(size.height - 100 * scale) / lines.length - 8 * scale}
+            reserveDigits={4}
+            color={theme.onServing}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function Break({ matchId, size, scale }: CardProps): ReactElement {
+  const { t } = useTranslation();
+  const name = useMatchState(matchId, ({ match, state }) => playerName(match, state.serverPlayer));
+  const noteHeight = 76 * scale;
+  return (
+    <View style={size}>
+      <Clock
+        matchId={matchId}
+        size={{ ...size, height: size.height - noteHeight }}
+        scale={scale}
+        label="roomy"
+      />
+      <View style={[styles.spread, { paddingHorizontal: 8 * scale }]}>
+        <BoardText size={20 * scale} centered numberOfLines={2} userText>
+          {t('scoring.changeEnds', { name })}
+        </BoardText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  result: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.s,
-    paddingHorizontal: SPACE.m,
-  },
-  actions: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', padding: SPACE.m },
-  action: { flexGrow: 1 },
-  next: { minWidth: 200 },
+  row: { flexDirection: 'row' },
+  action: { flex: 1, paddingVertical: 0 },
+  card: { overflow: 'hidden' },
+  title: { alignItems: 'center' },
+  spread: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly' },
 });

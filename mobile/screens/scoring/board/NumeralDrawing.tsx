@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Text } from 'react-native-svg';
 
@@ -9,10 +9,8 @@ export interface NumeralDrawingProps {
   /** Attributes of the SVG text. */
   glyphs: { x: number; y: number; fontFamily: string; fontSize: number; textAnchor: 'middle'; fill: string };
   heading?: boolean;
-  /** Centres it in the room that its siblings leave. */
-  centered?: boolean;
-  /** Used on the web alone. */
-  textRef?: Ref<SVGTextElement>;
+  /** Centres it in the room that its siblings leave, then moves it this far to the right. */
+  offCentre?: number;
   testID?: string;
 }
 
@@ -22,14 +20,16 @@ export function NumeralDrawing({
   height,
   glyphs,
   heading,
-  centered,
+  offCentre,
   testID,
 }: NumeralDrawingProps): ReactElement {
   return (
     <View
       testID={testID}
-      style={[styles.box, centered && styles.centered]}
-      {...(heading && { accessible: true, role: 'heading', 'aria-label': text })}
+      style={[styles.box, offCentre !== undefined && { margin: 'auto', left: offCentre }]}
+      accessible
+      role={heading ? 'heading' : undefined}
+      aria-label={text}
     >
       <Svg width={width} height={height}>
         <Text {...glyphs}>{text}</Text>
@@ -38,4 +38,4 @@ export function NumeralDrawing({
   );
 }
 
-const styles = StyleSheet.create({ box: { pointerEvents: 'none' }, centered: { margin: 'auto' } });
+const styles = StyleSheet.create({ box: { pointerEvents: 'none' } });

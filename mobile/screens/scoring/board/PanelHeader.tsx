@@ -1,66 +1,142 @@
-import { gamesToWin } from '@pickleball/core/scoring/format';
-import type { Team } from '@pickleball/core/scoring/types';
-import type { ReactElement } from 'react';
+import { playerName } from '@pickleball/core/scoring/match';
+import { playersOf } from '@pickleball/core/scoring/teams';
+import type { PlayerIndex } from '@pickleball/core/scoring/types';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { grow } from '@/components/ui/Row';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { RADIUS } from '@/constants/theme';
+import { useMatchState } from '@/hooks/useMatchState';
 import { useTheme } from '@/hooks/useTheme';
-import { teamId, teamNames } from '../matchText';
-import type { BoardLayout } from './boardLayout';
+import { teamId } from '../matchText';
+import { PANEL_BORDER } from './boardLayout';
 import { BoardText } from './BoardText';
-import { useLiveMatch } from './Live';
-import { TeamTag } from './TeamTag';
+import type { PanelProps } from './TeamPanel';
 
 /** The band in the team's colour. */
-export function PanelHeader({ team, layout }: { team: Team; layout: BoardLayout }): ReactElement {
-  const theme = useTheme();
-  const { color, onColor } = theme.teams[team];
-  const { scale, nameLine } = layout;
-  const { match, state } = useLiveMatch();
-  const square = { width: nameLine, height: nameLine };
+export function PanelHeader(panel: PanelProps): ReactElement {
+  const { matchId, team, layout } = panel;
+  const { band } = useTheme().teams[team];
+  const type = useMatchState(matchId, ({ match }) => match.setup.type);
+  const gap = 6 * layout.scale;
   return (
     <View
       style={[
-        styles.band,
+        styles.row,
         {
-          height: nameLine,
-          backgroundColor: color,
-          gap: 6 * scale,
-          paddingLeft: nameLine,
-          paddingRight: 6 * scale,
+          height: layout.band - PANEL_BORDER,
+          paddingBottom: PANEL_BORDER,
+          backgroundColor: band,
+          gap,
+          paddingHorizontal: gap,
         },
       ]}
     >
-      {/* A ball marks the servers, so that colour alone never does. */}
-      <View style={[styles.ball, square, state.servingTeam !== team && styles.hidden]}>
-        <Icon name="pickleball" size={22 * scale} color={onColor} />
+      <View style={[styles.row, styles.names]}>
+        {playersOf(type, team).map((player, slot) => (
+          <Name key={player} {...panel} player={player} follows={slot > 0} />
+        ))}
       </View>
-      <BoardText size={17 * scale} color={onColor} userText style={grow}>
-        {teamNames(match, team)}
-      </BoardText>
-      <TeamTag
-        team={team}
-        size={14 * scale}
-        color={theme.page}
-        style={[styles.tag, { backgroundColor: theme.text, paddingHorizontal: 8 * scale }]}
-      />
-      {gamesToWin(match.setup) > 1 && (
-        <View style={styles.games} testID={`games-won-${teamId(team)}`}>
-          <Icon name="trophy" size={16 * scale} color={onColor} />
-          <BoardText size={19 * scale} color={onColor} userText>
-            {state.gamesWon[team]}
-          </BoardText>
-        </View>
-      )}
+      <Stake {...panel} />
+      <Counts {...panel} />
     </View>
   );
 }
 
+/** The server's name is the large one. Their partner's gives way to it, down to a few letters. */
+function Name({
+  matchId,
+  team,
+  layout,
+  player,
+  follows,
+}: PanelProps & { player: PlayerIndex; follows: boolean }): ReactNode {
+  const { onBand } = useTheme().teams[team];
+  const { scale, band, panel } = layout;
+  const name = useMatchState(matchId, ({ match }) => playerName(match, player));
+  const isServer = useMatchState(matchId, ({ state }) => state.serverPlayer === player);
+  const isCrowded = useMatchState(
+    matchId,
+    ({ state }) => state.gamePointTeam === team && state.servingTeam === team && panel.width < 450 * scale,
+  );
+  const serverSize = isCrowded ? 24 * scale : band * 0.75;
+  if (isCrowded && !isServer) return null;
+  return (
+    <>
+      {follows && !isCrowded && (
+        <BoardText size={17 * scale} color={onBand} userText style={styles.whole}>
+          {'\u00A0/\u00A0'}
+        </BoardText>
+      )}
+      <BoardText
+        size={isServer ? serverSize : 17 * scale}
+        color={onBand}
+        userText
+        style={!isServer && (name.length > 5 ? { flexShrink: 1000, minWidth: 44 * scale } : styles.whole)}
+        testID={isServer ? 'server-name' : undefined}
+      >
+        {name}
+      </BoardText>
+    </>
+  );
+}
+
+function Stake({ matchId, team, layout: { scale } }: PanelProps): ReactNode {
+  const { t } = useTranslation();
+  const { band, onBand } = useTheme().teams[team];
+  const stake = useMatchState(
+    matchId,
+    ({ state }) => state.gamePointTeam === team && (state.isMatchPoint ? 'matchPoint' : 'gamePoint'),
+  );
+  return (
+    stake && (
+      <BoardText
+        size={14 * scale}
+        color={band}
+        style={[styles.stake, { backgroundColor: onBand, paddingHorizontal: 7 * scale }]}
+        testID={`stake-${teamId(team)}`}
+      >
+        {t(`scoring.${stake}`)}
+      </BoardText>
+    )
+  );
+}
+
+/** Time-outs left, and in a best of three games won. On the narrowest panels they make way for a game point. */
+function Counts({ matchId, team, layout: { scale, panel } }: PanelProps): ReactNode {
+  const { t } = useTranslation();
+  const { onBand } = useTheme().teams[team];
+  const left = useMatchState(matchId, ({ state }) => state.timeoutsLeft[team]);
+  const won = useMatchState(matchId, ({ match, state }) =>
+    match.setup.bestOf > 1 ? state.gamesWon[team] : null,
+  );
+  const isCrowded = useMatchState(
+    matchId,
+    ({ state }) => state.gamePointTeam === team && panel.width < 290 * scale,
+  );
+  if (isCrowded) return null;
+  const count = (icon: IconName, value: number, name: string): ReactElement => (
+    <>
+      <Icon name={icon} size={15 * scale} color={onBand} />
+      <BoardText size={16 * scale} color={onBand} userText testID={`${name}-${teamId(team)}`}>
+        {value}
+      </BoardText>
+    </>
+  );
+  return (
+    <>
+      <View style={styles.count} accessible role="img" aria-label={t('scoring.timeoutsRemaining', { left })}>
+        {count('stopwatch', left, 'timeouts-left')}
+      </View>
+      {won !== null && <View style={styles.count}>{count('trophy', won, 'games-won')}</View>}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  band: { flexDirection: 'row', alignItems: 'center' },
-  ball: { position: 'absolute', top: 0, left: 0, alignItems: 'center', justifyContent: 'center' },
-  hidden: { opacity: 0 },
-  tag: { borderRadius: RADIUS.pill, overflow: 'hidden', flexShrink: 0 },
-  games: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  names: { flex: 1, minWidth: 0, overflow: 'hidden' },
+  whole: { flexShrink: 0 },
+  stake: { borderRadius: RADIUS.pill, overflow: 'hidden', flexShrink: 0 },
+  count: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

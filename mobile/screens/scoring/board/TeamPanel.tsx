@@ -1,46 +1,80 @@
 import type { Team } from '@pickleball/core/scoring/types';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { TapSurface } from '@/components/ui/TapSurface';
 import { RADIUS } from '@/constants/theme';
+import { useMatchState } from '@/hooks/useMatchState';
 import { useTheme } from '@/hooks/useTheme';
 import { panelLabel, teamId } from '../matchText';
 import { PANEL_BORDER, type BoardLayout } from './boardLayout';
-import { useLiveMatch } from './Live';
-import { LiveNumerals } from './LiveNumerals';
+import { Numerals } from './Numerals';
 import { PanelHeader } from './PanelHeader';
 
-interface TeamPanelProps {
+export interface PanelProps {
+  matchId: string;
   team: Team;
   layout: BoardLayout;
-  onRallyWon(team: Team): void;
 }
 
-export function TeamPanel({ team, layout, onRallyWon }: TeamPanelProps): ReactElement {
-  const theme = useTheme();
-  const { match, state } = useLiveMatch();
-  const { color, servingFill } = theme.teams[team];
-  const isServing = state.servingTeam === team;
+type TappableProps = PanelProps & { onRallyWon?(team: Team): void };
+
+export function TeamPanel({ matchId, team, layout, onRallyWon }: TappableProps): ReactElement {
   return (
-    <TapSurface
-      testID={`panel-${teamId(team)}`}
-      label={panelLabel(match, state, team)}
-      onPress={() => onRallyWon(team)}
-      frame={{
-        borderWidth: PANEL_BORDER,
-        borderRadius: RADIUS.control,
-        borderColor: isServing ? color : theme.tints.neutral.border,
-        backgroundColor: isServing ? servingFill : theme.surface,
-      }}
-    >
-      <PanelHeader team={team} layout={layout} />
-      <LiveNumerals
-        read={(live) => String(live.state.points[team])}
-        {...layout.numerals}
-        reserveDigits={2}
-        color={theme.text}
-        centered
-        testID={`score-${teamId(team)}`}
-      />
-    </TapSurface>
+    <Surface matchId={matchId} team={team} layout={layout} onRallyWon={onRallyWon}>
+      <PanelHeader matchId={matchId} team={team} layout={layout} />
+      <Score matchId={matchId} team={team} layout={layout} />
+    </Surface>
   );
 }
+
+/** The serving team's panel is inverted, so that it stands out from afar and without colour. */
+function Surface({
+  matchId,
+  team,
+  layout,
+  onRallyWon,
+  children,
+}: TappableProps & { children: ReactNode }): ReactElement {
+  const theme = useTheme();
+  const isServing = useMatchState(matchId, ({ state }) => state.servingTeam === team);
+  const label = useMatchState(matchId, ({ match, state }) => panelLabel(match, state, team));
+  const testID = `panel-${teamId(team)}`;
+  const frame = {
+    borderWidth: PANEL_BORDER,
+    borderRadius: RADIUS.control * layout.scale,
+    borderColor: theme.teams[team].band,
+    backgroundColor: isServing ? theme.teams[team].servingFill : theme.surface,
+  };
+  return onRallyWon ? (
+    <TapSurface testID={testID} label={label} onPress={() => onRallyWon(team)} frame={frame}>
+      {children}
+    </TapSurface>
+  ) : (
+    <View testID={testID} style={[styles.shown, frame]}>
+      {children}
+    </View>
+  );
+}
+
+function Score({ matchId, team, layout }: PanelProps): ReactElement {
+  const theme = useTheme();
+  const points = useMatchState(matchId, ({ state }) => state.points[team]);
+  const side = useMatchState(matchId, ({ state }) => (state.servingTeam === team ? state.serveSide : null));
+  const { score, panel, landscape } = layout;
+  const isWide = points > 9;
+  // Upright, one digit leaves room for the serve marker on either side. Two step aside for it.
+  const step = side && isWide && !landscape ? (panel.width - score.width) / 2 - PANEL_BORDER : 0;
+  return (
+    <Numerals
+      text={String(points)}
+      width={isWide ? score.width : score.width / 2}
+      height={score.height}
+      reserveDigits={1}
+      color={side ? theme.onServing : theme.text}
+      offCentre={side === 'R' ? -step : step}
+      testID={`score-${teamId(team)}`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ shown: { flex: 1, minWidth: 0, overflow: 'hidden' } });

@@ -1,51 +1,112 @@
-import type { ViewStyle } from 'react-native';
-import type { EdgeInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
+import { MIN_TOUCH } from '@/constants/theme';
 
-export const PANEL_BORDER = 4;
+export const PANEL_BORDER = 2;
 export const GUTTER = 4;
 
-export interface BoardLayout {
-  landscape: boolean;
-  /** 1 on a phone, and more on a tablet or TV, where everything but the numerals grows by it. */
-  scale: number;
-  /** Keeps the board clear of notches and the home bar. */
-  padding: ViewStyle;
-  topBar: number;
-  call: { width: number; height: number };
-  /** The height of the strip between the panels, or the width of the column. */
-  centre: number;
-  nameLine: number;
-  numerals: { width: number; height: number };
+/** What a 390 x 844 phone with a notch leaves. Sizes below are for it, and there none has a point to spare. */
+const UPRIGHT_PHONE = { width: 382, height: 763 };
+const SIDEWAYS_PHONE = { width: 750, height: 365 };
+
+export interface Size {
+  width: number;
+  height: number;
 }
 
-/** Gives the numerals all the room that the call, the names and the controls leave. */
-export function boardLayout(windowWidth: number, windowHeight: number, insets: EdgeInsets): BoardLayout {
-  const width = windowWidth - insets.left - insets.right - 2 * GUTTER;
-  const height = windowHeight - insets.top - insets.bottom - GUTTER;
-  const landscape = windowWidth > windowHeight;
-  const scale = Math.max(1, Math.min(width, height) / 480);
-  const topBar = 54 * scale;
-  const centre = (landscape ? 120 : 92) * scale;
-  const nameLine = 30 * scale;
-  const panel = landscape
-    ? { width: (width - centre) / 2, height: height - topBar }
-    : { width, height: (height - topBar - centre) / 2 };
+interface Parts {
+  topBar: number;
+  call: Size;
+  /** The height of the strip between the panels, or the width of the column. */
+  centre: number;
+  panel: Size;
+  /** The height of a panel's coloured band, border included. */
+  band: number;
+  /** The box of a two-digit score. */
+  score: Size;
+  /** The server number and the side have one each. */
+  serveTile: Size;
+  clock: Size;
+  undo: Size;
+}
+
+export interface BoardLayout extends Parts {
+  landscape: boolean;
+  /** 1 on a phone. Everything but the scores grows by it, and they take the rest. */
+  scale: number;
+  /** Keeps the board clear of notches and the home bar. */
+  padding: Record<'paddingTop' | 'paddingBottom' | 'paddingLeft' | 'paddingRight', number>;
+  /** The room under the top bar. */
+  body: Size;
+}
+
+/** Upright, the strip grows while a clock runs. That takes the scores' margins and leaves their size. */
+export function useBoardLayout(hasClock = false): BoardLayout {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return boardLayout({ width, height }, insets, hasClock);
+}
+
+function boardLayout(window: Size, insets: EdgeInsets, hasClock: boolean): BoardLayout {
+  const padding = {
+    paddingTop: Math.max(insets.top, GUTTER),
+    paddingBottom: Math.max(insets.bottom, GUTTER),
+    paddingLeft: Math.max(insets.left, GUTTER),
+    paddingRight: Math.max(insets.right, GUTTER),
+  };
+  const width = window.width - padding.paddingLeft - padding.paddingRight;
+  const height = window.height - padding.paddingTop - padding.paddingBottom;
+  const landscape = window.width > window.height;
+  const phone = landscape ? SIDEWAYS_PHONE : UPRIGHT_PHONE;
+  const fit = Math.min(width / phone.width, height / phone.height);
+  const scale = fit < 1 ? Math.max(fit, 0.8) : 1 + (fit - 1) * 0.65;
+  const parts = landscape ? sideways({ width, height }, scale) : upright({ width, height }, scale, hasClock);
+  return { ...parts, landscape, scale, padding, body: { width, height: height - parts.topBar } };
+}
+
+function upright({ width, height }: Size, scale: number, hasClock: boolean): Parts {
+  const ease = Math.min(Math.max(0, height - UPRIGHT_PHONE.height * scale) / 10, 7 * scale);
+  const topBar = Math.max(MIN_TOUCH, 48 * scale + ease);
+  const band = 32 * scale + ease;
+  const clockStrip = 115 * scale + ease;
+  const centre = hasClock ? clockStrip : 88 * scale + ease;
+  const panelHeight = (strip: number): number => (height - topBar - strip) / 2;
+  const scoreHeight = panelHeight(clockStrip) - band - PANEL_BORDER - 2 * scale - ease;
+  const serveTile = { width: 72 * scale, height: Math.min(scoreHeight / 2 - 3.5 * scale, 136 * scale) };
   return {
-    landscape,
-    scale,
-    padding: {
-      paddingTop: insets.top,
-      paddingBottom: insets.bottom + GUTTER,
-      paddingLeft: insets.left + GUTTER,
-      paddingRight: insets.right + GUTTER,
-    },
     topBar,
+    call: { width: 176 * scale, height: 47.5 * scale },
     centre,
-    nameLine,
-    call: { width: 176 * scale, height: topBar - 4 },
-    numerals: {
-      width: panel.width - 2 * PANEL_BORDER - 4,
-      height: panel.height - nameLine - 2 * PANEL_BORDER - 8 * scale,
+    panel: { width, height: panelHeight(centre) },
+    band,
+    score: { width: width - 2 * PANEL_BORDER - serveTile.width - 12 * scale, height: scoreHeight },
+    serveTile,
+    clock: { width: 128 * scale, height: 110 * scale },
+    undo: { width: 72 * scale, height: 72 * scale },
+  };
+}
+
+function sideways({ width, height }: Size, scale: number): Parts {
+  const ease = Math.min(Math.max(0, width / height - SIDEWAYS_PHONE.width / SIDEWAYS_PHONE.height) * 150, 24);
+  const topBar = Math.max(MIN_TOUCH + GUTTER, 52 * scale);
+  const band = 38 * scale;
+  const centre = (146 + ease) * scale;
+  const panel = { width: (width - centre) / 2, height: height - topBar };
+  const gap = GUTTER * scale;
+  const undo = { width: centre - 2 * gap, height: Math.max(MIN_TOUCH, 48 * scale) };
+  const tileHeight = Math.min((panel.height - undo.height - 4 * gap) / 2, 150 * scale);
+  return {
+    topBar,
+    call: { width: 176 * scale, height: 47.5 * scale },
+    centre,
+    panel,
+    band,
+    score: {
+      width: panel.width - 2 * PANEL_BORDER - gap,
+      height: panel.height - band - PANEL_BORDER - (8 + ease / 3) * scale,
     },
+    serveTile: { width: (centre - 3 * gap) / 2, height: tileHeight },
+    clock: { width: undo.width, height: tileHeight },
+    undo,
   };
 }

@@ -1,40 +1,27 @@
+import { choosePanelOrder, panelOrder, type PanelOrder } from '@pickleball/core/scoring/panelOrder';
 import { other } from '@pickleball/core/scoring/teams';
 import type { Team } from '@pickleball/core/scoring/types';
-import { preferencesChanged } from '@/slices/preferencesSlice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { preferencesChanged } from '@/slices/preferencesSlice';
 
-const REMEMBERED_MATCHES = 20;
-
-export interface PanelOrder {
-  /** The team on the top or left panel. */
-  firstTeam: Team;
-  isPinned: boolean;
+interface Panels extends PanelOrder {
   swap(): void;
   togglePinned(): void;
+  /** Takes back the change of ends that the panels just followed, and pins them. */
+  stay(): void;
 }
 
-/** Panels follow the teams' physical ends, unless pinned, and can be swapped for where the phone hangs. */
-export function usePanelOrder(matchId: string, firstEndTeam: Team): PanelOrder {
+export function usePanelOrder(matchId: string, firstEndTeam: Team): Panels {
   const dispatch = useAppDispatch();
-  const isPinned = useAppSelector(({ preferences }) => preferences.pinPanels);
-  const swappedIds = useAppSelector(({ preferences }) => preferences.swappedMatchIds);
-  const unswapped = (pinned: boolean): Team => (pinned ? 0 : firstEndTeam);
-  const firstTeam = swappedIds.includes(matchId) ? other(unswapped(isPinned)) : unswapped(isPinned);
-
-  function show(team: Team, pinPanels: boolean): void {
-    const others = swappedIds.filter((id) => id !== matchId).slice(-REMEMBERED_MATCHES);
-    dispatch(
-      preferencesChanged({
-        pinPanels,
-        swappedMatchIds: team === unswapped(pinPanels) ? others : [...others, matchId],
-      }),
-    );
-  }
-
+  const choices = useAppSelector(({ preferences }) => preferences);
+  const { firstTeam, isPinned } = panelOrder(choices, matchId, firstEndTeam);
+  const choose = (order: PanelOrder): void =>
+    void dispatch(preferencesChanged(choosePanelOrder(choices, matchId, firstEndTeam, order)));
   return {
     firstTeam,
     isPinned,
-    swap: () => show(other(firstTeam), isPinned),
-    togglePinned: () => show(firstTeam, !isPinned),
+    swap: () => choose({ firstTeam: other(firstTeam), isPinned }),
+    togglePinned: () => choose({ firstTeam, isPinned: !isPinned }),
+    stay: () => choose({ firstTeam: isPinned ? firstTeam : other(firstTeam), isPinned: true }),
   };
 }

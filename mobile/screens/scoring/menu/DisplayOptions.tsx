@@ -2,8 +2,6 @@ import type { Match } from '@pickleball/core/scoring/match';
 import type { MatchState } from '@pickleball/core/scoring/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Section } from '@/components/ui/Section';
 import { usePanelOrder } from '../board/usePanelOrder';
@@ -22,7 +20,7 @@ export function DisplayOptions({
 }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { sunlight, speakCall } = useAppSelector(({ preferences }) => preferences);
+  const { sunlight, speakCall, speakServer } = useAppSelector(({ preferences }) => preferences);
   const panels = usePanelOrder(match.id, state.firstEndTeam);
   const toggleFullScreen = fullScreenToggle();
   const thenClose = (action: () => void) => (): void => {
@@ -43,7 +41,7 @@ export function DisplayOptions({
           <MenuRow
             icon="pin"
             title={t('scoring.pinPanels')}
-            detail={t('scoring.pinPanelsDetail')}
+            detail={t('scoring.pinForMatch')}
             on={panels.isPinned}
             onPress={panels.togglePinned}
             testID="pin-panels"
@@ -64,6 +62,15 @@ export function DisplayOptions({
         onPress={() => dispatch(preferencesChanged({ speakCall: !speakCall }))}
         testID="speak-call"
       />
+      {speakCall && (
+        <MenuRow
+          icon="person"
+          title={t('scoring.speakServer')}
+          on={speakServer}
+          onPress={() => dispatch(preferencesChanged({ speakServer: !speakServer }))}
+          testID="speak-server"
+        />
+      )}
       {toggleFullScreen && (
         <MenuRow
           icon="expand"
@@ -72,11 +79,6 @@ export function DisplayOptions({
           trailing={false}
           testID="full-screen"
         />
-      )}
-      {Platform.OS === 'web' && match.mode === 'score' && (
-        <AppText variant="caption" muted>
-          {t('scoring.keysHint')}
-        </AppText>
       )}
     </Section>
   );

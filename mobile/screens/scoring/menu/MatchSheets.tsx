@@ -3,13 +3,14 @@ import type { MatchState } from '@pickleball/core/scoring/types';
 import type { ReactElement } from 'react';
 import { CorrectionSheet } from './CorrectionSheet';
 import { EndEarlySheet } from './EndEarlySheet';
+import { KeysSheet } from './KeysSheet';
 import { LineupSheet } from './LineupSheet';
 import { MenuSheet } from './MenuSheet';
 import { RallyLogSheet } from './RallyLogSheet';
 import { RenameSheet } from './RenameSheet';
 import { SwitchModeSheet } from './SwitchModeSheet';
 
-export type MatchSheet = 'menu' | 'lineup' | 'correct' | 'rename' | 'log' | 'endEarly' | 'invite';
+export type MatchSheet = 'menu' | 'lineup' | 'keys' | 'correct' | 'rename' | 'log' | 'endEarly' | 'invite';
 
 export interface MatchSheetProps {
   match: Match;
@@ -21,6 +22,7 @@ export interface MatchSheetProps {
 const SHEETS: Record<MatchSheet, (props: MatchSheetProps) => ReactElement> = {
   menu: MenuSheet,
   lineup: LineupSheet,
+  keys: KeysSheet,
   correct: CorrectionSheet,
   rename: RenameSheet,
   log: RallyLogSheet,

@@ -33,6 +33,15 @@ export function MenuSheet({ match, state, onClose, onOpen }: MatchSheetProps): R
         onPress={() => onOpen('rename')}
         testID="open-rename"
       />
+      {match.mode === 'score' && (
+        <MenuRow
+          icon="radio-button-on"
+          title={t('scoring.keys')}
+          detail={t('scoring.keysDetail')}
+          onPress={() => onOpen('keys')}
+          testID="open-keys"
+        />
+      )}
       <MenuRow
         icon="qr-code"
         title={t('assistant.invite')}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { switchedHere } from '@/screens/assistant/switchedHere';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,18 +11,12 @@ import type { MatchSheetProps } from './MatchSheets';
 export function SwitchModeSheet({ match, onClose }: MatchSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-
-  function switchMode(): void {
-    switchedHere.add(match.id);
-    dispatch(switchToAnalysis(match.id));
-  }
-
   return (
     <Sheet title={t('assistant.invite')} onClose={onClose} testID="switch-mode-sheet">
       <AppText>{t('assistant.needsAnalysis')}</AppText>
       <Button
         label={t('assistant.switchToAnalysis')}
-        onPress={switchMode}
+        onPress={() => dispatch(switchToAnalysis(match.id))}
         large
         testID="switch-to-analysis"
       />
