@@ -9,6 +9,7 @@ const NUMBERING = new RegExp(
     /(?:[(（[#]|No\.? ?)?\p{Nd}{1,3}(?: ?[.．。、,，)）\]:：-]+(?!\p{Nd})|[番号號번](?:[.\s]|$)|\s(?![ap]m\b)|$)/u,
     // "１田中" needs no mark between, but "2Pac" is a name and "7時" a time.
     /\p{Nd}{1,3}(?![時时点點시]|[月월] ?\p{Nd}|[日円元人名位面일원명](?:\s|$))(?=[ก-ไぁ-ヿ一-鿿가-힣])/u,
+    /\d{1,2}(?:st|nd|rd|th)[.:]? /u,
     /[一二三四五六七八九十]{1,3}[、.．]/u,
   ]
     .map(({ source }) => source)
@@ -17,7 +18,7 @@ const NUMBERING = new RegExp(
 );
 const BULLET = /^[-–—*＊+•◦‣▪●○◯〇◎■□◆◇・･·@＠>✅✔✓☑]/u;
 /** Emoji, bullets, quotes and a chat's *bold* and _italic_ marks. */
-const ORNAMENT = /[\s\p{So}\p{Sk}\p{Sm}\p{Pd}\p{Cf}\uFE0F*＊_•‣〇・･·@＠"“”「」!！。]/u;
+const ORNAMENT = /[\s\p{So}\p{Sk}\p{Sm}\p{Pd}\p{Cf}\uFE0F*＊_•‣〇・･·@＠"“”「」!！?？。…ㄱ-ㅣ]/u;
 
 export function trimOrnaments(text: string): string {
   const characters = [...text];
@@ -44,9 +45,13 @@ export function readMarker(line: string): MarkedLine {
 
 const INLINE_NUMBER = /(^|[^\p{Nd}.．(（])([(（]?(\p{Nd}{1,3})[.．、)）](?!\p{Nd}))/gu;
 
-/** Breaks "Players: 1. Ken 2. Mika" before each number. Plain numbers must count up, or they are no numbering. */
+/** Breaks "Players: 1. Ken 2. Mika" before each number. A numbering opens the line, or counts up. */
 export function splitAtNumbers(line: string): string[] {
-  const numbers = [...line.matchAll(INLINE_NUMBER)].map((found) => ({
+  // The "2)" that ends a remark such as "(court 2)" is no number of the list.
+  const unremarked = line.replace(/[(（](?!\p{Nd}+[)）])[^()（）]*[)）]/gu, (remark) =>
+    ' '.repeat(remark.length),
+  );
+  const numbers = [...unremarked.matchAll(INLINE_NUMBER)].map((found) => ({
     at: found.index + found[1]!.length,
     value: parseWholeNumber(found[3]!) ?? NaN,
     // In "選手1、選手2、" the numbers end names.
@@ -57,7 +62,7 @@ export function splitAtNumbers(line: string): string[] {
   );
   const run = numbers.slice(first, first + 1);
   for (const number of first < 0 ? [] : numbers.slice(first + 1))
-    if (number.value === run.at(-1)!.value + 1) run.push(number);
+    if (number.canOpen || number.value === run.at(-1)!.value + 1) run.push(number);
 
   const cuts = [0, ...run.map(({ at }) => at), ...[...line.matchAll(NUMBER_SIGN)].map(({ index }) => index)];
   return [...new Set(cuts)]
@@ -65,12 +70,24 @@ export function splitAtNumbers(line: string): string[] {
     .map((at, index, all) => line.slice(at, all[index + 1]).trim());
 }
 
+/** Turns "1 Ken 2 Mika" and "a. Ken" into the usual numbering. */
+export function plainNumbering(line: string): string {
+  const first = Number(/^\d+(?= )/.exec(line)?.[0]);
+  let next = first;
+  const dotted = line.replace(/(^| )(\d+)(?= \p{L})/gu, (text, _space, digits: string) => {
+    if (Number(digits) !== next) return text;
+    next++;
+    return `${text}.`;
+  });
+  return next > first + 1 ? dotted : line.replace(/^[a-z][.)] /, '1. ');
+}
+
 /** "1Ken" and "2Mika" are numbered where the lines around them count on, which "2Pac" alone does not. */
 export function spaceOutNumbers(lines: readonly string[]): string[] {
   const numbers = lines.map((line) => parseWholeNumber(/^\p{Nd}*/u.exec(line)![0]) ?? NaN);
   return lines.map((line, index) =>
     numbers[index - 1] === numbers[index]! - 1 || numbers[index + 1] === numbers[index]! + 1
-      ? line.replace(/^\p{Nd}+(?=[A-Za-z])/u, '$& ')
+      ? line.replace(/^\p{Nd}+(?!st |nd |rd |th )(?=[A-Za-z])/u, '$& ')
       : line,
   );
 }

@@ -1,5 +1,12 @@
 import { cleanLine } from '../../common/text';
-import { readMarker, spaceOutNumbers, splitAtNumbers, trimOrnaments, type MarkedLine } from './markers';
+import {
+  plainNumbering,
+  readMarker,
+  spaceOutNumbers,
+  splitAtNumbers,
+  trimOrnaments,
+  type MarkedLine,
+} from './markers';
 import { BRACKETED } from './readNames';
 import {
   isAnnouncement,
@@ -12,7 +19,8 @@ import {
 } from './vocabulary';
 
 /** What a heading introduces. A `detail` is one line, such as a place, and a `table` has a row for each player. */
-export type Section = 'playing' | 'group' | 'notPlaying' | 'rules' | 'detail' | 'table' | 'other';
+export type Section =
+  'playing' | 'group' | 'notPlaying' | 'rules' | 'detail' | 'table' | 'twoNameTable' | 'other';
 
 export interface Line extends MarkedLine {
   text: string;
@@ -22,19 +30,24 @@ export interface Line extends MarkedLine {
   heading?: { text: string; section: Section };
 }
 
-/** The time and sender before a message copied from WhatsApp (two forms) or KakaoTalk. */
+/** The time and sender before a message copied from LINE, WhatsApp (two forms) or KakaoTalk. */
 const MESSAGE_PREFIXES = [
+  /^\d\d?:\d\d\t/,
   /^\[[^\]]{0,20}\d[:.]\d\d[^\]]{0,20}\] [^:]{1,40}: /,
   /^[\d/.]{6,10},? \d+[:.]\d\d(?: ?[ap]m)? - [^:]{1,40}: /i,
   /^\[[^\]]{1,40}\] \[[^\]]{0,4}\d+:\d\d[^\]]{0,4}\] /,
 ];
+/** An email address, or "<This message was edited>". */
+const TRAILING_TAG = /(\p{L}) <[^<>]*>/gu;
 /** "Label: rest", though not at the colon of a time or a link. */
 const COLON_LABEL = /^(.*?)[:：](?!\/\/|\p{Nd}\p{Nd}(?![:：]))(.*)$/u;
 const BRACKET_LABEL = /^[^\p{L}\p{N}]{0,4}[【[<＜《〈](.*?)[】\]>＞》〉](.*)$/u;
 
 function sectionNamed(text: string, isLabel: boolean): Section | undefined {
   const words = trimOrnaments(text.replace(BRACKETED, '')) || text;
-  if (meansNotPlaying(words)) return 'notPlaying';
+  // "Waitlist for Wednesday:" goes by how it opens.
+  const openings = isLabel ? [1, 2, 3].map((count) => words.split(' ', count).join(' ')) : [];
+  if ([words, ...openings].some(meansNotPlaying)) return 'notPlaying';
   // "Player 1" is somebody.
   if (!isLabel && /\p{L} ?\p{Nd}+$/u.test(words)) return undefined;
   if (meansPlaying(words) || meansName(words)) return 'playing';
@@ -52,7 +65,8 @@ function readLine(text: string, paragraph: number): Line {
     heading: { text: label, section },
   });
   const cells = text.split(/[\t,;]/, 2);
-  if (cells.length > 1 && cells.some(meansName)) return headed('table');
+  if (cells.length > 1 && cells.some(meansName))
+    return headed(/first.?name.{1,2}(?:last|sur)/i.test(text) ? 'twoNameTable' : 'table');
 
   const [, label, rest = ''] = BRACKET_LABEL.exec(line.body) ?? COLON_LABEL.exec(line.body) ?? [];
   const section = sectionNamed(label ?? line.body, label !== undefined);
@@ -70,6 +84,7 @@ function readLine(text: string, paragraph: number): Line {
 /** Gives a waiting list its own line and colon, in "Ana, Bo Waitlist: Cy" and in "候補1.雅婷". */
 function splitAtWaitlist(line: string): string[] {
   return line
+    .replace(/^WL?\d+[.)]? /, 'WL: ')
     .replace(/^(\p{L}+) ?(?=\p{Nd}+[.．、)])/u, (text, word: string) =>
       meansNotPlaying(word) ? `${word}: ` : text,
     )
@@ -83,14 +98,21 @@ function splitAtWaitlist(line: string): string[] {
 export function readLines(message: string): Line[] {
   const texts = message.split(/\r\n|[\n\r\u2028\u2029]/).map((text) => {
     const cleaned = text.split('\t').map(cleanLine).join('\t').trim();
-    return MESSAGE_PREFIXES.reduce((rest, prefix) => rest.replace(prefix, ''), cleaned);
+    const said = MESSAGE_PREFIXES.reduce((rest, prefix) => rest.replace(prefix, ''), cleaned);
+    return plainNumbering(said.replace(TRAILING_TAG, '$1'));
   });
   let paragraph = 0;
-  return spaceOutNumbers(texts).flatMap((text) => {
+  const lines = spaceOutNumbers(texts).flatMap((text) => {
     if (text === '') paragraph++;
     return splitAtWaitlist(text)
       .flatMap(splitAtNumbers)
       .filter(Boolean)
       .map((part) => readLine(part, paragraph));
   });
+  // "13 Jan" above "1. Ana" is no part of the numbering.
+  const [first, second] = lines.filter(({ marker }) => marker === 'number');
+  const isDate = first && second && /^\d+ /.test(first.text) && /^1[.)]/.test(second.text);
+  return lines.map((line) =>
+    isDate && line === first ? { ...line, marker: undefined, body: line.text } : line,
+  );
 }

@@ -30,9 +30,9 @@ function linesOutsideList(lines: readonly Line[]): Set<Line> {
     ({ heading }) => heading?.section === 'notPlaying' || heading?.section === 'rules',
   );
   const main = end < 0 ? lines : lines.slice(0, end);
-  const kind = (['number', 'bullet'] as const).find(
-    (each) => main.filter(({ marker }) => marker === each).length > 1,
-  );
+  const kind = main.some(({ text }) => text.startsWith('1. '))
+    ? 'number'
+    : (['number', 'bullet'] as const).find((each) => main.filter(({ marker }) => marker === each).length > 1);
   const listParagraphs = new Set(
     lines.filter(({ marker }) => marker === kind).map(({ paragraph }) => paragraph),
   );
@@ -74,6 +74,13 @@ function entriesOn(line: Line, isWaiting: boolean): ReadEntry[] {
   ]);
 }
 
+/** In a table, a row is one person, and the cells after the name are about them. */
+function asRowOf(section: Section, cells: ReadEntry[]): ReadEntry[] {
+  if (!cells[0] || (section !== 'table' && section !== 'twoNameTable')) return cells;
+  const parts = cells.slice(0, section === 'table' ? 1 : 2);
+  return [{ ...cells[0], name: parts.map(({ name }) => name).join(' ') }];
+}
+
 function readEntries(lines: readonly Line[]): ReadEntry[] {
   const outside = linesOutsideList(lines);
   const entries: ReadEntry[] = [];
@@ -97,10 +104,7 @@ function readEntries(lines: readonly Line[]): ReadEntry[] {
       (outside.has(line) && (section === 'other' || (opensParagraph && !followsHeading)));
     if (heading) entries.push(...notName(heading.text), ...entriesOn(line, section === 'notPlaying'));
     else if (isAround) entries.push(...notName(text));
-    else
-      entries.push(
-        ...entriesOn(line, section === 'notPlaying').slice(0, section === 'table' ? 1 : undefined),
-      );
+    else entries.push(...asRowOf(section, entriesOn(line, section === 'notPlaying')));
   }
   return entries.filter(({ name }) => cleanLine(name) !== '');
 }

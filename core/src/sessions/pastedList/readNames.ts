@@ -15,23 +15,23 @@ export interface ListedName {
 export const BRACKETED = /[(（[【][^()（）[\]【】]*(?:[)）\]】]|$)/gu;
 /** Brackets are matched too, so that no comma inside them separates. Never a space alone: names hold them. */
 const SEPARATOR = new RegExp(
-  `${BRACKETED.source}|([\\t,，、､;；/／|&＆]| (?:and|dan|และ|กับ) |[+＋](?! ?\\p{Nd})| (?=[@＠]))`,
+  `${BRACKETED.source}|([\\t,，、､;；/／|&＆]|・(?=[ぁ-ゖ一-鿿])| (?:and|dan|และ|กับ) |[+＋](?! ?(?:\\p{Nd}|guest))| (?=[@＠]))`,
   'gu',
 );
-/** What begins a remark with no brackets: a dash or colon, a time, a rating or a phone number. */
+/** What begins a remark with no brackets: a dash or colon, a time, lateness, a rating or a phone number. */
 const REMARK_START =
-  / [-–—=] ?|[-–—] |[:：→※]| ?(?:DUPR ?)?\p{Nd}{1,2}[.:．：]\p{Nd}| \p{Nd}+ ?(?:[ap]m\b|[時点點시])| [+\d][\d -]{7}/iu;
-const PLUS = /[+＋] ?\p{Nd}(?!\p{Nd})/u;
-const CROSSED_OUT = /[❌✖✗✘❎🚫\u0336]|^×|×$|^~.+~$/u;
+  / [-–—=] ?|[-–—] |[:：→※]|\.\.| \p{Nd}+[分분]| (?:遅|晚到|[迟遲]到|늦)| ?(?:DUPR ?)?\p{Nd}{1,2}[.:．：]\p{Nd}| \p{Nd}+ ?(?:[ap]m\b|[時点點시])| [+\d][\d -]{7}/iu;
+const PLUS = /[+＋] ?(?:\p{Nd}(?!\p{Nd})|guest)| [x×]\d$| \d[人名位명]$/u;
+const CROSSED_OUT = /[❌✖✗✘❎🚫\u0336]|^[×△]|[×△]$|^~.+~$/u;
 /** Scripts that write a name without spaces. Two words may be one person's, unless both are whole Korean names. */
 const SPACED_NAMES =
-  /^(?:[一-鿿々가-힣]{2,4}(?: [一-鿿々가-힣]{2,4}){2,}|[가-힣]{3} [가-힣]{3}|[ก-๎]{2,8}(?: [ก-๎]{2,8}){2,})$/u;
+  /^(?:[一-鿿々]{1,4}(?: [一-鿿々]{1,4}){2,}|[가-힣]{2,4}(?: [가-힣]{2,4}){2,}|[가-힣]{3} [가-힣]{3}|[ก-๎]{2,8}(?: [ก-๎]{2,8}){2,})$/u;
 
 const hasLetters = (text: string): boolean => /\p{L}/u.test(text);
 const isStatus = (text: string): boolean => isRemark(text) || meansNotPlaying(text);
 
 function readName(piece: string): ListedName {
-  const plus = PLUS.exec(piece)?.[0];
+  const plus = PLUS.exec(piece)?.[0].trim();
   const asides = piece.match(BRACKETED) ?? [];
   const text = trimOrnaments(cleanLine(piece.replace(BRACKETED, ' ').replace(PLUS, ' ')));
   const remarkAt = REMARK_START.exec(text)?.index ?? text.length;
@@ -57,7 +57,10 @@ function isAbout(previous: string, text: string, piece: string): boolean {
 /** The people on one line of a list, without what is written about them. */
 export function readNames(line: string): ListedName[] {
   const names: ListedName[] = [];
-  const pieces = line.replace(SEPARATOR, (text, separator?: string) => (separator ? '\n' : text)).split('\n');
+  const pieces = line
+    .replace(' w/', ' - ')
+    .replace(SEPARATOR, (text, separator?: string) => (separator ? '\n' : text))
+    .split('\n');
   for (const piece of pieces) {
     const previous = names.at(-1);
     const listed = readName(previous ? readMarker(piece.trim()).body : piece.trim());

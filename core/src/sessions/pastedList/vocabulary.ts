@@ -4,14 +4,14 @@ import { comparable } from '../../common/text';
 // Words are written without spaces or punctuation, and as regular expressions.
 
 const FILLERS = [
-  'onthe the list players? names? total',
+  'onthe the list players? names? total below here',
   '者 リスト 一覧 予定 希望 現在 以下 本日の 今日の',
   '名单 名單 人员 人員 人 名 位 共 区 區 已 目前',
   '자 명단 명 인원 현황',
   'รายชื่อ ผู้ ตัว คน',
   'daftar nama pemain orang yang yg',
 ];
-const NAME = ['(?:player|full)?names?', '名前 氏名', '姓名 名字', '이름 성명', 'ชื่อ(?:เล่น)?', 'nama'];
+const NAME = ['(?:player|full|first)?names?', '名前 氏名', '姓名 名字', '이름 성명', 'ชื่อ(?:เล่น)?', 'nama'];
 const PLAYING = [
   'players? list in whosin going coming playing yes attending attendees participants confirmed signups? signedup roster members',
   '参加 出席 メンバー',
@@ -23,8 +23,8 @@ const PLAYING = [
 const GROUPS = [
   'guests men women ladies beginners? intermediate advanced',
   '男性 女性 男子 女子 初級 中級 上級',
-  '男生 女生',
-  '남자 여자',
+  '男生? 女生?',
+  '남자? 여자?',
   'ผู้ชาย ผู้หญิง',
   'pria wanita',
 ];
@@ -54,14 +54,14 @@ const DETAILS = [
 ];
 const REMARKS = [
   '(?:un|not)?paid late early new cash venmo ok yes in guest member confirmed beginner intermediate advanced dupr m f male female',
-  '遅刻 早退 遅れます 支払い?済み? 初参加 初心者 参加(?:します)? 男 女 男性 女性',
+  '遅刻 早退 遅れます 支払い?済み? 初参加 初心者 参加 男 女 男性 女性',
   '[已未](?:付款?|[缴繳][费費]?|转账) 迟到 遲到 晚到 新手',
   '입금(?:완료)? 늦참 지각 게스트 초보 참석 남 여',
-  '(?:จ่าย|โอน)แล้ว มาสาย มือใหม่',
-  'lunas (?:sudah|sdh|belum|blm)(?:bayar|tf|transfer) telat nyusul hadir pemula',
+  '(?:จ่าย|โอน)แล้ว มาสาย มือใหม่ ครับ ค่ะ',
+  'lunas (?:sudah|sdh|belum|blm)(?:bayar|tf|transfer) telat nyusul hadir ikut pemula',
 ];
 const SMALL_TALK = [
-  '(?:hi|hey|hello|thanks|thankyou)(?:all|everyone|guys|team)? seeyou(?:there|all)? cheers open(?:spot|slot)? empty available tb[acd]',
+  '(?:hi|hey|hello|thanks|thankyou)(?:all|everyone|guys|team)? seeyou(?:there|all)? cheers open(?:spot|slot)? empty full available tb[acd]',
   '空き 募集中 以上 敬称略 こんにちは こんばんは',
   '空位 大家好 (?:谢谢|謝謝)(?:大家)?',
   '빈자리 마감',
@@ -69,6 +69,7 @@ const SMALL_TALK = [
   'kosong dst terimakasih makasih halo(?:semua)?',
 ];
 
+const POLITE_ENDING = /(.)(?:します|です|합니다|입니다|ครับ|ค่ะ)$/;
 /** No phrase is longer, and the cap keeps a hostile paste from making the expressions below slow. */
 const LONGEST_PHRASE = 40;
 
@@ -81,7 +82,9 @@ function phrase(rows: readonly string[], fillerRows: readonly string[] = []): (t
     fillers ? `^(?:${fillers})*(?:${words}){1,2}(?:${fillers})*$` : `^(?:${words})$`,
   );
   return (text) => {
-    const letters = comparable(text).replace(/[^\p{L}\p{M}]|[\uFE0F\u20E3]/gu, '');
+    const letters = comparable(text)
+      .replace(/[^\p{L}\p{M}]|[\uFE0F\u20E3]/gu, '')
+      .replace(POLITE_ENDING, '$1');
     return letters.length <= LONGEST_PHRASE && pattern.test(letters);
   };
 }
@@ -110,8 +113,9 @@ const ANNOUNCEMENT = new RegExp(
   [
     // Times, dates, prices, head counts and links.
     TIME,
-    /\d ?(?:[円元块원名人位명]|บาท|คน)|[$£€¥₩฿] ?\d|\brp\.? ?\d|https?:|www\./,
-    /\b(?:jan|feb|mar|apr|jun|jul|aug|sep|oct|nov|dec)\.? \d|\d (?:players|spots|slots?|people|orang)/,
+    /\d ?(?:[円元块원名人位명](?![一-鿿가-힣])|บาท|คน)|[$£€¥₩฿] ?\d|\brp\.? ?\d|https?:|www\./,
+    /\b(?:jan|feb|mar|apr|jun|jul|aug|sep|oct|nov|dec)\.? \d|\d (?:players|spots|slots?|people|orang|courts?|more|to)\b/,
+    /\d (?:januar[yi]|februar[yi]|march|maret|july|september|o[ck]tober|november|de[cs]ember)\b/,
     // Days, unless they could begin a name, as 周一 does 周一鸣.
     /\b(?:(?:mon|tues|wednes|thurs|fri|satur|sun|to)day|tonight|tomorrow|senin|selasa|rabu|kamis|jumat|sabtu|minggu|besok)\b/,
     /[月火水木金土日]曜|(?:星期|礼拜|禮拜|[本这這下][周週])[一二三四五六日天]|[周週][一二三四五六日](?:$|[ 早晚上下])|今晚|明天|요일|วัน(?:จันทร์|อังคาร|พุธ|พฤหัส|ศุกร์|เสาร์|อาทิตย์|นี้)|พรุ่งนี้/,
