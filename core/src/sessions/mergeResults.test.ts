@@ -3,7 +3,7 @@ import { NO_SCORE, setScore } from './gameScores';
 import { linkMatch } from './liveGames';
 import { mergeResults, stampResults } from './mergeResults';
 import { renamePlayer } from './rosterChanges';
-import { swapPlayers } from './roundChanges';
+import { swapPlayers, takeBackRound } from './roundChanges';
 import { advance, board, FIRST_GAME, NO_MATCHES, SECOND_GAME } from './testing/boards';
 
 const start = board('singles', ['a-b', 'c-d'], 'e');
@@ -42,6 +42,12 @@ test('opening a match is kept, but erases no score from another device', () => {
 test('a score never lands on players who were swapped in', () => {
   const swapped = at(300, start, (session) => swapPlayers(session, 1, ['a', 'e'], NO_MATCHES));
   expect(merged(swapped, first)).toEqual([undefined, undefined, false]);
+});
+
+test('a score in a round that the winner took back needs a copy', () => {
+  const scored = at(200, advance(start), score({ round: 2, court: 1 }, 3));
+  const undone = at(300, advance(start), (session) => takeBackRound(session, NO_MATCHES));
+  expect(mergeResults(undone, scored).isComplete).toBe(false);
 });
 
 test.each([

@@ -47,7 +47,8 @@ export function mergeResults(winner: Session, loser: Session): MergedSession {
   // The server clamps a record's time, which so bounds the stamps of a clock that runs fast.
   const timeOf = ({ scoredAt = 0 }: SessionGame, { updatedAt }: Session): number =>
     Math.min(scoredAt, updatedAt);
-  let dropsScore = false;
+  const ours = gamesByKey(winner);
+  let dropsScore = [...theirs].some(([key, game]) => isScored(game) && !ours.has(key));
   const session = mapGames(winner, (game, round) => {
     const other = theirs.get(gameKey(game, round));
     if (!other || hasSameResult(game, other)) return game;
