@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/lib/listBatches';
 import '@/lib/zodSettings';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
