@@ -10,6 +10,7 @@ import { grow, Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH, RADIUS, SPACE, type Tint } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { TeamLine } from './TeamLine';
 import type { Naming } from './useBoard';
 
 interface GameRowProps extends Pick<Naming, 'teamName'> {
@@ -75,15 +76,12 @@ export function GameRow({
       </View>
       <View style={grow}>
         {TEAMS.map((team) => (
-          <AppText
+          <TeamLine
             key={team}
-            variant="strong"
-            userText
+            team={team}
+            name={teamName(team ? game.teamB : game.teamA)}
             muted={isFinished ? winner !== team : !isCurrent}
-            testID="team"
-          >
-            {teamName(team ? game.teamB : game.teamA)}
-          </AppText>
+          />
         ))}
         {game.retiredTeam !== undefined && (
           <AppText variant="caption" userText muted testID="retired">

@@ -153,7 +153,7 @@ export function PlayersView({ board, draft, onDraftChange }: PlayersViewProps): 
     <>
       <FlatList
         data={groupByPair(session.roster).flat()}
-        initialNumToRender={16}
+        initialNumToRender={6}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[pageContent, { gap: SPACE.s }]}

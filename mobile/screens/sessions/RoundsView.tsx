@@ -81,7 +81,6 @@ function NowAndNext({ board, onTask }: Omit<RoundProps, 'round'>): ReactElement 
           testID="replace"
         />
       ))}
-      {unpaired.length > 0 && <Notice text={`${t('sessions.needsPartner')}: ${unpaired.join(', ')}`} />}
       {next.courts.length > 0 ? (
         <RoundSection
           title={t('sessions.upNext', { number: next.number })}
@@ -96,6 +95,7 @@ function NowAndNext({ board, onTask }: Omit<RoundProps, 'round'>): ReactElement 
       ) : (
         <Notice text={t('sessions.notEnoughForNext')} testID="board-not-enough" />
       )}
+      {unpaired.length > 0 && <Notice text={`${t('sessions.needsPartner')}: ${unpaired.join(', ')}`} />}
     </>
   );
 }

@@ -8,16 +8,17 @@ import { useTheme } from '@/hooks/useTheme';
 interface TeamLineProps {
   team: Team;
   name: string;
+  muted?: boolean;
   /** The team's points. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-export function TeamLine({ team, name, children }: TeamLineProps): ReactElement {
+export function TeamLine({ team, name, muted, children }: TeamLineProps): ReactElement {
   const { teams } = useTheme();
   return (
     <Row>
       <View style={[styles.stripe, { backgroundColor: teams[team].color }]} />
-      <AppText variant="heading" userText style={grow} testID="team">
+      <AppText variant="strong" userText muted={muted} style={grow} testID="team">
         {name}
       </AppText>
       {children}
@@ -25,4 +26,6 @@ export function TeamLine({ team, name, children }: TeamLineProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ stripe: { width: 4, alignSelf: 'stretch', borderRadius: 2 } });
+const styles = StyleSheet.create({
+  stripe: { width: 4, marginVertical: 2, alignSelf: 'stretch', borderRadius: 2 },
+});
