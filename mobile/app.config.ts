@@ -8,7 +8,13 @@ const NAVY = '#0A1834';
 const ICON = './assets/generated/icon.png';
 const MARK = './assets/generated/mark.png';
 
-const server = new URL(process.env.EXPO_PUBLIC_SERVER_URL || 'http://localhost');
+/** A paid developer team. A free Apple ID cannot install an app with Apple sign-in or associated domains. */
+const appleTeamId = process.env.EXPO_PUBLIC_APPLE_TEAM_ID || undefined;
+
+const serverAddress = process.env.EXPO_PUBLIC_SERVER_URL || 'http://localhost';
+if (!/^https?:\/\//.test(serverAddress))
+  throw new Error(`EXPO_PUBLIC_SERVER_URL is ${serverAddress}, but must start with https:// or http://.`);
+const server = new URL(serverAddress);
 /** Phones hand an app only HTTPS links, and only once the server vouches for the app. */
 const linkHosts = server.protocol === 'https:' ? [server.hostname] : [];
 
@@ -22,7 +28,9 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    appleTeamId,
+    associatedDomains:
+      appleTeamId && linkHosts.length > 0 ? linkHosts.map((host) => `applinks:${host}`) : undefined,
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
@@ -46,7 +54,11 @@ const config: ExpoConfig = {
     'expo-font',
     ['expo-localization', { supportedLocales: { ios: Object.keys(permissionLocales) } }],
     './plugins/withLargerStorage',
-    './plugins/withoutRemotePush',
+    // Every notification is raised on the device, so none needs Apple's push service.
+    [
+      './plugins/withoutEntitlements',
+      ['aps-environment', ...(appleTeamId ? [] : ['com.apple.developer.applesignin'])],
+    ],
     ...permissionPlugins,
     ...signInPlugins,
   ],

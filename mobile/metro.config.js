@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { checkReleaseServer } = require('./plugins/releaseServer');
 
 const config = getDefaultConfig(__dirname);
 
@@ -34,7 +35,10 @@ function resolveForWeb(context, name) {
 
 config.resolver.resolveRequest = (context, name, platform) => {
   if (name === 'react/compiler-runtime') return sourceFile('lib/compilerRuntime.ts');
-  return platform === 'web' ? resolveForWeb(context, name) : context.resolveRequest(context, name, platform);
+  if (platform === 'web') return resolveForWeb(context, name);
+  // Only the resolver is told the platform and the mode, whichever tool started the build.
+  if (name === '@/app/App' && !context.dev) checkReleaseServer(platform);
+  return context.resolveRequest(context, name, platform);
 };
 
 module.exports = config;

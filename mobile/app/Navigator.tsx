@@ -15,6 +15,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { navigation } from '@/lib/navigation';
 import { ResetAtSignOut } from '@/screens/shell/ResetAtSignOut';
 import { TabBar } from '@/screens/shell/TabBar';
+import { signInClosed } from '@/services/account/signInPrompt';
 import { linking } from './linking';
 import { STACK, TABS } from './routes';
 import { RouteScreen } from './RouteScreen';
@@ -61,6 +62,9 @@ export function Navigator({ onReady }: { onReady(): void }): ReactElement {
       theme={{ ...base, colors: { ...base.colors, background: page } }}
       documentTitle={{ enabled: false }}
       onReady={onReady}
+      onStateChange={(state) => {
+        if (!state?.routes.some(({ name }) => name === 'signIn')) signInClosed();
+      }}
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="tabs" component={Tabs} />

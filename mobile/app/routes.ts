@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { route, type AddressOf } from './route';
 
 /** The tabs, in the bar's order. */
@@ -61,7 +62,11 @@ export const STACK = {
     '/venue/:venueId/review',
     async () => (await import('@/screens/venues/ReviewScreen')).ReviewScreen,
   ),
-  signIn: route('/sign-in', async () => (await import('@/screens/account/SignInScreen')).SignInScreen),
+  signIn: route(
+    '/sign-in',
+    async () => (await import('@/screens/account/SignInScreen')).SignInScreen,
+    Platform.OS === 'ios' ? { presentation: 'fullScreenModal' } : { animation: 'none' },
+  ),
   partners: route(
     '/partners',
     async () => (await import('@/screens/partners/PartnersScreen')).PartnersScreen,

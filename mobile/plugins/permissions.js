@@ -1,6 +1,6 @@
 const reasons = require('./permissionReasons.json');
 
-const { camera, calendar, location, photos, reminders } = reasons.en;
+const { camera, calendar, location, motion, photos, reminders } = reasons.en;
 
 /**
  * Each plugin asks for more than the app uses unless it is told not to.
@@ -13,6 +13,8 @@ const permissionPlugins = [
     'expo-location',
     {
       locationWhenInUsePermission: location,
+      // Never asked for, but the App Store wants a reason for each API that the app's libraries refer to.
+      motionUsagePermission: motion,
       locationAlwaysPermission: false,
       locationAlwaysAndWhenInUsePermission: false,
     },
@@ -41,6 +43,7 @@ const permissionLocales = Object.fromEntries(
         NSCameraUsageDescription: reason.camera,
         NSPhotoLibraryUsageDescription: reason.photos,
         NSLocationWhenInUseUsageDescription: reason.location,
+        NSMotionUsageDescription: reason.motion,
         NSCalendarsUsageDescription: reason.calendar,
         NSCalendarsFullAccessUsageDescription: reason.calendar,
         NSRemindersUsageDescription: reason.reminders,

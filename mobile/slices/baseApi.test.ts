@@ -1,3 +1,4 @@
+import { errorCode } from '@/lib/apiErrors';
 import { goTo } from '@/lib/navigation';
 import { signInClosed } from '@/services/account/signInPrompt';
 import { createApp } from '@/store';
@@ -60,4 +61,18 @@ test('a late 401 for an old token leaves the new one alone', async () => {
   await store.dispatch(save.initiate());
   expect(selectToken(store.getState())).toBe('renewed');
   expect(goTo).not.toHaveBeenCalled();
+});
+
+test("a timeout is told from a lost connection, although a phone's fetch fails alike for both", async () => {
+  const failure = new Error('fetch failed');
+  global.fetch = () => Promise.reject(failure);
+  expect(errorCode((await store.dispatch(save.initiate())).error)).toBe('offline');
+
+  global.fetch = ({ signal }) =>
+    new Promise((_, reject) => signal.addEventListener('abort', () => reject(failure)));
+  jest.useFakeTimers();
+  const saving = store.dispatch(save.initiate());
+  await jest.advanceTimersByTimeAsync(20_000);
+  jest.useRealTimers();
+  expect(errorCode((await saving).error)).toBe('timeout');
 });

@@ -27,6 +27,7 @@ interface Caller {
 }
 
 const TIMEOUT_MS = 20_000;
+const TIMED_OUT: FetchBaseQueryError = { status: 'TIMEOUT_ERROR', error: 'The request timed out' };
 const UNASKED = new Set<unknown>(['reconnect', 'focus', 'poll']);
 
 const send = fetchBaseQuery({
@@ -46,7 +47,10 @@ const sendAsOwner: BaseQueryFn<
   FetchBaseQueryMeta
 > = async (args, api, options) => {
   const before = api.getState() as Caller;
-  const result = await send(args, api, {});
+  const sent = await send(args, api, {});
+  // On phones an abort carries no reason, so a timeout fails like a lost connection.
+  const hasTimedOut = sent.error && sent.meta?.request.signal.aborted && !api.signal.aborted;
+  const result = hasTimedOut ? { error: TIMED_OUT } : sent;
   const after = api.getState() as Caller;
   if (after.owner !== before.owner) return { error: localFailure('account_changed') };
 

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeaveWarning } from '@/lib/browserLeaving';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -26,7 +26,14 @@ interface DiscardGuardProps {
 export function DiscardGuard({ hasEntries, onDiscard }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction>();
+  const [allowed, setAllowed] = useState<NavigationAction>();
   useLeaveWarning(hasEntries);
+  // A refused swipe back is still sliding when the dialog opens, which can freeze iOS. The Back button asks.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !hasEntries }), [navigation, hasEntries]);
+  // For the same reason, the screen leaves only once the dialog has closed.
+  useEffect(() => {
+    if (allowed) navigation.dispatch(allowed);
+  }, [navigation, allowed]);
   usePreventRemove(hasEntries, ({ data: { action } }) =>
     action.type === 'REPLACE' ? navigation.dispatch(action) : setHeld(action),
   );
@@ -36,7 +43,8 @@ export function DiscardGuard({ hasEntries, onDiscard }: DiscardGuardProps): Reac
     <DiscardDialog
       onConfirm={() => {
         onDiscard?.();
-        navigation.dispatch(held);
+        setHeld(undefined);
+        setAllowed(held);
       }}
       onCancel={() => setHeld(undefined)}
     />

@@ -45,7 +45,8 @@ function appleFlow({
   servicesId,
   authorizeUrl,
 }: NonNullable<SignInProviders['apple']>): IdentityFlow | null {
-  if (Platform.OS === 'ios' && bundleId) return appleSheetFlow;
+  // The sheet needs an entitlement that only a paid team's build has.
+  if (Platform.OS === 'ios' && bundleId && process.env.EXPO_PUBLIC_APPLE_TEAM_ID) return appleSheetFlow;
   return servicesId ? browserFlow('apple', authorizeUrl, servicesId) : null;
 }
 

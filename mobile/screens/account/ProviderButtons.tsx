@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { AppleButton } from './AppleButton';
 import { useSignIn } from './useSignIn';
 import { errorMessage } from '@/lib/apiErrors';
 import { identityFlows } from '@/lib/identity/flows';
@@ -21,9 +22,10 @@ export function ProviderButtons({ providers }: { providers: SignInProviders }): 
       {failure !== undefined && <Notice tone="error" text={errorMessage(failure)} testID="sign-in-error" />}
       {PROVIDERS.map((provider) => {
         const flow = flows[provider];
+        const ProviderButton = provider === 'apple' ? AppleButton : Button;
         return (
           <Fragment key={provider}>
-            <Button
+            <ProviderButton
               large
               variant="outline"
               icon={`logo-${provider}`}

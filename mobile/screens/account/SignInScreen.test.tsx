@@ -16,8 +16,9 @@ import { SignInScreen } from './SignInScreen';
 jest.mock('@/lib/navigation');
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication'),
   signInAsync: jest.fn(),
-  AppleAuthenticationScope: { FULL_NAME: 0 },
+  AppleAuthenticationButton: 'AppleAuthenticationButton',
 }));
 jest.mock('react-native-nitro-google-signin', () => ({
   GoogleOneTapSignIn: {
@@ -66,6 +67,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   sent = undefined;
   process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID = 'ios-client';
+  process.env.EXPO_PUBLIC_APPLE_TEAM_ID = 'TEAM';
 });
 
 test('Google gets the hashed nonce, and our token goes to the keychain alone', async () => {
@@ -106,6 +108,18 @@ test("Apple's name and code reach the server: by its sheet on iOS, by the browse
     ? signInAsync.mock.calls[0][0].nonce
     : new URL(openAuthSessionAsync.mock.calls[0][0]).searchParams.get('nonce');
   expect(nonce).toBe(sha256(sent.nonce));
+});
+
+test("iOS shows Apple's own button, which opens the browser in a build with no paid team", async () => {
+  delete process.env.EXPO_PUBLIC_APPLE_TEAM_ID;
+  answerInBrowser({ id_token: ID_TOKEN, code: 'code' });
+  await open();
+  expect((await screen.findByTestId('sign-in-apple')).type).toBe(
+    onIos ? 'AppleAuthenticationButton' : 'View',
+  );
+  await press('apple');
+  await signedIn();
+  expect(signInAsync).not.toHaveBeenCalled();
 });
 
 test('backing out is no error, and a failure is shown', async () => {

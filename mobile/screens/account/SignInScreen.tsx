@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { ProviderButtons } from './ProviderButtons';
 import { QueryStatus } from '@/components/network/QueryStatus';
 import { AppText } from '@/components/ui/AppText';
@@ -8,31 +8,35 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';
 import { goBack } from '@/lib/navigation';
-import { signInClosed } from '@/services/account/signInPrompt';
 import { useConfigQuery } from '@/slices/configApi';
 
 const leave = (): void => goBack('/me');
 
-/** A modal, because a sheet that is open on the screen behind would otherwise cover it. */
+/**
+ * A sheet that is open on the screen behind would cover an ordinary screen. On iOS the navigator presents this
+ * one as a modal itself, since a Modal shown during a transition can freeze the app there.
+ */
+function AboveSheets({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  if (Platform.OS === 'ios') return children;
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={leave} aria-label={label}>
+      {children}
+    </Modal>
+  );
+}
+
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { user, isExpired } = useAccount();
   const config = useConfigQuery();
   const hasFailed = config.isError && !config.data;
   const isDone = user !== null && !isExpired;
-  useEffect(() => signInClosed, []);
   useEffect(() => {
     if (isDone) leave();
   }, [isDone]);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={leave}
-      aria-label={t('account.signIn')}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <AboveSheets label={t('account.signIn')}>
       <Screen title={t('account.signIn')} backTo="/me" testID="sign-in-screen">
         {!hasFailed && (
           <EmptyState
@@ -47,6 +51,6 @@ export function SignInScreen(): ReactElement {
           {t('account.visibility')}
         </AppText>
       </Screen>
-    </Modal>
+    </AboveSheets>
   );
 }

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -11,14 +11,15 @@ import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { SERVER_URL } from '@/lib/serverAddress';
 import { useConfigQuery } from '@/slices/configApi';
 import type { MapColors, MapMarker } from './leaflet/types';
-
-const LeafletMap = lazy(() => import('./leaflet/LeafletMap'));
+import { MapLoader } from './MapLoader';
 
 const OSM_COPYRIGHT = 'https://www.openstreetmap.org/copyright';
 
 const WEB_VIEW = {
   // A web view that shows a file sends no Referer, so OpenStreetMap's tile policy asks for the app's name.
   applicationNameForUserAgent: `PickleballScoreboard/${Constants.expoConfig?.version ?? '1'} (+${SERVER_URL})`,
+  // Expo's own web view cannot add that name.
+  useExpoDOMWebView: false,
   scrollEnabled: false,
   contentInsetAdjustmentBehavior: 'never',
 } as const;
@@ -60,20 +61,18 @@ export function MapFrame({
   const [showsStreets, setShowsStreets] = useState(true);
   return (
     <View style={[styles.frame, style]}>
-      <Suspense>
-        <LeafletMap
-          dom={WEB_VIEW}
-          markers={markers}
-          focus={camera.focus}
-          userSpot={camera.userSpot}
-          tileUrl={config?.tileUrl ?? null}
-          colors={colorsOf(theme)}
-          labels={{ map: t('venues.courtMap'), zoomIn: t('venues.zoomIn'), zoomOut: t('venues.zoomOut') }}
-          onMove={camera.setViewport}
-          onMarkerPress={onMarkerPress}
-          onStreets={setShowsStreets}
-        />
-      </Suspense>
+      <MapLoader
+        dom={WEB_VIEW}
+        markers={markers}
+        focus={camera.focus}
+        userSpot={camera.userSpot}
+        tileUrl={config?.tileUrl ?? null}
+        colors={colorsOf(theme)}
+        labels={{ map: t('venues.courtMap'), zoomIn: t('venues.zoomIn'), zoomOut: t('venues.zoomOut') }}
+        onMove={camera.setViewport}
+        onMarkerPress={onMarkerPress}
+        onStreets={setShowsStreets}
+      />
       {children}
       <View style={styles.locate}>
         <IconButton

@@ -49,6 +49,7 @@ test('the web view gets plain data and the app’s name, and a pin in it opens t
     colors,
     labels,
   });
+  expect(dom.useExpoDOMWebView).toBe(false);
   expect(dom.applicationNameForUserAgent).toMatch(/^PickleballScoreboard\//);
 
   act(() => webView().onMarkerPress('gym'));
@@ -72,4 +73,18 @@ test('location is asked for only on a press, and a refusal goes to the last sear
   fireEvent.press(screen.getByTestId('my-location'));
   await waitFor(() => expect(webView().userSpot).toEqual({ lat: 13.7, lng: 100.5 }));
   expect(webView().focus.area).toMatchObject({ south: 13.7, west: 100.5 });
+});
+
+test('a web view that never calls back is reported, and can be tried again', async () => {
+  await renderApp('/map');
+  await screen.findByTestId('web-view');
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  expect(screen.getByText('The map could not be shown')).toBeTruthy();
+
+  fireEvent.press(screen.getByTestId('retry-map'));
+  await screen.findByTestId('web-view');
+  act(() => webView().onReady());
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  expect(screen.queryByTestId('retry-map')).toBeNull();
+  expect(webView().markers).toHaveLength(1);
 });

@@ -23,6 +23,7 @@ export default function LeafletMap(props: LeafletMapProps): ReactElement {
       onStreets: (areShown) => latest.current.onStreets(areShown),
     });
     setMap(created);
+    latest.current.onReady();
     return () => created.remove();
   }, []);
   useEffect(() => {

@@ -41,6 +41,7 @@ export interface LeafletMapProps {
   tileUrl: string | null;
   colors: MapColors;
   labels: { map: string; zoomIn: string; zoomOut: string };
+  onReady(): void;
   onMove(viewport: Viewport): void;
   onMarkerPress(key: string): void;
   onStreets(areShown: boolean): void;
