@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { PGlite } from '@electric-sql/pglite';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/pglite';
 import { expect, onTestFinished, test } from 'vitest';
-import { blankDump } from '../../testing/blankDatabase';
+import { blankInMemory } from '../../testing/blankDatabase';
 import { MIGRATIONS } from '../../testing/testServer';
 import { CASING } from '../db/database';
 import { unseenNews } from '../notifications/inbox';
@@ -14,7 +13,7 @@ test("the first release's plans, answers and waiting invitations come through th
   const [first, ...later] = readMigrationFiles({ migrationsFolder: MIGRATIONS }).map(({ sql }) =>
     sql.join(''),
   );
-  const client = new PGlite({ loadDataDir: await blankDump() });
+  const client = await blankInMemory();
   onTestFinished(() => client.close());
   await client.exec(`${first};
     insert into users (id, display_name, locale) values ('${zoe}', 'Zoe', 'en'), ('${ana}', 'Ana', 'en'), ('${bo}', 'Bo', 'en');
