@@ -23,24 +23,34 @@ export function initials(name: string): string {
 
 /** For players drawn together: Mark and Mary are Mk and My, and two Kens are K1 and K2. */
 export function distinctInitials(names: readonly string[]): string[] {
-  const people = names.map(choicesFor).map((choices) => ({ choices, keys: choices.map(keyOf) }));
+  const people = names.map(choicesFor);
+  const bests = countKeys(people.map(([best]) => keyOf(best)));
+  const namesakes = countKeys(people.map((choices) => keyOf(...choices)));
+  const sharers = countKeys(
+    people.flatMap((choices) => [...new Set(choices.map((choice) => keyOf(choices[0], choice)))]),
+  );
   const taken = new Set<string>();
-  const firstChoices = new Set(people.map(({ keys }) => keys[0]));
-  return people.map((person) => {
-    const { choices, keys } = person;
-    const rivals = people.filter((other) => other !== person && other.keys[0] === keys[0]);
-    const isFree = (key: string): boolean => !taken.has(key) && (key === keys[0] || !firstChoices.has(key));
-    const unshared = choices.filter((choice) => !rivals.some((rival) => rival.keys.includes(keyOf(choice))));
-    const hasNamesake = rivals.some((rival) => rival.keys.join() === keys.join());
-    let picked = hasNamesake ? undefined : [...unshared, ...choices].find((choice) => isFree(keyOf(choice)));
+  const lastNumbers = new Map<string, number>();
+  return people.map((choices) => {
+    const [best] = choices;
+    const isFree = (choice: string): boolean =>
+      !taken.has(keyOf(choice)) && (choice === best || !bests.has(keyOf(choice)));
+    const unshared = choices.filter((choice) => sharers.get(keyOf(best, choice)) === 1);
+    let picked = namesakes.get(keyOf(...choices)) === 1 ? [...unshared, ...choices].find(isFree) : undefined;
     const first = choices.reduce((shortest, choice) => (choice.length < shortest.length ? choice : shortest));
-    for (let number = 1; picked === undefined; number++)
-      if (isFree(keyOf(first + number))) picked = first + number;
+    while (picked === undefined || !isFree(picked)) {
+      lastNumbers.set(first, (lastNumbers.get(first) ?? 0) + 1);
+      picked = first + lastNumbers.get(first);
+    }
     taken.add(keyOf(picked));
     return picked;
   });
 }
 
-function keyOf(choice: string): string {
-  return choice.toLowerCase();
+function keyOf(...choices: (string | undefined)[]): string {
+  return choices.join().toLowerCase();
+}
+
+function countKeys(keys: string[]): Map<string, number> {
+  return keys.reduce((counts, key) => counts.set(key, (counts.get(key) ?? 0) + 1), new Map<string, number>());
 }

@@ -16,6 +16,7 @@ import { SPACE } from '@/constants/theme';
 import { useInvitePollingInterval, usePartners, type LabelledPartner } from '@/hooks/usePartners';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useTheme } from '@/hooks/useTheme';
+import { distinctInitials } from '@/lib/initials';
 import { goTo } from '@/lib/navigation';
 import { InviteSheet } from './InviteSheet';
 import { OpenInvites } from './OpenInvites';
@@ -34,6 +35,7 @@ function PartnerList({ header }: { header: HeaderProps }): ReactElement {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
   const { partners, query } = usePartners(useInvitePollingInterval());
+  const letters = distinctInitials(partners.map(({ displayName }) => displayName));
   const [isInviting, setInviting] = useState(false);
   return (
     <Screen
@@ -72,19 +74,23 @@ function PartnerList({ header }: { header: HeaderProps }): ReactElement {
             />
           )
         }
-        renderItem={({ item }) => <PartnerCard partner={item} />}
+        renderItem={({ item, index }) => <PartnerCard partner={item} letters={letters[index]} />}
       />
       {isInviting && <InviteSheet onClose={() => setInviting(false)} />}
     </Screen>
   );
 }
 
-function PartnerCard({ partner }: { partner: LabelledPartner }): ReactElement {
+function PartnerCard({ partner, letters }: { partner: LabelledPartner; letters?: string }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   return (
     <Card onPress={() => goTo(`/partners/${partner.id}`)} testID="partner">
-      <PersonRow user={partner} detail={t('partners.since', { date: dayjs(partner.since).format('ll') })}>
+      <PersonRow
+        user={partner}
+        letters={letters}
+        detail={t('partners.since', { date: dayjs(partner.since).format('ll') })}
+      >
         <Icon name="chevron-forward" color={theme.muted} />
       </PersonRow>
     </Card>

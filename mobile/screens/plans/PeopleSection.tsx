@@ -6,6 +6,7 @@ import { PersonRow } from '@/components/account/PersonRow';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { distinctInitials } from '@/lib/initials';
 import { useAccount } from '@/hooks/useAccount';
 import { AttendanceBadge } from './AttendanceBadge';
 
@@ -25,15 +26,17 @@ export function PeopleSection({
     return t(changedSinceAnswer ? 'plans.unconfirmed' : 'plans.confirmed');
   }
 
+  const letters = distinctInitials(people.map(({ displayName }) => displayName));
   return (
     <Section title={t('plans.people', { number: people.length })}>
       {showsConfirmations && unconfirmed > 0 && (
         <Notice text={t('plans.unconfirmedCount', { number: unconfirmed })} testID="plan-unconfirmed" />
       )}
       <Card>
-        {people.map((person) => (
+        {people.map((person, index) => (
           <PersonRow
             key={person.id}
+            letters={letters[index]}
             user={{ ...person, label: names[person.id] }}
             detail={detailOf(person)}
             testID="plan-person"

@@ -1,6 +1,6 @@
 import { playerName, type Match } from '@pickleball/core/scoring/match';
 import { timeline, type Step } from '@pickleball/core/scoring/timeline';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -11,10 +11,15 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useTheme } from '@/hooks/useTheme';
 import { teamNames } from '../matchText';
 
+/** A screenful opens at once, and the rest follow below it. */
+const FIRST_ROWS = 20;
+
 /** The rallies that stand, typed scores and time-outs, latest first. */
 export function RallyLogSheet({ match, onClose }: { match: Match; onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const steps = timeline(match.setup, match.log).reverse();
+  const latestFirst = timeline(match.setup, match.log).reverse();
+  const rowsShown = useDeferredValue(Infinity, FIRST_ROWS);
+  const steps = latestFirst.slice(0, rowsShown);
   return (
     <Sheet title={t('scoring.log')} onClose={onClose} testID="rally-log">
       {steps.length === 0 && <EmptyState icon="list" title={t('scoring.logEmpty')} />}
