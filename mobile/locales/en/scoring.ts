@@ -19,7 +19,6 @@ export const scoring = {
   scoring_rally: 'Rally',
   firstServe: 'First serve',
   team: 'Team {{letter}}',
-  players: 'Players (optional)',
   player: 'Player {{label}}',
   start: 'Start',
   undo: 'Undo',

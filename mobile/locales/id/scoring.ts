@@ -21,7 +21,6 @@ export const scoring: Strings<'scoring'> = {
   scoring_rally: 'Reli poin',
   firstServe: 'Servis pertama',
   team: 'Tim {{letter}}',
-  players: 'Pemain (opsional)',
   player: 'Pemain {{label}}',
   start: 'Mulai',
   undo: 'Urungkan',

@@ -21,7 +21,6 @@ export const scoring: Strings<'scoring'> = {
   scoring_rally: 'ラリーポイント',
   firstServe: '最初のサーブ',
   team: 'チーム{{letter}}',
-  players: 'プレーヤー（任意）',
   player: 'プレーヤー {{label}}',
   start: '開始',
   undo: '取り消す',

@@ -21,7 +21,6 @@ export const scoring: Strings<'scoring'> = {
   scoring_rally: '랠리 포인트',
   firstServe: '첫 서브',
   team: '{{letter}}팀',
-  players: '선수 (선택)',
   player: '선수 {{label}}',
   start: '시작',
   undo: '되돌리기',

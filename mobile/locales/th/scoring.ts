@@ -21,7 +21,6 @@ export const scoring: Strings<'scoring'> = {
   scoring_rally: 'แรลลี่',
   firstServe: 'ฝ่ายเสิร์ฟก่อน',
   team: 'ทีม {{letter}}',
-  players: 'ผู้เล่น (ไม่บังคับ)',
   player: 'ผู้เล่น {{label}}',
   start: 'เริ่ม',
   undo: 'เลิกทำ',

@@ -21,7 +21,6 @@ export const scoring: Strings<'scoring'> = {
   scoring_rally: '每球得分',
   firstServe: '先发球方',
   team: '{{letter}} 队',
-  players: '球员（选填）',
   player: '球员 {{label}}',
   start: '开始',
   undo: '撤销',

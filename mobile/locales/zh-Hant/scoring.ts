@@ -21,7 +21,6 @@ export const scoring: Strings<'scoring'> = {
   scoring_rally: '落地得分',
   firstServe: '先發球方',
   team: '{{letter}} 隊',
-  players: '球員（選填）',
   player: '球員 {{label}}',
   start: '開始',
   undo: '復原',
