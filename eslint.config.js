@@ -82,7 +82,7 @@ export default defineConfig([
   },
   {
     files: ['mobile/**'],
-    ignores: [...TESTS, 'mobile/services/storedValues.ts', 'mobile/store.ts'],
+    ignores: [...TESTS, 'mobile/services/storedValues.ts', 'mobile/lib/recordDisk.ts'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -8,6 +8,7 @@ import {
   openProfileSheet,
 } from './support/account';
 import { expect, signIn, test } from './support/members';
+import { storedItems } from './support/storage';
 
 test('the name and avatar are checked, saved and removed, and a failure loses nothing', async ({ page }) => {
   const member = await signIn(page, 'Aki');
@@ -87,7 +88,7 @@ test("deleting the account erases it from the server and the device, and revokes
   await page.getByTestId('player-a1').fill('Rival');
   await page.getByTestId('start-match').click();
   await page.getByTestId('panel-a').click();
-  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  const stored = async () => JSON.stringify(await storedItems(page));
   await expect.poll(stored).toContain('Rival');
 
   await page.goto('/me');

@@ -5,6 +5,7 @@ import { findVenue, importVenues, openMap } from './support/map';
 import { completeSignIn, expect, signIn, test } from './support/members';
 import { openPartners } from './support/partners';
 import { openPlans } from './support/plans';
+import { storedKeys } from './support/storage';
 
 test('the next member finds nothing of the first in a tab that was left open', async ({ page, server }) => {
   await importVenues(server, ['Secret Court,35.68,139.76,Tokyo,false,2']);
@@ -30,8 +31,8 @@ test('the next member finds nothing of the first in a tab that was left open', a
 test('a deleted account leaves only the device’s own settings behind', async ({ page, server }) => {
   const [member, partner] = [await server.signIn('Mei'), await server.signIn('Ken')];
   await createPlan(partner, [member]);
-  const storedKeys = () => page.evaluate(() => Object.keys(localStorage).sort());
-  const expectStored = (part: string) => expect.poll(async () => (await storedKeys()).join()).toContain(part);
+  const expectStored = (part: string) =>
+    expect.poll(async () => (await storedKeys(page)).join()).toContain(part);
 
   await signIn(page, member);
   await expectStored('news');
@@ -52,6 +53,6 @@ test('a deleted account leaves only the device’s own settings behind', async (
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('toast')).toContainText('Your account was deleted');
   const deviceKeys = /^(preferences|clock-offset|guest\/)/;
-  expect((await storedKeys()).filter((key) => !deviceKeys.test(key))).toEqual([]);
+  expect((await storedKeys(page)).filter((key) => !deviceKeys.test(key))).toEqual([]);
   await expect.poll(() => page.evaluate(() => localStorage.preferences)).not.toContain(member.id);
 });

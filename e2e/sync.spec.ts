@@ -5,6 +5,7 @@ import { expect, signIn, signOut, test } from './support/members';
 import { expectServe, play, startMatch } from './support/scoreboard';
 import { startSession } from './support/sessions';
 import { bringToFront, expectSyncStates } from './support/sync';
+import { storedKeys } from './support/storage';
 
 const HOUR_MS = 3_600_000;
 
@@ -160,7 +161,7 @@ test('the next member sees and uploads nothing of the first, who loses nothing',
 });
 
 test('with two tabs open, 1,000 guest matches move to the account once', async ({ page, context }) => {
-  await page.goto('/');
+  await page.goto('/health');
   await page.evaluate((items) => {
     for (const { name, value } of items) localStorage.setItem(name, value);
   }, storedHistory(1000));
@@ -172,8 +173,7 @@ test('with two tabs open, 1,000 guest matches move to the account once', async (
   const latest = async () => (await member.post('/api/sync', syncRequest())).body.latest;
   await expect.poll(latest, { timeout: 90_000 }).toBe(1000);
   await expectSyncStates(other, ['synced', 'synced', 'synced']);
-  const count = (prefix) =>
-    page.evaluate((start) => Object.keys(localStorage).filter((key) => key.startsWith(start)).length, prefix);
+  const count = async (prefix) => (await storedKeys(page, prefix)).length;
   expect([await count('guest/match/'), await count(`${member.id}/match/`)]).toEqual([0, 1000]);
   expect(await latest()).toBe(1000);
 });

@@ -1,6 +1,5 @@
-import { createQueue, type Device } from '@pickleball/core/replica/device';
-import type { Clock } from '@pickleball/core/replica/engine';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Clock } from '@pickleball/core/replica/device';
+import { createRepository, type Repository } from '@pickleball/core/replica/repository';
 import {
   combineSlices,
   configureStore,
@@ -12,9 +11,11 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { loadNumeralFont } from '@/lib/fonts';
+import { newId } from '@/lib/ids';
+import { createRecordDisk } from '@/lib/recordDisk';
 import { onStorageChange } from '@/lib/storageChanges';
 import { PREFERENCES } from '@/services/preferenceStorage';
-import type { ActiveSync } from '@/services/replica/activeSync';
+import { createSyncService, type SyncService } from '@/services/replica/syncService';
 import { CLOCK_OFFSET, createServerClock } from '@/services/replica/serverClock';
 import { createStoredValues, type StoredValues } from '@/services/storedValues';
 import { followAccount, followOwner, followProfile, restoreAccount } from '@/slices/accountListeners';
@@ -31,11 +32,8 @@ import {
   preferencesLoaded,
   preferencesSlice,
 } from '@/slices/preferencesSlice';
-import { startSync } from '@/slices/replicaListeners';
+import { followRecords, startSync } from '@/slices/replicaListeners';
 import { replicaSlice } from '@/slices/replicaSlice';
-import { keepRecentMatches, matches } from '@/slices/scoringSlice';
-import { sessions } from '@/slices/sessionsSlice';
-import { undoSlice } from '@/slices/undoSlice';
 
 const reducer = combineSlices(
   accountSlice,
@@ -43,24 +41,14 @@ const reducer = combineSlices(
   onlineSlice,
   preferencesSlice,
   replicaSlice,
-  undoSlice,
   baseApi,
   {
     recorders: recordersReducer,
-    match: matches.reducer,
-    session: sessions.reducer,
   },
 );
 
 /** These listen from the first action on. */
-const LISTENERS = [
-  followOwner,
-  followPreferences,
-  matches.follow,
-  sessions.follow,
-  keepRecentMatches,
-  keepLiveResults,
-];
+const LISTENERS = [followOwner, followPreferences, followRecords, keepLiveResults];
 /** These start once the first screen is drawn. */
 const BACKGROUND_WORK = [watchConnection, followProfile, startSync, startNotifier];
 
@@ -70,8 +58,8 @@ const MAX_WAIT_FOR_FILES_MS = 1500;
 export interface Services {
   values: StoredValues;
   clock: Clock;
-  device: Device;
-  activeSync: ActiveSync;
+  records: Repository;
+  sync: SyncService;
 }
 
 export type RootState = ReturnType<typeof reducer>;
@@ -98,15 +86,14 @@ export interface WiredApp {
 /** Wires every reducer, listener and service. Importing a module registers nothing, so two apps share only storage. */
 export function createApp(): WiredApp {
   const values = createStoredValues();
+  const clock = createServerClock(values);
+  const pause = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+  const records = createRepository({ disk: createRecordDisk(), clock, newId, pause });
   const services: Services = {
     values,
-    clock: createServerClock(values),
-    device: {
-      storage: AsyncStorage,
-      inTurn: createQueue(),
-      pause: () => new Promise((resolve) => setTimeout(resolve)),
-    },
-    activeSync: {},
+    clock,
+    records,
+    sync: createSyncService(records),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch>();
   const store: AppStore = configureStore({

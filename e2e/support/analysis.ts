@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { toInches } from '../../core/src/analysis/court';
 import { matchKind } from '../../core/src/replica/matchKind';
 import { startMatch } from './scoreboard';
+import { storedItems } from './storage';
 
 export { SPOTS } from '../../core/src/analysis/testing/recordings';
 
@@ -51,7 +52,7 @@ export function expectCaption(page, text) {
 /** The open match's rallies as stored, such as "B out: serve hit* land", with a star on an assistant's shot. */
 export async function storedRallies(page) {
   const id = new URL(page.url()).pathname.split('/').at(-1);
-  const stored = await page.evaluate((key) => localStorage.getItem(key), `guest/match/${id}`);
+  const stored = (await storedItems(page))[`guest/match/${id}`];
   return matchKind
     .open(JSON.parse(stored))
     .log.filter(({ kind }) => kind === 'rally')

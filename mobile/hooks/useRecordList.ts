@@ -1,64 +1,63 @@
+import type { Listing } from '@pickleball/core/replica/listing';
 import type { RecordBase } from '@pickleball/core/replica/recordKind';
-import type { Listing } from '@pickleball/core/replica/recordStore';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
-import type { Records } from '@/slices/createRecords';
-import type { Extent } from '@/slices/recordsState';
-import { useAppDispatch, useAppSelector } from './useStore';
+import { useEffect, useState } from 'react';
+import type { Records } from '@/slices/replicaSlice';
+import { useIsUnsaved } from './useRecord';
+import { useAppSelector, useServices } from './useStore';
+
+const PAGE_SIZE = 100;
+const NOTHING: Listing<never> = { summaries: [], hasMore: false, unreadable: { damaged: 0, newer: 0 } };
 
 export interface RecordList<Summary> extends Listing<Summary> {
   status: 'loading' | 'failed' | 'ready';
   hasUnsaved: boolean;
+  showMore(): void;
   retry(): void;
 }
 
-/** Whatever has been listed so far, newest first. A covered screen does no work until it shows again. */
-export function useListedRecords<Value extends RecordBase, Summary extends RecordBase>(
-  records: Records<Value, Summary>,
-): { list: RecordList<Summary>; extent: Extent; listedOwner: string } {
-  const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
-  const { owner, extent, listing, refreshed, opened, unsavedIds } = useAppSelector(
-    records.select,
-    (a, b) => a === b || (!isFocused && a.owner === b.owner),
-  );
-
-  const list = useMemo((): RecordList<Summary> => {
-    const stored = listing === 'failed' ? { summaries: [], damagedIds: [] } : listing;
-    const isCurrent = (id: string): boolean => !opened[id] && !(id in refreshed);
-    const entries = Object.entries(opened);
-    return {
-      status: extent === 'none' ? 'loading' : listing === 'failed' ? 'failed' : 'ready',
-      summaries: [
-        ...stored.summaries.filter(({ id }) => isCurrent(id)),
-        ...Object.values(refreshed).flatMap((summary) => (summary && !opened[summary.id] ? [summary] : [])),
-        ...entries.flatMap(([, entry]) =>
-          entry.status === 'ready' ? [records.kind.summarize(entry.record)] : [],
-        ),
-      ].sort((a, b) => b.createdAt - a.createdAt || Number(!b.copyOf) - Number(!a.copyOf)),
-      damagedIds: [
-        ...stored.damagedIds.filter(isCurrent),
-        ...entries.flatMap(([id, entry]) => (entry.status === 'damaged' ? [id] : [])),
-      ],
-      hasUnsaved: unsavedIds.length > 0,
-      retry: () => void dispatch(records.list()),
-    };
-  }, [dispatch, records, extent, listing, refreshed, opened, unsavedIds]);
-
-  return { list, extent, listedOwner: owner };
-}
-
-/** Summaries of all the stored matches or sessions, newest first. */
+/** Summaries of the newest matches or sessions. A covered screen does no work until it shows again. */
 export function useRecordList<Value extends RecordBase, Summary extends RecordBase>(
-  records: Records<Value, Summary>,
+  { kind }: Records<Value, Summary>,
+  firstCount = PAGE_SIZE,
 ): RecordList<Summary> {
-  const dispatch = useAppDispatch();
-  const { list, extent, listedOwner } = useListedRecords(records);
-  const isComplete = extent === 'all';
+  const { records } = useServices();
+  const isFocused = useIsFocused();
+  const owner = useAppSelector((state) => state.owner);
+  const [wanted, setWanted] = useState({ count: firstCount });
+  const [read, setRead] = useState<{ owner: string; listing: Listing<Summary> | undefined }>();
 
   useEffect(() => {
-    if (!isComplete) void dispatch(records.list());
-  }, [dispatch, records, isComplete, listedOwner]);
+    if (!isFocused) return;
+    let isWanted = true;
+    let changes = 0;
+    // One read at a time, and one more for all that changed during it.
+    async function follow(): Promise<void> {
+      if (changes++ > 0) return;
+      while (isWanted && changes > 0) {
+        const covered = changes;
+        const listing = await records.list(kind, wanted.count).catch(() => undefined);
+        if (isWanted && records.owner() === owner) setRead({ owner, listing });
+        changes -= covered;
+      }
+    }
+    void follow();
+    const unsubscribe = records.subscribe(({ type }) => type !== 'opened' && void follow());
+    return () => {
+      isWanted = false;
+      unsubscribe();
+    };
+  }, [records, kind, wanted, owner, isFocused]);
 
-  return useMemo(() => (isComplete ? list : { ...list, status: 'loading' }), [isComplete, list]);
+  const current = read?.owner === owner ? read : undefined;
+  const listing = current?.listing ?? NOTHING;
+  return {
+    ...listing,
+    status: !current ? 'loading' : current.listing ? 'ready' : 'failed',
+    hasUnsaved: useIsUnsaved({ kind }),
+    // Doubled, since each read starts from the top.
+    showMore: () =>
+      listing.hasMore && setWanted({ count: 2 * Math.max(firstCount, listing.summaries.length) }),
+    retry: () => setWanted({ ...wanted }),
+  };
 }

@@ -8,22 +8,22 @@ import { useAppSelector, useServices } from './useStore';
 
 /** Whether a record is only on this device, waiting, synced or refused. Undefined while that is looked up. */
 export function useSyncState(kind: KindName, { id, updatedAt }: RecordBase): SyncState | 'local' | undefined {
-  const { activeSync } = useServices();
+  const { sync } = useServices();
   const isFocused = useIsFocused();
   const owner = useAppSelector((root) => root.owner);
-  const revision = useAppSelector((root) => (isFocused ? selectSync(root).revision : null));
+  const status = useAppSelector((root) => (isFocused ? selectSync(root) : null));
   const [found, setFound] = useState<{ updatedAt: number; state: SyncState }>();
 
   useEffect(() => {
     let isWanted = true;
-    activeSync.current?.engine.stateOf({ kind, id }, updatedAt).then(
-      (state) => isWanted && setFound({ updatedAt, state }),
+    sync.stateOf({ kind, id }, updatedAt).then(
+      (state) => isWanted && state && setFound({ updatedAt, state }),
       () => undefined,
     );
     return () => {
       isWanted = false;
     };
-  }, [activeSync, kind, id, updatedAt, owner, revision]);
+  }, [sync, kind, id, updatedAt, owner, status]);
 
   if (owner === GUEST) return 'local';
   return found?.updatedAt === updatedAt ? found.state : undefined;

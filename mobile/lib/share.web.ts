@@ -1,8 +1,8 @@
 import type Svg from 'react-native-svg';
+import { download } from './files.web';
 import type { SharedText, ShareOutcome } from './share';
 
 const IMAGE_WIDTH = 1080;
-const DOWNLOAD_LIFETIME_MS = 60_000;
 
 export async function shareImage(drawing: Svg, fileName: string): Promise<ShareOutcome> {
   // On the web, react-native-svg keeps its DOM node here.
@@ -50,12 +50,4 @@ async function toPng(svg: SVGSVGElement): Promise<Blob> {
   return new Promise((resolve, reject) =>
     canvas.toBlob((png) => (png ? resolve(png) : reject(new Error('The canvas gave no PNG')))),
   );
-}
-
-function download(file: File): void {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(file);
-  link.download = file.name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFETIME_MS);
 }

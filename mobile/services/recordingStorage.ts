@@ -50,8 +50,8 @@ export async function pruneRecorders(values: StoredValues, matchId: string): Pro
 /** These keys name no owner, so that an open rally outlives a guest's sign-in. They go once their match has. */
 export async function eraseOrphanedRecorders(
   values: StoredValues,
-  hasMatch: (id: string) => boolean,
+  hasMatch: (id: string) => Promise<boolean>,
 ): Promise<void> {
   for (const matchId of await values.keysAfter(PREFIX))
-    if (!hasMatch(matchId)) await values.write(recorderOf(matchId), undefined);
+    if (!(await hasMatch(matchId))) await values.write(recorderOf(matchId), undefined);
 }

@@ -10,29 +10,27 @@ import { PREFERENCES } from './preferenceStorage';
 const storedUnder = (prefix) =>
   Object.entries(items).flatMap(([key, text]) => (key.startsWith(prefix) ? [JSON.parse(text)] : []));
 
-beforeEach(() => AsyncStorage.multiSet(Object.entries(items)));
+beforeEach(() => AsyncStorage.clear().then(() => AsyncStorage.multiSet(Object.entries(items))));
 
-async function openAll(records) {
-  const store = createApp().store;
-  await store.dispatch(records.list());
-  const { summaries, damagedIds } = records.select(store.getState()).listing;
-  for (const { id } of summaries) await store.dispatch(records.read(id));
-  return {
-    summaries,
-    damagedIds,
-    opened: summaries.map(({ id }) => records.selectRecord(store.getState(), id)),
-  };
+async function openAll(of) {
+  const { store, wiring } = createApp();
+  const { summaries, unreadable } = await wiring.services.records.list(of.kind, Infinity);
+  const ids = storedUnder(`guest/${of.kind.name}/`).map(({ id }) => id);
+  for (const id of ids) await store.dispatch(of.read(id));
+  summaries.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return { summaries, unreadable, opened: ids.map((id) => store.dispatch(of.held(id))) };
 }
 
 test.each([
   ['match', matches],
   ['session', sessions],
 ])('each %s of format 1 is listed and opens with all it held', async (name, records) => {
-  const { summaries, damagedIds, opened } = await openAll(records);
-  expect(damagedIds).toEqual([]);
+  const { summaries, unreadable, opened } = await openAll(records);
+  expect(unreadable).toEqual({ damaged: 0, newer: 0 });
   expect(summaries).toMatchObject(storedUnder(`guest/${name}-summary/`));
   expect(opened.map(records.kind.summarize)).toEqual(summaries);
-  expect(opened.map(records.kind.pack)).toMatchObject(storedUnder(`guest/${name}/`));
+  const contents = storedUnder(`guest/${name}/`).map(({ format, rules, ...content }) => content);
+  expect(opened.map(records.kind.pack)).toMatchObject(contents);
 });
 
 test('matches of format 1 stand where they stood', async () => {

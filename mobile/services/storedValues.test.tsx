@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
@@ -7,6 +8,7 @@ import { signedIn, tokenExpired } from '@/slices/accountSlice';
 import { renderScreen } from '@/testing/renderScreen';
 import { createStoredValues } from './storedValues';
 
+const AYA = randomUUID();
 const COUNT = { key: 'count', scope: 'device', schema: z.number(), fallback: 0 };
 const formSchema = z.object({ text: z.string() });
 
@@ -31,8 +33,9 @@ test('a damaged value gives its fallback, and updates build on what is stored', 
 test('a draft outlasts a restart, follows a guest into their account, and leaves with them', async () => {
   const shown = async () => (await screen.findByTestId('text')).props.value;
   await AsyncStorage.multiSet([
-    ['aya/sync', '{}'],
-    ['aya/match/1', '{}'],
+    [`${AYA}/sync`, '{}'],
+    [`${AYA}/match/1`, '{}'],
+    ['records-indexed', '1'],
   ]);
   await renderScreen(<Form />);
   fireEvent.changeText(await screen.findByTestId('text'), 'Ken');
@@ -40,12 +43,12 @@ test('a draft outlasts a restart, follows a guest into their account, and leaves
 
   const { dispatch } = await renderScreen(<Form />);
   expect(await shown()).toBe('Ken');
-  await act(async () => dispatch(signedIn({ user: { id: 'aya' }, token: 'token' })));
+  await act(async () => dispatch(signedIn({ user: { id: AYA }, token: 'token' })));
   await act(async () => dispatch(tokenExpired()));
   expect(await shown()).toBe('Ken');
-  await waitFor(async () => expect(await AsyncStorage.getItem('aya/draft/note')).toContain('Ken'));
+  await waitFor(async () => expect(await AsyncStorage.getItem(`${AYA}/draft/note`)).toContain('Ken'));
 
-  await act(async () => dispatch(signedIn({ user: { id: 'bo' }, token: 'token' })));
+  await act(async () => dispatch(signedIn({ user: { id: randomUUID() }, token: 'token' })));
   expect(await shown()).toBe('');
-  expect(await AsyncStorage.getAllKeys()).toEqual(['aya/sync', 'aya/match/1']);
+  expect(await AsyncStorage.getAllKeys()).toEqual([`${AYA}/sync`, `${AYA}/match/1`, 'records-indexed']);
 });

@@ -41,6 +41,8 @@ interface Held {
   isUnsaved?: boolean;
 }
 
+const OWNED_KEY = new RegExp(`^(${GUEST}|[\\da-f-]{36})/(.+)`);
+
 export function createStoredValues(): StoredValues {
   const held = new Map<string, Held>();
   const listeners = new Set<() => void>();
@@ -79,12 +81,15 @@ export function createStoredValues(): StoredValues {
     return keysAfter(prefix, await AsyncStorage.getAllKeys()).filter((rest) => !isRecordKey(prefix + rest));
   }
 
-  async function clearOut(leaving: string, heir: string | undefined): Promise<void> {
-    for (const name of await valueKeysAfter(`${leaving}/`)) {
-      const text = heir && (await AsyncStorage.getItem(`${leaving}/${name}`));
-      await AsyncStorage.removeItem(`${leaving}/${name}`);
-      const shown = held.get(`${heir}/${name}`);
-      if (text && (!shown || shown.text === text)) await AsyncStorage.setItem(`${heir}/${name}`, text);
+  /** Also erases what other members left, as one does whose app closed in the middle of signing out. */
+  async function clearOut(leaving: string, next: string): Promise<void> {
+    for (const key of await valueKeysAfter('')) {
+      const [, keeper, name] = OWNED_KEY.exec(key) ?? [];
+      if (!keeper || keeper === next || keeper === owner) continue;
+      const text = keeper === GUEST && leaving === GUEST && (await AsyncStorage.getItem(key));
+      await AsyncStorage.removeItem(key);
+      const shown = held.get(`${next}/${name}`);
+      if (text && (!shown || shown.text === text)) await AsyncStorage.setItem(`${next}/${name}`, text);
     }
   }
 
@@ -114,13 +119,12 @@ export function createStoredValues(): StoredValues {
     async changeOwner(next) {
       const leaving = owner;
       if (next === leaving) return;
-      const heir = leaving === GUEST ? next : undefined;
       owner = next;
       for (const [key, entry] of [...held].filter(([, { stored }]) => stored.scope === 'owner')) {
         held.delete(key);
-        if (heir && entry.text !== null) held.set(keyOf(entry.stored), entry);
+        if (leaving === GUEST && entry.text !== null) held.set(keyOf(entry.stored), entry);
       }
-      const cleared = inTurn(() => clearOut(leaving, heir));
+      const cleared = inTurn(() => clearOut(leaving, next));
       notify();
       await cleared;
     },

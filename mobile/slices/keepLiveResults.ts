@@ -5,18 +5,17 @@ import { matches } from './scoringSlice';
 import { sessions } from './sessionsSlice';
 
 function copyResult(sessionId: string, match: MatchSummary): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    if (!sessions.selectRecord(getState(), sessionId)) await dispatch(sessions.read(sessionId));
+  return async (dispatch) => {
+    if (!dispatch(sessions.held(sessionId))) await dispatch(sessions.read(sessionId));
     dispatch(sessions.update(sessionId, (session) => withLiveResults(session, new Map([[match.id, match]]))));
   };
 }
 
 // A match can be deleted before its board is looked at again, so its result is copied over as it changes.
-export function keepLiveResults({ listen }: Wiring): void {
-  listen({
-    actionCreator: matches.actions.changed,
-    effect: async ({ payload: { record } }, { dispatch }) => {
-      if (record.sessionId) await dispatch(copyResult(record.sessionId, matches.kind.summarize(record)));
-    },
+export function keepLiveResults({ dispatch, services }: Wiring): void {
+  services.records.subscribe((event) => {
+    const match =
+      event.type === 'edited' && event.kind === 'match' && dispatch(matches.held(event.record.id));
+    if (match && match.sessionId) void dispatch(copyResult(match.sessionId, matches.kind.summarize(match)));
   });
 }

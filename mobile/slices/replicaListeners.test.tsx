@@ -10,13 +10,12 @@ import { matches, scoreRally, startMatch } from '@/slices/scoringSlice';
 import { forgetOwner, syncRecordNow } from '@/slices/replicaActions';
 import { createApp } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
-import { stopSync } from '@/services/replica/activeSync';
 import { startSync } from './replicaListeners';
 
 // These cover the app's wiring on a phone. The engine's own tests run against the real server.
 
 const { store, wiring } = createApp();
-const { activeSync } = wiring.services;
+const { records, sync } = wiring.services;
 const NEW_MATCH = { setup: DOUBLES, mode: 'score', players: ['Mika', '', '', ''].map((name) => ({ name })) };
 const newAccount = () => ({ user: { id: randomUUID() }, token: randomUUID() });
 
@@ -24,11 +23,10 @@ let requests;
 let answer;
 
 beforeAll(() => startSync(wiring));
-beforeEach(async () => {
+beforeEach(() => {
   requests = [];
   answer = { status: 200, refusal: undefined };
   store.dispatch(signedOut());
-  await AsyncStorage.clear();
   global.fetch = async (request) => {
     const { uploads } = await request.json();
     requests.push({ token: request.headers.get('authorization').split(' ')[1], uploads });
@@ -47,7 +45,7 @@ beforeEach(async () => {
     });
   };
 });
-afterEach(() => stopSync(activeSync));
+afterEach(sync.stop);
 
 const signIn = (account) => act(async () => void store.dispatch(signedIn(account)));
 const syncNow = (id) => act(() => store.dispatch(syncRecordNow('match', id)));
@@ -62,7 +60,7 @@ test('the match on screen stays there through sign-in, and is uploaded when the 
   expect(await syncNow(id)).toBe(true);
 
   requests = [];
-  const now = jest.spyOn(activeSync.current.schedule, 'now');
+  const now = jest.spyOn(sync, 'now');
   fireEvent.press(panel);
   expect(requests).toEqual([]);
   await act(async () =>
@@ -101,13 +99,14 @@ test('a match that storage had no room for is hidden from the next member, and b
   const [first, second] = [newAccount(), newAccount()];
   answer.status = 503;
   await signIn(first);
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Storage is full'));
+  const write = AsyncStorage.multiSet.getMockImplementation();
+  AsyncStorage.multiSet.mockRejectedValue(new Error('Storage is full'));
   const id = store.dispatch(startMatch(NEW_MATCH));
-  await waitFor(() => expect(matches.select(store.getState()).unsavedIds).toEqual([id]));
+  await waitFor(() => expect(records.isUnsaved('match', id)).toBe(true));
 
   await signIn(second);
   expect(await syncNow(id)).toBe(false);
-  expect(matches.selectRecord(store.getState(), id)).toBeUndefined();
+  expect(store.dispatch(matches.held(id))).toBeUndefined();
   expect(requests.filter(({ token }) => token === second.token).flatMap(({ uploads }) => uploads)).toEqual(
     [],
   );
@@ -115,4 +114,6 @@ test('a match that storage had no room for is hidden from the next member, and b
   answer.status = 200;
   await signIn(first);
   expect(await syncNow(id)).toBe(true);
+  AsyncStorage.multiSet.mockImplementation(write);
+  expect(await records.whenSaved('match', id)).toBe(true);
 });

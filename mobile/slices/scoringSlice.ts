@@ -1,3 +1,4 @@
+import { recordOf } from '@pickleball/core/replica/formats';
 import { matchKind } from '@pickleball/core/replica/matchKind';
 import { LIMITS } from '@pickleball/core/common/limits';
 import { redo, refusalOf, undidTimeout, undo, withEvent } from '@pickleball/core/scoring/log';
@@ -6,25 +7,10 @@ import { isFalseStart, nextMatch, type Rotation } from '@pickleball/core/scoring
 import type { MatchEvent, PlayerIndex, RallyEvent } from '@pickleball/core/scoring/types';
 import { t } from 'i18next';
 import { showError, showSuccess } from '@/lib/toast';
-import { RECENT_MATCH_IDS } from '@/services/recentMatchIds';
-import type { AppThunk, Wiring } from '@/store';
-import { createRecords } from './createRecords';
+import type { AppThunk } from '@/store';
+import { createRecords } from './replicaSlice';
 
 export const matches = createRecords(matchKind);
-
-// A match just started must be on the Score tab at once if the app is closed in the middle of it.
-export function keepRecentMatches({ listen, services }: Wiring): void {
-  listen({
-    predicate: (action, _state, previous) =>
-      matches.actions.changed.match(action) && !matches.selectRecord(previous, action.payload.record.id),
-    effect: async (action) => {
-      if (matches.actions.changed.match(action))
-        await services.values
-          .update(RECENT_MATCH_IDS, (ids) => ids && [action.payload.record.id, ...ids].slice(0, 30))
-          .catch(() => undefined);
-    },
-  });
-}
 
 /** Returns the new match's id. */
 export function startMatch({ log = [], ...fields }: NewMatch): AppThunk<string> {
@@ -49,11 +35,11 @@ export function dropFalseStart(id: string): AppThunk<Promise<void>> {
 
 /** Returns whether the event was recorded. */
 export function appendEvent(id: string, event: MatchEvent): AppThunk<boolean> {
-  return (dispatch) => {
-    const match = dispatch(matches.held(id));
+  return (_dispatch, _getState, { records }) => {
+    const match = recordOf(records.peek(matchKind, id));
     const refusal = match ? refusalOf(match, event) : 'notInPlay';
     if (refusal === 'eventLimit') showError(t('scoring.eventLimit', { limit: LIMITS.eventsPerMatch }));
-    dispatch(matches.update(id, (current) => withEvent(current, { ...event, at: Date.now() })));
+    records.update(matchKind, id, (current) => withEvent(current, { ...event, at: Date.now() }));
     return refusal === null;
   };
 }

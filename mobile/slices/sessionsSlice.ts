@@ -1,4 +1,4 @@
 import { sessionKind } from '@pickleball/core/replica/sessionKind';
-import { createRecords } from './createRecords';
+import { createRecords } from './replicaSlice';
 
 export const sessions = createRecords(sessionKind);

@@ -1,47 +1,44 @@
-import type { KindName, RecordBase } from './recordKind';
-
 /** The owner of the records made while nobody is signed in. */
 export const GUEST = 'guest';
 
-/** The part of AsyncStorage that records need. Calls take effect in the order they are made. */
-export interface KeyValueStore {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-  multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
-  multiRemove(keys: string[]): Promise<void>;
-  getAllKeys(): Promise<readonly string[]>;
+/** A key and its text. Null stands for no text, so writing it removes the key. */
+export type Entry = readonly [key: string, text: string | null];
+
+/** Where a device keeps its records. Calls take effect in the order they are made. */
+export interface Disk {
+  read(keys: string[]): Promise<(string | null)[]>;
+  /** The first keys under a prefix that ends in a slash, in order. */
+  keys(prefix: string, limit?: number): Promise<string[]>;
+  /** The first part of every key, once each. */
+  owners(): Promise<string[]>;
+  /**
+   * Writes all or nothing where it can, and otherwise in order with removals last. False, with nothing written,
+   * if another browser tab has made a key differ from `expected`.
+   */
+  write(entries: Entry[], expected?: Entry[]): Promise<boolean>;
+  /** Writes a user's change to the record under `recordKey`, which must outlive the app closing this instant. */
+  writeAtOnce(entries: Entry[], recordKey: string): Promise<unknown>;
+  /** Hands over whatever lies unindexed, such as all that format 1 left, and lets go of it once `take` says true. */
+  offerLoose(take: (entries: Entry[]) => Promise<boolean>): Promise<void>;
+  /** Reports the keys that another tab wrote, or null when any may have changed, and what it left loose. */
+  watch(listener: (keys: string[] | null, loose: Entry[]) => void): void;
 }
 
-export type Queue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+/** The device's time, corrected to the server's. */
+export interface Clock {
+  now(): number;
+  adjust(byMs: number): void;
+}
 
 export interface Device {
-  storage: KeyValueStore;
-  /**
-   * Opening, deleting, moving and syncing a record take turns here. Saving an open record does not,
-   * so that a tap never waits.
-   */
-  inTurn: Queue;
+  disk: Disk;
+  clock: Clock;
+  newId(): string;
   /** Lets the screen draw and take a tap in the middle of long work. */
   pause(): Promise<void>;
 }
 
-export type Opened<Value> =
-  { status: 'ready'; record: Value } | { status: 'missing' } | { status: 'damaged' };
-
-/** One owner's matches or sessions as the app holds them in memory. */
-export interface Workspace {
-  /** An open record. It is the same object until the record changes. */
-  held(id: string): RecordBase | undefined;
-  /** The records whose last change storage could not take. */
-  unsavedIds(): readonly string[];
-  /** Swaps a record at once if it is open, so that the next tap builds on the new version. */
-  swap(id: string, opened: Opened<RecordBase>): void;
-  /** Tells lists that these records changed in storage. */
-  refresh(ids: string[]): void;
-}
-
-export type Workspaces = Record<KindName, Workspace>;
+export type Queue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 export function createQueue(): Queue {
   let last: Promise<unknown> = Promise.resolve();
@@ -56,12 +53,12 @@ const SLICE_SIZE = 100;
 
 /** Works through a long list with pauses between its slices. */
 export async function inSlices<Item>(
-  device: Device,
+  { pause }: Pick<Device, 'pause'>,
   items: readonly Item[],
-  work: (slice: Item[]) => Promise<void>,
+  work: (slice: Item[]) => Promise<unknown>,
 ): Promise<void> {
   for (let start = 0; start < items.length; start += SLICE_SIZE) {
-    if (start > 0) await device.pause();
+    if (start > 0) await pause();
     await work(items.slice(start, start + SLICE_SIZE));
   }
 }
@@ -71,24 +68,16 @@ export function keysAfter(prefix: string, keys: readonly string[]): string[] {
   return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }
 
-/** Undefined for a missing or garbled value, for the keys that can be rebuilt. */
+/** Undefined for a missing or garbled text. */
 export function parseStored(text: string | null | undefined): unknown {
   try {
-    return JSON.parse(text ?? '');
+    return text ? JSON.parse(text) : undefined;
   } catch {
     return undefined;
   }
 }
 
-/** Removes an owner's records and everything kept about them. */
-export function eraseOwner({ storage, inTurn }: Device, owner: string): Promise<void> {
-  return inTurn(async () => {
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(`${owner}/`));
-    if (keys.length > 0) await storage.multiRemove(keys);
-  });
-}
-
 /** Whether a key holds a record or something kept about records, and not one of the app's other stored values. */
 export function isRecordKey(key: string): boolean {
-  return /^[^/]+\/(sync$|(match|session)(-\w+)?\/)/.test(key);
+  return /^[^/]+\/(sync$|(match|session|sync)(-\w+)?\/)/.test(key);
 }

@@ -1,20 +1,21 @@
-import { createQueue, GUEST, type Device, type Workspaces } from './device';
-import { KINDS } from './kinds';
-import { moveRecords } from './moveRecords';
+import { z } from 'zod';
+import { idSchema } from '../common/schema';
+import { takeAnswer, waitingShelf } from './answers';
+import { createQueue, GUEST, inSlices, parseStored, type Entry } from './device';
+import { FORMAT, KIND_NAMES } from './formats';
+import { keyOf, parseMark, progressKey } from './layout';
+import { createOutbox } from './outbox';
+import { eraseOwner, hasRecords, idsOf, inheritRecords, moveRecords } from './owners';
+import type { RecordReference } from './recordKind';
+import type { Repository } from './repository';
 import {
-  referenceKey,
-  SYNC_LIMITS,
+  historyMarkSchema,
+  versionSchema,
   type FormerAccount,
-  type RecordReference,
   type Refusal,
   type SyncRequest,
   type SyncResponse,
-  type Upload,
 } from './schema';
-import { dropAcknowledgedRecords, findFormerOwners, inheritRecords } from './formerAccounts';
-import { createLedger, type Progress } from './ledger';
-import { createReplica, type Obstacle, type Outcome } from './replica';
-import { contentBytes, isTooLarge } from './versions';
 
 /** Calls the server as one member. Rejects when there is no answer. */
 export interface Transport {
@@ -22,29 +23,23 @@ export interface Transport {
   askAboutFormerAccount(userId: string): Promise<FormerAccount>;
 }
 
-/** The device's time, corrected to the server's. */
-export interface Clock {
-  now(): number;
-  adjust(byMs: number): void;
+export interface SyncStatus {
+  /** Why a version from the server is not on the disk. */
+  obstacle: 'storageFull' | 'appOutdated' | null;
+  /** Whether this device has ever had the whole account. Until then an empty list proves nothing. */
+  history: 'fetching' | 'failed' | 'complete';
+  /** The same person's deleted accounts that still have records here. The user says what becomes of those. */
+  deletedOwners: string[];
 }
 
-export interface EngineParts {
-  owner: string;
-  device: Device;
-  workspaces: Workspaces;
-  transport: Transport;
-  clock: Clock;
-  newId(): string;
-  /** Called when the state of any record, or the obstacle, may have changed. */
-  onProgress(obstacle: Obstacle | null): void;
-}
+export const UNKNOWN_STATUS: SyncStatus = { obstacle: null, history: 'fetching', deletedOwners: [] };
 
 export type SyncState = 'pending' | 'synced' | Refusal;
 
 export interface SyncEngine {
-  /** Notes a change for the next run. It does no other work, since every tap calls it. */
-  noteChange(reference: RecordReference): void;
-  /** Makes the next run look at every record again, as after room was made. */
+  /** Looks up what earlier runs left, without the network. */
+  readStatus(): Promise<SyncStatus>;
+  /** Makes the next run try again whatever was refused, as after room was made. */
   reviewAll(): void;
   /** Uploads all that is pending and fetches all that is new. Rejects if the server stops answering. */
   run(): Promise<void>;
@@ -53,68 +48,69 @@ export interface SyncEngine {
   stop(): void;
 }
 
-/** Syncs one member's records. Several engines may share one storage, as browser tabs do. */
-export function createSyncEngine(parts: EngineParts): SyncEngine {
-  const { owner, device, workspaces, transport, clock } = parts;
-  const ledger = createLedger(device, owner);
-  const replica = createReplica(device, owner, workspaces, ledger);
-  const oneRunAtATime = createQueue();
-  const changed = new Map<string, RecordReference>();
-  const refusals = new Map<string, { updatedAt: number; refusal: Refusal }>();
-  let obstacle: Obstacle | null = null;
-  let reviewsAsked = 1;
-  let reviewsDone = 0;
-  let hasLookedForFormerAccounts = false;
-  let isStopped = false;
+const progressSchema = z.object({
+  deviceId: idSchema,
+  cursor: z.int().min(0),
+  seen: z.int().min(0),
+  /** Set by the server's first answer. */
+  identity: z.string().optional(),
+  /** While older records are still to be fetched, where they start. */
+  history: historyMarkSchema.optional(),
+});
+type Progress = z.infer<typeof progressSchema>;
 
-  function noteChange({ kind, id }: RecordReference): void {
-    changed.set(referenceKey({ kind, id }), { kind, id });
+/** Syncs the records of the repository's present owner. Several engines may share one disk, as browser tabs do. */
+export function createSyncEngine(
+  records: Repository,
+  transport: Transport,
+  onStatus: (status: SyncStatus) => void,
+): SyncEngine {
+  const owner = records.owner();
+  const { clock } = records.device;
+  const outbox = createOutbox(records, owner);
+  const oneRunAtATime = createQueue();
+  let deletedOwners: string[] | undefined;
+  let needsReview = true;
+  let hasFailed = false;
+  let hasStopped = false;
+  const isStopped = (): boolean => hasStopped;
+
+  async function readProgress(of = owner): Promise<Progress | undefined> {
+    const [text] = await (await records.disk()).read([progressKey(of)]);
+    return progressSchema.safeParse(parseStored(text)).data;
   }
 
-  /** Nothing is written once the engine has stopped, when its owner's records may be being erased. */
-  function inTurn<Result>(task: () => Promise<Result>): Promise<Result | undefined> {
-    return device.inTurn(async () => (isStopped ? undefined : task()));
+  const progressEntry = (progress: Progress): Entry => [progressKey(owner), JSON.stringify(progress)];
+
+  async function writeProgress(progress: Progress): Promise<void> {
+    await records.revise([], () => ({ decisions: [], entries: hasStopped ? [] : [progressEntry(progress)] }));
+  }
+
+  async function readStatus(): Promise<SyncStatus> {
+    const progress = await readProgress();
+    const isOutdated = (await (await records.disk()).keys(waitingShelf(owner), 1)).length > 0;
+    const left = await Promise.all(
+      (deletedOwners ?? []).map(async (id) => ((await hasRecords(records, id)) ? [id] : [])),
+    );
+    return {
+      obstacle: !(await records.flush()) ? 'storageFull' : isOutdated ? 'appOutdated' : null,
+      history: progress?.identity && !progress.history ? 'complete' : hasFailed ? 'failed' : 'fetching',
+      deletedOwners: left.flat(),
+    };
   }
 
   async function review(): Promise<void> {
-    const asked = reviewsAsked;
-    obstacle = null;
-    await ledger.catchUp();
-    for (const kind of Object.values(KINDS)) {
-      if (isStopped) return;
-      if (!(await moveRecords({ device, kind, from: GUEST, to: owner, workspace: workspaces[kind.name] })))
-        obstacle = 'storageFull';
-      for (const id of await replica.findPending(kind.name)) noteChange({ kind: kind.name, id });
-    }
-    reviewsDone = asked;
+    needsReview = false;
+    outbox.forgetRefusals();
+    const disk = await records.disk();
+    const texts = await disk.read(await disk.keys(waitingShelf(owner)));
+    const changes = texts.flatMap((text) => versionSchema.safeParse(parseStored(text)).data ?? []);
+    await takeAnswer(records, owner, { receipts: [], changes }, [], isStopped);
   }
 
-  async function takeBatch(): Promise<Upload[]> {
-    const batch: Upload[] = [];
-    let batchBytes = 0;
-    for (const [key, reference] of changed) {
-      changed.delete(key);
-      const upload = await inTurn(() => replica.prepare(reference));
-      if (!upload) continue;
-      const bytes = contentBytes(upload.content);
-      if (isTooLarge(bytes)) {
-        refusals.set(key, { updatedAt: upload.updatedAt, refusal: 'tooLarge' });
-        continue;
-      }
-      const isInBatch = batch.some((other) => referenceKey(other) === key);
-      if (isInBatch || (batch.length > 0 && batchBytes + bytes > SYNC_LIMITS.bytesPerBatch)) {
-        noteChange(reference);
-        break;
-      }
-      batchBytes += bytes;
-      if (batch.push(upload) === SYNC_LIMITS.recordsPerBatch) break;
-    }
-    return batch;
-  }
-
-  async function exchange({ deviceId, cursor, seen }: Progress, uploads: Upload[]): Promise<SyncResponse> {
+  async function exchange(request: SyncRequest): Promise<SyncResponse> {
     const sentAt = clock.now();
-    const response = await transport.exchange({ deviceId, cursor, seen, uploads });
+    const response = await transport.exchange(request);
     const roundTrip = clock.now() - sentAt;
     const error = response.serverTime - (sentAt + Math.round(roundTrip / 2));
     // A slow answer says little about the time.
@@ -122,95 +118,109 @@ export function createSyncEngine(parts: EngineParts): SyncEngine {
     return response;
   }
 
-  /** A replaced database gives the same person a new user id. True if they had another on this device. */
-  async function settleFormerAccounts(identity: string): Promise<boolean> {
-    const formerOwners = await findFormerOwners(device, owner, identity);
-    for (const former of formerOwners) {
+  /** Makes every record pending again, keeping what it was built on. */
+  async function offerEverything(): Promise<void> {
+    for (const kind of KIND_NAMES)
+      await inSlices(records.device, await idsOf(records, owner, kind, '-synced'), (ids) =>
+        records.revise(
+          ids.map((id) => ({ owner, kind, id })),
+          (slots) => ({
+            decisions: hasStopped
+              ? []
+              : slots.map((slot) => ({ slot, mark: { ...slot.mark, acknowledged: 0 } })),
+          }),
+        ),
+      );
+  }
+
+  /** A replaced database gives the same person a new user id. Returns those of their ids that they deleted. */
+  async function settleFormerAccounts(identity: string): Promise<string[]> {
+    const deleted: string[] = [];
+    for (const former of await (await records.disk()).owners()) {
+      if (former === owner || (await readProgress(former))?.identity !== identity) continue;
       const { wasDeleted } = await transport.askAboutFormerAccount(former);
-      if (isStopped) break;
-      if (wasDeleted) await dropAcknowledgedRecords(device, former);
-      await inheritRecords(device, former, owner, workspaces);
+      if (hasStopped) break;
+      if (!wasDeleted)
+        await inheritRecords(records, { from: former, to: owner, withHistory: true }).then(outbox.fill);
+      else if (await hasRecords(records, former)) deleted.push(former);
+      else await eraseOwner(records, former);
     }
-    hasLookedForFormerAccounts = true;
-    return formerOwners.length > 0;
+    return deleted;
   }
 
-  async function takeIn({ receipts, changes }: SyncResponse): Promise<void> {
-    // An open board copies match results into its session, and must do so into the new version.
-    for (const kind of ['session', 'match'] as const) {
-      const takenIds: string[] = [];
-      const take = async (id: string, task: () => Promise<Outcome>): Promise<void> => {
-        const outcome = await inTurn(task);
-        if (outcome === 'taken') takenIds.push(id);
-        if (outcome !== 'storageFull' && outcome !== 'appOutdated') return;
-        obstacle = outcome;
-        ledger.fallBehind();
-      };
-      for (const receipt of receipts.filter((answer) => answer.kind === kind)) {
-        const { id, refusal, updatedAt } = receipt;
-        if (refusal) refusals.set(referenceKey(receipt), { updatedAt, refusal });
-        else await take(id, () => replica.settle(receipt));
-      }
-      for (const version of changes.filter((change) => change.kind === kind))
-        await take(version.id, () => replica.receive(version));
-      if (takenIds.length > 0) workspaces[kind].refresh(takenIds);
-    }
-  }
-
-  /** One request. True if the server has more to say. */
-  async function step(uploads: Upload[]): Promise<boolean> {
-    const saved = await ledger.readProgress();
-    const progress = saved ?? { deviceId: parts.newId(), cursor: 0, seen: 0 };
-    if (!saved) await inTurn(() => ledger.writeProgress(progress));
-    const { deviceId } = progress;
-    const response = await exchange(progress, uploads);
-    const { identity, cursor, latest } = response;
-    if (isStopped) return false;
+  /** One request. True if there is more to send or to fetch. */
+  async function step(): Promise<boolean> {
+    const saved = await readProgress();
+    const { deviceId, cursor, seen } = saved ?? { deviceId: records.device.newId(), cursor: 0, seen: 0 };
+    if (!saved) await writeProgress({ deviceId, cursor, seen });
+    const uploads = await outbox.takeBatch();
+    // A version counts as uploaded only once it is known whether the disk took it.
+    await records.flush();
+    const history = cursor === 0 ? 'newest' : saved?.history;
+    const response = await exchange({ deviceId, cursor, seen, history, uploads });
+    const { identity, latest } = response;
+    if (hasStopped) return false;
+    hasFailed = false;
 
     if (response.isRewound) {
-      for (const kind of Object.values(KINDS)) await ledger.unacknowledgeAll(kind.name);
-      await inTurn(() => ledger.writeProgress({ deviceId, identity, cursor: 0, seen: 0 }));
-    }
-    if (response.isRewound || (!hasLookedForFormerAccounts && (await settleFormerAccounts(identity)))) {
-      reviewsAsked++;
+      await offerEverything();
+      await writeProgress({ deviceId, cursor: 0, seen: 0, identity });
+      await outbox.fill();
       return true;
     }
-    await takeIn(response);
-    await inTurn(() => ledger.writeProgress({ deviceId, identity, cursor, seen: latest }));
-    return cursor < latest;
+    for (const { refusal, ...version } of response.receipts)
+      // A server of format 1 calls everything that it does not know invalid.
+      if (refusal)
+        outbox.refuse(
+          version,
+          refusal === 'invalid' && response.format < FORMAT ? 'serverOutdated' : refusal,
+        );
+    deletedOwners ??= await settleFormerAccounts(identity);
+    const next = progressEntry({
+      deviceId,
+      cursor: response.cursor,
+      seen: latest,
+      identity,
+      history: response.history,
+    });
+    // Most requests are polls that find nothing, and those write nothing.
+    await takeAnswer(records, owner, response, next[1] === JSON.stringify(saved) ? [] : [next], isStopped);
+    return response.cursor < latest || response.history !== undefined || !outbox.isEmpty();
   }
 
-  /** A change made during the last request waits for the next run, by when a burst of them has settled. */
+  async function report(): Promise<void> {
+    const status = await readStatus().catch((): SyncStatus => ({ ...UNKNOWN_STATUS, history: 'failed' }));
+    if (!hasStopped) onStatus(status);
+  }
+
+  /** A change made meanwhile waits for the next run, by when a burst of them has settled. */
   async function runToTheEnd(): Promise<void> {
-    for (let hasMore = true; hasMore && !isStopped;) {
-      let uploads: Upload[] = [];
-      try {
-        if (reviewsDone < reviewsAsked) await review();
-        uploads = await takeBatch();
-        const isBatchPartial = changed.size > 0;
-        hasMore = !isStopped && ((await step(uploads)) || isBatchPartial);
-      } catch (error) {
-        uploads.forEach(noteChange);
-        throw error;
-      } finally {
-        if (!isStopped) parts.onProgress(obstacle);
-      }
+    try {
+      await moveRecords(records, { from: GUEST, to: owner, isCalledOff: isStopped });
+      if (needsReview) await review();
+      await outbox.fill();
+      while (!hasStopped && (await step())) await report();
+    } catch (error) {
+      hasFailed = true;
+      throw error;
+    } finally {
+      await report();
     }
   }
 
   return {
-    noteChange,
+    readStatus,
     reviewAll() {
-      reviewsAsked++;
+      needsReview = true;
     },
     run: () => oneRunAtATime(runToTheEnd),
     async stateOf(reference, updatedAt) {
-      if ((await ledger.readMark(reference)).acknowledged === updatedAt) return 'synced';
-      const refused = refusals.get(referenceKey(reference));
-      return refused?.updatedAt === updatedAt ? refused.refusal : 'pending';
+      const [mark] = await (await records.disk()).read([keyOf({ owner, ...reference }, '-synced')]);
+      if (parseMark(mark).acknowledged === updatedAt) return 'synced';
+      return outbox.refusalOf({ ...reference, updatedAt }) ?? 'pending';
     },
     stop() {
-      isStopped = true;
+      hasStopped = true;
     },
   };
 }

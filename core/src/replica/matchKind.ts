@@ -1,8 +1,15 @@
-import { packMatch, storedMatchSchema, unpackMatch, upgradeMatchFrom1 } from '../scoring/schema';
+import {
+  MATCH_FORMAT,
+  MATCH_RULES,
+  packMatch,
+  storedMatchSchema,
+  unpackMatch,
+  upgradeMatchFrom1,
+} from '../scoring/schema';
 import { summarizeMatch, type Match, type MatchSummary } from '../scoring/match';
 import type { RecordKind } from './recordKind';
 
-/** By hand rather than with zod, which is too slow for every stored match at each start-up. */
+/** By hand rather than with zod, which is too slow for a page of matches at each start-up. */
 function isSummary(stored: unknown): stored is MatchSummary {
   const { id, createdAt, status, setup, players, games } = (stored ?? {}) as Partial<MatchSummary>;
   return (
@@ -19,8 +26,10 @@ function isSummary(stored: unknown): stored is MatchSummary {
 
 export const matchKind: RecordKind<Match, MatchSummary> = {
   name: 'match',
+  versions: { format: MATCH_FORMAT, rules: MATCH_RULES },
+  upgrades: { 1: upgradeMatchFrom1 },
   pack: packMatch,
-  open: (stored) => unpackMatch(storedMatchSchema.parse(upgradeMatchFrom1(stored as object))),
+  open: (stored) => unpackMatch(storedMatchSchema.parse(stored)),
   summarize: summarizeMatch,
   isSummary,
 };

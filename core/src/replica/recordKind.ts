@@ -7,12 +7,29 @@ export interface RecordBase {
 
 export type KindName = 'match' | 'session';
 
+export interface RecordReference {
+  kind: KindName;
+  id: string;
+}
+
+/** A record is `newer` when a later release wrote something in it that this one does not know. */
+export type Unreadable = 'damaged' | 'newer';
+export type Opened<Value> = { status: 'ready'; record: Value } | { status: 'missing' | Unreadable };
+
 /** Everything storage and sync need to know about matches or sessions. */
 export interface RecordKind<Value extends RecordBase, Summary extends RecordBase> {
   name: KindName;
+  /** The fields that number a stored record's versions, with the latest of each that this release knows. */
+  versions: Record<string, number>;
+  /** By format, the step that takes a stored record of that format to the next. */
+  upgrades: Record<number, (stored: object) => object>;
   pack(value: Value): RecordBase;
-  /** Validates a stored record of any released format and brings it up to date. Throws when it is damaged. */
+  /** Validates a stored record of the current format. Throws a `ZodError`. */
   open(stored: unknown): Value;
   summarize(value: Value): Summary;
   isSummary(stored: unknown): stored is Summary;
+  /** Stamps the parts of a change that sync merges one by one. */
+  stamp?(before: Value, after: Value): Value;
+  /** Joins the sides of a sync conflict. `isComplete` says that the loser needs no copy. */
+  merge?(winner: Value, loser: Value): { record: Value; isComplete: boolean };
 }

@@ -1,5 +1,15 @@
 import { SYNC_LIMITS, type Refusal, type Upload, type Version } from './schema';
-import { contentBytes, isTooLarge, nextVersionTime, openVersion, toVersion } from './versions';
+import {
+  contentBytes,
+  hasKnownKind,
+  isTooLarge,
+  KINDS,
+  nextVersionTime,
+  openVersion,
+  recordOf,
+  toVersion,
+} from './formats';
+import type { KindName } from './recordKind';
 
 /** How far ahead of the server a corrected clock may honestly be. */
 const CLOCK_TOLERANCE_MS = 5000;
@@ -9,7 +19,8 @@ export type LastUpload = [deviceId: string, base: number, updatedAt: number, hig
 
 /** A record as the server holds it. */
 export interface ServerRecord extends Version {
-  /** The device that made this version, or null for a conflict copy. */
+  kind: KindName;
+  /** The device that made this version, or null for a conflict copy or a merge. */
   authorId: string | null;
   lastUploads: LastUpload[];
 }
@@ -23,19 +34,45 @@ export interface Resolution {
   copy?: Version['content'];
 }
 
-/** The upload with only what the stored format knows, in the format's order, so that equal content is equal text. */
-export function checkUpload(upload: Upload): Upload | Refusal {
-  if (upload.content === null) return upload;
-  const record = openVersion(upload);
-  if (!record) return 'invalid';
-  const { content } = toVersion(upload.kind, record);
+type CheckedUpload = Upload & { kind: KindName };
+
+/** In the current format and in its order, so that equal content is equal text. */
+function normalContent(version: Version & { kind: KindName }): Version['content'] {
+  const record = recordOf(openVersion(version));
+  return record ? toVersion(version.kind, record).content : version.content;
+}
+
+export function checkUpload(upload: Upload): CheckedUpload | Refusal {
+  const opened = openVersion(upload);
+  if (opened.status === 'newer' || !hasKnownKind(upload)) return 'serverOutdated';
+  if (opened.status === 'damaged') return 'invalid';
+  const content = opened.status === 'ready' ? toVersion(upload.kind, opened.record).content : null;
   return isTooLarge(contentBytes(content)) ? 'tooLarge' : { ...upload, content };
 }
 
-/** Last writer wins, and whatever the winner never saw is kept as a copy. */
+/** `stored` may be of an earlier format. */
+function hasSameContent(
+  { content }: Pick<Version, 'content'>,
+  stored: Version & { kind: KindName },
+): boolean {
+  const isSameFormat = content?.format === stored.content?.format;
+  return JSON.stringify(content) === JSON.stringify(isSameFormat ? stored.content : normalContent(stored));
+}
+
+function mergeOf(
+  kind: KindName,
+  ...sides: [winner: Version, loser: Version]
+): { content: Version['content']; isComplete: boolean } | undefined {
+  const { merge } = KINDS[kind];
+  const [winner, loser] = merge ? sides.map((side) => recordOf(openVersion(side))) : [];
+  const merged = winner && loser && merge?.(winner, loser);
+  return merged && { content: normalContent(toVersion(kind, merged.record)), isComplete: merged.isComplete };
+}
+
+/** Last writer wins, and whatever the winner never saw is merged into it or else kept as a copy. */
 export function resolveUpload(
   stored: ServerRecord | undefined,
-  { base, ...upload }: Upload,
+  { base, ...upload }: CheckedUpload,
   deviceId: string,
   now: number,
 ): Resolution {
@@ -55,7 +92,7 @@ export function resolveUpload(
   };
   if (!stored) return { record: taken, isTaken: true };
 
-  const isSame = JSON.stringify(upload.content) === JSON.stringify(stored.content);
+  const isSame = hasSameContent(upload, stored);
   // A straggler from before a fast clock was corrected has a later stamp than its successors.
   const isRepeat = base <= lastBase && upload.updatedAt <= (isAhead && base < lastBase ? highest : lastTime);
   // After a restore, devices offer versions that they have not changed. An old one is only old.
@@ -68,6 +105,10 @@ export function resolveUpload(
   if (base >= stored.updatedAt || stored.authorId === deviceId) return { record: taken, isTaken: true };
 
   const isTaken = time > stored.updatedAt;
-  const { content } = isTaken ? stored : upload;
-  return { record: isTaken ? taken : kept, isTaken, copy: content && { ...content, copyOf: upload.id } };
+  const sides = [{ ...upload, updatedAt: time }, stored] as const;
+  const [winner, loser] = isTaken ? sides : ([sides[1], sides[0]] as const);
+  const merged = mergeOf(upload.kind, winner, loser);
+  const copy = merged?.isComplete ? undefined : loser.content && { ...loser.content, copyOf: upload.id };
+  if (!merged || hasSameContent(merged, winner)) return { record: isTaken ? taken : kept, isTaken, copy };
+  return { record: { ...taken, content: merged.content, authorId: null }, isTaken: false, copy };
 }

@@ -14,11 +14,14 @@ export const SYNC_LIMITS = {
 
 const sequenceSchema = z.int().min(0);
 
-const referenceSchema = z.object({ kind: z.enum(['match', 'session']), id: idSchema.toLowerCase() });
-export type RecordReference = z.infer<typeof referenceSchema>;
+/** Any kind passes here, so that one from a later release holds up no other record. */
+const referenceSchema = z.object({ kind: z.string().regex(/^[\w-]{1,40}$/), id: idSchema.toLowerCase() });
+
+/** The `updatedAt` and sequence number of the oldest record fetched so far. */
+export const historyMarkSchema = z.tuple([timestampSchema, sequenceSchema]);
 
 /** One version of a match or session, named by `updatedAt`. */
-const versionSchema = referenceSchema.extend({
+export const versionSchema = referenceSchema.extend({
   updatedAt: timestampSchema,
   /** The stored form without `id` and `updatedAt`, or null for a deletion. It is checked record by record. */
   content: z.record(z.string(), z.unknown()).nullable(),
@@ -37,6 +40,11 @@ export const syncRequestSchema = z.object({
   cursor: sequenceSchema,
   /** The `latest` of the last answer. A server that does not remember giving it has lost data. */
   seen: sequenceSchema,
+  /**
+   * A new device asks for `newest`, which puts its cursor at the end of the sequence, and then sends back each
+   * answer's mark to be given the older records.
+   */
+  history: z.union([z.literal('newest'), historyMarkSchema]).optional(),
   uploads: z
     .array(uploadSchema)
     .max(SYNC_LIMITS.recordsPerBatch, `a request holds at most ${SYNC_LIMITS.recordsPerBatch} records`)
@@ -47,7 +55,7 @@ export const syncRequestSchema = z.object({
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
-const refusalSchema = z.enum(['invalid', 'tooLarge', 'accountFull']);
+const refusalSchema = z.enum(['invalid', 'tooLarge', 'accountFull', 'serverOutdated']).catch('invalid');
 export type Refusal = z.infer<typeof refusalSchema>;
 
 /** The answer to one upload, named by its id and `updatedAt`. */
@@ -63,6 +71,8 @@ export type Receipt = z.infer<typeof receiptSchema>;
 
 export const syncResponseSchema = z.object({
   serverTime: timestampSchema,
+  /** The newest format of record that the server knows. */
+  format: z.int().default(1),
   /** The same for one person's sign-in in any database, unlike the user's id. */
   identity: z.string(),
   /** The database was replaced or restored since this device's last answer, and nothing was done. */
@@ -72,6 +82,8 @@ export const syncResponseSchema = z.object({
   cursor: sequenceSchema,
   /** The end of the account's sequence. More changes wait while the cursor is short of it. */
   latest: sequenceSchema,
+  /** Present while older records may wait. */
+  history: historyMarkSchema.optional(),
 });
 export type SyncResponse = z.infer<typeof syncResponseSchema>;
 
@@ -79,6 +91,6 @@ export const formerAccountRequestSchema = z.object({ userId: idSchema.toLowerCas
 export const formerAccountSchema = z.object({ wasDeleted: z.boolean() });
 export type FormerAccount = z.infer<typeof formerAccountSchema>;
 
-export function referenceKey({ kind, id }: RecordReference): string {
+export function referenceKey({ kind, id }: { kind: string; id: string }): string {
   return `${kind}/${id}`;
 }

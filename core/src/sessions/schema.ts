@@ -42,7 +42,7 @@ const roundSchema = z.strictObject({
 
 /** A session as the device stores it. As in every record, `format` is the version of the stored form. */
 export const storedSessionSchema = z.strictObject({
-  format: z.literal([1, SESSION_FORMAT]),
+  format: z.literal(SESSION_FORMAT),
   id: idSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -14,6 +14,7 @@ interface MenuRowProps {
   onPress(): void;
   /** Makes the row a switch. */
   on?: boolean;
+  once?: boolean;
   disabled?: boolean;
   userText?: boolean;
   /** Replaces the chevron. */

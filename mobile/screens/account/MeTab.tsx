@@ -15,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { currentLanguage } from '@/lib/i18n';
 import { goTo } from '@/lib/navigation';
 import { LANGUAGE_NAMES } from '@/locales/languageNames';
+import { DataSection } from '@/screens/replica/DataSection';
 import { refreshProfile } from '@/slices/accountListeners';
 import { preferencesChanged } from '@/slices/preferencesSlice';
 
@@ -78,6 +79,7 @@ export function MeTab(): ReactElement {
           }))}
         />
       </Section>
+      <DataSection />
       {user && <AccountSection />}
       {isChoosingLanguage && <LanguageSheet onClose={() => setChoosingLanguage(false)} />}
     </Screen>

@@ -28,7 +28,8 @@ import { StatusLine } from '@/screens/scoring/board/StatusLine';
 import { grow, Row } from '@/components/ui/Row';
 import { MIN_TOUCH, SPACE } from '@/constants/theme';
 import { useMatchState } from '@/hooks/useMatchState';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useIsUnsaved } from '@/hooks/useRecord';
+import { useAppDispatch } from '@/hooks/useStore';
 import { themedStyles } from '@/hooks/useTheme';
 import { newId } from '@/lib/ids';
 import { forgetOldRecorders } from '@/slices/analysisActions';
@@ -55,7 +56,7 @@ export function AnalysisCourt({
   const layout = useBoardLayout();
   const { landscape } = layout;
   const showsEndsSwitch = useMatchState(match.id, (view) => view.showsEndsSwitch);
-  const isUnsaved = useAppSelector((root) => matches.select(root).unsavedIds.includes(match.id));
+  const isUnsaved = useIsUnsaved(matches, match.id);
   useEffect(() => dispatch(forgetOldRecorders(match.id)), [dispatch, match.id]);
 
   const { seats, edit } = recorder;

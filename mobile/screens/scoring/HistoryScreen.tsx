@@ -36,6 +36,7 @@ export function HistoryScreen(): ReactElement {
     <Screen title={t('account.history')} backTo="/me" scroll={false} testID="history">
       <FlatList
         data={list.summaries}
+        onEndReached={list.showMore}
         contentContainerStyle={pageContent}
         ListHeaderComponent={<ListStatus list={list} empty={empty} />}
         ListHeaderComponentStyle={{ gap: SPACE.m }}

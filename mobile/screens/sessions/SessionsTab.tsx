@@ -24,6 +24,7 @@ export function SessionsTab(): ReactElement {
     <Screen tab title={t('common.tab_sessions')} scroll={false}>
       <FlatList
         data={list.summaries}
+        onEndReached={list.showMore}
         contentContainerStyle={pageContent}
         ListHeaderComponentStyle={{ gap: SPACE.l }}
         ListHeaderComponent={

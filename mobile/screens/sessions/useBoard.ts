@@ -4,8 +4,8 @@ import { hasMatch, linkMatch, matchFor, strandedMatchIds } from '@pickleball/cor
 import { drawInputOf, upcomingRound, type DrawInput } from '@pickleball/core/sessions/roundChanges';
 import { displayNames, type Session, type SessionGame } from '@pickleball/core/sessions/session';
 import { useMemo } from 'react';
-import { useRecordList } from '@/hooks/useRecordList';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useIsUnsaved, useRecordSummaries } from '@/hooks/useRecord';
+import { useAppDispatch } from '@/hooks/useStore';
 import { goTo } from '@/lib/navigation';
 import { matches, startMatch } from '@/slices/scoringSlice';
 import { sessions } from '@/slices/sessionsSlice';
@@ -28,8 +28,9 @@ export interface Board extends Naming {
 export function useBoard(stored: Session): Board {
   const dispatch = useAppDispatch();
   const { id, roster } = stored;
-  const { summaries } = useRecordList(matches);
-  const isUnsaved = useAppSelector((state) => sessions.select(state).unsavedIds.includes(id));
+  const matchIds = stored.rounds.flatMap(({ courts }) => courts.flatMap(({ matchId }) => matchId ?? []));
+  const { summaries, isLoaded } = useRecordSummaries(matches, matchIds);
+  const isUnsaved = useIsUnsaved(sessions, id);
   const liveMatches = useMemo(
     () => new Map(summaries.filter((match) => match.sessionId === id).map((match) => [match.id, match])),
     [summaries, id],
@@ -46,6 +47,8 @@ export function useBoard(stored: Session): Board {
   }, [roster]);
 
   function change(update: (session: Session) => Session): void {
+    // Until then, a game that is being scored live would count as unplayed.
+    if (!isLoaded) return;
     let stranded: string[] = [];
     dispatch(
       sessions.update(id, (latest) => {
@@ -71,6 +74,6 @@ export function useBoard(stored: Session): Board {
     isUnsaved,
     change,
     scoreLive: (round, game) =>
-      goTo(`/match/${hasMatch(game, liveMatches) ? game.matchId : startGame(round, game)}`),
+      isLoaded && goTo(`/match/${hasMatch(game, liveMatches) ? game.matchId : startGame(round, game)}`),
   };
 }

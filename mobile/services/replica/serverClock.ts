@@ -1,4 +1,4 @@
-import type { Clock } from '@pickleball/core/replica/engine';
+import type { Clock } from '@pickleball/core/replica/device';
 import { z } from 'zod';
 import type { StoredValue, StoredValues } from '@/services/storedValues';
 

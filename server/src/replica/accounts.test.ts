@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { matchKind } from '@pickleball/core/replica/matchKind';
+import { eraseOwner, inheritRecords } from '@pickleball/core/replica/owners';
 import { startTestServer } from '../../testing/testServer';
 import { useTestServer } from '../../testing/useTestServer';
 import { syncAccounts, syncedRecords } from './tables';
@@ -22,30 +24,30 @@ test('a guest’s records move to the account, even from storage with no room le
   const member = await server.signIn();
   phone.signIn(member);
   const laptop = simulateDevice(member);
+  const listed = async () => (await phone.records.list(matchKind, Infinity)).summaries.length;
+  expect(await listed()).toBe(120);
   await syncAll(phone, laptop);
-  expect(await phone.contents()).toEqual(before);
+  expect(await listed()).toBe(120);
   expect(await laptop.contents()).toEqual(before);
   expect(laptop.ids('session')).toHaveLength(1);
+
+  phone.storage.capacity = Infinity;
+  await phone.sync();
+  expect(await phone.contents()).toEqual(before);
   phone.signOut();
   expect([...phone.ids(), ...phone.ids('session')]).toEqual([]);
 });
 
 test('a move that was cut short at any write is finished at the next start', async () => {
   const member = await server.signIn();
-  const original = await guestWithMatches(2);
-  for (let writesAllowed = 0; writesAllowed < 5; writesAllowed++) {
+  const original = await guestWithMatches(101);
+  for (let writesAllowed = 0; writesAllowed < 4; writesAllowed++) {
     const storage = memoryStorage();
-    for (const [key, value] of original.storage.items) await storage.setItem(key, value);
+    await storage.connect().write([...original.storage.items]);
     let writes = 0;
-    const untilCrash =
-      (write) =>
-      (...args) =>
-        writes++ < writesAllowed ? write(...args) : new Promise(() => {});
-    const dying = {
-      ...storage,
-      setItem: untilCrash(storage.setItem),
-      multiRemove: untilCrash(storage.multiRemove),
-    };
+    const disk = storage.connect();
+    const write = (...args) => (writes++ < writesAllowed ? disk.write(...args) : new Promise(() => {}));
+    const dying = { ...storage, connect: () => ({ ...disk, write }) };
     void simulateDevice(member, { storage: dying }).trySync();
     await expect.poll(() => writes).toBeGreaterThan(writesAllowed);
 
@@ -128,7 +130,7 @@ test('with an empty new database, the same person’s records follow them to the
   }
 });
 
-test('a deleted account’s records do not come back from its other device', async () => {
+test('a deleted account’s records wait on its other device until the user has them erased', async () => {
   const member = await server.signIn();
   const laptop = simulateDevice(member);
   await laptop.startMatch();
@@ -140,10 +142,12 @@ test('a deleted account’s records do not come back from its other device', asy
 
   laptop.signIn(await server.signIn('Member', member.subject));
   await laptop.sync();
+  expect([laptop.ids(), laptop.status.deletedOwners]).toEqual([[], [member.id]]);
+  await eraseOwner(laptop.records, member.id);
   expect([...laptop.storage.items.keys()].filter((key) => key.includes('/match'))).toEqual([]);
 });
 
-test('what a device scored before it heard of the deletion joins the new account', async () => {
+test('a deleted account’s records join the new account if the user keeps them', async () => {
   const member = await server.signIn();
   const phone = simulateDevice(member);
   await phone.play(await phone.startMatch(), 'AA');
@@ -153,8 +157,12 @@ test('what a device scored before it heard of the deletion joins the new account
 
   const returned = await server.signIn('Member', member.subject);
   phone.signIn(returned);
+  expect(await inheritRecords(phone.records, { from: member.id, to: returned.id })).toBe(true);
   const laptop = simulateDevice(returned);
   await syncAll(phone, laptop);
-  expect([await phone.scores(), await laptop.scores()]).toEqual([['B'], ['B']]);
+  expect([await phone.scores(), await laptop.scores()]).toEqual([
+    ['AA', 'B'],
+    ['AA', 'B'],
+  ]);
   expect([...phone.storage.items.keys()].filter((key) => key.startsWith(member.id))).toEqual([]);
 });

@@ -173,17 +173,18 @@ test('a rally scored while the other device’s change is arriving is kept', asy
   await laptop.play(id, 'A');
   await laptop.sync();
   passTime();
-  const { getItem } = phone.storage;
+  const { read } = phone.storage;
   phone.network = async (send) => {
     const response = await send();
     phone.network = ONLINE;
     // The tap falls between sync's reading of the record and its writing.
-    phone.storage.getItem = async (key) => {
-      if (key.includes('match-synced')) {
-        phone.storage.getItem = getItem;
+    phone.storage.read = async (keys) => {
+      const texts = await read(keys);
+      if (keys.some((key) => key.includes('match-synced'))) {
+        phone.storage.read = read;
         await phone.tap(id, 'B');
       }
-      return getItem(key);
+      return texts;
     };
     return response;
   };

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { FORMAT } from '@pickleball/core/replica/formats';
 import {
   referenceKey,
   SYNC_LIMITS,
@@ -7,7 +8,7 @@ import {
 } from '@pickleball/core/replica/schema';
 import type { Database } from '../db/database';
 import { lockAccount, readAccount } from './accounts';
-import { readChanges, versionOf } from './queries';
+import { readChanges, readHistory, versionOf } from './queries';
 import { storeUploads } from './storeUploads';
 import { syncAccounts, type SyncAccount } from './tables';
 
@@ -18,6 +19,7 @@ function lastToldTo({ devices }: SyncAccount, deviceId: string): number {
 function emptyAnswer({ identity, latest }: SyncAccount): SyncResponse {
   return {
     serverTime: Date.now(),
+    format: FORMAT,
     identity,
     isRewound: false,
     receipts: [],
@@ -29,13 +31,15 @@ function emptyAnswer({ identity, latest }: SyncAccount): SyncResponse {
 
 /** Stores a device's uploads and answers with the next changes that it lacks. */
 export async function exchange(db: Database, ownerId: string, request: SyncRequest): Promise<SyncResponse> {
-  const { deviceId, cursor, seen, uploads } = request;
+  const { deviceId, cursor, seen, history, uploads } = request;
 
   // Most requests are polls that find nothing, and those take no lock.
-  const polled = uploads.length === 0 && (await readAccount(db, ownerId));
+  const polled = uploads.length === 0 && !Array.isArray(history) && (await readAccount(db, ownerId));
   if (polled && [cursor, seen, lastToldTo(polled, deviceId)].every((number) => number === polled.latest))
     return emptyAnswer(polled);
 
+  // On a nearly full disk the database refuses writes, but fetching must go on.
+  const options = uploads.length === 0 ? ({ accessMode: 'read write' } as const) : undefined;
   return db.transaction(async (tx) => {
     const account = await lockAccount(tx, ownerId);
     if (seen > lastToldTo(account, deviceId) || cursor > account.latest)
@@ -52,13 +56,18 @@ export async function exchange(db: Database, ownerId: string, request: SyncReque
       })
       .where(eq(syncAccounts.ownerId, ownerId));
 
-    const rows = cursor < account.latest || madeCopies ? await readChanges(tx, ownerId, cursor) : [];
-    const answered = new Set(receipts.filter(({ refusal }) => !refusal).map(referenceKey));
+    const hasNews = cursor < account.latest || madeCopies;
+    const rows = hasNews && history !== 'newest' ? await readChanges(tx, ownerId, cursor) : [];
+    const older = history && (hasNews || history !== 'newest') ? await readHistory(tx, ownerId, history) : [];
+    const oldest = older.at(-1);
+    const changes = new Map([...rows, ...older].map((row) => [referenceKey(row), row]));
+    for (const receipt of receipts) if (!receipt.refusal) changes.delete(referenceKey(receipt));
     return {
       ...emptyAnswer({ ...account, latest }),
       receipts,
-      changes: rows.filter((row) => !answered.has(referenceKey(row))).map(versionOf),
+      changes: [...changes.values()].map(versionOf),
       cursor: rows.at(-1)?.sequence ?? latest,
+      history: oldest && [oldest.updatedAt, oldest.sequence],
     };
-  });
+  }, options);
 }

@@ -9,7 +9,7 @@ import {
   type Upload,
 } from '@pickleball/core/replica/schema';
 import { checkUpload, resolveUpload, type ServerRecord } from '@pickleball/core/replica/resolveUpload';
-import { contentBytes } from '@pickleball/core/replica/versions';
+import { contentBytes } from '@pickleball/core/replica/formats';
 import type { Database } from '../db/database';
 import { removeReplaysOfMatches } from '../replays/queries';
 import { versionOf } from './queries';
@@ -50,7 +50,12 @@ export async function storeUploads(
     const checked = checkUpload(upload);
     if (typeof checked === 'string') return refuse(upload, checked);
     const row = before.get(referenceKey(upload));
-    const stored = row && { ...versionOf(row), authorId: row.authorId, lastUploads: row.lastUploads };
+    const stored = row && {
+      ...versionOf(row),
+      kind: row.kind,
+      authorId: row.authorId,
+      lastUploads: row.lastUploads,
+    };
     const { record, isTaken, copy } = resolveUpload(stored, checked, deviceId, now);
     const { kind, id, updatedAt, content } = record;
 

@@ -76,7 +76,7 @@ test('the server opens rows of format 1 and hands them to a new device', async (
 
 test('a device opens storage of format 1, and uploads only what was waiting', async () => {
   const storage = memoryStorage();
-  for (const [key, value] of Object.entries(deviceItems)) await storage.setItem(key, value);
+  for (const [key, value] of Object.entries(deviceItems)) storage.loose.set(key, value);
   expect(await standings(simulateDevice(undefined, { storage }))).toEqual(['Guest 1: 0-2-1']);
 
   const phone = simulateDevice(member, { storage });

@@ -1,4 +1,14 @@
-import { bigint, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { KindName } from '@pickleball/core/replica/recordKind';
 import type { LastUpload } from '@pickleball/core/replica/resolveUpload';
 import { userReference } from '../account/tables';
@@ -35,6 +45,7 @@ export const syncedRecords = pgTable(
   (table) => [
     primaryKey({ columns: [table.ownerId, table.id, table.kind] }),
     uniqueIndex().on(table.ownerId, table.sequence),
+    index().on(table.ownerId, table.updatedAt, table.sequence),
   ],
 );
 export type SyncedRecord = typeof syncedRecords.$inferSelect;

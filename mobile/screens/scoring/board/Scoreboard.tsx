@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { grow } from '@/components/ui/Row';
 import { useMatchState } from '@/hooks/useMatchState';
+import { useIsUnsaved } from '@/hooks/useRecord';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { preferencesChanged } from '@/slices/preferencesSlice';
 import { appendEvent, matches, scoreRally, undoLast } from '@/slices/scoringSlice';
@@ -28,7 +29,7 @@ export function Scoreboard({ matchId, isCovered, onOpenSheet }: ScoreboardProps)
   const isOver = useMatchState(matchId, ({ state }) => state.ending !== null);
   const firstEndTeam = useMatchState(matchId, ({ state }) => state.firstEndTeam);
   const panels = usePanelOrder(matchId, firstEndTeam);
-  const isUnsaved = useAppSelector((root) => matches.select(root).unsavedIds.includes(matchId));
+  const isUnsaved = useIsUnsaved(matches, matchId);
   const isLocked = useAppSelector(({ preferences }) => preferences.touchLocked);
   useScoringKeys(matchId, isCovered);
   if (isOver) return null;

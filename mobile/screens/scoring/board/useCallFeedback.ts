@@ -4,7 +4,7 @@ import type { Outcome } from '@pickleball/core/scoring/types';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { useMatchState } from '@/hooks/useMatchState';
-import { useAppSelector, useAppStore } from '@/hooks/useStore';
+import { useAppSelector, useAppStore, useServices } from '@/hooks/useStore';
 import { playHaptic, type Haptic } from '@/lib/haptics';
 import { currentLanguage } from '@/lib/i18n';
 import { announce } from '@/lib/screenReader';
@@ -25,19 +25,20 @@ const HAPTICS: Record<Outcome, Haptic> = {
 /** A timer that slept with the phone wakes too late for its words to be true. */
 const LATE_MS = 3000;
 
-/** Lets a player feel and hear what a tap did without looking. It follows the store, since redraws can merge. */
+/** Lets a player feel and hear what a tap did without looking. It follows the record, since redraws can merge. */
 export function useCallFeedback(matchId: string): void {
   const store = useAppStore();
+  const { records } = useServices();
   const speaksCall = useAppSelector(({ preferences }) => preferences.speakCall);
   useEffect(() => (speaksCall ? unlockSpeech() : undefined), [speaksCall]);
   useEffect(() => {
-    let shown = matches.selectRecord(store.getState(), matchId);
-    return store.subscribe(() => {
+    let shown = store.dispatch(matches.held(matchId));
+    return records.subscribe(() => {
       const before = shown;
-      shown = matches.selectRecord(store.getState(), matchId);
+      shown = store.dispatch(matches.held(matchId));
       if (before && shown && shown !== before) giveFeedback(before, shown, store.getState().preferences);
     });
-  }, [store, matchId]);
+  }, [store, records, matchId]);
 }
 
 function giveFeedback(before: Match, match: Match, { speakCall, speakServer }: Preferences): void {

@@ -3,7 +3,7 @@ import type { SyncRequest, Upload } from '@pickleball/core/replica/schema';
 import type { Match } from '@pickleball/core/scoring/match';
 import { DOUBLES } from '@pickleball/core/scoring/testing/fixtures';
 import type { Session } from '@pickleball/core/sessions/session';
-import { toVersion } from '@pickleball/core/replica/versions';
+import { toVersion } from '@pickleball/core/replica/formats';
 
 export function newMatch(fields: Partial<Match> = {}): Match {
   return {

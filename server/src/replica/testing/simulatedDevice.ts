@@ -1,40 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { createQueue, GUEST, keysAfter, type Device, type Workspace } from '@pickleball/core/replica/device';
-import { KINDS } from '@pickleball/core/replica/kinds';
+import { GUEST, keysAfter } from '@pickleball/core/replica/device';
+import { createSyncEngine, UNKNOWN_STATUS, type SyncEngine } from '@pickleball/core/replica/engine';
+import { KINDS, recordOf } from '@pickleball/core/replica/formats';
+import { keyOf, openText, shelfOf } from '@pickleball/core/replica/layout';
 import type { KindName } from '@pickleball/core/replica/recordKind';
-import { recordStore } from '@pickleball/core/replica/recordStore';
+import { createRepository, type Repository } from '@pickleball/core/replica/repository';
 import { syncResponseSchema, type SyncRequest, type SyncResponse } from '@pickleball/core/replica/schema';
+import { memoryStorage } from '@pickleball/core/replica/testing/memoryDisk';
 import { rallies } from '@pickleball/core/scoring/testing/fixtures';
-import { createSyncEngine, type SyncEngine } from '@pickleball/core/replica/engine';
-import { nextVersionTime } from '@pickleball/core/replica/versions';
 import { expectOk, type TestMember } from '../../../testing/client';
 import { newMatch, newSession } from './records';
 
-/** Counts characters of keys and values against its capacity, as a browser does. */
-export function memoryStorage(capacity = Infinity) {
-  const items = new Map<string, string>();
-  const sizeOf = (key: string) => (items.has(key) ? key.length + items.get(key)!.length : 0);
-  const storage = {
-    items,
-    capacity,
-    used: 0,
-    getItem: async (key: string) => items.get(key) ?? null,
-    async setItem(key: string, value: string) {
-      const growth = key.length + value.length - sizeOf(key);
-      if (growth > 0 && storage.used + growth > storage.capacity) throw new Error('Storage is full');
-      storage.used += growth;
-      items.set(key, value);
-    },
-    async removeItem(key: string) {
-      storage.used -= sizeOf(key);
-      items.delete(key);
-    },
-    multiGet: async (keys: string[]) => keys.map((key) => [key, items.get(key) ?? null] as const),
-    multiRemove: async (keys: string[]) => keys.forEach(storage.removeItem),
-    getAllKeys: async () => [...items.keys()],
-  };
-  return storage;
-}
+export { memoryStorage };
 
 export type SimulatedDevice = ReturnType<typeof simulateDevice>;
 type Network = (send: () => Promise<SyncResponse>, request: SyncRequest) => Promise<SyncResponse>;
@@ -43,79 +20,56 @@ export const ONLINE: Network = (send) => send();
 export const OFFLINE: Network = () => Promise.reject(new Error('No network'));
 export const LOSES_ANSWERS: Network = (send) => send().then(() => Promise.reject(new Error('No answer')));
 
-/** The app's own sync engine and record storage, with a user's hands in place of the screens. */
+/** The app's own repository and sync engine, with a user's hands in place of the screens. */
 export function simulateDevice(member?: TestMember, { storage = memoryStorage(), clockError = 0 } = {}) {
-  const device: Device = { storage, inTurn: createQueue(), pause: async () => {} };
-  const storeOf = (kind: KindName) => recordStore(device, KINDS[kind], member?.id ?? GUEST);
   const clock = { now: () => Date.now() + clockError, adjust: (byMs: number) => void (clockError += byMs) };
-  const held = new Map();
-  const unsaved = { match: new Set<string>(), session: new Set<string>() };
-  const workspaceOf = (kind: KindName): Workspace => ({
-    held: (id) => held.get(id),
-    unsavedIds: () => [...unsaved[kind]],
-    swap(id, opened) {
-      if (held.has(id)) held.set(id, opened.status === 'ready' ? opened.record : undefined);
-    },
-    refresh() {},
-  });
+  const owner = () => member?.id ?? GUEST;
   let engine: SyncEngine | undefined;
 
-  async function save(kind: KindName, record) {
-    held.set(record.id, record);
-    engine?.noteChange({ kind, id: record.id });
-    await storeOf(kind)
-      .write(record)
-      .then(
-        () => unsaved[kind].delete(record.id),
-        () => unsaved[kind].add(record.id),
-      );
-    return record.id as string;
-  }
+  const held = (kind: KindName, id: string) => recordOf(self.records.peek(KINDS[kind], id));
+  const open = (kind: KindName, id: string) => self.records.open(kind, id).then(() => held(kind, id));
 
-  async function open(kind: KindName, id: string) {
-    if (!unsaved[kind].has(id))
-      await device.inTurn(async () => {
-        const opened = await storeOf(kind).read(id);
-        held.set(id, opened.status === 'ready' ? opened.record : undefined);
-      });
-    return held.get(id);
+  async function create(kind: KindName, fields) {
+    const id = self.records.create(KINDS[kind], fields);
+    await self.records.whenSaved(kind, id);
+    return id;
   }
 
   async function changeOpen(kind: KindName, id: string, change) {
-    const record = held.get(id);
-    if (!record) return undefined;
-    const next = { ...record, ...change(record), updatedAt: nextVersionTime(clock.now(), record.updatedAt) };
-    await save(kind, next);
-    return next;
+    self.records.update(KINDS[kind], id, (record) => ({ ...record, ...change(record) }));
+    const changed = held(kind, id);
+    await self.records.whenSaved(kind, id);
+    return changed;
   }
 
   const self = {
     storage,
+    records: undefined as Repository,
     network: ONLINE,
-    obstacle: null as string | null,
-    /** Also what a restart does: all that was only in memory is gone. */
+    status: UNKNOWN_STATUS,
     signIn(next = member) {
       engine?.stop();
-      [held, unsaved.match, unsaved.session].forEach((memory) => memory.clear());
       member = next;
+      self.records.changeOwner(owner());
       const post = async (path: string, body: unknown) => expectOk(await next!.post(path, body));
-      engine =
-        next &&
-        createSyncEngine({
-          owner: next.id,
-          device,
-          clock,
-          newId: randomUUID,
-          workspaces: { match: workspaceOf('match'), session: workspaceOf('session') },
-          transport: {
-            exchange: (request) =>
-              self.network(async () => syncResponseSchema.parse(await post('/api/sync', request)), request),
-            askAboutFormerAccount: (userId) => post('/api/sync/former-account', { userId }),
-          },
-          onProgress: (obstacle) => (self.obstacle = obstacle),
-        });
+      const transport = {
+        exchange: (request) =>
+          self.network(async () => syncResponseSchema.parse(await post('/api/sync', request)), request),
+        askAboutFormerAccount: (userId) => post('/api/sync/former-account', { userId }),
+      };
+      engine = next && createSyncEngine(self.records, transport, (status) => (self.status = status));
     },
-    restart: () => self.signIn(),
+    /** All that was only in memory is gone. */
+    restart() {
+      storage.disconnect(self.records?.device.disk);
+      self.records = createRepository({
+        disk: storage.connect(),
+        clock,
+        newId: randomUUID,
+        pause: async () => {},
+      });
+      self.signIn();
+    },
     signOut() {
       member = undefined;
       self.signIn();
@@ -128,8 +82,8 @@ export function simulateDevice(member?: TestMember, { storage = memoryStorage(),
       ),
     sync: () => engine!.run(),
     reviewAll: () => engine!.reviewAll(),
-    startMatch: (fields = {}) => save('match', newMatch({ updatedAt: clock.now(), ...fields })),
-    startSession: (fields = {}) => save('session', newSession({ updatedAt: clock.now(), ...fields })),
+    startMatch: (fields = {}) => create('match', newMatch(fields)),
+    startSession: (fields = {}) => create('session', newSession(fields)),
     open,
     edit: (kind: KindName, id: string, change) => open(kind, id).then(() => changeOpen(kind, id, change)),
     /** Scores on a match that is already open, without waiting for its turn. */
@@ -137,19 +91,16 @@ export function simulateDevice(member?: TestMember, { storage = memoryStorage(),
       changeOpen('match', id, ({ log }) => ({ log: [...log, ...rallies(winners)] })),
     play: (id: string, winners: string) => open('match', id).then(() => self.tap(id, winners)),
     undo: (id: string) => self.edit('match', id, ({ log }) => ({ log: log.slice(0, -1) })),
-    async remove(kind: KindName, id: string) {
-      const previous = (await open(kind, id))?.updatedAt ?? 0;
-      await device.inTurn(async () => {
-        await storeOf(kind).remove(id, member && nextVersionTime(clock.now(), previous));
-        held.delete(id);
-      });
-      engine?.noteChange({ kind, id });
-    },
+    remove: (kind: KindName, id: string) => self.records.remove(kind, id),
     ids: (kind: KindName = 'match') =>
-      keysAfter(storeOf(kind).recordKey(''), [...storage.items.keys()]).sort(),
-    /** The stored records in full, for comparing devices. */
-    contents: (kind: KindName = 'match') =>
-      Promise.all(self.ids(kind).map(async (id) => (await storeOf(kind).read(id))['record'])),
+      keysAfter(shelfOf(owner(), kind, ''), [...storage.items.keys()]).sort(),
+    /** The records on the disk in full, for comparing devices. */
+    async contents(kind: KindName = 'match') {
+      await self.records.disk();
+      return self
+        .ids(kind)
+        .map((id) => recordOf(openText(kind, storage.items.get(keyOf({ owner: owner(), kind, id })))));
+    },
     /** Each match's rallies, with a star before a conflict copy's, in alphabetical order. */
     scores: async () =>
       (await self.contents())

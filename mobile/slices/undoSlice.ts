@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const undoSlice = createSlice({ name: 'undo', initialState: null, reducers: {} });

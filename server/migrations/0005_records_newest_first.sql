@@ -1,0 +1,1 @@
+CREATE INDEX "synced_records_owner_id_updated_at_sequence_index" ON "synced_records" USING btree ("owner_id","updated_at","sequence");
