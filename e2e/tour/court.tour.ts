@@ -54,7 +54,7 @@ tour('scoring', async ({ page, shoot }) => {
     await shoot(`sheet-${sheet}`);
     await press('close-sheet');
   }
-  await enterCorrection(page, 11, 4, ['correct-server-a1', 'correct-number-2']);
+  await enterCorrection(page, 12, 4, ['correct-server-a1', 'correct-number-2']);
   await shootWith('correct-problem', 'correction');
   await page.getByTestId('correct-a').fill('10');
   await press('correct-apply');
