@@ -75,7 +75,7 @@ test('acceptance 10: a second phone enters the code, joins with its side nearest
 
   await page.getByTestId('assistant-connected').click();
   await page.getByTestId('remove-assistant-1').click();
-  await expect(assistant.getByRole('alert')).toHaveText(/no longer/);
+  await expect(assistant.getByRole('alert')).toHaveText(/link has ended/);
   await enterCode(assistant, code);
   await expect(assistant.getByRole('alert')).toHaveText('Code expired');
 });
@@ -125,7 +125,7 @@ test(`with the assistant's clock five minutes off, drops, reloads and a shared e
   await expect
     .poll(() => assistant.evaluate(() => JSON.parse(localStorage.getItem('assistant/link')).outbox))
     .toEqual([]);
-  await expect.poll(() => storedRallies(page)).toEqual(['B net: serve hit* hit hit* hit hit* hit land']);
+  await expect.poll(() => storedRallies(page)).toEqual(['B net: serve hit* hit hit* hit hit* hit land*']);
   await expectCaption(page, 'Last rally: net');
 });
 

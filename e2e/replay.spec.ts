@@ -98,7 +98,8 @@ test('a score-mode match replays its calls and flow, and the scrubber drags', as
   await page.mouse.up();
   await expect(page.getByTestId('commentary')).toContainText('Match point10-1-1');
 
-  await page.getByTestId('replay-play').click();
+  // By key, since a click this soon after Pause would be half of a double tap.
+  await page.getByTestId('replay-play').press('Enter');
   await expect(page.getByTestId('commentary')).toContainText('Match · B1 / B2');
   await expect(page.getByTestId('replay-play')).toBeVisible();
   await expect(page.getByTestId('replay-score')).toBeInViewport({ ratio: 1 });

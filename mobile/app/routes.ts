@@ -26,7 +26,7 @@ export const STACK = {
     '/match/:id/publish',
     async () => (await import('@/screens/replays/PublishScreen')).PublishScreen,
   ),
-  assist: route('/assist?code', async () => (await import('@/screens/analysis/courtScreens')).AssistScreen),
+  assist: route('/assist?code', async () => (await import('@/screens/assistant/AssistScreen')).AssistScreen),
   remote: route('/remote?code', async () => (await import('@/screens/relay/RemoteScreen')).RemoteScreen),
   display: route(
     '/display?code&mirror',

@@ -1,3 +1,3 @@
 import { lazy } from 'react';
 
-export const AnalysisMatch = lazy(async () => ({ default: (await import('./courtScreens')).AnalysisMatch }));
+export const AnalysisMatch = lazy(async () => ({ default: (await import('./AnalysisMatch')).AnalysisMatch }));

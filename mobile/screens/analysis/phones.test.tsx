@@ -1,12 +1,14 @@
-import { CODE_LIFETIME_MS } from '@pickleball/core/assistant/schema';
+import { CODE_LIFETIME_MS } from '@pickleball/core/relay/schema';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
+import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { RelayContext } from '@/screens/relay/RelayContext';
 import { fitCourt, toScreen } from '@/components/court/courtView';
+import { setParams } from '@/lib/navigation';
 import { MatchScreen } from '@/screens/scoring/MatchScreen';
 import { localRelay } from '@/services/relay/testing/localRelay';
 import { matches, startMatch } from '@/slices/scoringSlice';
@@ -18,6 +20,7 @@ jest.mock('expo-camera', () => ({
   CameraView: jest.requireActual('react-native').View,
   useCameraPermissions: jest.fn(),
 }));
+jest.mock('@/lib/navigation');
 jest.mock('@/slices/configApi', () => ({ usePublicLink: () => (path) => `https://club.example${path}` }));
 jest.mock('@/components/network/OfflineBanner', () => ({ OfflineBanner: () => null }));
 
@@ -27,6 +30,12 @@ const BOX = { width: 300, height: 600 };
 beforeEach(() => AsyncStorage.clear());
 afterEach(() => jest.useRealTimers());
 
+function AssistRoute() {
+  const [params, changeParams] = useState({});
+  jest.mocked(setParams).mockImplementation(changeParams);
+  return <AssistScreen {...params} />;
+}
+
 /** Both phones in one tree, joined by the stand-in relay. */
 async function openPhones(mode = 'analysis') {
   const store = createApp().store;
@@ -35,7 +44,7 @@ async function openPhones(mode = 'analysis') {
     <RelayContext value={localRelay()}>
       <MatchScreen id={id} />
       <View testID="assistant-phone">
-        <AssistScreen />
+        <AssistRoute />
       </View>
     </RelayContext>,
     store,
@@ -110,7 +119,7 @@ test('a scanned invitation joins, taps count on its own side only, and removal s
   expect(phone('assistant-phone').getByLabelText('1-0-2')).toBeOnTheScreen();
 
   await press('remove-assistant-1');
-  expect(await screen.findByText(/no longer/)).toBeOnTheScreen();
+  expect(await screen.findByText(/link has ended/)).toBeOnTheScreen();
 });
 
 test('a denied camera leaves code entry', async () => {

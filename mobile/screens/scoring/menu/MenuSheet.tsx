@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { PublishedRow } from '@/screens/replays/PublishedRow';
 import { DisplayOptions } from './DisplayOptions';
 import type { MatchSheetProps } from './MatchSheets';
 import { TimeoutButtons } from './TimeoutButtons';
@@ -54,6 +55,7 @@ export function MenuSheet({ match, state, onClose, onOpen }: MatchSheetProps): R
         onPress={() => onOpen('endEarly')}
         testID="open-end-early"
       />
+      <PublishedRow matchId={match.id} onDone={onClose} />
       <DisplayOptions match={match} state={state} onDone={onClose} />
     </Sheet>
   );
