@@ -5,6 +5,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import { databaseFolderIn } from '../src/db/embedded';
+import { EmbeddedDatabase } from '../src/db/embeddedDatabase';
 
 const ROOT = path.join(import.meta.dirname, '../..');
 
@@ -25,7 +26,7 @@ async function template(): Promise<string> {
 }
 
 export async function blankInMemory(): Promise<PGlite> {
-  return PGlite.create({
+  return new EmbeddedDatabase({
     loadDataDir: new Blob([await fs.readFile(path.join(await template(), 'dump.tar'))]),
   });
 }
