@@ -3,7 +3,9 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 const HEADERS = {
   // Answers are personal unless a route says otherwise.
   'Cache-Control': 'no-store',
-  'Content-Security-Policy': "frame-ancestors 'none'; object-src 'none'; base-uri 'self'",
+  // The token is in local storage, so only our own files may run. WebAssembly is for the QR decoder.
+  'Content-Security-Policy':
+    "script-src 'self' 'wasm-unsafe-eval'; frame-ancestors 'none'; object-src 'none'; base-uri 'self'",
   // Tile servers ask for a Referer, and the origin alone gives away no invite token.
   'Referrer-Policy': 'strict-origin',
   'X-Content-Type-Options': 'nosniff',
