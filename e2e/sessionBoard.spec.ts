@@ -56,6 +56,7 @@ test('a whole evening offline', async ({ page, context }) => {
   await expect(second.getByTestId('points')).toHaveText(['11', '0']);
   await second.getByTestId('score-live').click();
   await page.getByTestId('undo').click();
+  await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('call')).toBeVisible();
   await page.goBack();
   await expect(second.getByTestId('score-live')).toBeVisible();
