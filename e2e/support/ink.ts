@@ -67,8 +67,9 @@ export async function lookAt(page) {
 
 /** The commonest grey of a picture, which is its ground. */
 export function groundOf(rows) {
-  const greys = rows.flat().sort((a, b) => a - b);
-  return greys[greys.length >> 1];
+  const counts = Array(256).fill(0);
+  for (const grey of rows.flat()) counts[grey]++;
+  return counts.indexOf(Math.max(...counts));
 }
 
 /** The share of two pictures' dots that differ by a quarter of black to white. */

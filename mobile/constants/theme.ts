@@ -30,8 +30,8 @@ export interface Theme {
   /** The tile that shows the server's side. */
   side: Omit<Tint, 'border'>;
   banner: Omit<Tint, 'text'>;
-  clock: Tint;
-  clockWarning: Tint;
+  clock: Omit<Tint, 'border'>;
+  clockWarning: Omit<Tint, 'border'>;
   court: { surface: string; kitchen: string; margin: string; line: string; net: string; ball: string };
 }
 
@@ -72,8 +72,8 @@ const light: Theme = {
   onServing: '#FFFFFF',
   side: { fill: court.ball, text: '#0F172A' },
   banner: { fill: court.ball, border: '#0F172A' },
-  clock: { fill: '#BBF7D0', border: '#166534', text: '#052E16' },
-  clockWarning: { fill: '#991B1B', border: '#991B1B', text: '#FFFFFF' },
+  clock: { fill: '#A7F3C4', text: '#052E16' },
+  clockWarning: { fill: '#991B1B', text: '#FFFFFF' },
   court,
 };
 
@@ -105,8 +105,8 @@ const dark: Theme = {
   onServing: '#0B0C10',
   side: { fill: '#0B0C10', text: court.ball },
   banner: { fill: '#333B00', border: court.ball },
-  clock: { fill: '#0B2A17', border: '#22C55E', text: '#DCFCE7' },
-  clockWarning: { fill: '#FCA5A5', border: '#FCA5A5', text: '#2A0606' },
+  clock: { fill: '#11492A', text: '#DCFCE7' },
+  clockWarning: { fill: '#FCA5A5', text: '#2A0606' },
   court,
 };
 
@@ -130,8 +130,8 @@ const sunlight: Theme = {
     { color: '#FFC400', onColor: '#000000', band: '#FFC400', onBand: '#000000', servingFill: '#000000' },
   ],
   side: blackOn(court.ball),
-  clock: blackOn('#BBF7D0'),
-  clockWarning: { fill: '#6B0000', border: '#6B0000', text: '#FFFFFF' },
+  clock: blackOn('#86EFAC'),
+  clockWarning: { fill: '#6B0000', text: '#FFFFFF' },
 };
 
 export const THEMES = { light, dark, sunlight };

@@ -115,7 +115,7 @@ export function Board({ matchId, firstTeam, controls, leading, trailing, notice 
           (landscape ? !showsResult || Boolean(notice) : Boolean(notice) && (hasClock || showsResult)) &&
           status
         }
-        banner={landscape && showsEndsSwitch && <EndsBanner {...banner} around={layout.call.width} />}
+        banner={landscape && showsEndsSwitch && <EndsBanner {...banner} around={layout.call.width * 0.85} />}
       />
       <View style={[styles.body, landscape && styles.sideBySide, showsResult && styles.hidden]}>
         {/* Sideways the marker comes out from under the serving panel, and upright it lies on it. */}

@@ -13,10 +13,10 @@ import { Numerals } from './Numerals';
 
 /** Where the label goes, its size, and the room that it and the margins take from the digits. */
 const LABELS = {
-  above: { fontSize: 12, takes: 14.5 },
+  above: { fontSize: 11, takes: 17.5 },
   roomy: { fontSize: 22, takes: 72 },
-  beside: { fontSize: 24, takes: 0 },
-  none: { fontSize: 0, takes: 0 },
+  beside: { fontSize: 24, takes: 2 },
+  none: { fontSize: 0, takes: 2 },
 };
 
 interface ClockProps {
@@ -43,7 +43,7 @@ function ClockFace({
   const theme = useTheme();
   const seconds = useSecondsLeft(clock.endsAt);
   const isWarning = seconds > 0 && seconds <= WARNING_SECONDS;
-  const { fill, border, text } = isWarning ? theme.clockWarning : theme.clock;
+  const { fill, text } = isWarning ? theme.clockWarning : theme.clock;
   const { fontSize, takes } = LABELS[label];
   const digits = { width: size.width - 8 * scale, height: size.height - takes * scale };
   const name = t(clock.kind === 'timeout' ? 'scoring.timeout' : 'scoring.break');
@@ -59,7 +59,7 @@ function ClockFace({
           height: size.height,
           paddingHorizontal: 3 * scale,
           backgroundColor: fill,
-          borderColor: border,
+
           borderRadius: RADIUS.control * scale,
         },
       ]}
@@ -69,7 +69,7 @@ function ClockFace({
           size={fontSize * scale}
           color={text}
           centered
-          style={label === 'beside' ? styles.name : { marginBottom: -3 * scale, flexShrink: 0 }}
+          style={label === 'beside' ? styles.name : styles.whole}
         >
           {seconds > 0 ? name : t('scoring.timeUp')}
         </BoardText>
@@ -93,9 +93,10 @@ function ClockFace({
 }
 
 const styles = StyleSheet.create({
-  face: { alignItems: 'center', justifyContent: 'center', borderWidth: 1 },
+  face: { alignItems: 'center', justifyContent: 'center' },
   beside: { flex: 1, flexDirection: 'row' },
   atEnd: { marginLeft: 'auto' },
+  whole: { flexShrink: 0 },
   name: { flex: 1 },
   ball: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -119,12 +119,12 @@ function Tile({
           borderColor: fill ?? color,
           borderWidth: scale,
           borderRadius: 9 * scale,
-          paddingTop: 3 * scale,
+          paddingTop: 2 * scale,
         },
       ]}
     >
       {children}
-      <BoardText size={12 * scale} color={color} style={[styles.caption, { marginTop: -3 * scale }]}>
+      <BoardText size={11 * scale} color={color} style={[styles.caption, { marginTop: -scale }]}>
         {caption}
       </BoardText>
     </View>
@@ -136,8 +136,8 @@ function Glyph({
   ...glyph
 }: Ink & { text: string; testID: string }): ReactElement {
   const height = Math.max(
-    Math.min(serveTile.height - 14 * scale, 110 * scale),
-    serveTile.height - 24 * scale,
+    Math.min(serveTile.height - 17 * scale, 109 * scale),
+    serveTile.height - 26 * scale,
   );
   return <Numerals {...glyph} width={serveTile.width - 6 * scale} height={height} reserveDigits={1} />;
 }

@@ -16,7 +16,6 @@ export interface Size {
 
 interface Parts {
   topBar: number;
-  call: Size;
   /** The height of the strip between the panels, or the width of the column. */
   centre: number;
   panel: Size;
@@ -32,6 +31,7 @@ interface Parts {
 
 export interface BoardLayout extends Parts {
   landscape: boolean;
+  call: Size;
   /** 1 on a phone. Everything but the scores grows by it, and they take the rest. */
   scale: number;
   /** Keeps the board clear of notches and the home bar. */
@@ -61,12 +61,13 @@ function boardLayout(window: Size, insets: EdgeInsets, hasClock: boolean): Board
   const fit = Math.min(width / phone.width, height / phone.height);
   const scale = fit < 1 ? Math.max(fit, 0.8) : 1 + (fit - 1) * 0.65;
   const parts = landscape ? sideways({ width, height }, scale) : upright({ width, height }, scale, hasClock);
-  return { ...parts, landscape, scale, padding, body: { width, height: height - parts.topBar } };
+  const call = { width: 176 * Math.max(scale, 1), height: 47.5 * Math.max(scale, 1) };
+  return { ...parts, landscape, call, scale, padding, body: { width, height: height - parts.topBar } };
 }
 
 function upright({ width, height }: Size, scale: number, hasClock: boolean): Parts {
   const ease = Math.min(Math.max(0, height - UPRIGHT_PHONE.height * scale) / 10, 7 * scale);
-  const topBar = Math.max(MIN_TOUCH, 48 * scale + ease);
+  const topBar = 48 * Math.max(scale, 1) + ease;
   const band = 32 * scale + ease;
   const clockStrip = 115 * scale + ease;
   const centre = hasClock ? clockStrip : 88 * scale + ease;
@@ -75,29 +76,27 @@ function upright({ width, height }: Size, scale: number, hasClock: boolean): Par
   const serveTile = { width: 72 * scale, height: Math.min(scoreHeight / 2 - 3.5 * scale, 136 * scale) };
   return {
     topBar,
-    call: { width: 176 * scale, height: 47.5 * scale },
     centre,
     panel: { width, height: panelHeight(centre) },
     band,
     score: { width: width - 2 * PANEL_BORDER - serveTile.width - 12 * scale, height: scoreHeight },
     serveTile,
-    clock: { width: 128 * scale, height: 110 * scale },
+    clock: { width: 128 * scale, height: 111 * scale },
     undo: { width: 72 * scale, height: 72 * scale },
   };
 }
 
 function sideways({ width, height }: Size, scale: number): Parts {
   const ease = Math.min(Math.max(0, width / height - SIDEWAYS_PHONE.width / SIDEWAYS_PHONE.height) * 150, 24);
-  const topBar = Math.max(MIN_TOUCH + GUTTER, 52 * scale);
+  const topBar = 52 * Math.max(scale, 1);
   const band = 38 * scale;
   const centre = (146 + ease) * scale;
   const panel = { width: (width - centre) / 2, height: height - topBar };
   const gap = GUTTER * scale;
-  const undo = { width: centre - 2 * gap, height: Math.max(MIN_TOUCH, 48 * scale) };
+  const undo = { width: centre - 2 * gap, height: MIN_TOUCH * Math.max(scale, 1) };
   const tileHeight = Math.min((panel.height - undo.height - 4 * gap) / 2, 150 * scale);
   return {
     topBar,
-    call: { width: 176 * scale, height: 47.5 * scale },
     centre,
     panel,
     band,
