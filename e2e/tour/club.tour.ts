@@ -101,6 +101,10 @@ tour('partners and plans', async ({ page, server, shoot }) => {
   const plan = await createPlan(ken, [aya, mika], { title: 'Ladder night' });
   await aya.put(`/api/plans/${plan.id}/answer`, { status: 'attending' });
   await ken.put(`/api/plans/${plan.id}`, { ...plan, placeText: 'East gym', inviteeIds: [aya.id, mika.id] });
+  await page.goto('/');
+  await scrolledTo('toast', 'plans-mark');
+  await id('tab-plans').click();
+  await scrolledTo('plan-news', 'plans-news');
   await openPlan(page, plan.id);
   await scrolledTo('plan-changed', 'plan');
   await openPlans(page);
@@ -112,6 +116,13 @@ tour('partners and plans', async ({ page, server, shoot }) => {
   await openPlanPicker(page);
   await scrolledTo('plan-card', 'plan-picker');
 
+  const own = await createPlan(aya, [ken, mika]);
+  await ken.put(`/api/plans/${own.id}/answer`, { status: 'attending' });
+  await aya.put(`/api/plans/${own.id}`, { ...own, placeText: 'West gym', inviteeIds: [ken.id, mika.id] });
+  await mika.put(`/api/plans/${own.id}/answer`, { status: 'attending' });
+  await openPlan(page, own.id);
+  await scrolledTo('cancel-plan', 'plan-confirmations');
+
   await openPartner(page, 'Ken');
   await shoot('partner');
   await openReportSheet(page);
@@ -120,4 +131,7 @@ tour('partners and plans', async ({ page, server, shoot }) => {
   await expect(page.getByTestId('portrait-name')).toBeHidden();
   await openBlocked(page);
   await shoot('blocked');
+  await aya.delete('/api/me');
+  await page.goto('/me');
+  await scrolledTo('dialog-confirm', 'account-deleted');
 });

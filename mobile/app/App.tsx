@@ -6,6 +6,7 @@ import { loadLanguageFonts } from '@/lib/fonts';
 import { cacheWholeApp } from '@/lib/hostWindow';
 // The one screen in the web entry.
 import '@/screens/scoring/ScoreTab';
+import { DeletedAccountQuestion } from '@/screens/account/DeletedAccountQuestion';
 import { AppProviders } from '@/screens/shell/AppProviders';
 import type { WiredApp } from '@/store';
 import { Navigator } from './Navigator';
@@ -48,6 +49,7 @@ export function App({ store, startUp, startBackgroundWork }: WiredApp): ReactEle
   return (
     <AppProviders store={store}>
       <Navigator onReady={() => setStage((reached) => (reached === 'ready' ? 'drawn' : reached))} />
+      <DeletedAccountQuestion />
     </AppProviders>
   );
 }

@@ -17,7 +17,7 @@ import type { AppThunk } from '@/store';
 import { accountApi } from './accountApi';
 import { selectToken, selectUser, signedIn, signedOut } from './accountSlice';
 import { preferencesChanged } from './preferencesSlice';
-import { forgetOwner } from './replicaActions';
+import { forgetOwner, keepRecordsOf } from './replicaActions';
 
 const { exchangeCredential, revokeToken, deleteAccount: deleteOnServer } = accountApi.endpoints;
 const DELETION = 'deletion';
@@ -106,3 +106,12 @@ export const leaveDeletedAccount: AppThunk<Promise<void>> = async (dispatch, get
     dispatch(leaveAccount),
   ]);
 };
+
+/** Rejects when storage fails, and then the question stays open. */
+export function settleDeletedAccount(userId: string, choice: 'keep' | 'erase'): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { values }) => {
+    await dispatch(choice === 'keep' ? keepRecordsOf(userId) : forgetOwner(userId));
+    const others = (await values.read(DELETED_ACCOUNTS)).filter((id) => id !== userId);
+    await values.write(DELETED_ACCOUNTS, others.length > 0 ? others : undefined);
+  };
+}

@@ -3,7 +3,6 @@ import { eraseOwner, inheritRecords, isOnDevice } from '@pickleball/core/replica
 import type { KindName } from '@pickleball/core/replica/recordKind';
 import { eraseOrphanedRecorders } from '@/services/recordingStorage';
 import type { AppThunk } from '@/store';
-import { preferencesChanged } from './preferencesSlice';
 import { selectSync, syncProgressed } from './replicaSlice';
 
 /** Uploads a record without waiting. True once the server holds it as this device shows it. */
@@ -20,8 +19,6 @@ export function syncRecordNow(kind: KindName, id: string): AppThunk<Promise<bool
 export function forgetOwner(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { records, sync, values }) => {
     if (records.owner() === userId) sync.stop();
-    if (getState().preferences.languageUnsavedFor === userId)
-      dispatch(preferencesChanged({ languageUnsavedFor: null }));
     await eraseOwner(records, userId);
     await eraseOrphanedRecorders(values, (id) => isOnDevice(records, { kind: 'match', id }));
     const status = selectSync(getState());
