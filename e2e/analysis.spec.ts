@@ -27,7 +27,7 @@ test('acceptance 09: a double tap outside the far baseline after a hit by team A
   await expect(page.getByTestId('score-a')).toHaveText('0');
   await expectServe(page, '1-0', 'B2', 'R');
   await expectCaption(page, 'Last rally: out');
-  expect(await storedRallies(page)).toEqual(['B out: serve hit hit land']);
+  await expect.poll(() => storedRallies(page)).toEqual(['B out: serve hit hit land']);
 });
 
 test('every kind of mark is recorded, undone and kept over a reload', async ({ page }) => {
@@ -62,13 +62,15 @@ test('every kind of mark is recorded, undone and kept over a reload', async ({ p
   await tapCourt(page, SPOTS.farKitchen, { taps: 3 });
   await expectServe(page, '0-4-1');
   await expectCaption(page, 'Last rally: service fault');
-  expect(await storedRallies(page)).toEqual([
-    'A kitchenFault: serve bounce hit hit hit',
-    'A net: serve hit land',
-    'A doubleBounce: serve',
-    'A tap:',
-    'B serviceFault: serve land',
-  ]);
+  await expect
+    .poll(() => storedRallies(page))
+    .toEqual([
+      'A kitchenFault: serve bounce hit hit hit',
+      'A net: serve hit land',
+      'A doubleBounce: serve',
+      'A tap:',
+      'B serviceFault: serve land',
+    ]);
 
   await tapCourt(page, SPOTS.nearRight);
   await doubleTap(page.getByTestId('undo'), 200);

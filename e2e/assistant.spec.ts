@@ -65,7 +65,7 @@ test('acceptance 10: a second phone enters the code, joins with its side nearest
   await expectAccessible(assistant);
   await doubleTapCourt(assistant, SPOTS.farKitchen);
   for (const phone of [page, assistant]) await expectServe(phone, '1-0-2');
-  expect(await storedRallies(page)).toEqual(['A winner: serve hit* hit land*']);
+  await expect.poll(() => storedRallies(page)).toEqual(['A winner: serve hit* hit land*']);
 
   // The side is the end, so after the switch it is A who stands nearest the assistant.
   await page.getByTestId('undo').click();

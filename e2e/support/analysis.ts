@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { toInches } from '../../core/src/analysis/court';
+import { ralliesOf } from '../../core/src/analysis/testing/recordings';
 import { matchKind } from '../../core/src/replica/matchKind';
 import { startMatch } from './scoreboard';
 import { storedItems } from './storage';
@@ -53,13 +54,7 @@ export function expectCaption(page, text) {
 export async function storedRallies(page) {
   const id = new URL(page.url()).pathname.split('/').at(-1);
   const stored = (await storedItems(page))[`guest/match/${id}`];
-  return matchKind
-    .open(JSON.parse(stored))
-    .log.filter(({ kind }) => kind === 'rally')
-    .map(({ winnerTeam, endReason = 'tap', shots = [] }) => {
-      const kinds = shots.map(({ kind, source }) => kind + (source === 'assistant' ? '*' : ''));
-      return [`${'AB'[winnerTeam]} ${endReason}:`, ...kinds].join(' ');
-    });
+  return ralliesOf(matchKind.open(JSON.parse(stored)));
 }
 
 /** How far down the window a player is drawn. */

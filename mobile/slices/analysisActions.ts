@@ -38,11 +38,11 @@ export function readRecorded(matchId: string): AppThunk<Recorded | undefined> {
 
 /** Shows at once. Resolves to whether it is stored, which an assistant waits for. */
 export function saveRecorded({ match, recording, limit }: Recorded): AppThunk<Promise<boolean>> {
-  return (dispatch) => {
+  return async (dispatch, _getState, { records }) => {
     if (limit) showError(LIMIT_MESSAGES[limit]());
     // The match goes first: if the app stops in between, the rally is scored, and its marks are dropped as stale.
     dispatch(matches.update(match.id, () => match));
-    return dispatch(saveRecorder(match.id, { recording }));
+    return (await dispatch(saveRecorder(match.id, { recording }))) && records.whenSaved('match', match.id);
   };
 }
 

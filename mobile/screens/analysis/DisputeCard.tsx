@@ -12,8 +12,8 @@ import { themedStyles } from '@/hooks/useTheme';
 import { teamNames } from '@/screens/scoring/matchText';
 import type { OpenRecorder } from './useRecorder';
 
-/** Leaves the call, or a summary's header, in view. */
-const BELOW_TOP_BAR = 64;
+/** Leaves the call and both scores free to be read and tapped. */
+const BELOW_SCORES = 108;
 
 /** Offers to mend a result that late marks contradict. It floats, so the court does not move under a rally in play. */
 export function DisputeCard({
@@ -32,7 +32,7 @@ export function DisputeCard({
   const { index, call, winners } = dispute;
   const names = winners.map((team) => teamNames(match, team)).join(' → ');
   return (
-    <View style={[styles.lane, { top: insets.top + BELOW_TOP_BAR }]}>
+    <View style={[styles.lane, { top: insets.top + BELOW_SCORES }]}>
       <View key={index} style={styles.card} testID="dispute">
         <AppText variant="strong" role="alert" userText>
           {winners.length > 1
