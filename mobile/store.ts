@@ -15,6 +15,7 @@ import { newId } from '@/lib/ids';
 import { createRecordDisk } from '@/lib/recordDisk';
 import { onStorageChange } from '@/lib/storageChanges';
 import { PREFERENCES } from '@/services/preferenceStorage';
+import { RECORDER_ID } from '@/services/relay/relayStorage';
 import { createSyncService, type SyncService } from '@/services/replica/syncService';
 import { CLOCK_OFFSET, createServerClock } from '@/services/replica/serverClock';
 import { createStoredValues, type StoredValues } from '@/services/storedValues';
@@ -32,6 +33,7 @@ import {
   preferencesLoaded,
   preferencesSlice,
 } from '@/slices/preferencesSlice';
+import { relaySlice } from '@/slices/relaySlice';
 import { followRecords, startSync } from '@/slices/replicaListeners';
 import { replicaSlice } from '@/slices/replicaSlice';
 
@@ -41,6 +43,7 @@ const reducer = combineSlices(
   onlineSlice,
   preferencesSlice,
   replicaSlice,
+  relaySlice,
   baseApi,
   {
     recorders: recordersReducer,
@@ -115,7 +118,11 @@ export function createApp(): WiredApp {
       onStorageChange(values.refresh);
       const numerals = loadNumeralFont();
       const preferences = values.read(PREFERENCES);
-      const restored = Promise.all([restoreAccount(wiring), values.read(CLOCK_OFFSET)]);
+      const restored = Promise.all([
+        restoreAccount(wiring),
+        values.read(CLOCK_OFFSET),
+        values.read(RECORDER_ID),
+      ]);
       dispatch(preferencesLoaded(await preferences));
       await Promise.race([
         Promise.allSettled([numerals, applyLanguage(getState())]),

@@ -21,16 +21,20 @@ const LINKS = {
     await screen.findByTestId('replay-gone');
     expect(requested).toContain('/api/replays/abcdefghij');
   },
-  async 'assist?code=K7M2PQ'() {
-    await screen.findByTestId('assistant-join');
-    await waitFor(() =>
-      expect(socketRelay().join).toHaveBeenCalledWith(
-        expect.objectContaining({ code: 'K7M2PQ' }),
-        expect.anything(),
-      ),
-    );
-  },
+  'assist?code=K7M2PQ': () => expectJoining('assistant', 'K7M2PQ'),
+  'remote?code=K7M2PQ': () => expectJoining('remote', 'K7M2PQ'),
+  [`display?code=${TOKEN}`]: () => expectJoining('display', TOKEN),
 };
+
+async function expectJoining(role, code) {
+  await screen.findByTestId(role === 'display' ? 'relay-waiting' : 'assistant-join');
+  await waitFor(() =>
+    expect(socketRelay().join).toHaveBeenCalledWith(
+      expect.objectContaining({ role, code }),
+      expect.anything(),
+    ),
+  );
+}
 
 function launch(url) {
   requested = [];

@@ -1,12 +1,15 @@
 import { recordOf } from '@pickleball/core/replica/formats';
 import { matchKind } from '@pickleball/core/replica/matchKind';
 import { LIMITS } from '@pickleball/core/common/limits';
+import { isJustScoredByRemote } from '@pickleball/core/relay/remote';
+import { isScoredElsewhere } from '@pickleball/core/relay/sharedMatch';
 import { redo, refusalOf, undidTimeout, undo, withEvent } from '@pickleball/core/scoring/log';
 import type { Match, NewMatch } from '@pickleball/core/scoring/match';
 import { isFalseStart, nextMatch, type Rotation } from '@pickleball/core/scoring/nextMatch';
 import type { MatchEvent, PlayerIndex, RallyEvent } from '@pickleball/core/scoring/types';
 import { t } from 'i18next';
 import { showError, showSuccess } from '@/lib/toast';
+import { HEARD_TAPS, ownId, RECORDER_ID } from '@/services/relay/relayStorage';
 import type { AppThunk } from '@/store';
 import { createRecords } from './replicaSlice';
 
@@ -14,7 +17,14 @@ export const matches = createRecords(matchKind);
 
 /** Returns the new match's id. */
 export function startMatch({ log = [], ...fields }: NewMatch): AppThunk<string> {
-  return matches.create({ ...fields, log: log.map((event) => ({ ...event, at: Date.now() })) });
+  return (dispatch, _getState, { values }) =>
+    dispatch(
+      matches.create({
+        ...fields,
+        log: log.map((event) => ({ ...event, at: Date.now() })),
+        recorderId: ownId(values, RECORDER_ID),
+      }),
+    );
 }
 
 /** Returns the new match's id. */
@@ -27,9 +37,10 @@ export function startNextMatch(
 }
 
 export function dropFalseStart(id: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { values }) => {
     const match = dispatch(matches.held(id));
-    if (match && isFalseStart(match)) await dispatch(matches.remove(id));
+    if (match && isFalseStart(match) && !isScoredElsewhere(match, values.peek(RECORDER_ID)?.value))
+      await dispatch(matches.remove(id));
   };
 }
 
@@ -45,7 +56,13 @@ export function appendEvent(id: string, event: MatchEvent): AppThunk<boolean> {
 }
 
 export function scoreRally(id: string, rally: Omit<RallyEvent, 'kind'>): AppThunk<boolean> {
-  return appendEvent(id, { kind: 'rally', ...rally });
+  return (dispatch, _getState, { records, values }) => {
+    const match = recordOf(records.peek(matchKind, id));
+    if (!match || !isJustScoredByRemote(match, values.peek(HEARD_TAPS)?.value ?? [], Date.now()))
+      return dispatch(appendEvent(id, { kind: 'rally', ...rally }));
+    showSuccess(t('relay.tapRefused'));
+    return false;
+  };
 }
 
 export function undoLast(id: string): AppThunk {

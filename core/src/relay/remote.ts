@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../common/schema';
-import { lastDecisionIndex, undo, withEvent } from '../scoring/log';
+import { isLongOver, lastDecisionIndex, undo, withEvent } from '../scoring/log';
 import { stateOf, type Match } from '../scoring/match';
 import type { MatchEvent } from '../scoring/types';
 import type { EventOf } from './roles';
@@ -29,11 +29,15 @@ export function nameOfScore(match: Match): string {
 function withTap(match: Match, { answers, button }: RemoteTap, at: number): Match {
   // On the Analysis Court a tap from afar would throw away the shots of the rally in play.
   if (match.mode !== 'score' || answers !== nameOfScore(match)) return match;
-  if (button === 'undo') return undo(match);
+  if (button === 'undo') return stateOf(match).ending && isLongOver(match, at) ? match : undo(match);
   return withEvent(
     match,
     button === 'nextGame' ? { kind: button, at } : { kind: 'rally', winnerTeam: button, at },
   );
+}
+
+export function tapOn(match: Match, button: RemoteTap['button']): RemoteTap {
+  return { answers: nameOfScore(match), button };
 }
 
 /** What the remote shows, and so what its next tap answers: the recorder's match with the taps still on their way. */

@@ -4,8 +4,12 @@ import { boardSchema } from '../assistant/schema';
 import { idSchema, zeroOrOneSchema } from '../common/schema';
 import { storedMatchSchema } from '../scoring/schema';
 
-/** Null while the recorder has no match to show. */
-const shownSchema = z.object({ match: storedMatchSchema.nullable() });
+const shownSchema = z.object({
+  /** Null while the recorder has no match to show. */
+  match: storedMatchSchema.nullable(),
+  /** What the players chose on the board, such as staying at their ends. */
+  arrangement: z.object({ firstTeam: zeroOrOneSchema, dismissedBannerAt: z.number().optional() }).optional(),
+});
 
 const remoteTapSchema = z.object({
   /** The name of the score that the remote showed. */

@@ -1,12 +1,69 @@
-import type { ReactElement } from 'react';
+import { tapOn, withWaitingTaps, type RemoteTap } from '@pickleball/core/relay/remote';
+import { unpackMatch } from '@pickleball/core/scoring/schema';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { playHaptic } from '@/lib/haptics';
+import { showSuccess } from '@/lib/toast';
 import { JoinScreen } from './JoinScreen';
+import { LeaveButton } from './LeaveButton';
+import { LiveBoard } from './LiveBoard';
 import { useLink } from './useLink';
 import { WaitingScreen } from './WaitingScreen';
 
+/** A tap that has taken this long is no longer shown as if it had counted. */
+const SLOW_TAP_MS = 500;
+
 export function RemoteScreen({ code }: { code?: string }): ReactElement {
   const { t } = useTranslation();
-  const { stage, join } = useLink('remote', code);
+  const { stage, isRecorderHeard, join, send, leave } = useLink('remote', code);
+  const link = stage.name === 'linked' ? stage.link : undefined;
+  const isSending = useIsSlow(link?.outbox[0]?.id);
+  useRefusalToast(link?.view && (link.view.refusedId ?? null));
   if (stage.name !== 'linked') return <JoinScreen linkedCode={code} stage={stage} onJoin={join} />;
-  return <WaitingScreen title={t('relay.remote')} />;
+
+  const { view, outbox, clockOffset } = stage.link;
+  const leaveButton = <LeaveButton hasUnsent={outbox.length > 0} onLeave={leave} />;
+  if (!view?.match) return <WaitingScreen title={t('relay.remote')} actions={leaveButton} />;
+
+  const match = withWaitingTaps(unpackMatch(view.match), outbox);
+  const isOnCourt = match.mode === 'analysis';
+  function press(button: RemoteTap['button']): void {
+    send(tapOn(match, button));
+    playHaptic('point');
+  }
+  const controls = { onRallyWon: press, onUndo: () => press('undo'), onNextGame: () => press('nextGame') };
+  return (
+    <LiveBoard
+      match={match}
+      // The buttons never change places, so that a thumb finds them without looking.
+      arrangement={{ ...view.arrangement, firstTeam: 0 }}
+      clockOffset={clockOffset}
+      downTitle={isRecorderHeard ? undefined : t('relay.notScoring')}
+      downDetail={outbox.length > 0 ? t('relay.unsent', { total: outbox.length }) : undefined}
+      controls={isRecorderHeard && !isOnCourt ? controls : undefined}
+      notice={isOnCourt ? t('relay.onCourt') : isSending ? t('relay.sending') : undefined}
+      trailing={leaveButton}
+    />
+  );
+}
+
+function useIsSlow(oldestTapId: string | undefined): boolean {
+  const [slowId, setSlowId] = useState<string>();
+  useEffect(() => {
+    if (oldestTapId === undefined) return;
+    const timer = setTimeout(() => setSlowId(oldestTapId), SLOW_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [oldestTapId]);
+  return slowId !== undefined && slowId === oldestTapId;
+}
+
+/** Undefined stands for not yet known, so that a refusal from before this screen opened is no news. */
+function useRefusalToast(refusedId: string | null | undefined): void {
+  const { t } = useTranslation();
+  const known = useRef(refusedId);
+  useEffect(() => {
+    if (refusedId && known.current !== undefined && known.current !== refusedId)
+      showSuccess(t('relay.tapRefused'));
+    known.current = refusedId;
+  }, [refusedId, t]);
 }

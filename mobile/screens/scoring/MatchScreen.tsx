@@ -1,16 +1,21 @@
 import { stateOf, type Match } from '@pickleball/core/scoring/match';
 import type { MatchState } from '@pickleball/core/scoring/types';
-import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'react';
 import { UnopenedRecord } from '@/components/replica/UnopenedRecord';
 import { useMatchState } from '@/hooks/useMatchState';
 import { useRecord, useRecordSelector } from '@/hooks/useRecord';
 import { AnalysisMatch } from '@/screens/analysis/lazyScreens';
+import { useScoredOn, useSharing } from '@/screens/relay/useSharing';
 import { matches } from '@/slices/scoringSlice';
 import { CourtsideMode } from './board/CourtsideMode';
 import { Scoreboard } from './board/Scoreboard';
 import { MatchSheets, type MatchSheet } from './menu/MatchSheets';
 import { MatchSummaryScreen } from './summary/MatchSummaryScreen';
 import { useDropFalseStart } from './useDropFalseStart';
+
+const FollowedMatch = lazy(async () => ({
+  default: (await import('@/screens/relay/FollowedMatch')).FollowedMatch,
+}));
 
 /** One address shows a match in play and its summary, so Undo crosses between them at once. */
 export function MatchScreen({ id }: { id: string }): ReactElement {
@@ -20,6 +25,17 @@ export function MatchScreen({ id }: { id: string }): ReactElement {
 
 function OpenMatch({ id }: { id: string }): ReactElement {
   const isOver = useMatchState(id, ({ state }) => state.ending !== null);
+  const isScoredHere = useScoredOn(id) === 'here';
+  useSharing(id, isScoredHere && !isOver);
+  if (isScoredHere || isOver) return <OwnMatch id={id} isOver={isOver} />;
+  return (
+    <Suspense fallback={<UnopenedRecord status={undefined} />}>
+      <Whole id={id}>{({ match }) => <FollowedMatch match={match} />}</Whole>
+    </Suspense>
+  );
+}
+
+function OwnMatch({ id, isOver }: { id: string; isOver: boolean }): ReactElement {
   const mode = useRecordSelector(matches, id, (opened) => opened?.status === 'ready' && opened.record.mode);
   // Kept here, so that "Invite assistant" stays open as the match changes to analysis mode.
   const [sheet, setSheet] = useState<MatchSheet | null>(null);

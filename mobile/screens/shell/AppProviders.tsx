@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { HostingGate } from '@/screens/relay/HostingGate';
 import type { AppStore } from '@/store';
 import { AppTheme } from './AppTheme';
 import { CrashBoundary } from './CrashBoundary';
@@ -13,7 +14,10 @@ export function AppProviders({ store, children }: { store: AppStore; children: R
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppTheme>
           <CrashBoundary>
-            <SheetHost>{children}</SheetHost>
+            <SheetHost>
+              {children}
+              <HostingGate />
+            </SheetHost>
           </CrashBoundary>
           <ToastHost />
         </AppTheme>

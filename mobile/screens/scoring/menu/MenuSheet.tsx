@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { PublishedRow } from '@/screens/replays/PublishedRow';
+import { LinkMenuRow } from '@/screens/relay/LinkMenuRow';
 import { DisplayOptions } from './DisplayOptions';
 import type { MatchSheetProps } from './MatchSheets';
 import { TimeoutButtons } from './TimeoutButtons';
@@ -43,6 +44,8 @@ export function MenuSheet({ match, state, onClose, onOpen }: MatchSheetProps): R
           testID="open-keys"
         />
       )}
+      {match.mode === 'score' && <LinkMenuRow role="remote" onOpen={onClose} />}
+      <LinkMenuRow role="display" onOpen={onClose} />
       <MenuRow
         icon="qr-code"
         title={t('assistant.invite')}
