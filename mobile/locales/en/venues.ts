@@ -71,4 +71,5 @@ export const venues = {
   requestSentDetail: 'It appears once a moderator approves it.',
   error_too_many_venue_requests: 'Too many of your requests are waiting for a moderator. Try again later.',
   mapNotLoaded: 'The map could not be shown',
+  atThisSpot: 'Venues at this spot',
 } as const;

@@ -71,4 +71,5 @@ export const venues: Strings<'venues'> = {
   requestSentDetail: 'Akan tampil setelah disetujui moderator.',
   error_too_many_venue_requests: 'Terlalu banyak usulan Anda yang menunggu moderator. Coba lagi nanti.',
   mapNotLoaded: 'Peta tidak dapat ditampilkan',
+  atThisSpot: 'Tempat di titik ini',
 };

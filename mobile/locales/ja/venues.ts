@@ -71,4 +71,5 @@ export const venues: Strings<'venues'> = {
   requestSentDetail: 'モデレーターの承認後に表示されます。',
   error_too_many_venue_requests: '承認待ちのリクエストが上限に達しています。後でもう一度お試しください。',
   mapNotLoaded: '地図を表示できませんでした',
+  atThisSpot: 'この場所にある施設',
 };

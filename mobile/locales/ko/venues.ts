@@ -71,4 +71,5 @@ export const venues: Strings<'venues'> = {
   requestSentDetail: '운영자가 승인하면 표시됩니다.',
   error_too_many_venue_requests: '승인을 기다리는 요청이 너무 많습니다. 나중에 다시 시도하세요.',
   mapNotLoaded: '지도를 표시할 수 없습니다',
+  atThisSpot: '이 위치의 시설',
 };

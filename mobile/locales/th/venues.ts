@@ -71,4 +71,5 @@ export const venues: Strings<'venues'> = {
   requestSentDetail: 'จะแสดงเมื่อผู้ดูแลอนุมัติ',
   error_too_many_venue_requests: 'คุณมีคำขอรอผู้ดูแลมากเกินไป โปรดลองใหม่ภายหลัง',
   mapNotLoaded: 'ไม่สามารถแสดงแผนที่ได้',
+  atThisSpot: 'สนามที่จุดนี้',
 };

@@ -71,4 +71,5 @@ export const venues: Strings<'venues'> = {
   requestSentDetail: '管理员批准后即会显示。',
   error_too_many_venue_requests: '你有太多申请在等待审核。请稍后再试。',
   mapNotLoaded: '无法显示地图',
+  atThisSpot: '此位置的场地',
 };

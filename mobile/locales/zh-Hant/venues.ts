@@ -71,4 +71,5 @@ export const venues: Strings<'venues'> = {
   requestSentDetail: '管理員核准後即會顯示。',
   error_too_many_venue_requests: '你有太多申請在等待審核。請稍後再試。',
   mapNotLoaded: '無法顯示地圖',
+  atThisSpot: '此位置的場地',
 };
