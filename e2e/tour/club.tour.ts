@@ -61,7 +61,7 @@ tour('sessions', async ({ page, shoot }) => {
   await page.goto('/sessions');
   await scrolledTo('session-card', 'sessions');
   await after(['delete-session'], 'session-delete');
-  await page.goto('/no-such-page');
+  await page.goto('/no-such-page', { waitUntil: 'networkidle' });
   await scrolledTo('back', 'not-found');
 });
 
