@@ -153,4 +153,5 @@ export const scoring = {
   firstServer: 'Who serves first?',
   gamesWonInRun: 'Games won so far',
   nameOf: '{{label}} name',
+  reopen: 'Reopen',
 } as const;

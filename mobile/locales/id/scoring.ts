@@ -157,4 +157,5 @@ export const scoring: Strings<'scoring'> = {
   firstServer: 'Siapa servis pertama?',
   gamesWonInRun: 'Gim yang dimenangi sejauh ini',
   nameOf: 'Nama {{label}}',
+  reopen: 'Buka lagi',
 };

@@ -156,4 +156,5 @@ export const scoring: Strings<'scoring'> = {
   firstServer: '最初のサーバーは？',
   gamesWonInRun: 'ここまでの獲得ゲーム数',
   nameOf: '{{label}}の名前',
+  reopen: '再開する',
 };

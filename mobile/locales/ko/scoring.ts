@@ -155,4 +155,5 @@ export const scoring: Strings<'scoring'> = {
   firstServer: '누가 먼저 서브하나요?',
   gamesWonInRun: '지금까지 이긴 게임 수',
   nameOf: '{{label}} 이름',
+  reopen: '다시 열기',
 };

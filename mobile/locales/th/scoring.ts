@@ -154,4 +154,5 @@ export const scoring: Strings<'scoring'> = {
   firstServer: 'ใครเสิร์ฟก่อน',
   gamesWonInRun: 'จำนวนเกมที่ชนะจนถึงตอนนี้',
   nameOf: 'ชื่อ {{label}}',
+  reopen: 'เปิดอีกครั้ง',
 };

@@ -154,4 +154,5 @@ export const scoring: Strings<'scoring'> = {
   firstServer: '谁先发球？',
   gamesWonInRun: '目前获胜局数',
   nameOf: '{{label}} 姓名',
+  reopen: '重新打开',
 };

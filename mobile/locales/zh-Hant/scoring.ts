@@ -154,4 +154,5 @@ export const scoring: Strings<'scoring'> = {
   firstServer: '誰先發球？',
   gamesWonInRun: '目前獲勝局數',
   nameOf: '{{label}} 姓名',
+  reopen: '重新開啟',
 };
