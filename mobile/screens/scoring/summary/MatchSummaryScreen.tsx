@@ -117,7 +117,7 @@ export function MatchSummaryScreen({ match, state, justEnded }: MatchSummaryScre
         <ConfirmDialog
           title={t('scoring.reopenTitle')}
           detail={t('scoring.reopenDetail')}
-          confirmLabel={t('scoring.undo')}
+          confirmLabel={t('scoring.reopen')}
           onConfirm={reopen}
           onCancel={close}
         />

@@ -107,7 +107,7 @@ const useStyles = themedStyles((theme) => ({
     borderLeftWidth: 6,
   },
   // On a narrow phone the scores go under the names.
-  names: { flexGrow: 1, flexBasis: 130 },
+  names: { flexGrow: 1, flexBasis: 110 },
   games: { gap: SPACE.l },
   standing: { gap: SPACE.xs },
   game: {
