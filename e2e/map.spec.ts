@@ -1,7 +1,8 @@
 import { plainPicture } from '../server/testing/client';
 import { expectAccessible } from './support/accessibility';
 import { chooseVenue, findVenue, importVenues, openMap, openVenue } from './support/map';
-import { completeSignIn, expect, test } from './support/members';
+import { completeSignIn, expect, signIn, test } from './support/members';
+import { doubleTap } from './support/taps';
 
 const pin = (page, name) => page.getByTestId('court-map').getByRole('button', { name, exact: true });
 const rows = (page) => page.getByTestId('venue-row');
@@ -122,4 +123,75 @@ test('a favorite asks a guest to sign in, and the filter works with no connectio
   await expect(rows(page)).toHaveText([/Fernleaf Gym/]);
   await pin(page, 'Fernleaf Gym').click();
   await expect(page.getByTestId('reviews')).toContainText("You're offline");
+});
+
+test('hearts show at once, outlast a reload with no server, and reach it later', async ({ page, server }) => {
+  const member = await signIn(page);
+  await member.put(`/api/favorites/${(await findVenue(server, 'Fernleaf Reserve')).id}`);
+  await openVenue(page, 'Fernleaf Reserve');
+  await expect(page.getByTestId('favorite')).toBeChecked();
+  await openVenue(page, 'Fernleaf Gym');
+  await page.route('/api/**', (route) => route.abort());
+  await page.getByTestId('favorite').click();
+  await expect(page.getByTestId('favorite')).toBeChecked();
+  await openMap(page);
+  await page.getByTestId('favorites-filter').click();
+  await expect(rows(page)).toHaveCount(2);
+
+  await page.unroute('/api/**');
+  await openMap(page);
+  await expect.poll(async () => (await member.get('/api/favorites')).body).toHaveLength(2);
+});
+
+test("a slow search shows no other search's answer", async ({ page }) => {
+  await openMap(page);
+  await page.route(/q=slow/, () => {});
+  for (const [text, answer] of [
+    ['fernleaf', rows(page)],
+    ['zzz', page.getByTestId('no-venues')],
+  ]) {
+    await page.getByTestId('venue-search').fill(text);
+    await expect(answer).toHaveCount(text === 'zzz' ? 1 : 3);
+    await page.getByTestId('venue-search').fill(`slow ${text}`);
+    await expect(answer).toHaveCount(0);
+  }
+});
+
+test('a link goes to its venue, whose name is whole, and close or stacked pins each open their own', async ({
+  page,
+  server,
+}) => {
+  const long = `Kowhai ${'Community Recreation '.repeat(5)}End`;
+  // At the link's zoom, the first two lie 17 pixels apart, on either side of a cell's edge.
+  await importVenues(server, [
+    `${long},-30,-0.00036,,,`,
+    'Rimu Hall,-30,0.00036,,,',
+    'Totara Park,-30,0.00036,,,',
+  ]);
+  await page.goto(`/map?venue=${(await findVenue(server, 'Kowhai')).id}`);
+  const title = page.getByTestId('venue-sheet').getByRole('heading').first();
+  await expect(title).toHaveText(long);
+  expect(await title.evaluate((text) => text.scrollHeight - text.clientHeight)).toBeLessThan(3);
+  await page.getByTestId('close-sheet').click();
+
+  await pin(page, '3 venues').click();
+  await doubleTap(pin(page, long));
+  await expect(title).toHaveText(long);
+  await page.getByTestId('close-sheet').click();
+  await pin(page, '2 venues').click();
+  await expect(rows(page)).toHaveCount(2);
+  await rows(page).filter({ hasText: 'Totara' }).click();
+  await expect(title).toHaveText('Totara Park');
+});
+
+test('the picker lets go of a pinned venue at a new search', async ({ page }) => {
+  await signIn(page);
+  await page.goto('/plan/new');
+  await page.getByTestId('choose-venue').click();
+  await page.getByTestId('venue-search').fill('白樺');
+  await expect(rows(page)).toHaveCount(1);
+  await pin(page, '白樺ピックルボール場').click();
+  await expect(page.getByTestId('pick-venue')).toBeVisible();
+  await page.getByTestId('venue-search').fill('fernleaf');
+  await expect(page.getByTestId('pick-venue')).toHaveCount(0);
 });

@@ -35,6 +35,10 @@ export function joinAreas(a: Area, b: Area): Area {
   };
 }
 
+export function holds({ south, north, west, east }: Area, { lat, lng }: Spot): boolean {
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
 export function middleOf({ south, north, west, east }: Area): Spot {
   return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }

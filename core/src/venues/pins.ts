@@ -1,5 +1,5 @@
 import type { Pin, Venue } from './schema';
-import { areaAround, clamp, joinAreas, radians, type Spot } from './geo';
+import { areaAround, clamp, joinAreas, MAX_ZOOM, middleOf, radians, type Area, type Spot } from './geo';
 
 /** A square of the Web Mercator map, 64 pixels wide at its zoom. Venues in one cell share a pin. */
 interface Cell {
@@ -8,6 +8,10 @@ interface Cell {
 }
 
 const CELLS_PER_TILE = 4;
+/** This many zooms further in, a cell is the size of a pixel. */
+const ZOOMS_TO_PIXELS = 6;
+/** The side of a pin's touch target, which is centred on its spot. */
+export const PIN_PIXELS = 44;
 
 export function cellOf({ lat, lng }: Spot, zoom: number): Cell {
   const cells = CELLS_PER_TILE * 2 ** zoom;
@@ -32,4 +36,29 @@ export function pinsOf(venues: readonly Venue[], zoom: number): Pin[] {
     );
   }
   return [...pins.values()];
+}
+
+function pixelsBetween(a: Spot, b: Spot, zoom: number): number {
+  const [one, another] = [cellOf(a, zoom + ZOOMS_TO_PIXELS), cellOf(b, zoom + ZOOMS_TO_PIXELS)];
+  return Math.max(Math.abs(one.x - another.x), Math.abs(one.y - another.y));
+}
+
+/** Joins pins from either side of a cell's edge, which would lie over each other and take each other's taps. */
+export function withoutOverlaps(pins: readonly Pin[], zoom: number): Pin[] {
+  const kept = new Set<Pin>();
+  function add(pin: Pin): void {
+    for (const other of kept) {
+      if (pixelsBetween(middleOf(pin.area), middleOf(other.area), zoom) >= PIN_PIXELS) continue;
+      kept.delete(other);
+      return add({ count: pin.count + other.count, area: joinAreas(pin.area, other.area), venue: null });
+    }
+    kept.add(pin);
+  }
+  pins.forEach(add);
+  return [...kept];
+}
+
+/** Whether no zoom draws its venues apart. */
+export function isOneSpot({ south, north, west, east }: Area): boolean {
+  return pixelsBetween({ lat: south, lng: west }, { lat: north, lng: east }, MAX_ZOOM) < PIN_PIXELS;
 }

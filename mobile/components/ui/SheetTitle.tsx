@@ -15,11 +15,19 @@ export interface SheetProps {
   testID?: string;
 }
 
+/** A venue's name is shown whole, so a long one takes smaller type. */
+const LONG_TITLE = 40;
+
 export function SheetTitle({ title, titleIsUserText, onClose }: Omit<SheetProps, 'children'>): ReactElement {
   const { t } = useTranslation();
   return (
     <Row style={styles.row}>
-      <AppText variant="title" role="heading" userText={titleIsUserText} numberOfLines={2} style={grow}>
+      <AppText
+        variant={title.length > LONG_TITLE ? 'strong' : 'title'}
+        role="heading"
+        userText={titleIsUserText}
+        style={grow}
+      >
         {title}
       </AppText>
       <IconButton icon="close" label={t('common.close')} onPress={onClose} testID="close-sheet" />

@@ -1,6 +1,5 @@
 import { useRef, type ReactElement } from 'react';
 import {
-  Platform,
   Pressable,
   StyleSheet,
   type GestureResponderEvent,
@@ -8,16 +7,11 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useTapCounts, type TapRules } from './strayTaps';
+import { timeOf, useTapCounts, type TapRules } from './strayTaps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'>, TapRules {
   onPress?(): void;
   style?: StyleProp<ViewStyle>;
-}
-
-/** A busy browser hands over a tap late, to whatever has appeared by then, so the tap's own time decides. */
-function timeOf(event: GestureResponderEvent): number {
-  return Platform.OS === 'web' ? event.timeStamp : performance.now();
 }
 
 /** The base of every control: it dims while pressed and when disabled, and ignores stray taps. */

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef } from 'react';
+import { Platform, type GestureResponderEvent } from 'react-native';
 
 const DOUBLE_TAP_MS = 500;
 const SAME_SPOT = 44;
@@ -27,6 +28,11 @@ type CountedTap = Tap & { control: object | string };
 
 /** One hand serves every screen, so the last tap outlives the control that took it. */
 let lastTap: CountedTap | undefined;
+
+/** A busy browser hands over a tap late, to whatever has appeared by then, so the tap's own time decides. */
+export function timeOf(event: GestureResponderEvent): number {
+  return Platform.OS === 'web' ? event.timeStamp : performance.now();
+}
 
 export function covers({ left, right, top, bottom }: Box, { x, y }: Point): boolean {
   return x >= left && x <= right && y >= top && y <= bottom;

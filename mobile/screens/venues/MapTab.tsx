@@ -1,5 +1,7 @@
+import { areaAround } from '@pickleball/core/venues/geo';
 import type { Venue } from '@pickleball/core/venues/schema';
-import { useState, type ReactElement } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VenueBrowser } from './VenueBrowser';
 import { VenueSheet } from './VenueSheet';
@@ -7,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { goTo, setParams } from '@/lib/navigation';
+import { useVenueQuery } from '@/slices/venuesApi';
 import { useMapCamera } from './useMapCamera';
 
 /** The open venue is in the address, so its sheet is back after a reload, a sign-in or a review. */
@@ -14,6 +17,14 @@ export function MapTab({ venue: venueId }: { venue?: string }): ReactElement {
   const { t } = useTranslation();
   const camera = useMapCamera();
   const [chosen, setChosen] = useState<Venue>();
+
+  const { moveTo } = camera;
+  // A link names a venue that the map has not been to.
+  const linked = useVenueQuery(venueId && venueId !== chosen?.id ? venueId : skipToken).currentData;
+  const [lat, lng] = [linked?.lat, linked?.lng];
+  useEffect(() => {
+    if (lat !== undefined && lng !== undefined) moveTo(areaAround({ lat, lng }));
+  }, [lat, lng, moveTo]);
 
   function open(venue: Venue): void {
     setChosen(venue);
@@ -36,7 +47,7 @@ export function MapTab({ venue: venueId }: { venue?: string }): ReactElement {
     >
       <VenueBrowser
         camera={camera}
-        selectedId={chosen?.id}
+        selectedId={venueId ?? chosen?.id}
         onSelect={open}
         footer={<Button variant="soft" {...request} testID="request-venue-from-list" />}
       />

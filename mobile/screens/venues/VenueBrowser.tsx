@@ -1,10 +1,12 @@
 import type { Pin, Venue } from '@pickleball/core/venues/schema';
 import { areaAround, MAX_ZOOM, middleOf } from '@pickleball/core/venues/geo';
+import { isOneSpot } from '@pickleball/core/venues/pins';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Row';
+import { grow, Row } from '@/components/ui/Row';
+import { timeOf, useTapCounts } from '@/components/ui/strayTaps';
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
 import { STREET_ZOOM, type MapCamera } from './useMapCamera';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
@@ -23,15 +25,24 @@ interface VenueBrowserProps {
   camera: MapCamera;
   selectedId: string | undefined;
   onSelect(venue: Venue, from: 'map' | 'list'): void;
+  /** Other words or the favorites filter changed which venues are on offer. */
+  onFilter?(): void;
   /** Ends the list. */
   footer?: ReactNode;
 }
 
 /** Search, map and list. The list needs no map, so it serves when tiles do not load. */
-export function VenueBrowser({ camera, selectedId, onSelect, footer }: VenueBrowserProps): ReactElement {
+export function VenueBrowser({
+  camera,
+  selectedId,
+  onSelect,
+  onFilter,
+  footer,
+}: VenueBrowserProps): ReactElement {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
   const search = useVenueSearch(camera);
+  const countTap = useTapCounts('map');
   const { zoom } = camera.viewport.view;
 
   const markers = search.pins.map((pin) => ({
@@ -46,8 +57,16 @@ export function VenueBrowser({ camera, selectedId, onSelect, footer }: VenueBrow
     const pin = search.pins.find((candidate) => keyOf(candidate) === key);
     Keyboard.dismiss();
     if (pin?.venue) onSelect(pin.venue, 'map');
+    else if (pin && (isOneSpot(pin.area) || zoom === MAX_ZOOM)) search.showSpot(pin.area);
     else if (pin)
       camera.moveTo(pin.area, Math.min(MAX_ZOOM, Math.max(STREET_ZOOM, zoom + CLUSTER_ZOOM_STEP)));
+  }
+
+  /** Leaflet takes its own taps, and the sheet that one opens must still know a double tap. */
+  function noteTap(event: GestureResponderEvent): void {
+    const [finger] = event.nativeEvent.changedTouches;
+    if (finger)
+      countTap({ x: finger.pageX, y: finger.pageY, landedAt: timeOf(event), liftedAt: timeOf(event) });
   }
 
   function pressRow(venue: Venue): void {
@@ -56,23 +75,32 @@ export function VenueBrowser({ camera, selectedId, onSelect, footer }: VenueBrow
     onSelect(venue, 'list');
   }
 
+  function searchFor(text: string): void {
+    onFilter?.();
+    search.setText(text);
+  }
+
+  function toggleFavorites(): void {
+    onFilter?.();
+    if (search.onlyFavorites) search.setOnlyFavorites(false);
+    else requireSignIn(() => search.setOnlyFavorites(true));
+  }
+
   return (
     <>
       <Row style={styles.controls}>
-        <SearchBar onSearch={search.setText} />
+        <SearchBar onSearch={searchFor} />
         <Chip
           icon={search.onlyFavorites ? 'heart' : 'heart-outline'}
           label={t('venues.favorites')}
           selected={search.onlyFavorites}
-          onPress={() =>
-            search.onlyFavorites
-              ? search.setOnlyFavorites(false)
-              : requireSignIn(() => search.setOnlyFavorites(true))
-          }
+          onPress={toggleFavorites}
           testID="favorites-filter"
         />
       </Row>
-      <MapFrame camera={camera} markers={markers} onMarkerPress={pressMarker} style={styles.map} />
+      <View style={styles.map} onTouchEnd={noteTap}>
+        <MapFrame camera={camera} markers={markers} onMarkerPress={pressMarker} style={grow} />
+      </View>
       <VenueList
         search={search}
         onPress={pressRow}

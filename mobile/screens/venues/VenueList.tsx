@@ -35,7 +35,7 @@ export function VenueList({ search, onPress, header, footer }: VenueListProps): 
     KINDS[text !== '' ? 'results' : onlyFavorites ? 'favorites' : 'nearest'];
   return (
     <FlatList
-      key={`${onlyFavorites} ${text}`}
+      key={`${onlyFavorites} ${search.isAtSpot} ${text}`}
       data={venues}
       extraData={favorites}
       initialNumToRender={6}
@@ -54,7 +54,7 @@ export function VenueList({ search, onPress, header, footer }: VenueListProps): 
           )}
           {Boolean(venues?.length) && (
             <AppText variant="label" role="heading" muted>
-              {t(title)}
+              {search.isAtSpot ? t('venues.atThisSpot') : t(title)}
             </AppText>
           )}
         </>

@@ -36,6 +36,7 @@ export function VenuePickerSheet({ onPick, onClose }: VenuePickerSheetProps): Re
     >
       <VenueBrowser
         camera={camera}
+        onFilter={() => setPinned(undefined)}
         selectedId={pinned?.id}
         onSelect={(venue, from) => (from === 'list' ? onPick(venue) : setPinned(venue))}
       />

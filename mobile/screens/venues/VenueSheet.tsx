@@ -84,7 +84,7 @@ export function VenueSheet({ venueId, known, footer, onClose }: VenueSheetProps)
             testID="use-as-place"
           />
           <Row wrap>
-            <FavoriteButton venueId={venue.id} />
+            <FavoriteButton venue={venue} />
             {!isOwnHidden && (
               <Chip
                 icon="create-outline"

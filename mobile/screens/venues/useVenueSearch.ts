@@ -1,13 +1,23 @@
 import { VENUE_LIMITS, type Pin, type Venue } from '@pickleball/core/venues/schema';
-import { areaAround, joinAreas, nearestFirst, type Spot } from '@pickleball/core/venues/geo';
-import { pinsOf } from '@pickleball/core/venues/pins';
+import {
+  areaAround,
+  holds,
+  joinAreas,
+  MAX_ZOOM,
+  middleOf,
+  nearestFirst,
+  type Area,
+  type Spot,
+} from '@pickleball/core/venues/geo';
+import { pinsOf, withoutOverlaps } from '@pickleball/core/venues/pins';
 import { matches, parseSearch, searchEntryOf } from '@pickleball/core/venues/search';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState, type ComponentProps } from 'react';
+import { useEffect, useRef, useState, type ComponentProps } from 'react';
 import type { QueryStatus } from '@/components/network/QueryStatus';
 import { useServices } from '@/hooks/useStore';
-import { useFavoritesQuery, usePinsQuery, useVenueListQuery } from '@/slices/venuesApi';
+import { usePinsQuery, useVenueListQuery } from '@/slices/venuesApi';
 import { useAccount } from '@/hooks/useAccount';
+import { useFavorites } from './useFavorites';
 import { LAST_SEARCH, STREET_ZOOM, WHOLE_WORLD, type MapCamera } from './useMapCamera';
 
 const NO_VENUES: Venue[] = [];
@@ -20,6 +30,9 @@ export interface VenueSearch {
   favorites: Venue[];
   /** Undefined until the first answer. */
   venues: Venue[] | undefined;
+  /** Narrows the list to venues that no zoom draws apart. */
+  showSpot(area: Area): void;
+  isAtSpot: boolean;
   hasMore: boolean;
   pins: Pin[];
   query: ComponentProps<typeof QueryStatus>['query'];
@@ -32,6 +45,7 @@ export function useVenueSearch({ viewport, moveTo }: MapCamera): VenueSearch {
   // A search keeps the centre it started from, or moving to its results would search again.
   const [search, setSearch] = useState<Spot & { q: string }>();
   const [wantsFavorites, setOnlyFavorites] = useState(false);
+  const [pressedSpot, setPressedSpot] = useState<Area>();
   const text = search?.q ?? '';
   const onlyFavorites = wantsFavorites && isSignedIn;
   const isFiltered = onlyFavorites || text !== '';
@@ -42,15 +56,13 @@ export function useVenueSearch({ viewport, moveTo }: MapCamera): VenueSearch {
     skip: skip || isHidden,
     refetchOnMountOrArgChange: true,
   });
-  const favoritesQuery = useFavoritesQuery(undefined, freshUnless(!isSignedIn));
+  const favoritesQuery = useFavorites();
   const listQuery = useVenueListQuery(search ?? { q: '', ...viewport.centre }, freshUnless(onlyFavorites));
   const pinsQuery = usePinsQuery(viewport.view, freshUnless(isFiltered));
 
-  const favorites = (isSignedIn && favoritesQuery.data) || NO_VENUES;
-  const matchingFavorites = useMemo(() => {
-    const parsed = parseSearch(text);
-    return favorites.filter((venue) => matches(searchEntryOf(venue), parsed));
-  }, [favorites, text]);
+  const favorites = favoritesQuery.data ?? NO_VENUES;
+  const parsed = parseSearch(text);
+  const matchingFavorites = favorites.filter((venue) => text === '' || matches(searchEntryOf(venue), parsed));
   const found = onlyFavorites ? favoritesQuery.data && matchingFavorites : listQuery.currentData?.venues;
 
   const shownFilter = useRef('');
@@ -71,21 +83,31 @@ export function useVenueSearch({ viewport, moveTo }: MapCamera): VenueSearch {
       moveTo(worldPins.map((pin) => pin.area).reduce(joinAreas), STREET_ZOOM, 'allVenues');
   }, [worldPins, moveTo]);
 
-  // An older answer may stand in while the next loads or the map moves, but not for a search that failed.
-  const list = listQuery.isError && text !== '' ? listQuery.currentData : listQuery.data;
+  const { zoom } = viewport.view;
+  // Only while the map stays over it.
+  const spot =
+    pressedSpot && holds(viewport.view, middleOf(pressedSpot)) && zoom === MAX_ZOOM ? pressedSpot : undefined;
+  // An older answer may stand in while the map moves, but never for other words.
+  const list = listQuery.currentData ?? (!spot && listQuery.data?.q === text ? listQuery.data : undefined);
   const venues = onlyFavorites ? found && nearestFirst(found, viewport.centre) : list?.venues;
   return {
     text,
     setText(typed) {
       const q = [...typed.trim()].slice(0, VENUE_LIMITS.searchLength).join('');
+      setPressedSpot(undefined);
       setSearch((current) => (q === '' ? undefined : { ...(current ?? viewport.centre), q }));
     },
     onlyFavorites,
     setOnlyFavorites,
     favorites,
-    venues,
-    hasMore: !onlyFavorites && Boolean(list?.hasMore),
-    pins: isFiltered ? pinsOf(venues ?? [], viewport.view.zoom) : (pinsQuery.data ?? []),
+    venues: spot ? venues?.filter((venue) => holds(spot, venue)) : venues,
+    isAtSpot: spot !== undefined,
+    showSpot(area) {
+      setPressedSpot(area);
+      moveTo(area, MAX_ZOOM);
+    },
+    hasMore: !spot && !onlyFavorites && Boolean(list?.hasMore),
+    pins: withoutOverlaps(isFiltered ? pinsOf(venues ?? [], zoom) : (pinsQuery.data ?? []), zoom),
     query: onlyFavorites
       ? favoritesQuery
       : {

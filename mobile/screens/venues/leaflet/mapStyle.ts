@@ -1,6 +1,5 @@
+import { PIN_PIXELS } from '@pickleball/core/venues/pins';
 import type { MapColors } from './types';
-
-export const MARKER_SIZE = 44;
 
 /** What Leaflet needs to place its layers. Expo would link its own stylesheet into the page, delaying every start. */
 const LAYOUT = `
@@ -33,13 +32,13 @@ export function mapStyle({ isDark, water, land, border, text, pin, onPin, select
     }
     .map-marker .cluster { min-width: 34px; padding: 0 5px; border-radius: 17px; }
     .map-marker .venue {
-      width: 28px; height: 28px; border-radius: 50% 50% 0 50%; transform: rotate(45deg);
+      width: 28px; height: 28px; border-radius: 50%;
       background-image: radial-gradient(circle, ${onPin} 4px, transparent 5px);
     }
     .map-marker .selected { background-color: ${selectedPin}; }
     .leaflet-control-zoom { border: 1px solid ${border}; border-radius: 12px; background: ${land}; }
     .leaflet-control-zoom a {
-      display: block; width: ${MARKER_SIZE}px; font-size: 22px; line-height: ${MARKER_SIZE}px;
+      display: block; width: ${PIN_PIXELS}px; font-size: 22px; line-height: ${PIN_PIXELS}px;
       color: ${text}; text-decoration: none;
     }
     .map-marker:active, .leaflet-control-zoom a:active, .leaflet-disabled { opacity: 0.5; }`;

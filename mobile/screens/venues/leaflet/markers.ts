@@ -1,5 +1,5 @@
+import { PIN_PIXELS } from '@pickleball/core/venues/pins';
 import { divIcon, marker, type Map as LeafletMap, type Marker } from 'leaflet';
-import { MARKER_SIZE } from './mapStyle';
 import type { MapMarker } from './types';
 
 function createMarker(map: LeafletMap, described: MapMarker, onPress: (key: string) => void): Marker {
@@ -10,9 +10,7 @@ function createMarker(map: LeafletMap, described: MapMarker, onPress: (key: stri
   const icon = divIcon({
     html: shape,
     className: 'map-marker',
-    iconSize: [MARKER_SIZE, MARKER_SIZE],
-    // A venue's pin points at its spot, and a cluster sits on it.
-    iconAnchor: [MARKER_SIZE / 2, badge === null ? MARKER_SIZE - 2 : MARKER_SIZE / 2],
+    iconSize: [PIN_PIXELS, PIN_PIXELS],
   });
   const drawn = marker([lat, lng], { icon, title: label, autoPanOnFocus: false })
     .on('click', () => onPress(key))
