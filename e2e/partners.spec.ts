@@ -10,18 +10,15 @@ import {
   sendInvite,
 } from './support/partners';
 import { startSession } from './support/sessions';
+import { storedItems } from './support/storage';
 
 test.use({ viewport: { width: 360, height: 740 }, permissions: ['clipboard-read', 'clipboard-write'] });
 
 const clipboardOf = (page) => page.evaluate(() => navigator.clipboard.readText());
-const storedText = (page, kind) =>
-  page.evaluate(
-    (part) =>
-      Object.entries(localStorage)
-        .filter(([key]) => key.includes(part))
-        .join(),
-    kind,
-  );
+const storedText = async (page, kind) =>
+  Object.entries(await storedItems(page))
+    .filter(([key]) => key.includes(kind))
+    .join();
 
 test('opening an invite and signing in makes both partners, once', async ({ page, newDevice }) => {
   await signIn(page, 'Aya');

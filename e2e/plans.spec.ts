@@ -6,6 +6,7 @@ import { expectAccessible } from './support/accessibility';
 import { chooseVenue, findVenue, importVenues } from './support/map';
 import { completeSignIn, expect, signIn, signOut, test } from './support/members';
 import { fillPlan, openNewPlan, openPlan, openPlanPicker, openPlans, savePlan } from './support/plans';
+import { storedItems } from './support/storage';
 
 test.use({ timezoneId: 'America/New_York' });
 
@@ -54,12 +55,11 @@ test('acceptance 11: a session from a plan holds exactly the five attending', as
   await id('start-session').click();
   await expect(page).toHaveURL(/\/session\/[\da-f-]{36}/);
 
-  const storedSession = () =>
-    page.evaluate(() => {
-      const id = location.pathname.split('/').at(-1);
-      const values = Object.entries(localStorage).filter(([key]) => key.endsWith(id));
-      return values.map(([, value]) => JSON.parse(value)).find(({ roster }) => roster);
-    });
+  const storedSession = async () =>
+    Object.entries(await storedItems(page))
+      .filter(([key]) => key.endsWith(new URL(page.url()).pathname))
+      .map(([, value]) => JSON.parse(value))
+      .find(({ roster }) => roster);
   await expect.poll(storedSession).toMatchObject({
     planId: plan.id,
     roster: plan.invitees.slice(0, 5).map(({ user }) => ({ name: user.displayName, userId: user.id })),
