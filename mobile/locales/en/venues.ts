@@ -72,4 +72,15 @@ export const venues = {
   error_too_many_venue_requests: 'Too many of your requests are waiting for a moderator. Try again later.',
   mapNotLoaded: 'The map could not be shown',
   atThisSpot: 'Venues at this spot',
+  myRequests: 'Your venue requests',
+  noRequests: 'You have not requested a venue',
+  request_pending: 'Waiting for a moderator',
+  request_approved: 'Added to the map',
+  request_rejected: 'Not added to the map',
+  alreadyNearby: 'Already on the map nearby',
+  noneNearby: 'No venue within 1 km',
+  metres: '{{metres}} m',
+  photosNotKept: 'Your draft was kept. Add its new photos again.',
+  error_request_already_sent:
+    'Your earlier version has already reached the moderators. Try again to send this one as a new request.',
 } as const;

@@ -72,4 +72,15 @@ export const venues: Strings<'venues'> = {
   error_too_many_venue_requests: 'Terlalu banyak usulan Anda yang menunggu moderator. Coba lagi nanti.',
   mapNotLoaded: 'Peta tidak dapat ditampilkan',
   atThisSpot: 'Tempat di titik ini',
+  myRequests: 'Usulan tempat Anda',
+  noRequests: 'Anda belum mengusulkan tempat',
+  request_pending: 'Menunggu moderator',
+  request_approved: 'Ditambahkan ke peta',
+  request_rejected: 'Tidak ditambahkan ke peta',
+  alreadyNearby: 'Sudah ada di dekat sini',
+  noneNearby: 'Tidak ada tempat dalam 1 km',
+  metres: '{{metres}} m',
+  photosNotKept: 'Draf Anda tersimpan. Tambahkan lagi foto barunya.',
+  error_request_already_sent:
+    'Versi sebelumnya sudah sampai ke moderator. Coba lagi untuk mengirim ini sebagai usulan baru.',
 };

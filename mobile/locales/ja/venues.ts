@@ -72,4 +72,15 @@ export const venues: Strings<'venues'> = {
   error_too_many_venue_requests: '承認待ちのリクエストが上限に達しています。後でもう一度お試しください。',
   mapNotLoaded: '地図を表示できませんでした',
   atThisSpot: 'この場所にある施設',
+  myRequests: '施設の追加リクエスト',
+  noRequests: '施設をリクエストしていません',
+  request_pending: '確認待ち',
+  request_approved: '地図に追加されました',
+  request_rejected: '地図に追加されませんでした',
+  alreadyNearby: '近くに登録済みの施設',
+  noneNearby: '1 km 以内に施設はありません',
+  metres: '{{metres}} m',
+  photosNotKept: '下書きを復元しました。新しい写真はもう一度追加してください。',
+  error_request_already_sent:
+    '変更前の内容はすでにモデレーターに届いています。もう一度送ると新しいリクエストになります。',
 };

@@ -72,4 +72,15 @@ export const venues: Strings<'venues'> = {
   error_too_many_venue_requests: '승인을 기다리는 요청이 너무 많습니다. 나중에 다시 시도하세요.',
   mapNotLoaded: '지도를 표시할 수 없습니다',
   atThisSpot: '이 위치의 시설',
+  myRequests: '내 시설 요청',
+  noRequests: '요청한 시설이 없습니다',
+  request_pending: '검토 대기 중',
+  request_approved: '지도에 추가됨',
+  request_rejected: '지도에 추가되지 않음',
+  alreadyNearby: '근처에 이미 등록된 시설',
+  noneNearby: '1km 이내에 시설이 없습니다',
+  metres: '{{metres}}m',
+  photosNotKept: '초안이 보관되었습니다. 새 사진은 다시 추가해 주세요.',
+  error_request_already_sent:
+    '이전 내용이 이미 운영자에게 전달되었습니다. 다시 시도하면 새 요청으로 보냅니다.',
 };
