@@ -12,6 +12,7 @@ test('the Score tab starts the last format with one tap, and keeps the match onc
   await page.getByTestId('back').click();
   await expect(page.getByTestId('quick-start')).toContainText(/Pickleball Scoreboard.*Singles · To 15/);
   await expect(page.getByTestId('open-assist')).toContainText('Join a match');
+  await expectAccessible(page);
   for (const [winners, cards] of [
     ['', 1],
     ['A', 2],
@@ -29,6 +30,7 @@ test('New Match fits a phone with a notch, and an error scrolls into view', asyn
   await page.setViewportSize({ width: 390, height: 844 - 47 - 34 });
   await page.goto('/match/new');
   await expect(page.getByTestId('suggested-name')).toHaveCount(4);
+  await expectAccessible(page);
   for (const choice of await page.getByRole('radio').all()) await expect(choice).toBeInViewport({ ratio: 1 });
 
   await page.getByTestId('player-a1').fill('x'.repeat(31));

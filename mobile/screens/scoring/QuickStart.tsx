@@ -41,7 +41,6 @@ export function QuickStart(): ReactElement {
   );
   return (
     <Touchable
-      aria-label={`${t('scoring.quickStart')}: ${format}`}
       onPress={() => goTo(`/match/${dispatch(startMatch(match))}`)}
       once
       style={styles.card}
@@ -53,7 +52,7 @@ export function QuickStart(): ReactElement {
           {t('common.appName')}
         </AppText>
       </Row>
-      <Row>
+      <Row aria-hidden>
         {panel(0)}
         <Numerals
           text={scoreMatch(match.setup, []).call}
