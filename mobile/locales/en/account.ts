@@ -74,4 +74,5 @@ export const account = {
   photoUnreadable: '{{name}} could not be read as a photo',
   photosLeftOut: 'No room for more photos. Left out: {{names}}',
   photoNumber: 'Photo {{number}}',
+  error_posting_stopped: 'A moderator has stopped your account from posting.',
 } as const;

@@ -76,4 +76,5 @@ export const account: Strings<'account'> = {
   photoUnreadable: '{{name}} tidak dapat dibaca sebagai foto',
   photosLeftOut: 'Foto tidak bisa ditambah lagi. Tidak disertakan: {{names}}',
   photoNumber: 'Foto {{number}}',
+  error_posting_stopped: 'Moderator melarang akun Anda memposting.',
 };

@@ -77,4 +77,5 @@ export const account: Strings<'account'> = {
   photoUnreadable: '{{name}} を写真として読み込めませんでした',
   photosLeftOut: 'これ以上写真を追加できません。追加されなかった写真: {{names}}',
   photoNumber: '写真 {{number}}',
+  error_posting_stopped: 'モデレーターがこのアカウントの投稿を停止しています。',
 };

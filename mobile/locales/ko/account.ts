@@ -75,4 +75,5 @@ export const account: Strings<'account'> = {
   photoUnreadable: '{{name}} 파일을 사진으로 읽을 수 없습니다',
   photosLeftOut: '사진을 더 추가할 수 없습니다. 제외됨: {{names}}',
   photoNumber: '사진 {{number}}',
+  error_posting_stopped: '운영자가 이 계정의 게시를 중지했습니다.',
 };

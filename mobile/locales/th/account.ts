@@ -70,4 +70,5 @@ export const account: Strings<'account'> = {
   photoUnreadable: 'อ่าน {{name}} เป็นรูปภาพไม่ได้',
   photosLeftOut: 'เพิ่มรูปอีกไม่ได้แล้ว รูปที่ไม่ได้เพิ่ม: {{names}}',
   photoNumber: 'รูปที่ {{number}}',
+  error_posting_stopped: 'ผู้ดูแลระงับการโพสต์ของบัญชีคุณแล้ว',
 };

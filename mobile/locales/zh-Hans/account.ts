@@ -69,4 +69,5 @@ export const account: Strings<'account'> = {
   photoUnreadable: '无法将 {{name}} 读取为照片',
   photosLeftOut: '无法添加更多照片。未添加：{{names}}',
   photoNumber: '照片 {{number}}',
+  error_posting_stopped: '管理员已禁止你的账号发布内容。',
 };

@@ -69,4 +69,5 @@ export const account: Strings<'account'> = {
   photoUnreadable: '無法將 {{name}} 讀取為照片',
   photosLeftOut: '無法加入更多照片。未加入：{{names}}',
   photoNumber: '照片 {{number}}',
+  error_posting_stopped: '管理員已禁止你的帳號發布內容。',
 };
