@@ -1,9 +1,10 @@
+import { toVersion } from '@pickleball/core/replica/formats';
 import { storedHistory } from '../bench/support/matches';
-import { syncRequest } from '../server/src/replica/testing/records';
+import { newSession, syncRequest } from '../server/src/replica/testing/records';
 import { expectAccessible } from './support/accessibility';
 import { expect, signIn, signOut, test } from './support/members';
 import { expectServe, play, startMatch } from './support/scoreboard';
-import { startSession } from './support/sessions';
+import { enterScore, startSession } from './support/sessions';
 import { bringToFront, expectSyncStates } from './support/sync';
 import { storedKeys } from './support/storage';
 
@@ -85,6 +86,33 @@ test('a board that is only watched on a second browser follows it and changes no
   await expect(laptop.getByTestId('points')).toHaveText(['11', '0']);
   await Promise.all([laptop.waitForResponse('**/api/sync'), bringToFront(laptop)]);
   expect(uploads).toEqual([]);
+});
+
+test('two courts scored on two browsers both count', async ({ page: phone, newDevice }) => {
+  const member = await signIn(phone, 'Mika');
+  const courts = [1, 2].map((court) => ({ court, teamA: [`a${court}`], teamB: [`b${court}`] }));
+  const roster = ['a1', 'b1', 'a2', 'b2'].map((id) => ({ id, name: id, active: true }));
+  const session = newSession({ courts: 2, roster, rounds: [{ number: 1, courts, resting: [] }] });
+  await member.post('/api/sync', syncRequest([{ ...toVersion('session', session), base: 0 }]));
+  const pages = [phone, await newDevice({ storageState: await phone.context().storageState() })];
+  for (const page of pages) {
+    await page.goto(`/session/${session.id}`);
+    await expect(page.getByTestId('session-board')).toBeVisible();
+    await page.route('**/api/sync', (route) => route.abort());
+  }
+
+  for (const [index, page] of pages.entries())
+    await enterScore(
+      page,
+      page.getByTestId('current-round').getByTestId(`game-${index + 1}`),
+      '11',
+      String(index + 1),
+    );
+  for (const page of pages) await page.unroute('**/api/sync');
+  for (const page of [...pages, phone])
+    await Promise.all([page.waitForResponse('**/api/sync'), bringToFront(page)]);
+  for (const page of pages) await expect(page.getByTestId('points')).toHaveText(['11', '1', '11', '2']);
+  expect(await heldByServer(member)).toHaveLength(1);
 });
 
 for (const [clock, error, later] of [

@@ -16,14 +16,17 @@ import { createRecordDisk } from '@/lib/recordDisk';
 import { onStorageChange } from '@/lib/storageChanges';
 import { PREFERENCES } from '@/services/preferenceStorage';
 import { RECORDER_ID } from '@/services/relay/relayStorage';
-import { createSyncService, type SyncService } from '@/services/replica/syncService';
-import { CLOCK_OFFSET, createServerClock } from '@/services/replica/serverClock';
+import {
+  CLOCK_OFFSET,
+  createServerClock,
+  createSyncService,
+  type SyncService,
+} from '@/services/replica/syncService';
 import { createStoredValues, type StoredValues } from '@/services/storedValues';
 import { followAccount, followOwner, followProfile, restoreAccount } from '@/slices/accountListeners';
 import { accountSlice } from '@/slices/accountSlice';
 import { recordersReducer } from '@/slices/analysisSlice';
 import { baseApi } from '@/slices/baseApi';
-import { keepLiveResults } from '@/slices/keepLiveResults';
 import { startNotifier } from '@/slices/notificationsListeners';
 import { onlineSlice, watchConnection } from '@/slices/onlineSlice';
 import { ownerSlice } from '@/slices/ownerSlice';
@@ -36,6 +39,7 @@ import {
 import { relaySlice } from '@/slices/relaySlice';
 import { followRecords, startSync } from '@/slices/replicaListeners';
 import { replicaSlice } from '@/slices/replicaSlice';
+import { keepLiveResults } from '@/slices/sessionsSlice';
 
 const reducer = combineSlices(
   accountSlice,

@@ -54,3 +54,12 @@ tour('sign-in, Me and history', async ({ page, shoot }) => {
   await page.goto('/me');
   await shootWhenShown('sign-in-expired', 'me-expired');
 });
+
+tour('keeping a guest’s matches', async ({ page, shoot }) => {
+  await page.addInitScript('navigator.standalone = false');
+  await startMatch(page);
+  await page.goto('/');
+  await page.getByTestId('safari-advice').click();
+  await expect(page.getByTestId('keep-export')).toBeVisible();
+  await shoot('keep-matches');
+});

@@ -43,8 +43,7 @@ test('matches of format 1 stand where they stood', async () => {
   ]);
 });
 
-test('preferences of format 1 are kept', async () => {
-  expect(await createApp().wiring.services.values.read(PREFERENCES)).toMatchObject(
-    JSON.parse(items.preferences),
-  );
+test('preferences of format 1 are kept, but for the pin, which now holds for one match', async () => {
+  const { pinPanels, ...kept } = JSON.parse(items.preferences);
+  expect(await createApp().wiring.services.values.read(PREFERENCES)).toMatchObject(kept);
 });

@@ -70,6 +70,7 @@ test('the match on screen stays there through sign-in, and is uploaded when the 
   await waitFor(() => expect(requests[0]?.uploads[0].content.log).toHaveLength(1));
   expect(await AsyncStorage.getItem(`guest/match/${id}`)).toBeNull();
 
+  await act(async () => store.dispatch(signedOut()));
   await act(() => store.dispatch(forgetOwner(account.user.id)));
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(account.user.id))).toEqual([]);
 });

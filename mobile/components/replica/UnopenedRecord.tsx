@@ -6,33 +6,27 @@ import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { goBack } from '@/lib/navigation';
 
+const TITLES = {
+  missing: 'common.recordMissing',
+  damaged: 'common.recordDamaged',
+  newer: 'replica.recordNewer',
+} as const;
+
 /** The screen for a match or session that is still loading, missing or unreadable. */
 export function UnopenedRecord({ status }: { status: 'missing' | Unreadable | undefined }): ReactElement {
   const { t } = useTranslation();
-  const action = { label: t('common.back'), onPress: () => goBack() };
   return (
     <Screen title={t('common.appName')}>
-      {status === undefined && <Skeleton />}
-      {status === 'missing' && (
-        <EmptyState icon="search" title={t('common.recordMissing')} action={action} testID="record-missing" />
-      )}
-      {status === 'newer' && (
+      {status ? (
         <EmptyState
-          icon="warning"
-          title={t('replica.recordNewer')}
-          detail={t('common.recordDamagedDetail')}
-          action={action}
-          testID="record-newer"
+          icon={status === 'missing' ? 'search' : 'warning'}
+          title={t(TITLES[status])}
+          detail={status === 'missing' ? undefined : t('common.recordDamagedDetail')}
+          action={{ label: t('common.back'), onPress: () => goBack() }}
+          testID={`record-${status}`}
         />
-      )}
-      {status === 'damaged' && (
-        <EmptyState
-          icon="warning"
-          title={t('common.recordDamaged')}
-          detail={t('common.recordDamagedDetail')}
-          action={action}
-          testID="record-damaged"
-        />
+      ) : (
+        <Skeleton />
       )}
     </Screen>
   );

@@ -11,10 +11,21 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useAccount } from '@/hooks/useAccount';
 import { useInvitePollingInterval } from '@/hooks/usePartners';
 import { useAppDispatch } from '@/hooks/useStore';
-import { newInviteToken } from '@/lib/inviteToken';
+import { INVITE_LIMITS } from '@pickleball/core/partners/schema';
+import { getRandomBytes } from 'expo-crypto';
 import { shareText } from '@/lib/share';
 import { partnersApi, useInviteLinkQuery, useInviteStatusQuery } from '@/slices/partnersApi';
 import { CopyableText } from '@/components/share/CopyableText';
+
+/** No hyphen or underscore, which chat apps drop from the end of a link or read as formatting. */
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
+
+function newInviteToken(): string {
+  return Array.from(
+    getRandomBytes(INVITE_LIMITS.tokenLength),
+    (byte) => ALPHABET[byte % ALPHABET.length],
+  ).join('');
+}
 
 export function InviteSheet({ onClose }: { onClose(): void }): ReactElement | null {
   const { t } = useTranslation();

@@ -1,9 +1,11 @@
 import { openSnapshot } from '@pickleball/core/replays/snapshot';
 import { replayPath } from '@pickleball/core/replays/schema';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Byline } from './Byline';
-import { ReportButton } from '@/components/moderation/ReportButton';
+import type { Target } from '@pickleball/core/moderation/schema';
+import { ReportFlag } from '@/components/moderation/ReportFlag';
+import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { OfflineBanner } from '@/components/network/OfflineBanner';
 import { QueryStatus } from '@/components/network/QueryStatus';
 import { LazyReplayPlayer } from './LazyReplayPlayer';
@@ -17,6 +19,17 @@ import { errorCode, showRequestError } from '@/lib/apiErrors';
 import { returnTo } from '@/lib/navigation';
 import { usePublicLink } from '@/slices/configApi';
 import { usePublicReplayQuery, useUnpublishReplayMutation } from '@/slices/replaysApi';
+
+/** A flag beside someone else's content. A replay's `id` is its slug. Blocking or hiding refetches what is on screen. */
+function ReportButton(target: Target): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <ReportFlag onPress={() => setOpen(true)} />
+      {isOpen && <ReportSheet target={target} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
 
 export function PublicReplayScreen({ slug }: { slug: string }): ReactElement {
   const { t } = useTranslation();

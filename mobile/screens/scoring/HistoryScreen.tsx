@@ -37,6 +37,8 @@ export function HistoryScreen(): ReactElement {
       <FlatList
         data={list.summaries}
         onEndReached={list.showMore}
+        // Left alone it draws ten screens ahead, which a tap on a card would wait for.
+        windowSize={3}
         contentContainerStyle={pageContent}
         ListHeaderComponent={<ListStatus list={list} empty={empty} />}
         ListHeaderComponentStyle={{ gap: SPACE.m }}

@@ -25,6 +25,8 @@ export function SessionsTab(): ReactElement {
       <FlatList
         data={list.summaries}
         onEndReached={list.showMore}
+        // Left alone it draws ten screens ahead, which a tap on a card would wait for.
+        windowSize={3}
         contentContainerStyle={pageContent}
         ListHeaderComponentStyle={{ gap: SPACE.l }}
         ListHeaderComponent={

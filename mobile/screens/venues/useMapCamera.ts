@@ -3,8 +3,25 @@ import { areaSchema } from '@pickleball/core/venues/schema';
 import { useCallback, useEffect, useState } from 'react';
 import type { MapFocus, Viewport } from './leaflet/types';
 import { useServices } from '@/hooks/useStore';
-import { findUser } from '@/lib/location';
 import type { StoredValue } from '@/services/storedValues';
+
+/** Null when access is denied or the device has no fix. Without `mayAsk` it never prompts. */
+async function findUser(mayAsk: boolean): Promise<Spot | null> {
+  try {
+    const location = await import('expo-location');
+    const { granted } = await (mayAsk
+      ? location.requestForegroundPermissionsAsync()
+      : location.getForegroundPermissionsAsync());
+    if (!granted) return null;
+    const { coords } = await location.getCurrentPositionAsync({
+      accuracy: location.Accuracy.Balanced,
+      mayShowUserSettingsDialog: mayAsk,
+    });
+    return { lat: coords.latitude, lng: coords.longitude };
+  } catch {
+    return null;
+  }
+}
 
 /** Where the last search that found something took the map. */
 export const LAST_SEARCH: StoredValue<Area | null> = {

@@ -1,3 +1,4 @@
+import type { Clock } from '@pickleball/core/replica/device';
 import {
   createSyncEngine,
   type SyncEngine,
@@ -9,6 +10,24 @@ import type { RecordReference } from '@pickleball/core/replica/recordKind';
 import type { Repository } from '@pickleball/core/replica/repository';
 import { createSchedule, type Schedule } from '@pickleball/core/replica/schedule';
 import { AppState } from 'react-native';
+import { z } from 'zod';
+import type { StoredValue, StoredValues } from '@/services/storedValues';
+
+/** The server's time less this device's. It is stored, since edits made offline need it most. */
+export const CLOCK_OFFSET: StoredValue<number> = {
+  key: 'clock-offset',
+  scope: 'device',
+  schema: z.number(),
+  fallback: 0,
+};
+
+export function createServerClock(values: StoredValues): Clock {
+  const offset = (): number => values.peek(CLOCK_OFFSET)?.value ?? 0;
+  return {
+    now: () => Date.now() + offset(),
+    adjust: (byMs) => void values.write(CLOCK_OFFSET, offset() + byMs).catch(() => undefined),
+  };
+}
 
 /** Runs the engine for whoever is signed in. */
 export interface SyncService {
