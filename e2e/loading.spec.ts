@@ -1,5 +1,7 @@
 import { firstVisit, FIRST_VISIT_BYTES } from './support/firstVisit';
 import { expect, test } from './support/fixtures';
+import { play } from './support/scoreboard';
+import { startSession } from './support/sessions';
 
 const ME_TAB = '**/MeTab-*.js';
 
@@ -58,4 +60,18 @@ test('an unknown address says so and leads to the Score tab', async ({ page }) =
   await page.getByText('Go to Score').click();
   await expect(page.getByTestId('new-match')).toBeVisible();
   await expect(page).toHaveURL('/');
+});
+
+test("after a reload in a session's live match, either Back returns to its board", async ({ page }) => {
+  await startSession(page, ['Ana', 'Bo', 'Cy', 'Dee']);
+  const board = page.url();
+  for (const goBack of [() => page.goBack(), () => page.getByTestId('back').click()]) {
+    await page.getByTestId('score-live').click();
+    await play(page, 'A');
+    await page.reload();
+    await expect(page.getByTestId('call')).toBeVisible();
+    await goBack();
+    await expect(page.getByTestId('current-round')).toBeVisible();
+    await expect(page).toHaveURL(board);
+  }
 });

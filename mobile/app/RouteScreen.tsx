@@ -34,7 +34,10 @@ export function RouteScreen({ route, params, tab }: RouteScreenProps): ReactElem
     if (Loaded) return;
     route.load().then(
       () => setLoaded(() => route.screen),
-      () => setFailed(true),
+      (error: unknown) => {
+        console.warn(`${route.path} could not be loaded.`, error);
+        setFailed(true);
+      },
     );
   }, [route, Loaded, hasFailed, isOnline]);
 

@@ -1,8 +1,4 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import fs from 'node:fs';
-import http from 'node:http';
-import { buffer } from 'node:stream/consumers';
 import { LIMITS } from '@pickleball/core/common/limits';
 import { File } from 'expo-file-system';
 import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData';
@@ -10,6 +6,7 @@ import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { errorCode } from '@/lib/apiErrors';
 import { pickPhotos } from '@/lib/photoPicker';
 import { createApp } from '@/store';
+import { startRealServer } from '@/testing/realServer';
 import { releaseStore } from '@/testing/releaseStore';
 import { signedIn } from './accountSlice';
 import { mediaApi } from './mediaApi';
@@ -25,19 +22,11 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 const { store } = createApp();
-let child;
-let serverUrl;
-
-async function send(path, options, body) {
-  const [answer] = await once(http.request(serverUrl + path, options).end(body), 'response');
-  return new Response(await buffer(answer), { status: answer.statusCode, headers: answer.headers });
-}
+let server;
 
 beforeAll(async () => {
-  child = fork(require.resolve('../../server/testing/forkedServer.ts'), { execArgv: ['--import', 'tsx'] });
-  const [{ url, ...account }] = await once(child, 'message');
-  serverUrl = url;
-  store.dispatch(signedIn(account));
+  server = await startRealServer();
+  store.dispatch(signedIn(server.account));
 
   // A phone's own FormData and Expo's own encoding of it. Only the socket is Node's.
   global.FormData = jest.requireActual('expo/src/winter/FormData').installFormDataPatch(PhoneFormData);
@@ -47,13 +36,12 @@ beforeAll(async () => {
   global.fetch = async ({ path, method, headers, body: form }) => {
     const { body, boundary } = await convertFormDataAsync(form);
     headers.set('content-type', `multipart/form-data; boundary=${boundary}`);
-    return send(path, { method, headers: Object.fromEntries(headers) }, Buffer.from(body));
+    return server.send(path, { method, headers: Object.fromEntries(headers) }, Buffer.from(body));
   };
 });
 afterAll(async () => {
   await releaseStore(store);
-  child.disconnect();
-  await once(child, 'exit');
+  await server.stop();
 });
 
 async function pickAndUpload(bytes) {
@@ -70,7 +58,7 @@ async function pickAndUpload(bytes) {
 test('a picked photo reaches the real server', async () => {
   const { data, error } = await pickAndUpload(fs.readFileSync(`${__dirname}/../assets/generated/icon.png`));
   expect(error).toBeUndefined();
-  const stored = await send(`/media/${data.key}`);
+  const stored = await server.send(`/media/${data.key}`);
   expect([stored.status, stored.headers.get('content-type')]).toEqual([200, 'image/jpeg']);
 });
 

@@ -10,6 +10,7 @@ export function NotFoundScreen(): ReactElement {
     <Screen title={t('common.appName')}>
       <EmptyState
         icon="help"
+        testID="not-found"
         title={t('common.pageNotFound')}
         action={{ label: t('common.goHome'), onPress: () => returnTo('/') }}
       />

@@ -56,5 +56,9 @@ export async function addSamples(server: Pick<BuiltServer, 'signIn' | 'runComman
   );
   expectOk(await partners[2].post('/api/reports', { target: { kind: 'replay', id: slug }, reason: 'spam' }));
 
-  return { organizer, moderator };
+  return {
+    organizer,
+    moderator,
+    ids: { venueId: venue.id, planId: plan.id, partnerId: partners[0].id, slug },
+  };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { iconsNamedIn } from './buildWebFonts.mjs';
+import { iconsNamedIn } from './lib/buildWebFonts.mjs';
 
 const ICONS = ['add', 'map', 'map-outline', 'logo-apple', 'logo-google', 'logo-tux'];
 
