@@ -83,4 +83,5 @@ export const moderation = {
   allowAnother: 'Allow a new one',
   allowAnotherDone: 'A new one is allowed',
   error_is_moderator: 'A moderator cannot be stopped from posting.',
+  checkFields: 'Correct the fields marked in red.',
 } as const;

@@ -62,12 +62,12 @@ export const moderation: Strings<'moderation'> = {
   chooseKept: 'Pilih tempat yang dipertahankan',
   mergeTitle: 'Gabungkan kedua tempat ini?',
   mergeDetail:
-    '“{{twin}}” hilang dari peta. Ulasan, favorit, dan rencananya pindah ke “{{kept}}”. Ini tidak dapat dibatalkan.',
+    '“{{twin}}” hilang dari peta. Ulasan, favorit, dan jadwalnya pindah ke “{{kept}}”. Ini tidak dapat dibatalkan.',
   mergeDone: 'Tempat digabungkan',
   remove: 'Hapus',
   removeTitle: 'Hapus tempat ini?',
   removeDetail:
-    'Ulasan, foto, dan favoritnya ikut terhapus, sedangkan rencana tetap memuat namanya. Ini tidak dapat dibatalkan. Jika ganda di peta, gabungkan saja.',
+    'Ulasan, foto, dan favoritnya ikut terhapus, sedangkan jadwal tetap memuat namanya. Ini tidak dapat dibatalkan. Jika ganda di peta, gabungkan saja.',
   removeDone: 'Dihapus dari peta',
   error_venue_exists: 'Ada tempat lain dengan nama dan titik ini. Gabungkan keduanya.',
   manageMember: 'Kelola anggota',
@@ -78,11 +78,12 @@ export const moderation: Strings<'moderation'> = {
   stopPosting: 'Larang memposting',
   stopPostingDone: 'Dilarang memposting',
   stopPostingDetail:
-    'Anggota yang dilarang tidak dapat memposting ulasan, tayangan ulang, rencana, atau permintaan tempat, maupun mengatur nama atau foto. Postingan lama tetap ada.',
+    'Anggota yang dilarang tidak dapat memposting ulasan, tayangan ulang, jadwal, atau permintaan tempat, maupun mengatur nama atau foto. Postingan lama tetap ada.',
   allowPosting: 'Izinkan memposting lagi',
   allowPostingDone: 'Boleh memposting lagi',
   deletedByAuthor: 'Dihapus pembuatnya',
   allowAnother: 'Izinkan yang baru',
   allowAnotherDone: 'Yang baru diizinkan',
   error_is_moderator: 'Moderator tidak dapat dilarang memposting.',
+  checkFields: 'Perbaiki kolom yang ditandai merah.',
 };

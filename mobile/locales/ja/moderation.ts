@@ -85,4 +85,5 @@ export const moderation: Strings<'moderation'> = {
   allowAnother: '再投稿を許可',
   allowAnotherDone: '再投稿を許可しました',
   error_is_moderator: 'モデレーターの投稿は停止できません。',
+  checkFields: '赤で示した項目を修正してください。',
 };

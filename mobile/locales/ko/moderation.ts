@@ -85,4 +85,5 @@ export const moderation: Strings<'moderation'> = {
   allowAnother: '새로 올리기 허용',
   allowAnotherDone: '새로 올리기를 허용했습니다',
   error_is_moderator: '운영자의 게시는 중지할 수 없습니다.',
+  checkFields: '빨간색으로 표시된 항목을 수정하세요.',
 };

@@ -83,4 +83,5 @@ export const moderation: Strings<'moderation'> = {
   allowAnother: '允许重新发布',
   allowAnotherDone: '已允许重新发布',
   error_is_moderator: '无法禁止管理员发布内容。',
+  checkFields: '请更正标红的项目。',
 };

@@ -83,4 +83,5 @@ export const moderation: Strings<'moderation'> = {
   allowAnother: '允許重新發布',
   allowAnotherDone: '已允許重新發布',
   error_is_moderator: '無法禁止管理員發布內容。',
+  checkFields: '請更正標紅的欄位。',
 };
