@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expectAccessible } from './support/accessibility';
 import {
   addReviewPhotos,
@@ -8,7 +9,7 @@ import {
   openVenue,
 } from './support/map';
 import { completeSignIn, expect, expireToken, signIn, test } from './support/members';
-import { approveVenueRequest, openReportSheet, signInModerator } from './support/moderation';
+import { approveVenueRequest, openModeration, openReportSheet, signInModerator } from './support/moderation';
 
 test('a venue goes from request through approval to a review with photos', async ({
   page,
@@ -48,11 +49,12 @@ test('a venue goes from request through approval to a review with photos', async
   await page.getByTestId('review-text').fill('Warm in winter.');
   await addReviewPhotos(page, 5);
   await expect(page.getByTestId('draft-photo')).toHaveCount(4);
+  await expect(page.getByTestId('toast')).toContainText('Left out: 4.jpg');
 
   let uploads = 0;
   await page.route('/media', (route) => (++uploads === 2 ? route.abort() : route.continue()));
   await page.getByTestId('send-review').click();
-  await expect(page.getByTestId('send-failure')).toContainText('still here');
+  await expect(page.getByTestId('send-failure')).toContainText(/still here.\s*Photo 2: No connection/);
   await expect(page.getByTestId('review-text')).toHaveValue('Warm in winter.');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Try again' }).click();
@@ -106,4 +108,85 @@ test('reviews come in pages, and a member changes their own after an expired sig
   await page.getByTestId('block').click();
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('venue-rating')).toHaveText('5.0 · 10 reviews');
+});
+
+test('both sides of a request see venues nearby, and its author learns what became of it', async ({
+  page,
+  server,
+  newDevice,
+}) => {
+  await importVenues(server, ['Foxglove Gym,12.001,13,,,']);
+  const member = await signIn(page);
+  await page.goto('/venue/request?lat=12&lng=13&zoom=16');
+  await expect(page.getByTestId('nearby-venues')).toContainText('Foxglove Gym · 111 m');
+  await expect(page.getByTestId('map-pin')).toBeInViewport();
+  for (const name of ['Foxglove Twin', 'Foxglove Annex', 'Foxglove Yard'])
+    await member.post('/api/venue-requests', { id: randomUUID(), name, lat: 12, lng: 13 });
+
+  const desk = await newDevice();
+  await signInModerator(desk, server);
+  await openModeration(desk);
+  const card = (name) =>
+    desk.getByTestId('venue-request').filter({ has: desk.getByText(name, { exact: true }) });
+  await card('Foxglove Annex').getByTestId('approve').click();
+  await expect(card('Foxglove Twin')).toContainText(/Foxglove Annex · 0 m\s*Foxglove Gym/);
+  await card('Foxglove Twin').getByTestId('reject').click();
+  await expect(card('Foxglove Twin')).toHaveCount(0);
+
+  await page.goto('/map');
+  await expect(page.getByTestId('toast')).toContainText(
+    /Added to the map\s*Foxglove Annex\s*Not added to the map\s*Foxglove Twin/,
+  );
+  await page.getByTestId('open-requests').click();
+  await expect(page.getByTestId('own-request')).toHaveText([
+    /Yard.*Waiting/,
+    /Annex.*Added/,
+    /Twin.*Not added/,
+  ]);
+  await card('Foxglove Yard').getByTestId('reject').click();
+  await expect(card('Foxglove Yard')).toHaveCount(0);
+});
+
+test('a review outlasts a reload, holds still while it is sent, and is not published once discarded', async ({
+  page,
+  server,
+}) => {
+  await importVenues(server, ['Campion Courts,51,9,,,']);
+  const venue = await findVenue(server, 'Campion');
+  const member = await signIn(page);
+  await page.goto(`/venue/${venue.id}/review`);
+  await page.getByTestId('rating-3').click();
+  await page.getByTestId('review-text').fill('Good nets');
+  await addReviewPhotos(page, 1);
+  await expect(page.getByTestId('draft-photo')).toHaveCount(1);
+  await page.reload();
+  await expect(page.getByTestId('review-text')).toHaveValue('Good nets');
+  await expect(page.getByTestId('rating-3')).toBeChecked();
+  await expect(page.getByTestId('photos-not-kept')).toBeVisible();
+
+  await addReviewPhotos(page, 1);
+  await expect(page.getByTestId('draft-photo')).toHaveCount(1);
+  const upload = new Promise((resolve) => page.route('/media', resolve));
+  await page.getByTestId('send-review').click();
+  await expect(page.getByTestId('rating-5')).toBeDisabled();
+  await page.getByTestId('back').click();
+  await page.getByTestId('dialog-confirm').click();
+  await Promise.all([page.waitForResponse('/media'), (await upload).continue()]);
+  await openReviewForm(page);
+  await expect(page.getByTestId('review-text')).toHaveValue('');
+  expect((await member.get(`/api/venues/${venue.id}`)).body.ownReview).toBeNull();
+});
+
+test('stacked marks in a review paint nothing outside it', async ({ page, server }) => {
+  await importVenues(server, ['Sorrel Courts,52,10,,,']);
+  const { id } = await findVenue(server, 'Sorrel');
+  const author = await server.signIn();
+  async function buttonsAbove(text) {
+    await author.put(`/api/venues/${id}/review`, { rating: 3, text });
+    await page.goto(`/map?venue=${id}`);
+    await expect(page.getByTestId('review')).toBeVisible();
+    await page.evaluate(() => document.fonts.ready);
+    return page.getByTestId('use-as-place').screenshot();
+  }
+  expect((await buttonsAbove(`ก${'\u0e49'.repeat(900)}`)).equals(await buttonsAbove('ก'))).toBe(true);
 });

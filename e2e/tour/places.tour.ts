@@ -67,6 +67,9 @@ tour('map', async ({ page, server, shoot }) => {
   await shoot('venue-offline');
   await page.context().setOffline(false);
 
+  await page.goto('/venue/requests');
+  await shootWith('no-requests', 'venue-requests');
+
   await page.goto('/moderation');
   await shootWith('member-id', 'moderation-not-appointed');
 });

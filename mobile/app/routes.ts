@@ -58,6 +58,10 @@ export const STACK = {
     '/venue/request?lat&lng&zoom',
     async () => (await import('@/screens/venues/RequestVenueScreen')).RequestVenueScreen,
   ),
+  venueRequests: route(
+    '/venue/requests',
+    async () => (await import('@/screens/venues/OwnRequestsScreen')).OwnRequestsScreen,
+  ),
   review: route(
     '/venue/:venueId/review',
     async () => (await import('@/screens/venues/ReviewScreen')).ReviewScreen,

@@ -19,6 +19,16 @@ const WORDINGS: { [Kind in NewsKind]: (news: News<Kind>) => Wording } = {
   plan_moved: aboutPlan,
   plan_cancelled: aboutPlan,
   plan_removed: (news) => ({ ...aboutPlan(news), path: '/plans' }),
+  venue_approved: ({ name, venueId }) => ({
+    title: t('venues.request_approved'),
+    body: name,
+    path: `/map?venue=${venueId}`,
+  }),
+  venue_rejected: ({ name }) => ({
+    title: t('venues.request_rejected'),
+    body: name,
+    path: '/venue/requests',
+  }),
 };
 
 /** A newer server may send kinds that this app cannot word. They wait there for a device that can. */

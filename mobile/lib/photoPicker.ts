@@ -20,12 +20,14 @@ async function choose(limit: number): Promise<ImagePickerAsset[]> {
 }
 
 /** Opens the system's picker, which needs no permission. It names to the user any photo that it leaves out. */
-export async function pickPhotos(limit = 1): Promise<PickedPhoto[]> {
+export async function pickPhotos(limit = 1, onChosen?: () => void): Promise<PickedPhoto[]> {
+  const assets = await choose(limit);
+  onChosen?.();
   const photos: PickedPhoto[] = [];
   const problems: string[] = [];
   const surplus: string[] = [];
   // One at a time, since a decoded photo can take 200 MB. Browsers ignore the limit.
-  for (const [index, asset] of (await choose(limit)).entries()) {
+  for (const [index, asset] of assets.entries()) {
     const name = asset.fileName ?? t('account.photoNumber', { number: index + 1 });
     if (photos.length === limit) surplus.push(name);
     else

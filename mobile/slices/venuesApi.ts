@@ -1,4 +1,5 @@
 import type {
+  OwnVenueRequest,
   Pin,
   ReviewFields,
   ReviewPage,
@@ -86,6 +87,7 @@ export const venuesApi = baseApi.enhanceEndpoints({ addTagTypes: ['Reviews', 'Fa
       providesTags: ['Favorites'],
       extraOptions: { background: true },
     }),
+    ownRequests: build.query<OwnVenueRequest[], void>({ query: () => '/api/venue-requests' }),
     requestVenue: build.mutation<void, VenueRequestFields>({
       query: (body) => ({ url: '/api/venue-requests', method: 'POST', body }),
     }),
@@ -111,5 +113,6 @@ export const {
   useSaveReviewMutation,
   useDeleteReviewMutation,
   useExchangeFavoritesQuery,
+  useOwnRequestsQuery,
   useRequestVenueMutation,
 } = venuesApi;

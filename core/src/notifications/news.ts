@@ -15,6 +15,8 @@ export interface NewsFacts {
   plan_moved: PlanFacts;
   plan_cancelled: PlanFacts;
   plan_removed: PlanFacts;
+  venue_approved: { name: string; venueId: string };
+  venue_rejected: { name: string };
 }
 export type NewsKind = keyof NewsFacts;
 

@@ -102,6 +102,7 @@ export type VenueDetail = Venue & {
 };
 
 export type VenueRequestStatus = 'pending' | 'approved' | 'rejected';
+export type OwnVenueRequest = Pick<Venue, 'id' | 'name' | 'address'> & { status: VenueRequestStatus };
 
 /** The device chooses the id, so that a retry makes no second request. */
 export const venueRequestSchema = venueFieldsSchema

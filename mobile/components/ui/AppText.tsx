@@ -48,6 +48,8 @@ export function AppText({
       style={[
         variants[variant],
         { color: color ?? (muted ? theme.muted : theme.text) },
+        // Hundreds of stacked marks would paint over whatever is above.
+        userText && { overflow: 'hidden' },
         centered && { textAlign: 'center' },
         // Each bundled family is one weight, and asking for another would fake it.
         family !== undefined && { fontFamily: family, fontWeight: 'normal' },

@@ -35,5 +35,5 @@ export function Notice({ text, tone = 'warning', icon = ICONS[tone], testID }: N
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: SPACE.m, borderRadius: RADIUS.control, borderWidth: 1 },
+  notice: { padding: SPACE.m, borderRadius: RADIUS.control, borderWidth: 1, overflow: 'hidden' },
 });

@@ -8,6 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
+import { NearbyVenues } from '@/screens/venues/NearbyVenues';
 import { useDecideVenueMutation } from '@/slices/moderationApi';
 import { VerdictButton } from './VerdictButton';
 
@@ -40,6 +41,7 @@ export function VenueRequestCard({ request }: { request: WaitingVenue }): ReactE
           }
         />
       </Row>
+      <NearbyVenues lat={lat} lng={lng} />
       <Row>
         <VerdictButton verdict="reject" send={() => decide({ id, status: 'rejected' })} />
         <VerdictButton verdict="approve" send={() => decide({ id, status: 'approved' })} />

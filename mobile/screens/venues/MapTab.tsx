@@ -8,6 +8,7 @@ import { VenueSheet } from './VenueSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { useAccount } from '@/hooks/useAccount';
 import { goTo, setParams } from '@/lib/navigation';
 import { useVenueQuery } from '@/slices/venuesApi';
 import { useMapCamera } from './useMapCamera';
@@ -15,6 +16,7 @@ import { useMapCamera } from './useMapCamera';
 /** The open venue is in the address, so its sheet is back after a reload, a sign-in or a review. */
 export function MapTab({ venue: venueId }: { venue?: string }): ReactElement {
   const { t } = useTranslation();
+  const { isSignedIn } = useAccount();
   const camera = useMapCamera();
   const [chosen, setChosen] = useState<Venue>();
 
@@ -43,7 +45,19 @@ export function MapTab({ venue: venueId }: { venue?: string }): ReactElement {
       tab
       title={t('common.tab_map')}
       scroll={false}
-      actions={<IconButton {...request} testID="request-venue" />}
+      actions={
+        <>
+          {isSignedIn && (
+            <IconButton
+              icon="list"
+              label={t('venues.myRequests')}
+              onPress={() => goTo('/venue/requests')}
+              testID="open-requests"
+            />
+          )}
+          <IconButton {...request} testID="request-venue" />
+        </>
+      }
     >
       <VenueBrowser
         camera={camera}

@@ -5,6 +5,7 @@ import { Image, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH, RADIUS, SPACE } from '@/constants/theme';
@@ -19,14 +20,15 @@ export function PhotoField({ draft }: { draft: ReviewDraft }): ReactElement {
       <AppText variant="label" muted>
         {t('venues.photosUpTo', { limit: LIMITS.photosPerReview })}
       </AppText>
+      {draft.hasLostPhotos && <Notice text={t('venues.photosNotKept')} testID="photos-not-kept" />}
       <Row wrap>
-        {draft.photoUris.map((uri, index) => (
-          <View key={index} testID="draft-photo">
+        {draft.photos.map(({ id, uri }, index) => (
+          <View key={id} testID="draft-photo">
             <Image source={{ uri }} style={styles.photo} />
             <Touchable
               aria-label={t('venues.removePhoto', { number: index + 1 })}
-              disabled={draft.isSending}
-              onPress={() => draft.removePhoto(index)}
+              disabled={draft.isBusy}
+              onPress={() => draft.removePhoto(id)}
               style={styles.remove}
               testID="remove-photo"
             >
@@ -37,12 +39,12 @@ export function PhotoField({ draft }: { draft: ReviewDraft }): ReactElement {
           </View>
         ))}
       </Row>
-      {draft.photoUris.length < LIMITS.photosPerReview && (
+      {draft.photos.length < LIMITS.photosPerReview && (
         <Button
           variant="outline"
           icon="images-outline"
           label={t('venues.addPhotos')}
-          disabled={draft.isSending}
+          disabled={draft.isBusy}
           onPress={() => void draft.addPhotos()}
           testID="add-photos"
         />

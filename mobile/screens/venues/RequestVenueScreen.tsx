@@ -1,3 +1,5 @@
+import { cleanLine } from '@pickleball/core/common/text';
+import { withoutOverlaps } from '@pickleball/core/venues/pins';
 import { mapStartSchema, VENUE_LIMITS, venueRequestSchema } from '@pickleball/core/venues/schema';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +7,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SignInGate } from '@/components/account/SignInGate';
 import { LocationNotice } from './LocationNotice';
 import { MapFrame } from './MapFrame';
+import { NearbyVenues } from './NearbyVenues';
+import { markersOf } from './pinMarkers';
 import { SendFailure } from './SendFailure';
 import { venueKind } from './venueKind';
 import { AppText } from '@/components/ui/AppText';
@@ -17,12 +21,14 @@ import { pageContent, Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { SPACE } from '@/constants/theme';
+import { useFailure } from '@/hooks/useFailure';
 import { useLeaveWhenDone } from '@/hooks/useLeaveWhenDone';
 import { STREET_ZOOM, useMapCamera, type MapStart } from './useMapCamera';
 import { useTheme } from '@/hooks/useTheme';
+import { errorCode } from '@/lib/apiErrors';
 import { newId } from '@/lib/ids';
 import { showSuccess } from '@/lib/toast';
-import { useRequestVenueMutation } from '@/slices/venuesApi';
+import { usePinsQuery, useRequestVenueMutation } from '@/slices/venuesApi';
 
 const PIN_SIZE = 44;
 
@@ -30,19 +36,26 @@ function RequestForm({ start }: { start?: MapStart }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const camera = useMapCamera(start);
-  const [requestVenue, { error: failure, isLoading }] = useRequestVenueMutation();
+  const [requestVenue, { isLoading }] = useRequestVenueMutation();
+  const [failure, setFailure] = useFailure();
   const [isDone, finish] = useLeaveWhenDone('/map');
-  const [id] = useState(newId);
+  const [id, setId] = useState(newId);
   const [texts, setTexts] = useState({ name: '', address: '', note: '' });
   const [indoor, setIndoor] = useState(false);
   const [showsErrors, setShowsErrors] = useState(false);
 
   const parsed = venueRequestSchema.safeParse({ id, indoor, ...texts, ...camera.viewport.centre });
-  const isCloseEnough = camera.viewport.view.zoom >= STREET_ZOOM;
+  const { view, centre } = camera.viewport;
+  const isCloseEnough = view.zoom >= STREET_ZOOM;
+  const pins = withoutOverlaps(usePinsQuery(view).data ?? [], view.zoom);
 
   async function send(): Promise<void> {
     setShowsErrors(true);
-    if (!parsed.data || !isCloseEnough || (await requestVenue(parsed.data)).error) return;
+    if (!parsed.data || !isCloseEnough) return;
+    const { error } = await requestVenue(parsed.data);
+    setFailure(error);
+    if (errorCode(error) === 'request_already_sent') setId(newId());
+    if (error) return;
     showSuccess(t('venues.requestSent'), t('venues.requestSentDetail'));
     finish();
   }
@@ -50,11 +63,12 @@ function RequestForm({ start }: { start?: MapStart }): ReactElement {
   function field(name: keyof typeof texts): Partial<TextFieldProps> {
     const isWrong = showsErrors && parsed.error?.issues.some(({ path }) => path[0] === name);
     const error =
-      texts[name].trim() === ''
+      cleanLine(texts[name]) === ''
         ? t('common.required')
         : t('common.tooLong', { limit: VENUE_LIMITS[`${name}Length`] });
     return {
       onChangeText: (text) => setTexts((current) => ({ ...current, [name]: text })),
+      readOnly: isLoading,
       error: isWrong ? error : undefined,
       testID: `request-${name}`,
     };
@@ -82,7 +96,7 @@ function RequestForm({ start }: { start?: MapStart }): ReactElement {
         </View>
       }
     >
-      <MapFrame camera={camera} style={styles.map}>
+      <MapFrame camera={camera} markers={markersOf(pins)} style={styles.map}>
         <View style={styles.pin}>
           <Icon name="location" size={PIN_SIZE} color={theme.danger} />
         </View>
@@ -91,6 +105,7 @@ function RequestForm({ start }: { start?: MapStart }): ReactElement {
         <LocationNotice camera={camera} />
         <AppText muted>{t('venues.placePin')}</AppText>
         <TextField label={t('venues.venueName')} {...field('name')} />
+        {isCloseEnough && <NearbyVenues {...centre} />}
         <Segmented
           label={t('venues.kind')}
           options={[false, true].map((value) => ({
@@ -99,7 +114,7 @@ function RequestForm({ start }: { start?: MapStart }): ReactElement {
             testID: value ? 'request-indoor' : 'request-outdoor',
           }))}
           value={indoor}
-          onChange={setIndoor}
+          onChange={(value) => !isLoading && setIndoor(value)}
         />
         <TextField label={t('venues.address')} {...field('address')} />
         <TextField label={t('venues.note')} multiline {...field('note')} />

@@ -25,7 +25,7 @@ import { useDeleteReviewMutation, useVenueToReviewQuery } from '@/slices/venuesA
 
 const sheetOf = (venueId: string): Address => `/map?venue=${encodeURIComponent(venueId)}`;
 
-function ReviewForm({ venue, saved }: { venue: Venue; saved: ReviewFields | null }): ReactElement {
+function ReviewForm({ venue, saved }: { venue: Venue; saved: ReviewFields | null }): ReactElement | null {
   const { t } = useTranslation();
   const draft = useReviewDraft(venue.id, saved);
   const [deleteReview, deletion] = useDeleteReviewMutation();
@@ -42,10 +42,12 @@ function ReviewForm({ venue, saved }: { venue: Venue; saved: ReviewFields | null
     setDeleting(false);
     const { error } = await deleteReview(venue.id);
     if (error) return showRequestError(error, 'venues');
+    draft.discard();
     showSuccess(t('venues.reviewDeleted'));
     finish();
   }
 
+  if (!draft.isLoaded) return null;
   return (
     <Screen
       title={t(saved ? 'venues.editReview' : 'venues.writeReview')}
@@ -53,11 +55,11 @@ function ReviewForm({ venue, saved }: { venue: Venue; saved: ReviewFields | null
       testID="review-form"
       footer={
         <View style={[grow, { gap: SPACE.s }]}>
-          <SendFailure failure={draft.failure} />
+          <SendFailure failure={draft.failure} photoNumber={draft.failedPhoto} />
           <Button
             large
             label={t(draft.failure ? 'common.retry' : saved ? 'common.save' : 'venues.postReview')}
-            busy={draft.isSending}
+            busy={draft.isBusy}
             onPress={() => void send()}
             testID="send-review"
           />
@@ -67,13 +69,18 @@ function ReviewForm({ venue, saved }: { venue: Venue; saved: ReviewFields | null
       <AppText variant="title" userText>
         {venue.name}
       </AppText>
-      <RatingField value={draft.rating} onChange={draft.setRating} error={draft.errors.rating} />
+      <RatingField
+        value={draft.rating}
+        onChange={draft.setRating}
+        disabled={draft.isBusy}
+        error={draft.errors.rating}
+      />
       <TextField
         label={t('venues.reviewText')}
         placeholder={t('venues.reviewHint')}
         multiline
-        defaultValue={saved?.text}
-        readOnly={draft.isSending}
+        defaultValue={draft.text}
+        readOnly={draft.isBusy}
         onChangeText={draft.setText}
         error={draft.errors.text}
         testID="review-text"
@@ -88,7 +95,7 @@ function ReviewForm({ venue, saved }: { venue: Venue; saved: ReviewFields | null
           icon="trash-outline"
           label={t('venues.deleteReview')}
           busy={deletion.isLoading}
-          disabled={draft.isSending}
+          disabled={draft.isBusy}
           onPress={() => setDeleting(true)}
           testID="delete-review"
         />
@@ -102,7 +109,7 @@ function ReviewForm({ venue, saved }: { venue: Venue; saved: ReviewFields | null
           onCancel={() => setDeleting(false)}
         />
       )}
-      <DiscardGuard hasEntries={draft.isChanged && !isDone} />
+      <DiscardGuard hasEntries={draft.isChanged && !isDone} onDiscard={draft.discard} />
     </Screen>
   );
 }

@@ -29,10 +29,11 @@ export function Stars({ rating }: { rating: number }): ReactElement {
 interface RatingFieldProps {
   value: Rating | undefined;
   onChange(rating: Rating): void;
+  disabled: boolean;
   error?: string;
 }
 
-export function RatingField({ value, onChange, error }: RatingFieldProps): ReactElement {
+export function RatingField({ value, onChange, disabled, error }: RatingFieldProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   return (
@@ -47,6 +48,7 @@ export function RatingField({ value, onChange, error }: RatingFieldProps): React
             role="radio"
             aria-checked={rating === value}
             aria-label={t('venues.stars', { rating })}
+            disabled={disabled}
             onPress={() => onChange(rating)}
             style={styles.choice}
             testID={`rating-${rating}`}

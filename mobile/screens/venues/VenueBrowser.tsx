@@ -1,5 +1,5 @@
-import type { Pin, Venue } from '@pickleball/core/venues/schema';
-import { areaAround, MAX_ZOOM, middleOf } from '@pickleball/core/venues/geo';
+import type { Venue } from '@pickleball/core/venues/schema';
+import { areaAround, MAX_ZOOM } from '@pickleball/core/venues/geo';
 import { isOneSpot } from '@pickleball/core/venues/pins';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,13 +13,12 @@ import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useVenueSearch } from './useVenueSearch';
 import { LocationNotice } from './LocationNotice';
 import { MapFrame } from './MapFrame';
+import { keyOf, markersOf } from './pinMarkers';
 import { SearchBar } from './SearchBar';
 import { VenueList } from './VenueList';
 
 /** Past street level, a tap on a cluster goes in this much further. */
 const CLUSTER_ZOOM_STEP = 3;
-
-const keyOf = ({ venue, area }: Pin): string => venue?.id ?? JSON.stringify(area);
 
 interface VenueBrowserProps {
   camera: MapCamera;
@@ -45,13 +44,7 @@ export function VenueBrowser({
   const countTap = useTapCounts('map');
   const { zoom } = camera.viewport.view;
 
-  const markers = search.pins.map((pin) => ({
-    key: keyOf(pin),
-    ...middleOf(pin.area),
-    label: pin.venue?.name ?? t('venues.cluster', { number: pin.count }),
-    badge: pin.venue ? null : String(pin.count),
-    isSelected: keyOf(pin) === selectedId,
-  }));
+  const markers = markersOf(search.pins, selectedId);
 
   function pressMarker(key: string): void {
     const pin = search.pins.find((candidate) => keyOf(candidate) === key);

@@ -4,9 +4,12 @@ import type { Database } from '../db/database';
 import { ApiError, notFound } from '../http/errors';
 import { publicUserColumns } from '../account/profile';
 import { users } from '../account/tables';
+import { postNews } from '../notifications/inbox';
 import { createVenue } from '../venues/changeVenues';
 import { venueRequests } from '../venues/tables';
 import { pageOf, ROWS_TO_READ } from './paging';
+
+const NEWS_LIFETIME_MS = 30 * 86_400_000;
 
 /** The longest waiting first. */
 export async function listWaitingVenues(db: Database, offset: number): Promise<ModerationPage<WaitingVenue>> {
@@ -31,6 +34,11 @@ export function decideVenueRequest(db: Database, id: string, decision: Decision)
     if (request.status !== 'pending')
       throw new ApiError(409, 'already_decided', `This request has already been ${request.status}`);
     await tx.update(venueRequests).set({ status: decision }).where(eq(venueRequests.id, id));
-    if (decision === 'approved') await createVenue(tx, request);
+    const { name, userId } = request;
+    const about = { subjectId: id, expiresAt: new Date(Date.now() + NEWS_LIFETIME_MS) };
+    if (decision === 'rejected')
+      return postNews(tx, [userId], { ...about, kind: 'venue_rejected', facts: { name } });
+    const venueId = (await createVenue(tx, request)).id;
+    await postNews(tx, [userId], { ...about, kind: 'venue_approved', facts: { name, venueId } });
   });
 }

@@ -11,7 +11,7 @@ import type { App } from '../http/types';
 import { addFavorite, listFavorites, removeFavorite } from './favorites';
 import { listVenues } from './listVenues';
 import { readPins } from './pins';
-import { requestVenue } from './requests';
+import { listOwnRequests, requestVenue } from './requests';
 import { deleteReview, listReviews, readVenueDetail, reviewCursorSchema, saveReview } from './reviews';
 
 const params = z.object({ id: idSchema.toLowerCase() });
@@ -65,6 +65,8 @@ export async function venueRoutes(app: App): Promise<void> {
     await removeFavorite(db, memberOf(request).id, request.params.id);
     return reply.code(204).send();
   });
+
+  app.get('/api/venue-requests', forMembers, (request) => listOwnRequests(db, memberOf(request).id));
 
   app.post(
     '/api/venue-requests',

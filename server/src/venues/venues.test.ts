@@ -141,15 +141,18 @@ test('favorites are kept once each, up to the limit', async () => {
   expect((await member.put(`/api/favorites/${first.id}`)).body.code).toBe('too_many_favorites');
 });
 
-test('a request waits off the map, is made once, and only its author can change it', async () => {
+test('a request waits off the map, is made once, and cannot be changed under a moderator', async () => {
   const [member, stranger] = [await server.signIn(), await server.signIn()];
   const request = { id: randomUUID(), name: 'Hilltop Hall', lat: 1, lng: 2, note: 'New' };
   await member.post('/api/venue-requests', request);
-  await member.post('/api/venue-requests', { ...request, note: 'Very new' });
-  await stranger.post('/api/venue-requests', { ...request, note: 'Closed' });
+  for (const sender of [member, stranger])
+    expect((await sender.post('/api/venue-requests', { ...request, note: 'Closed' })).body.code).toBe(
+      'request_already_sent',
+    );
+  expect((await stranger.get('/api/venue-requests')).body).toEqual([]);
   expect(
     await server.db.select().from(venueRequests).where(eq(venueRequests.name, request.name)),
-  ).toMatchObject([{ userId: member.id, note: 'Very new', status: 'pending' }]);
+  ).toMatchObject([{ userId: member.id, note: 'New', status: 'pending' }]);
   expect(await namesFound({ q: 'hilltop' })).toEqual([]);
 
   for (let count = 1; count < VENUE_LIMITS.pendingRequestsPerMember; count++)

@@ -64,6 +64,7 @@ export const venueAccessRows: AccessRow[] = [
     ...members(204),
     prepare: atVenue((id) => ({ url: `/api/favorites/${id}` })),
   },
+  { route: 'GET /api/venue-requests', ...members(200) },
   {
     route: 'POST /api/venue-requests',
     ...members(204),
