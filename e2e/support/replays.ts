@@ -18,7 +18,7 @@ export async function openStoredMatch(page, match) {
 /** From Match Summary. */
 export async function openReplay(page) {
   await page.getByTestId('open-replay').click();
-  await expect(page.getByTestId('replay-ball')).toBeVisible();
+  await page.getByTestId('replay-ball').waitFor();
 }
 
 /** Counted from 1. */

@@ -4,7 +4,6 @@ import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'rea
 import { UnopenedRecord } from '@/components/replica/UnopenedRecord';
 import { useMatchState } from '@/hooks/useMatchState';
 import { useRecord, useRecordSelector } from '@/hooks/useRecord';
-import { AnalysisMatch } from '@/screens/analysis/lazyScreens';
 import { useScoredOn, useSharing } from '@/screens/relay/useSharing';
 import { matches } from '@/slices/scoringSlice';
 import { CourtsideMode } from './board/CourtsideMode';
@@ -13,6 +12,9 @@ import { MatchSheets, type MatchSheet } from './menu/MatchSheets';
 import { MatchSummaryScreen } from './summary/MatchSummaryScreen';
 import { useDropFalseStart } from './useDropFalseStart';
 
+const AnalysisMatch = lazy(async () => ({
+  default: (await import('@/screens/analysis/AnalysisMatch')).AnalysisMatch,
+}));
 const FollowedMatch = lazy(async () => ({
   default: (await import('@/screens/relay/FollowedMatch')).FollowedMatch,
 }));
