@@ -41,7 +41,9 @@ export async function lookAt(page) {
           0.05,
         );
       const ground = luminance(0, height >> 1);
-      const isInk = (x, y) => Math.abs(Math.log(luminance(x, y) / ground)) >= Math.log(7);
+      // A box's corners may reach past the rounded ground that it lies on.
+      const isCorner = (x, y) => Math.min(x, width - 1 - x) + Math.min(y, height - 1 - y) < 6;
+      const isInk = (x, y) => !isCorner(x, y) && Math.abs(Math.log(luminance(x, y) / ground)) >= Math.log(7);
       const columns = [...Array(width).keys()];
       const rows = [...Array(height).keys()].filter((y) => columns.some((x) => isInk(x, y)));
       return {

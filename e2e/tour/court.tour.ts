@@ -49,7 +49,7 @@ tour('scoring', async ({ page, shoot }) => {
   await shoot('scoreboard');
   await shootTurned(page, shoot, 'scoreboard');
 
-  for (const sheet of ['log', 'rename', 'end-early', 'invite']) {
+  for (const sheet of ['log', 'keys', 'rename', 'end-early', 'invite']) {
     await chooseFromMenu(page, `open-${sheet}`);
     await shoot(`sheet-${sheet}`);
     await press('close-sheet');

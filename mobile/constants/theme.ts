@@ -5,6 +5,7 @@ export interface Tint {
   border: string;
   text: string;
 }
+type Fill = Omit<Tint, 'border'>;
 export type Tone = 'neutral' | 'info' | 'warning' | 'error' | 'success';
 
 export interface Theme {
@@ -28,10 +29,10 @@ export interface Theme {
   /** The ink on a `servingFill`, which is dark where the page is light and light where it is dark. */
   onServing: string;
   /** The tile that shows the server's side. */
-  side: Omit<Tint, 'border'>;
-  banner: Omit<Tint, 'text'>;
-  clock: Omit<Tint, 'border'>;
-  clockWarning: Omit<Tint, 'border'>;
+  side: Fill;
+  banner: Fill;
+  clock: Fill;
+  clockWarning: Fill;
   court: { surface: string; kitchen: string; margin: string; line: string; net: string; ball: string };
 }
 
@@ -71,7 +72,7 @@ const light: Theme = {
   ],
   onServing: '#FFFFFF',
   side: { fill: court.ball, text: '#0F172A' },
-  banner: { fill: court.ball, border: '#0F172A' },
+  banner: { fill: court.ball, text: '#0F172A' },
   clock: { fill: '#A7F3C4', text: '#052E16' },
   clockWarning: { fill: '#991B1B', text: '#FFFFFF' },
   court,
@@ -104,7 +105,7 @@ const dark: Theme = {
   ],
   onServing: '#0B0C10',
   side: { fill: '#0B0C10', text: court.ball },
-  banner: { fill: '#333B00', border: court.ball },
+  banner: light.banner,
   clock: { fill: '#11492A', text: '#DCFCE7' },
   clockWarning: { fill: '#FCA5A5', text: '#2A0606' },
   court,

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     overflow: 'hidden',
     flexShrink: 0,
-    paddingHorizontal: 5,
+    paddingInline: 5,
   },
   names: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,19 +1,49 @@
-import { memo, type ReactElement } from 'react';
-import { AppText, type AppTextProps } from '@/components/ui/AppText';
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+import { fontFamily } from '@/lib/fonts';
+import { currentLanguage } from '@/lib/i18n';
+import { TextDrawing, type PlainTextStyle, type TextDrawingProps } from './TextDrawing';
 
-export interface BoardTextProps extends AppTextProps {
+export interface BoardTextProps extends Pick<TextDrawingProps, 'children' | 'role' | 'testID'> {
   size: number;
+  color?: string;
+  muted?: boolean;
+  centered?: boolean;
+  /** Set on text that users wrote, which the bundled font subsets do not cover. */
+  userText?: boolean;
+  numberOfLines?: number;
+  style?: StyleProp<PlainTextStyle>;
 }
 
-/** Text on the scoreboard, sized by the window. The system's text size may not take room from the numerals. */
-export const BoardText = memo(function BoardText({ size, style, ...props }: BoardTextProps): ReactElement {
+/** Bold text on the scoreboard, sized by the window. */
+export function BoardText({
+  size,
+  color,
+  muted,
+  centered,
+  userText,
+  numberOfLines = 1,
+  style,
+  role,
+  testID,
+  children,
+}: BoardTextProps): ReactElement {
+  const theme = useTheme();
+  const family = userText ? undefined : fontFamily(currentLanguage(), true);
+  const look: PlainTextStyle = {
+    // Each bundled family is one weight, and asking for another would fake it.
+    ...(family ? { fontFamily: family, fontWeight: 'normal' } : { fontWeight: '700' }),
+    fontSize: size,
+    lineHeight: size * 1.4,
+    color: color ?? (muted ? theme.muted : theme.text),
+    textAlign: centered ? 'center' : 'left',
+    flexShrink: 1,
+    ...StyleSheet.flatten(style),
+  };
   return (
-    <AppText
-      variant="strong"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.15}
-      {...props}
-      style={[{ fontSize: size, lineHeight: size * 1.4, flexShrink: 1 }, style]}
-    />
+    <TextDrawing style={look} numberOfLines={numberOfLines} role={role} testID={testID}>
+      {children}
+    </TextDrawing>
   );
-});
+}

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ThemeContext } from '@/components/ui/ThemeContext';
+import { THEMES } from '@/constants/theme';
 import { useMatchState } from '@/hooks/useMatchState';
 import { useTheme } from '@/hooks/useTheme';
 import type { BoardLayout, Size } from './boardLayout';
@@ -26,20 +28,24 @@ export function CallBar({
   after,
   banner,
 }: CallBarProps): ReactElement {
-  const theme = useTheme();
+  const pageTheme = useTheme();
+  // The banner is bright in every theme, so what lies on it is dark.
+  const theme = banner ? THEMES.sunlight : pageTheme;
   return (
-    <View style={[styles.bar, { height: layout.topBar }]}>
-      {banner}
-      <View style={styles.flank}>
-        {leading}
-        {!banner && <View style={styles.extra}>{before}</View>}
+    <ThemeContext value={theme}>
+      <View style={[styles.bar, { height: layout.topBar }]}>
+        {banner}
+        <View style={styles.flank}>
+          {leading}
+          {!banner && <View style={styles.extra}>{before}</View>}
+        </View>
+        <Call matchId={matchId} size={layout.call} color={theme.text} />
+        <View style={[styles.flank, styles.end]}>
+          {!banner && <View style={styles.extra}>{after}</View>}
+          {trailing}
+        </View>
       </View>
-      <Call matchId={matchId} size={layout.call} color={theme.text} />
-      <View style={[styles.flank, styles.end]}>
-        {!banner && <View style={styles.extra}>{after}</View>}
-        {trailing}
-      </View>
-    </View>
+    </ThemeContext>
   );
 }
 

@@ -32,7 +32,7 @@ interface EndsBannerProps {
 /** Lies behind the whole of a bar, so that it is as wide as the board and covers nothing. */
 export function EndsBanner({ scale, left, right, around, onDismiss, onStay }: EndsBannerProps): ReactElement {
   const { t } = useTranslation();
-  const theme = useTheme();
+  const { fill, text } = useTheme().banner;
   const isOneLine = around !== undefined;
   const ends = { paddingLeft: left ?? MIN_TOUCH, paddingRight: right ?? MIN_TOUCH };
   const banner = {
@@ -41,8 +41,8 @@ export function EndsBanner({ scale, left, right, around, onDismiss, onStay }: En
       styles.banner,
       ends,
       {
-        backgroundColor: theme.banner.fill,
-        borderColor: theme.banner.border,
+        backgroundColor: fill,
+        borderColor: text,
         borderRadius: RADIUS.control * scale,
       },
       !isOneLine && onStay && { paddingBottom: Math.max(MIN_TOUCH, MIN_TOUCH * scale) + 4 * scale },
@@ -52,8 +52,10 @@ export function EndsBanner({ scale, left, right, around, onDismiss, onStay }: En
     <View
       style={[styles.message, { gap: 4 * scale }, isOneLine && { width: '50%', paddingRight: around / 2 }]}
     >
-      <BoardText size={(isOneLine ? 25 : 21) * scale}>{t('scoring.endsSwitched')}</BoardText>
-      {onDismiss && <Icon name="close" size={14 * scale} />}
+      <BoardText size={(isOneLine ? 25 : 21) * scale} color={text}>
+        {t('scoring.endsSwitched')}
+      </BoardText>
+      {onDismiss && <Icon name="close" size={14 * scale} color={text} />}
     </View>
   );
   return (
@@ -81,12 +83,12 @@ export function EndsBanner({ scale, left, right, around, onDismiss, onStay }: En
               {
                 height: Math.max(MIN_TOUCH, 40 * scale),
                 paddingHorizontal: 16 * scale,
-                backgroundColor: theme.text,
+                backgroundColor: text,
               },
             ]}
             testID="we-stay"
           >
-            <BoardText size={17 * scale} color={theme.page}>
+            <BoardText size={17 * scale} color={fill}>
               {t('scoring.weStay')}
             </BoardText>
           </Touchable>

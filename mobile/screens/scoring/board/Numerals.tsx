@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { NUMERAL_FONT } from '@/lib/fonts';
 import { NumeralDrawing, type NumeralDrawingProps } from './NumeralDrawing';
 
@@ -16,11 +16,7 @@ export interface NumeralsProps extends Omit<NumeralDrawingProps, 'glyphs'> {
 }
 
 /** Digits whose ink fills the box. They are SVG because a text line box is far taller than its digits. */
-export const Numerals = memo(function Numerals({
-  color,
-  reserveDigits,
-  ...drawing
-}: NumeralsProps): ReactElement {
+export function Numerals({ color, reserveDigits, ...drawing }: NumeralsProps): ReactElement {
   const { text, width, height } = drawing;
   const fontSize = Math.max(
     1,
@@ -36,4 +32,4 @@ export const Numerals = memo(function Numerals({
       glyphs={{ x: width / 2, y, fontFamily: NUMERAL_FONT, fontSize, textAnchor: 'middle', fill: color }}
     />
   );
-});
+}

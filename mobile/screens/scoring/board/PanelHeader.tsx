@@ -1,8 +1,8 @@
 import { playerName } from '@pickleball/core/scoring/match';
 import { playersOf } from '@pickleball/core/scoring/teams';
 import type { PlayerIndex } from '@pickleball/core/scoring/types';
+import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { RADIUS } from '@/constants/theme';
@@ -57,7 +57,7 @@ function Name({
   const isServer = useMatchState(matchId, ({ state }) => state.serverPlayer === player);
   const isCrowded = useMatchState(
     matchId,
-    ({ state }) => state.gamePointTeam === team && state.servingTeam === team && panel.width < 450 * scale,
+    ({ state }) => state.gamePointTeam === team && state.servingTeam === team && panel.width < 360 * scale,
   );
   const serverSize = isCrowded ? 24 * scale : band * 0.75;
   if (isCrowded && !isServer) return null;
@@ -82,7 +82,6 @@ function Name({
 }
 
 function Stake({ matchId, team, layout: { scale } }: PanelProps): ReactNode {
-  const { t } = useTranslation();
   const { band, onBand } = useTheme().teams[team];
   const stake = useMatchState(
     matchId,
@@ -93,7 +92,7 @@ function Stake({ matchId, team, layout: { scale } }: PanelProps): ReactNode {
       <BoardText
         size={14 * scale}
         color={band}
-        style={[styles.stake, { backgroundColor: onBand, paddingHorizontal: 7 * scale }]}
+        style={[styles.stake, { backgroundColor: onBand, paddingInline: 7 * scale }]}
         testID={`stake-${teamId(team)}`}
       >
         {t(`scoring.${stake}`)}
@@ -104,7 +103,6 @@ function Stake({ matchId, team, layout: { scale } }: PanelProps): ReactNode {
 
 /** Time-outs left, and in a best of three games won. On the narrowest panels they make way for a game point. */
 function Counts({ matchId, team, layout: { scale, panel } }: PanelProps): ReactNode {
-  const { t } = useTranslation();
   const { onBand } = useTheme().teams[team];
   const left = useMatchState(matchId, ({ state }) => state.timeoutsLeft[team]);
   const won = useMatchState(matchId, ({ match, state }) =>

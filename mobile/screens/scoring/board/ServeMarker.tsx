@@ -1,6 +1,6 @@
 import type { Team } from '@pickleball/core/scoring/types';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { RADIUS } from '@/constants/theme';
@@ -26,10 +26,20 @@ export function ServeMarker({ matchId, firstTeam, layout }: MarkerProps & { firs
   const place = (layout.landscape ? besidePanel : insidePanel)(layout, team === firstTeam, isRight);
   const { band, servingFill } = theme.teams[team];
   const fill = layout.landscape && { backgroundColor: servingFill, borderColor: band };
+  const { serveTile, scale } = layout;
+  const tile = [
+    styles.tile,
+    serveTile,
+    { borderColor: theme.side.fill, borderWidth: scale, borderRadius: 9 * scale, paddingTop: 2 * scale },
+  ];
   return (
     <View style={[styles.marker, place, fill]} testID="serve-marker">
-      <NumberTile matchId={matchId} layout={layout} />
-      <SideTile matchId={matchId} layout={layout} />
+      <View style={tile}>
+        <ServerNumber matchId={matchId} layout={layout} />
+      </View>
+      <View style={[tile, { backgroundColor: theme.side.fill }]}>
+        <ServeSide matchId={matchId} layout={layout} />
+      </View>
     </View>
   );
 }
@@ -39,7 +49,7 @@ function insidePanel(
   isFirst: boolean,
   isRight: boolean,
 ): ViewStyle {
-  const margin = PANEL_BORDER + 8 * scale;
+  const margin = PANEL_BORDER + 6 * scale;
   return {
     top: (isFirst ? 0 : panel.height + centre) + band,
     left: isRight ? panel.width - serveTile.width - margin : margin,
@@ -69,77 +79,50 @@ function besidePanel({ panel, centre, scale }: BoardLayout, isFirst: boolean, is
 }
 
 /** Singles and rally scoring have no server number, and show the ball. */
-function NumberTile({ matchId, layout }: MarkerProps): ReactElement {
-  const { t } = useTranslation();
+function ServerNumber({ matchId, layout }: MarkerProps): ReactElement {
   const color = useTheme().side.fill;
   const number = useMatchState(matchId, ({ state }) => state.serverNumber);
+  const caption = t(number ? 'scoring.server' : 'scoring.serveMark');
   return (
-    <Tile layout={layout} color={color} caption={t(number ? 'scoring.server' : 'scoring.serveMark')}>
-      {number ? (
-        <Glyph layout={layout} color={color} text={String(number)} testID="server-number" />
-      ) : (
-        <Icon name="pickleball" size={layout.serveTile.width * 0.85} color={color} />
-      )}
-    </Tile>
+    <Glyph layout={layout} color={color} text={number?.toString()} caption={caption} testID="server-number" />
   );
 }
 
 /** R and L in every language, over its own word: from the baseline 右 and 左 look alike, as do Ka and Ki. */
-function SideTile({ matchId, layout }: MarkerProps): ReactElement {
-  const { t } = useTranslation();
-  const { fill, text } = useTheme().side;
+function ServeSide({ matchId, layout }: MarkerProps): ReactElement {
+  const color = useTheme().side.text;
   const words = { R: t('scoring.side_R'), L: t('scoring.side_L') };
   const side = useMatchState(matchId, ({ state }) => state.serveSide);
-  return (
-    <Tile layout={layout} color={text} fill={fill} caption={words[side]}>
-      <Glyph layout={layout} color={text} text={side} testID="serve-side" />
-    </Tile>
-  );
+  return <Glyph layout={layout} color={color} text={side} caption={words[side]} testID="serve-side" />;
 }
 
-interface Ink {
+interface GlyphProps {
   layout: BoardLayout;
   color: string;
+  text: string | undefined;
+  caption: string;
+  testID: string;
 }
 
-function Tile({
-  layout: { serveTile, scale },
-  color,
-  fill,
-  caption,
-  children,
-}: Ink & { fill?: string; caption: string; children: ReactNode }): ReactElement {
-  return (
-    <View
-      style={[
-        styles.tile,
-        serveTile,
-        {
-          backgroundColor: fill,
-          borderColor: fill ?? color,
-          borderWidth: scale,
-          borderRadius: 9 * scale,
-          paddingTop: 2 * scale,
-        },
-      ]}
-    >
-      {children}
-      <BoardText size={11 * scale} color={color} style={[styles.caption, { marginTop: -scale }]}>
-        {caption}
-      </BoardText>
-    </View>
-  );
-}
-
-function Glyph({
-  layout: { serveTile, scale },
-  ...glyph
-}: Ink & { text: string; testID: string }): ReactElement {
+function Glyph({ layout: { serveTile, scale }, color, text, caption, testID }: GlyphProps): ReactElement {
+  const width = serveTile.width - 6 * scale;
+  // A tile that has height to spare gives it to the margins first.
   const height = Math.max(
     Math.min(serveTile.height - 17 * scale, 109 * scale),
     serveTile.height - 26 * scale,
   );
-  return <Numerals {...glyph} width={serveTile.width - 6 * scale} height={height} reserveDigits={1} />;
+  return (
+    <>
+      {text ? (
+        <Numerals text={text} width={width} height={height} reserveDigits={1} color={color} testID={testID} />
+      ) : (
+        <Icon name="pickleball" size={width * 0.9} color={color} />
+      )}
+      <BoardText size={11 * scale} color={color} style={[styles.caption, { marginTop: -scale }]}>
+        {caption}
+      </BoardText>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

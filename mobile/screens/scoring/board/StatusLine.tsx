@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useMatchState } from '@/hooks/useMatchState';
 import { useTheme } from '@/hooks/useTheme';
 import { BoardText } from './BoardText';
@@ -15,7 +15,6 @@ interface StatusLineProps {
 
 /** What the last rally did. */
 export function StatusLine({ matchId, scale, notice, asksForTap }: StatusLineProps): ReactNode {
-  const { t } = useTranslation();
   const theme = useTheme();
   const outcome = useMatchState(matchId, ({ state }) =>
     state.lastOutcome === 'game' ? null : state.lastOutcome,

@@ -61,7 +61,7 @@ function boardLayout(window: Size, insets: EdgeInsets, hasClock: boolean): Board
   const fit = Math.min(width / phone.width, height / phone.height);
   const scale = fit < 1 ? Math.max(fit, 0.8) : 1 + (fit - 1) * 0.65;
   const parts = landscape ? sideways({ width, height }, scale) : upright({ width, height }, scale, hasClock);
-  const call = { width: 176 * Math.max(scale, 1), height: 47.5 * Math.max(scale, 1) };
+  const call = { width: 176 * Math.max(scale, 1), height: 5 + 42.5 * Math.max(scale, 1) };
   return { ...parts, landscape, call, scale, padding, body: { width, height: height - parts.topBar } };
 }
 
@@ -79,7 +79,7 @@ function upright({ width, height }: Size, scale: number, hasClock: boolean): Par
     centre,
     panel: { width, height: panelHeight(centre) },
     band,
-    score: { width: width - 2 * PANEL_BORDER - serveTile.width - 12 * scale, height: scoreHeight },
+    score: { width: width - 2 * PANEL_BORDER - serveTile.width - 14 * scale, height: scoreHeight },
     serveTile,
     clock: { width: 128 * scale, height: 111 * scale },
     undo: { width: 72 * scale, height: 72 * scale },
