@@ -85,12 +85,9 @@ export const scoring: Strings<'scoring'> = {
   display: 'Tampilan dan suara',
   swapPanels: 'Tukar panel',
   pinPanels: 'Kunci panel',
-  pinPanelsDetail: 'Panel tetap saat tim bertukar tempat',
   sunlight: 'Tema terik matahari',
   speakCall: 'Ucapkan skor',
   fullScreen: 'Layar penuh',
-  keysHint:
-    'Tombol: ← ↑ Page Up untuk panel pertama, → ↓ Page Down untuk panel kedua, Backspace untuk mengurungkan.',
   summaryTitle: 'Ringkasan pertandingan',
   winner: 'Pemenang',
   rematch: 'Tanding ulang',
