@@ -1,6 +1,6 @@
 import { publishMatch } from '../server/src/replays/testing/publishMatch';
 import { expectAccessible } from './support/accessibility';
-import { findVenue, importVenues, openVenue } from './support/map';
+import { findVenue, importVenues, openReviewForm, openVenue } from './support/map';
 import { completeSignIn, expect, signIn, test } from './support/members';
 import {
   giveVerdict,
@@ -10,6 +10,7 @@ import {
   signInModerator,
 } from './support/moderation';
 import { makePartners, openPartner } from './support/partners';
+import { doubleTap } from './support/taps';
 
 test.use({ viewport: { width: 360, height: 740 } });
 
@@ -120,4 +121,61 @@ test('a moderator reads a long list page by page, and watches a reported replay'
   await giveVerdict(page, 'A doubtful replay', 'dismiss');
   // Other tests share this server, and look for their requests on the first page.
   for (const author of authors) await author.delete('/api/me');
+});
+
+test('a double tap on Approve or Dismiss settles one row', async ({ page, server }) => {
+  const moderator = await signInModerator(page, server);
+  const members = [await server.signIn('Twice'), await server.signIn('Twice'), await server.signIn('Twice')];
+  for (const [number, member] of members.entries()) {
+    await member.post('/api/venue-requests', { id: member.id, name: 'Twice', lat: -60 - number, lng: 5 });
+    await moderator.post('/api/reports', { target: { kind: 'user', id: member.id }, reason: 'spam' });
+  }
+  for (const [list, verdict] of [
+    ['requests', 'approve'],
+    ['reports', 'dismiss'],
+  ] as const) {
+    const buttons = page
+      .getByTestId(/^(venue-request|moderated-user)$/)
+      .filter({ hasText: 'Twice' })
+      .getByTestId(verdict);
+    await openModeration(page, list);
+    for (const [gapMs, left] of [
+      [400, 2],
+      [120, 1],
+    ]) {
+      await doubleTap(buttons.first(), gapMs);
+      await openModeration(page, list);
+      await expect(buttons).toHaveCount(left);
+    }
+  }
+  for (const member of members) await member.delete('/api/me');
+});
+
+test('a reported member is renamed and stopped from posting, is told so, and is let back', async ({
+  page,
+  server,
+  newDevice,
+}) => {
+  await importVenues(server, ['Silent Court,-22,-32,,,']);
+  const phone = await newDevice();
+  const member = await signIn(phone, 'Rude name');
+  await member.patch('/api/me', { avatarKey: await member.uploadPhoto() });
+  const moderator = await signInModerator(page, server);
+  await moderator.post('/api/reports', { target: { kind: 'user', id: member.id }, reason: 'abuse' });
+
+  await openModeration(page, 'reports');
+  await page.getByTestId('resetAvatar').click();
+  await expect(page.getByTestId('resetAvatar')).toHaveCount(0);
+  await page.getByTestId('resetName').click();
+  await giveVerdict(page, 'Player', 'stopPosting');
+
+  await openVenue(phone, 'Silent Court');
+  await openReviewForm(phone);
+  await phone.getByTestId('rating-1').click();
+  await phone.getByTestId('send-review').click();
+  await expect(phone.getByTestId('send-failure')).toContainText('stopped your account from posting');
+  await page.getByTestId('list-hidden').click();
+  await giveVerdict(page, 'Player', 'allowPosting');
+  await phone.getByTestId('send-review').click();
+  await expect(phone.getByTestId('review')).toContainText('Player');
 });

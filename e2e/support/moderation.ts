@@ -24,7 +24,7 @@ export async function openModeration(page, list: 'requests' | 'reports' | 'hidde
 export async function giveVerdict(
   page,
   text: string,
-  verdict: 'approve' | 'reject' | 'hide' | 'dismiss' | 'restore',
+  verdict: 'approve' | 'reject' | 'hide' | 'dismiss' | 'restore' | 'stopPosting' | 'allowPosting',
 ) {
   const card = page.getByTestId(/^(venue-request|moderated-\w+)$/).filter({ hasText: text });
   await card.getByTestId(verdict).click();

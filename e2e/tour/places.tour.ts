@@ -81,10 +81,32 @@ tour('moderation', async ({ page, server, shoot }) => {
   const moderator = await signIn(page);
   await server.runCommand('add-moderator', moderator.id);
   await moderator.post('/api/reports', { target: { kind: 'review', id }, reason: 'explicit' });
+  const press = (testId) => page.getByTestId(testId).first().click();
+  const member = await server.signIn('Alexandria Montgomery-Fairfax');
+  await member.patch('/api/me', { avatarKey: await member.uploadPhoto() });
+  await moderator.post(`/api/moderation/members/${member.id}`, { action: 'stopPosting' });
 
   for (const list of ['requests', 'reports', 'hidden'] as const) {
     await openModeration(page, list);
     await shoot(`moderation-${list}`);
   }
-  await moderator.delete('/api/me');
+
+  await page.goto(`/map?venue=${venue.id}`);
+  await press('report-venue');
+  await press('report-duplicate');
+  await page.getByTestId('report-note').fill('Also listed under its old name');
+  await shoot('venue-report');
+  await press('send-report');
+  await expect(page.getByTestId('review').first()).toBeVisible();
+  await shoot('venue-as-moderator');
+  await moderator.delete(`/api/moderation/reports/review/${id}`);
+  await openModeration(page, 'reports');
+  await shoot('moderation-venue');
+  await press('manage-venue');
+  await expect(page.getByTestId('court-map')).toBeVisible();
+  await shoot('venue-edit');
+  await press('merge-venue');
+  await press('venue-row');
+  await shoot('venue-merge');
+  for (const account of [moderator, member]) await account.delete('/api/me');
 });

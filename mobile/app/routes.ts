@@ -66,6 +66,14 @@ export const STACK = {
     '/venue/:venueId/review',
     async () => (await import('@/screens/venues/ReviewScreen')).ReviewScreen,
   ),
+  reportVenue: route(
+    '/venue/:venueId/report',
+    async () => (await import('@/screens/venues/ReportVenueScreen')).ReportVenueScreen,
+  ),
+  editVenue: route(
+    '/venue/:venueId/edit',
+    async () => (await import('@/screens/moderation/EditVenueScreen')).EditVenueScreen,
+  ),
   signIn: route(
     '/sign-in',
     async () => (await import('@/screens/account/SignInScreen')).SignInScreen,

@@ -2,12 +2,15 @@ import type { PublicUser } from '@pickleball/core/account/schema';
 import type {
   Content,
   Decision,
+  MemberAction,
   ModerationPage,
   NewReport,
-  ReportedContent,
+  Reportable,
+  Reported,
   Target,
   WaitingVenue,
 } from '@pickleball/core/moderation/schema';
+import type { Venue } from '@pickleball/core/venues/schema';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { baseApi, refetchShownQueries } from './baseApi';
 
@@ -49,7 +52,7 @@ const moderationApi = baseApi.injectEndpoints({
       query: ({ pageParam }) => `/api/moderation/venue-requests?offset=${pageParam}`,
       ...paged,
     }),
-    reportedContent: build.infiniteQuery<ModerationPage<ReportedContent>, void, number>({
+    reportedContent: build.infiniteQuery<ModerationPage<Reported>, void, number>({
       query: ({ pageParam }) => `/api/moderation/reports?offset=${pageParam}`,
       ...paged,
     }),
@@ -73,7 +76,27 @@ const moderationApi = baseApi.injectEndpoints({
       }),
       ...refreshesEverything,
     }),
-    dismissReports: build.mutation<void, Target>({
+    actOnMember: build.mutation<void, { id: string; action: MemberAction }>({
+      query: ({ id, ...body }) => ({ url: `/api/moderation/members/${id}`, method: 'POST', body }),
+      ...refreshesEverything,
+    }),
+    venueToEdit: build.query<Venue, string>({
+      query: (id) => `/api/moderation/venues/${encodeURIComponent(id)}`,
+      keepUnusedDataFor: 0,
+    }),
+    editVenue: build.mutation<void, Venue>({
+      query: ({ id, ...body }) => ({ url: `/api/moderation/venues/${id}`, method: 'PUT', body }),
+      ...refreshesEverything,
+    }),
+    mergeVenue: build.mutation<void, { id: string; keptId: string }>({
+      query: ({ id, ...body }) => ({ url: `/api/moderation/venues/${id}/merge`, method: 'POST', body }),
+      ...refreshesEverything,
+    }),
+    removeVenue: build.mutation<void, string>({
+      query: (id) => ({ url: `/api/moderation/venues/${id}`, method: 'DELETE' }),
+      ...refreshesEverything,
+    }),
+    dismissReports: build.mutation<void, Reportable>({
       query: ({ kind, id }) => ({ url: `/api/moderation/reports/${kind}/${id}`, method: 'DELETE' }),
       ...refreshesEverything,
     }),
@@ -91,4 +114,9 @@ export const {
   useDecideVenueMutation,
   useSetHiddenMutation,
   useDismissReportsMutation,
+  useActOnMemberMutation,
+  useVenueToEditQuery,
+  useEditVenueMutation,
+  useMergeVenueMutation,
+  useRemoveVenueMutation,
 } = moderationApi;

@@ -1,13 +1,17 @@
 import { z } from 'zod';
 import type { PublicUser } from '../account/schema';
-import { idSchema, intBetween } from '../common/schema';
+import { idSchema, intBetween, linesSchema } from '../common/schema';
 import { replaySlugSchema } from '../replays/schema';
+import { VENUE_LIMITS, type Venue } from '../venues/schema';
 
 export const MODERATION_PAGE_SIZE = 20;
 const MAX_OFFSET = 1_000_000;
 
 export const REPORT_REASONS = ['spam', 'abuse', 'explicit', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const VENUE_REPORT_REASONS = ['wrong', 'closed', 'duplicate'] as const;
+export type VenueReportReason = (typeof VENUE_REPORT_REASONS)[number];
 
 const lowerCaseIdSchema = idSchema.toLowerCase();
 
@@ -25,8 +29,33 @@ export const targetSchema = z.discriminatedUnion('kind', [
 ]);
 export type Target = z.infer<typeof targetSchema>;
 
-export const reportSchema = z.object({ target: targetSchema, reason: z.enum(REPORT_REASONS) });
+export const reportableSchema = z.discriminatedUnion('kind', [
+  ...targetSchema.options,
+  z.object({ kind: z.literal('venue'), id: lowerCaseIdSchema }),
+]);
+export type Reportable = z.infer<typeof reportableSchema>;
+
+export const reportSchema = z
+  .object({
+    target: reportableSchema,
+    reason: z.enum([...REPORT_REASONS, ...VENUE_REPORT_REASONS]),
+    note: linesSchema(VENUE_LIMITS.noteLength).optional(),
+  })
+  .refine(
+    ({ target, reason }) => (target.kind === 'venue') === VENUE_REPORT_REASONS.some((one) => one === reason),
+    {
+      path: ['reason'],
+      error: 'does not apply to this kind of target',
+    },
+  );
 export type NewReport = z.infer<typeof reportSchema>;
+
+export const mergeSchema = z.object({ keptId: lowerCaseIdSchema });
+
+export const memberActionSchema = z.object({
+  action: z.enum(['resetName', 'resetAvatar', 'stopPosting', 'allowPosting']),
+});
+export type MemberAction = z.infer<typeof memberActionSchema>['action'];
 
 export const visibilitySchema = z.object({ hidden: z.boolean() });
 
@@ -49,9 +78,17 @@ export type ContentDetails = {
   text: string;
   photoKeys: string[];
   hidden: boolean;
+  /** Its author deleted it while it was hidden. What is left only bars them from posting it again. */
+  deleted: boolean;
+  /** Whether a moderator has stopped its author from posting. */
+  postingStopped: boolean;
 };
 
-export type ReportedContent = Content & { reportCount: number; reasons: ReportReason[] };
+/** All the waiting reports about one thing. */
+export type ReportTally = { reportCount: number; reasons: NewReport['reason'][]; notes: string[] };
+export type ReportedContent = Content & ReportTally;
+export type ReportedVenue = Venue & ReportTally & { kind: 'venue' };
+export type Reported = ReportedContent | ReportedVenue;
 
 export type WaitingVenue = {
   id: string;

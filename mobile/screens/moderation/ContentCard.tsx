@@ -7,12 +7,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RADIUS } from '@/constants/theme';
 import { goTo } from '@/lib/navigation';
 import { mediaUrl } from '@/lib/serverAddress';
 import { useDismissReportsMutation, useSetHiddenMutation } from '@/slices/moderationApi';
+import { MemberActions } from './MemberActions';
+import { ReportReasons } from './ReportReasons';
 import { VerdictButton } from './VerdictButton';
 
 /** Something reported or hidden, with what a moderator can do about it. */
@@ -20,7 +21,7 @@ export function ContentCard({ content }: { content: Content | ReportedContent })
   const { t } = useTranslation();
   const [setHidden] = useSetHiddenMutation();
   const [dismissReports] = useDismissReportsMutation();
-  const { kind, id, author, title, text, photoKeys, hidden } = content;
+  const { kind, id, author, title, text, photoKeys, hidden, deleted, postingStopped } = content;
   const isReported = 'reasons' in content;
   return (
     <Card testID={`moderated-${kind}`}>
@@ -56,21 +57,14 @@ export function ContentCard({ content }: { content: Content | ReportedContent })
           ))}
         </Row>
       )}
-      {isReported && (
-        <Notice
-          icon="flag"
-          text={[
-            t('moderation.reportCount', { number: content.reportCount }),
-            ...content.reasons.map((reason) => t(`moderation.reason_${reason}`)),
-          ].join(' · ')}
-          testID="report-reasons"
-        />
-      )}
+      {deleted && <AppText muted>{t('moderation.deletedByAuthor')}</AppText>}
+      {isReported && <ReportReasons tally={content} />}
+      <MemberActions member={author} isStopped={postingStopped} startsOpen={kind === 'user'} />
       <Row>
         {isReported && <VerdictButton verdict="dismiss" send={() => dismissReports({ kind, id })} />}
         {kind !== 'user' && (
           <VerdictButton
-            verdict={hidden ? 'restore' : 'hide'}
+            verdict={deleted ? 'allowAnother' : hidden ? 'restore' : 'hide'}
             send={() => setHidden({ kind, id, hidden: !hidden })}
           />
         )}

@@ -1,9 +1,11 @@
+import type { Content, Reported } from '@pickleball/core/moderation/schema';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SignInGate } from '@/components/account/SignInGate';
 import { ContentCard } from './ContentCard';
 import { ModerationList } from './ModerationList';
+import { ReportedVenueCard } from './ReportedVenueCard';
 import { VenueRequestCard } from './VenueRequestCard';
 import { CopyableText } from '@/components/share/CopyableText';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -87,10 +89,12 @@ function Lists({ memberId }: { memberId: string }): ReactElement {
           renderItem={(item) => <VenueRequestCard request={item} />}
         />
       ) : (
-        <ModerationList
+        <ModerationList<Content | Reported>
           query={{ reports, hidden }[list]}
           emptyTitle={emptyTitle}
-          renderItem={(item) => <ContentCard content={item} />}
+          renderItem={(item) =>
+            item.kind === 'venue' ? <ReportedVenueCard venue={item} /> : <ContentCard content={item} />
+          }
         />
       )}
     </>

@@ -11,6 +11,11 @@ const VARIANTS = {
   hide: 'danger',
   dismiss: 'outline',
   restore: 'soft',
+  allowAnother: 'soft',
+  resetName: 'outline',
+  resetAvatar: 'outline',
+  stopPosting: 'danger',
+  allowPosting: 'soft',
 } as const satisfies Record<string, ButtonProps['variant']>;
 
 interface VerdictButtonProps {
@@ -35,6 +40,7 @@ export function VerdictButton({ verdict, send }: VerdictButtonProps): ReactEleme
       variant={VARIANTS[verdict]}
       label={t(`moderation.${verdict}`)}
       busy={isBusy}
+      once
       onPress={() => void press()}
       style={grow}
       testID={verdict}

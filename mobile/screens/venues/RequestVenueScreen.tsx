@@ -1,40 +1,31 @@
 import { cleanLine } from '@pickleball/core/common/text';
-import { withoutOverlaps } from '@pickleball/core/venues/pins';
 import { mapStartSchema, VENUE_LIMITS, venueRequestSchema } from '@pickleball/core/venues/schema';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SignInGate } from '@/components/account/SignInGate';
-import { LocationNotice } from './LocationNotice';
-import { MapFrame } from './MapFrame';
 import { NearbyVenues } from './NearbyVenues';
-import { markersOf } from './pinMarkers';
 import { SendFailure } from './SendFailure';
+import { SpotPicker } from './SpotPicker';
 import { venueKind } from './venueKind';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
-import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { grow } from '@/components/ui/Row';
-import { pageContent, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { SPACE } from '@/constants/theme';
 import { useFailure } from '@/hooks/useFailure';
 import { useLeaveWhenDone } from '@/hooks/useLeaveWhenDone';
 import { STREET_ZOOM, useMapCamera, type MapStart } from './useMapCamera';
-import { useTheme } from '@/hooks/useTheme';
 import { errorCode } from '@/lib/apiErrors';
 import { newId } from '@/lib/ids';
 import { showSuccess } from '@/lib/toast';
-import { usePinsQuery, useRequestVenueMutation } from '@/slices/venuesApi';
-
-const PIN_SIZE = 44;
+import { useRequestVenueMutation } from '@/slices/venuesApi';
 
 function RequestForm({ start }: { start?: MapStart }): ReactElement {
   const { t } = useTranslation();
-  const theme = useTheme();
   const camera = useMapCamera(start);
   const [requestVenue, { isLoading }] = useRequestVenueMutation();
   const [failure, setFailure] = useFailure();
@@ -47,7 +38,6 @@ function RequestForm({ start }: { start?: MapStart }): ReactElement {
   const parsed = venueRequestSchema.safeParse({ id, indoor, ...texts, ...camera.viewport.centre });
   const { view, centre } = camera.viewport;
   const isCloseEnough = view.zoom >= STREET_ZOOM;
-  const pins = withoutOverlaps(usePinsQuery(view).data ?? [], view.zoom);
 
   async function send(): Promise<void> {
     setShowsErrors(true);
@@ -81,7 +71,7 @@ function RequestForm({ start }: { start?: MapStart }): ReactElement {
       scroll={false}
       testID="request-form"
       footer={
-        <View style={[grow, styles.footer]}>
+        <View style={[grow, { gap: SPACE.s }]}>
           {showsErrors && !isCloseEnough && (
             <Notice tone="error" text={t('venues.zoomCloser')} testID="zoom-closer" />
           )}
@@ -96,14 +86,7 @@ function RequestForm({ start }: { start?: MapStart }): ReactElement {
         </View>
       }
     >
-      <MapFrame camera={camera} markers={markersOf(pins)} style={styles.map}>
-        <View style={styles.pin}>
-          <Icon name="location" size={PIN_SIZE} color={theme.danger} />
-        </View>
-      </MapFrame>
-      <ScrollView style={styles.form} contentContainerStyle={pageContent} keyboardShouldPersistTaps="handled">
-        <LocationNotice camera={camera} />
-        <AppText muted>{t('venues.placePin')}</AppText>
+      <SpotPicker camera={camera}>
         <TextField label={t('venues.venueName')} {...field('name')} />
         {isCloseEnough && <NearbyVenues {...centre} />}
         <Segmented
@@ -118,7 +101,7 @@ function RequestForm({ start }: { start?: MapStart }): ReactElement {
         />
         <TextField label={t('venues.address')} {...field('address')} />
         <TextField label={t('venues.note')} multiline {...field('note')} />
-      </ScrollView>
+      </SpotPicker>
       <DiscardGuard hasEntries={Object.values(texts).some(Boolean) && !isDone} />
     </Screen>
   );
@@ -136,11 +119,3 @@ export function RequestVenueScreen(view: { lat?: string; lng?: string; zoom?: st
     </SignInGate>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { flex: 0.8 },
-  form: { flex: 1 },
-  footer: { gap: SPACE.s },
-  // Its tip is at the map's centre.
-  pin: { position: 'absolute', bottom: '50%', alignSelf: 'center', pointerEvents: 'none' },
-});

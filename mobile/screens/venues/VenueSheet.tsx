@@ -10,6 +10,8 @@ import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { useAccount } from '@/hooks/useAccount';
+import { errorCode } from '@/lib/apiErrors';
 import { goTo } from '@/lib/navigation';
 import { useVenueQuery } from '@/slices/venuesApi';
 import { FavoriteButton } from './FavoriteButton';
@@ -61,10 +63,11 @@ export function VenueSheet({ venueId, known, footer, onClose }: VenueSheetProps)
   const isCovered = !useIsFocused();
   const [flaggedId, setFlaggedId] = useState<string>();
   const query = useVenueQuery(venueId, { skip: isCovered, refetchOnMountOrArgChange: true });
+  const { user } = useAccount();
   if (isCovered) return null;
 
   const detail = query.currentData;
-  const venue = detail ?? known;
+  const venue = errorCode(query.error) === 'not_found' ? undefined : (detail ?? known);
   const isOwnHidden = detail?.ownReview === 'hidden';
   return (
     <Sheet
@@ -93,12 +96,26 @@ export function VenueSheet({ venueId, known, footer, onClose }: VenueSheetProps)
                 testID="write-review"
               />
             )}
+            <Chip
+              icon="flag-outline"
+              label={t('moderation.reportVenue')}
+              onPress={() => goTo(`/venue/${venue.id}/report`)}
+              testID="report-venue"
+            />
+            {user?.isModerator && (
+              <Chip
+                icon="shield-checkmark"
+                label={t('moderation.manageVenue')}
+                onPress={() => goTo(`/venue/${venue.id}/edit`)}
+                testID="manage-venue"
+              />
+            )}
           </Row>
           {isOwnHidden && <Notice text={t('venues.error_review_hidden')} testID="own-review-hidden" />}
           <ReviewList venueId={venue.id} flaggedId={flaggedId} onFlag={setFlaggedId} />
         </>
       ) : (
-        <QueryStatus query={query} feature="venues" rows={2} />
+        <QueryStatus query={{ ...query, data: undefined }} feature="venues" rows={2} />
       )}
       {footer}
     </Sheet>

@@ -2,8 +2,11 @@ import { eq } from 'drizzle-orm';
 import type { ProfileChange, User } from '@pickleball/core/account/schema';
 import { onlyRow, type Database } from '../db/database';
 import { ApiError, notFound } from '../http/errors';
+import { refuseIfStopped } from '../http/guards';
 import { attachMedia } from '../media/attachments';
 import { users, type Member } from './tables';
+
+export const DEFAULT_NAME = 'Player';
 
 /** Selects a `PublicUser`. */
 export const publicUserColumns = { id: users.id, displayName: users.displayName, avatarUrl: users.avatarUrl };
@@ -22,6 +25,13 @@ function overwritesUnseen(current: Member, { seen, displayName, avatarKey }: Pro
   );
 }
 
+function postsAnything(
+  current: Member,
+  { displayName = current.displayName, avatarKey }: ProfileChange,
+): boolean {
+  return displayName !== current.displayName || (avatarKey ?? current.avatarKey) !== current.avatarKey;
+}
+
 export async function changeProfile(db: Database, member: Member, request: ProfileChange): Promise<Member> {
   const { seen: _seen, ...change } = request;
   if (Object.keys(change).length === 0) return member;
@@ -29,6 +39,7 @@ export async function changeProfile(db: Database, member: Member, request: Profi
     const isMember = eq(users.id, member.id);
     const [current] = await tx.select().from(users).where(isMember).for('no key update');
     if (!current) throw notFound('account');
+    if (postsAnything(current, request)) refuseIfStopped(current);
     if (overwritesUnseen(current, request))
       throw new ApiError(409, 'profile_changed', 'The profile was changed elsewhere');
     const changed = onlyRow(await tx.update(users).set(change).where(isMember).returning());

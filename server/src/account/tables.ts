@@ -10,6 +10,8 @@ export const users = pgTable('users', {
   avatarUrl: text().generatedAlwaysAs(sql`'/media/' || avatar_key`),
   locale: text().$type<Language>().notNull(),
   isModerator: boolean().notNull().default(false),
+  /** By a moderator. */
+  postingStopped: boolean().notNull().default(false),
   createdAt: instant().notNull().defaultNow(),
 });
 export type Member = typeof users.$inferSelect;

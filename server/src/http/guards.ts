@@ -32,3 +32,14 @@ export async function requireModerator(request: Caller): Promise<void> {
   await requireMember(request);
   if (!memberOf(request).isModerator) throw forbidden('Only a moderator may do this');
 }
+
+export function refuseIfStopped(member: Member): void {
+  if (member.postingStopped)
+    throw new ApiError(403, 'posting_stopped', 'A moderator has stopped this account from posting');
+}
+
+/** For a route that puts a member's text or photos before others. */
+export async function requirePoster(request: Caller): Promise<void> {
+  await requireMember(request);
+  refuseIfStopped(memberOf(request));
+}

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { LIMITS } from '@pickleball/core/common/limits';
 import { mediaKeySchema, type UploadedMedia } from '@pickleball/core/media/schema';
 import { notFound } from '../http/errors';
-import { memberOf, requireMember } from '../http/guards';
+import { memberOf, requirePoster } from '../http/guards';
 import { repeatWhileOpen } from '../http/repeat';
 import type { App } from '../http/types';
 import { createPhotoReceiver } from './receiving';
@@ -21,7 +21,7 @@ export async function mediaRoutes(app: App): Promise<void> {
 
   app.post(
     '/media',
-    { onRequest: requireMember, config: { rateLimit: { max: UPLOADS_PER_MINUTE, timeWindow: '1 minute' } } },
+    { onRequest: requirePoster, config: { rateLimit: { max: UPLOADS_PER_MINUTE, timeWindow: '1 minute' } } },
     async (request, reply): Promise<UploadedMedia> => {
       const jpeg = await receivePhoto(request);
       const key = await storeUpload(app.db, memberOf(request).id, jpeg);

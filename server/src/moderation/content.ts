@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, isNull } from 'drizzle-orm';
 import { scoreLine } from '@pickleball/core/replays/snapshot';
 import type { ContentDetails, Target } from '@pickleball/core/moderation/schema';
 import type { Database } from '../db/database';
@@ -10,11 +10,13 @@ import { reviews, venues } from '../venues/tables';
 
 type Reader = (db: Database, ids: string[]) => Promise<(ContentDetails & { id: string })[]>;
 
+const authorColumns = { author: publicUserColumns, postingStopped: users.postingStopped };
+
 const READERS: Record<Target['kind'], Reader> = {
   async review(db, ids) {
-    const { id, text, photoKeys, hidden } = reviews;
+    const { id, text, photoKeys, hidden, deleted } = reviews;
     const rows = await db
-      .select({ id, author: publicUserColumns, title: venues.name, text, photoKeys, hidden })
+      .select({ id, ...authorColumns, title: venues.name, text, photoKeys, hidden, deleted })
       .from(reviews)
       .innerJoin(users, eq(users.id, reviews.userId))
       .innerJoin(venues, eq(venues.id, reviews.venueId))
@@ -24,22 +26,24 @@ const READERS: Record<Target['kind'], Reader> = {
   },
   async replay(db, ids) {
     const { slug, title, result, hidden } = replays;
+    const deleted = isNull(replays.snapshot).mapWith(Boolean);
     const rows = await db
-      .select({ id: slug, author: publicUserColumns, title, result, hidden })
+      .select({ id: slug, ...authorColumns, title, result, hidden, deleted })
       .from(replays)
       .innerJoin(users, eq(users.id, replays.ownerId))
       .where(inArray(slug, ids));
     return rows.map(({ result: { games }, ...row }) => ({ ...row, text: scoreLine(games), photoKeys: [] }));
   },
   async user(db, ids) {
-    const rows = await db.select(publicUserColumns).from(users).where(inArray(users.id, ids));
-    return rows.map((author) => ({
-      id: author.id,
-      author,
+    const rows = await db.select(authorColumns).from(users).where(inArray(users.id, ids));
+    return rows.map((row) => ({
+      ...row,
+      id: row.author.id,
       title: '',
       text: '',
       photoKeys: [],
       hidden: false,
+      deleted: false,
     }));
   },
 };

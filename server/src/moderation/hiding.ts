@@ -1,5 +1,6 @@
 import { desc, eq, sql } from 'drizzle-orm';
 import type { Content, Hideable, ModerationPage } from '@pickleball/core/moderation/schema';
+import { users } from '../account/tables';
 import type { Database } from '../db/database';
 import { notFound } from '../http/errors';
 import { setMediaHidden } from '../media/attachments';
@@ -17,8 +18,9 @@ const HIDERS: Record<Kind, (tx: Database, id: string, hidden: boolean) => Promis
       .update(reviews)
       .set({ hidden })
       .where(eq(reviews.id, id))
-      .returning({ photoKeys: reviews.photoKeys });
+      .returning({ photoKeys: reviews.photoKeys, deleted: reviews.deleted });
     if (!review) throw notFound('review');
+    if (review.deleted && !hidden) await tx.delete(reviews).where(eq(reviews.id, id));
     await setMediaHidden(tx, review.photoKeys, hidden);
   },
   async replay(tx, slug, hidden) {
@@ -39,11 +41,11 @@ export function setHidden(db: Database, target: Hideable, hidden: boolean): Prom
   });
 }
 
-/** The most recently posted first. */
+/** Members stopped from posting, then what is hidden, the most recently posted first. */
 export async function listHidden(db: Database, offset: number): Promise<ModerationPage<Content>> {
   const hidden = db
     .select({
-      kind: sql<Kind>`'review'`.as('kind'),
+      kind: sql<Content['kind']>`'review'`.as('kind'),
       id: sql<string>`${reviews.id}::text`.as('id'),
       postedAt: reviews.createdAt,
     })
@@ -51,15 +53,29 @@ export async function listHidden(db: Database, offset: number): Promise<Moderati
     .where(eq(reviews.hidden, true))
     .unionAll(
       db
-        .select({ kind: sql<Kind>`'replay'`.as('kind'), id: replays.slug, postedAt: replays.publishedAt })
+        .select({
+          kind: sql<Content['kind']>`'replay'`.as('kind'),
+          id: replays.slug,
+          postedAt: replays.publishedAt,
+        })
         .from(replays)
         .where(eq(replays.hidden, true)),
+    )
+    .unionAll(
+      db
+        .select({
+          kind: sql<Content['kind']>`'user'`.as('kind'),
+          id: sql<string>`${users.id}::text`.as('id'),
+          postedAt: users.createdAt,
+        })
+        .from(users)
+        .where(eq(users.postingStopped, true)),
     )
     .as('hidden');
   const rows = await db
     .select({ kind: hidden.kind, id: hidden.id })
     .from(hidden)
-    .orderBy(desc(hidden.postedAt), desc(hidden.id))
+    .orderBy(desc(eq(hidden.kind, 'user')), desc(hidden.postedAt), desc(hidden.id))
     .limit(ROWS_TO_READ)
     .offset(offset);
   const { items, next } = pageOf(rows, offset);

@@ -4,9 +4,12 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { MODERATION_PAGE_SIZE, type Target } from '@pickleball/core/moderation/schema';
 import { expectOk, type Client, type TestMember } from '../../testing/client';
 import { useTestServer } from '../../testing/useTestServer';
+import { media } from '../media/tables';
 import { partnerIdsOf } from '../partners/queries';
 import { makePartners, sendInvite } from '../partners/testing/partners';
 import { planFields } from '../plans/testing/plans';
+import { removeReplaysOfMatches } from '../replays/queries';
+import { publishMatch } from '../replays/testing/publishMatch';
 import { seedReplay } from '../replays/testing/seedReplays';
 import { venues } from '../venues/tables';
 import { addTestVenue } from '../venues/testing/venues';
@@ -92,6 +95,24 @@ describe('hiding', () => {
     expect(await statusesFor(reader)).toEqual([404, 404, 404, 404]);
   });
 
+  test('restores nothing that its author has deleted, and lets them write a new one', async () => {
+    const { review, replay, venue, fields, matchId, listedFor, statusesFor } = await postContent();
+    for (const target of [review, replay]) await setHidden(target, true);
+    expectOk(await author.delete(`/api/venues/${venue.id}/review`));
+    expectOk(await author.delete(`/api/matches/${matchId}/replay`));
+    expect(await server.db.$count(media, eq(media.key, fields.photoKeys[0]))).toBe(0);
+    expect(await list('hidden')).toMatchObject([{ deleted: true }, { deleted: true, text: '' }]);
+
+    for (const target of [review, replay]) expectOk(await setHidden(target, false));
+    expect(await listedFor(reader)).toEqual([false, false, false]);
+    expect(await statusesFor(reader)).toEqual([404, 404, 404, 404]);
+    expect((await author.get(`/api/venues/${venue.id}`)).body).toMatchObject({
+      reviewCount: 0,
+      ownReview: null,
+    });
+    expect((await author.put(`/api/venues/${venue.id}/review`, { rating: 4 })).status).toBe(200);
+  });
+
   test('lists everything hidden, a page at a time', async () => {
     for (let count = 0; count <= MODERATION_PAGE_SIZE; count++)
       await seedReplay(server.db, author.id, { hidden: true });
@@ -139,6 +160,34 @@ describe('reports', () => {
     await author.delete(`/api/venues/${venue.id}/review`);
     await author.delete(`/api/matches/${matchId}/replay`);
     expect(await list('reports')).toEqual([]);
+  });
+
+  test('come back when a deleted review is posted again, unless they were dismissed', async () => {
+    const { review, venue } = await postContent();
+    const path = `/api/venues/${venue.id}/review`;
+    const repost = async () => {
+      await author.delete(path);
+      return expectOk(await author.put(path, { rating: 1, text: 'Again' })).id;
+    };
+    await report(reader, review);
+    await repost();
+    const id = await repost();
+    expect(await list('reports')).toMatchObject([{ id, text: 'Again', reportCount: 1 }]);
+    await moderator.delete(`/api/moderation/reports/review/${id}`);
+    await repost();
+    expect(await list('reports')).toEqual([]);
+  });
+
+  test('come back when a match is published again, under whatever id', async () => {
+    const { match, path, slug } = await publishMatch(author);
+    await report(reader, { kind: 'replay', id: slug });
+    await author.delete(path);
+    const again = expectOk(await author.put(path, { title: 'Again' }));
+    expect(await list('reports')).toMatchObject([{ id: again.slug, reportCount: 1 }]);
+
+    await removeReplaysOfMatches(server.db, author.id, [match.id]);
+    const copy = await publishMatch(author, 'Copy', { ...match, id: randomUUID() });
+    expect(await list('reports')).toMatchObject([{ id: copy.slug, reportCount: 1 }]);
   });
 
   test.each([

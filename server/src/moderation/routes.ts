@@ -3,21 +3,28 @@ import { idSchema } from '@pickleball/core/common/schema';
 import {
   decisionSchema,
   hideableSchema,
+  memberActionSchema,
+  mergeSchema,
   offsetQuerySchema,
+  reportableSchema,
   reportSchema,
   targetSchema,
   visibilitySchema,
 } from '@pickleball/core/moderation/schema';
+import { venueFieldsSchema } from '@pickleball/core/venues/schema';
 import { memberOf, requireMember, requireModerator } from '../http/guards';
 import type { App } from '../http/types';
+import { readVenue } from '../venues/readVenue';
 import { block, listBlocked, unblock } from './blocks';
 import { otherAuthorOf } from './content';
 import { listHidden, setHidden } from './hiding';
+import { actOnMember } from './members';
 import { closeReports, fileReport, listReported } from './reports';
 import { decideVenueRequest, listWaitingVenues } from './venueRequests';
+import { editVenue, mergeVenue, removeVenue } from './venues';
 
 const REPORTS_PER_HOUR = 60;
-const idParams = z.object({ id: idSchema });
+const idParams = z.object({ id: idSchema.toLowerCase() });
 
 export async function moderationRoutes(app: App): Promise<void> {
   await app.register(memberRoutes);
@@ -35,7 +42,7 @@ async function memberRoutes(app: App): Promise<void> {
       config: { rateLimit: { max: REPORTS_PER_HOUR, timeWindow: '1 hour' } },
     },
     async (request, reply) => {
-      await fileReport(db, memberOf(request).id, request.body);
+      await fileReport(db, memberOf(request), request.body);
       return reply.code(204).send();
     },
   );
@@ -75,7 +82,7 @@ async function moderatorRoutes(app: App): Promise<void> {
 
   app.delete(
     '/api/moderation/reports/:kind/:id',
-    { schema: { params: targetSchema } },
+    { schema: { params: reportableSchema } },
     async ({ params }, reply) => {
       await closeReports(db, params);
       return reply.code(204).send();
@@ -92,4 +99,40 @@ async function moderatorRoutes(app: App): Promise<void> {
       return reply.code(204).send();
     },
   );
+
+  app.post(
+    '/api/moderation/members/:id',
+    { schema: { params: idParams, body: memberActionSchema } },
+    async ({ params, body }, reply) => {
+      await actOnMember(db, params.id, body.action);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get('/api/moderation/venues/:id', { schema: { params: idParams } }, ({ params }) =>
+    readVenue(db, params.id),
+  );
+
+  app.put(
+    '/api/moderation/venues/:id',
+    { schema: { params: idParams, body: venueFieldsSchema } },
+    async ({ params, body }, reply) => {
+      await editVenue(db, { ...body, id: params.id });
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/api/moderation/venues/:id/merge',
+    { schema: { params: idParams, body: mergeSchema } },
+    async ({ params, body }, reply) => {
+      await mergeVenue(db, params.id, body.keptId);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete('/api/moderation/venues/:id', { schema: { params: idParams } }, async ({ params }, reply) => {
+    await removeVenue(db, params.id);
+    return reply.code(204).send();
+  });
 }

@@ -1,9 +1,9 @@
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import type { ReportReason, Target } from '@pickleball/core/moderation/schema';
+import type { NewReport, Reportable } from '@pickleball/core/moderation/schema';
 import { instant } from '../db/columns';
 import { replays } from '../replays/tables';
-import { userReference } from '../account/tables';
-import { reviews } from '../venues/tables';
+import { userReference, users } from '../account/tables';
+import { reviews, venues } from '../venues/tables';
 
 export const blocks = pgTable(
   'blocks',
@@ -15,19 +15,25 @@ export const blocks = pgTable(
 export const reports = pgTable(
   'reports',
   {
-    kind: text().$type<Target['kind']>().notNull(),
+    kind: text().$type<Reportable['kind']>().notNull(),
     targetId: text().notNull(),
     reporterId: userReference(),
-    reason: text().$type<ReportReason>().notNull(),
+    reason: text().$type<NewReport['reason']>().notNull(),
+    note: text().notNull().default(''),
     createdAt: instant().notNull().defaultNow(),
-    // These three make a report go when what it names is deleted.
-    authorId: userReference(),
-    reviewId: uuid().references(() => reviews.id, { onDelete: 'cascade' }),
-    replaySlug: text().references(() => replays.slug, { onDelete: 'cascade' }),
+    /** Null for a venue. */
+    authorId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    // A report outlives a deleted review or replay, unlisted, and comes back if that is posted again.
+    reviewId: uuid().references(() => reviews.id, { onDelete: 'set null' }),
+    replaySlug: text().references(() => replays.slug, { onDelete: 'set null' }),
+    /** The venue that is reported or reviewed. */
+    venueId: uuid().references(() => venues.id, { onDelete: 'cascade' }),
+    /** Of the replay's match. */
+    fingerprint: text(),
   },
   (table) => [
     primaryKey({ columns: [table.kind, table.targetId, table.reporterId] }),
-    ...[table.reporterId, table.authorId, table.reviewId, table.replaySlug].map((column) =>
+    ...[table.reporterId, table.authorId, table.reviewId, table.replaySlug, table.venueId].map((column) =>
       index().on(column),
     ),
   ],

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '@pickleball/core/common/schema';
 import { answerSchema, planFieldsSchema } from '@pickleball/core/plans/schema';
-import { memberOf, requireMember } from '../http/guards';
+import { memberOf, requireMember, requirePoster } from '../http/guards';
 import { repeatWhileOpen } from '../http/repeat';
 import type { App } from '../http/types';
 import { answerPlan, cancelPlan, savePlan } from './changePlans';
@@ -22,8 +22,10 @@ export async function planRoutes(app: App): Promise<void> {
     readPlan(db, memberOf(request).id, request.params.id),
   );
 
-  app.put('/api/plans/:id', { schema: { params, body: planFieldsSchema } }, (request) =>
-    savePlan(db, memberOf(request).id, request.params.id, request.body),
+  app.put(
+    '/api/plans/:id',
+    { onRequest: requirePoster, schema: { params, body: planFieldsSchema } },
+    (request) => savePlan(db, memberOf(request).id, request.params.id, request.body),
   );
 
   app.post('/api/plans/:id/cancel', { schema: { params } }, (request) =>

@@ -6,6 +6,7 @@ import { unpackMatch } from '@pickleball/core/scoring/schema';
 import { replayPath, type Publication } from '@pickleball/core/replays/schema';
 import type { Database } from '../db/database';
 import { ApiError, notFound } from '../http/errors';
+import { reopenReplayReports } from '../moderation/reports';
 import { readStoredMatch } from '../replica/queries';
 import { syncAccounts } from '../replica/tables';
 import { isMatchHidden } from './queries';
@@ -51,7 +52,7 @@ export function publish(db: Database, ownerId: string, matchId: string, title: s
     const fingerprint = fingerprintOf(stored.log);
     if (await isMatchHidden(tx, ownerId, fingerprint)) throw hiddenByModerator();
     const content = { title, fingerprint, result: resultOf(match), snapshot: snapshotOf(match) };
-    const written = await tx
+    const [written] = await tx
       .insert(replays)
       // Hex, since chat apps drop a link's trailing hyphen or underscore.
       .values({ slug: randomBytes(SLUG_BYTES).toString('hex'), ownerId, matchId, ...content })
@@ -61,7 +62,8 @@ export function publish(db: Database, ownerId: string, matchId: string, title: s
         setWhere: not(replays.hidden),
       })
       .returning({ slug: replays.slug });
-    if (written.length === 0) throw hiddenByModerator();
+    if (!written) throw hiddenByModerator();
+    await reopenReplayReports(tx, ownerId, fingerprint, written.slug);
   });
 }
 

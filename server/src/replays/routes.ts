@@ -11,7 +11,7 @@ import {
   type PublicReplay,
 } from '@pickleball/core/replays/schema';
 import { notFound } from '../http/errors';
-import { memberOf, requireMember } from '../http/guards';
+import { memberOf, requireMember, requirePoster } from '../http/guards';
 import { publicUrlOf } from '../http/publicUrl';
 import type { App } from '../http/types';
 import { readFeed, readReplay } from './feed';
@@ -39,7 +39,7 @@ export async function replayRoutes(app: App): Promise<void> {
   app.put(
     '/api/matches/:id/replay',
     {
-      onRequest: requireMember,
+      onRequest: requirePoster,
       schema: { params: matchParams, body: publishSchema },
       config: { rateLimit: { max: PUBLISHES_PER_MINUTE, timeWindow: '1 minute' } },
     },

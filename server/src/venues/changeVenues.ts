@@ -21,7 +21,10 @@ function rowOf({ courtsCount, ...venue }: Venue): object {
   };
 }
 
-function withCellsLocked<Result>(db: Database, change: (tx: Database) => Promise<Result>): Promise<Result> {
+export function withCellsLocked<Result>(
+  db: Database,
+  change: (tx: Database) => Promise<Result>,
+): Promise<Result> {
   return db.transaction(async (tx) => {
     // Two writers would otherwise lock the cells they share in different orders.
     await tx.execute(sql`lock table ${venueCells} in exclusive mode`);

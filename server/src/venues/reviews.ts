@@ -1,4 +1,4 @@
-import { and, avg, count, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, inArray, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '@pickleball/core/common/schema';
 import {
@@ -10,14 +10,18 @@ import {
 import { onlyRow, type Database } from '../db/database';
 import { ApiError } from '../http/errors';
 import { attachMedia, releaseMedia } from '../media/attachments';
+import { media } from '../media/tables';
 import { notBlocked } from '../moderation/blocks';
+import { reopenReviewReports } from '../moderation/reports';
 import { publicUserColumns } from '../account/profile';
 import { users } from '../account/tables';
-import { readVenue } from './readVenue';
+import { keptIdOf, readVenue } from './readVenue';
 import { reviews } from './tables';
 
 const fieldColumns = { rating: reviews.rating, text: reviews.text, photoKeys: reviews.photoKeys };
 const newestFirst = [desc(reviews.createdAt), desc(reviews.id)];
+const isCurrent = not(reviews.superseded);
+const averageRating = sql<number | null>`(avg(${reviews.rating}) filter (where ${isCurrent}))::float8`;
 
 /** The time and id of the last review read, so a page still follows on when that review is gone. */
 export const reviewCursorSchema = z
@@ -33,7 +37,7 @@ function visibleAt(venueId: string, viewerId: string | undefined): SQL | undefin
   );
 }
 
-function writtenBy(userId: string, venueId: string): SQL | undefined {
+function writtenBy(userId: string, venueId: string | SQL): SQL | undefined {
   return and(eq(reviews.userId, userId), eq(reviews.venueId, venueId));
 }
 
@@ -45,7 +49,7 @@ async function readOwnReview(
   const [own] = await db
     .select({ fields: fieldColumns, hidden: reviews.hidden })
     .from(reviews)
-    .where(writtenBy(userId, venueId));
+    .where(and(writtenBy(userId, venueId), isCurrent));
   if (!own) return null;
   return own.hidden ? 'hidden' : own.fields;
 }
@@ -55,20 +59,17 @@ export async function readVenueDetail(
   venueId: string,
   viewerId?: string,
 ): Promise<VenueDetail> {
-  const isVisible = visibleAt(venueId, viewerId);
-  const [venue, totals, withPhotos, ownReview] = await Promise.all([
-    readVenue(db, venueId),
-    db
-      .select({ reviewCount: count(), averageRating: avg(reviews.rating).mapWith(Number) })
-      .from(reviews)
-      .where(isVisible),
+  const venue = await readVenue(db, venueId);
+  const isVisible = visibleAt(venue.id, viewerId);
+  const [totals, withPhotos, ownReview] = await Promise.all([
+    db.select({ reviewCount: count(), averageRating }).from(reviews).where(isVisible),
     db
       .select({ photoKeys: reviews.photoKeys })
       .from(reviews)
       .where(and(isVisible, sql`cardinality(${reviews.photoKeys}) > 0`))
       .orderBy(...newestFirst)
       .limit(VENUE_LIMITS.photosPerSheet),
-    viewerId === undefined ? null : readOwnReview(db, viewerId, venueId),
+    viewerId === undefined ? null : readOwnReview(db, viewerId, venue.id),
   ]);
   const photoKeys = withPhotos.flatMap((review) => review.photoKeys).slice(0, VENUE_LIMITS.photosPerSheet);
   return { ...venue, ...onlyRow(totals), photoKeys, ownReview };
@@ -80,14 +81,14 @@ export async function listReviews(
   viewerId?: string,
   after?: z.output<typeof reviewCursorSchema>,
 ): Promise<ReviewPage> {
-  await readVenue(db, venueId);
+  const venue = await readVenue(db, venueId);
   const rows = await db
     .select({ id: reviews.id, ...fieldColumns, createdAt: reviews.createdAt, author: publicUserColumns })
     .from(reviews)
     .innerJoin(users, eq(users.id, reviews.userId))
     .where(
       and(
-        visibleAt(venueId, viewerId),
+        visibleAt(venue.id, viewerId),
         after &&
           sql`(${reviews.createdAt}, ${reviews.id}) < (${new Date(after[0]).toISOString()}, ${after[1]})`,
       ),
@@ -107,16 +108,17 @@ export async function listReviews(
 export function saveReview(
   db: Database,
   userId: string,
-  venueId: string,
+  askedId: string,
   fields: ReviewFields,
 ): Promise<{ id: string }> {
   return db.transaction(async (tx) => {
-    await readVenue(tx, venueId);
+    const { id: venueId } = await readVenue(tx, askedId, { hold: true });
     const [saved] = await tx
       .insert(reviews)
       .values({ ...fields, userId, venueId })
       .onConflictDoUpdate({
         target: [reviews.userId, reviews.venueId],
+        targetWhere: isCurrent,
         set: fields,
         setWhere: eq(reviews.hidden, false),
       })
@@ -124,17 +126,46 @@ export function saveReview(
     if (!saved)
       throw new ApiError(409, 'review_hidden', 'A moderator hid this review, so it cannot be changed');
     await attachMedia(tx, userId, `review:${venueId}`, fields.photoKeys);
+    await reopenReviewReports(tx, userId, venueId, saved.id);
     return saved;
   });
 }
 
-/** A hidden review stays, or deleting it and writing it again would undo the moderator's decision. */
+/** A hidden review is emptied and its row stays, or writing it again would undo the moderator's decision. */
 export function deleteReview(db: Database, userId: string, venueId: string): Promise<void> {
+  const isOwn = writtenBy(userId, keptIdOf(venueId));
   return db.transaction(async (tx) => {
-    const [deleted] = await tx
-      .delete(reviews)
-      .where(and(writtenBy(userId, venueId), eq(reviews.hidden, false)))
-      .returning({ photoKeys: reviews.photoKeys });
-    if (deleted) await releaseMedia(tx, deleted.photoKeys);
+    await releasePhotos(tx, isOwn);
+    await tx.delete(reviews).where(and(isOwn, not(reviews.hidden)));
+    await tx.update(reviews).set({ deleted: true, text: '', photoKeys: [] }).where(isOwn);
   });
+}
+
+/** Locks reviews that are about to be deleted, and deletes their photos. */
+export async function releasePhotos(tx: Database, which: SQL | undefined): Promise<void> {
+  const rows = await tx.select({ photoKeys: reviews.photoKeys }).from(reviews).where(which).for('update');
+  await releaseMedia(
+    tx,
+    rows.flatMap(({ photoKeys }) => photoKeys),
+  );
+}
+
+/** A member who reviewed both venues keeps both reviews, and their newest visible one supersedes the other. */
+export async function moveReviews(tx: Database, fromId: string, toId: string): Promise<void> {
+  const { id, userId, venueId, hidden, createdAt, superseded, photoKeys } = reviews;
+  const place = sql`row_number() over (partition by ${userId} order by ${hidden}, ${createdAt} desc)`;
+  const ranked = tx
+    .select({ id, place: place.as('place') })
+    .from(reviews)
+    .where(and(inArray(venueId, [fromId, toId]), isCurrent))
+    .as('ranked');
+  const older = tx.select({ id: ranked.id }).from(ranked).where(gt(ranked.place, 1));
+  await tx.update(reviews).set({ superseded: true }).where(inArray(id, older));
+  await tx.update(reviews).set({ venueId: toId }).where(eq(venueId, fromId));
+  // Saving a review replaces the photos held for its venue, so a superseded one holds its own.
+  await tx
+    .update(media)
+    .set({ holder: sql`'review:' || case when ${superseded} then ${id} else ${venueId} end` })
+    .from(reviews)
+    .where(and(eq(venueId, toId), sql`${media.key} = any(${photoKeys})`));
 }

@@ -6,7 +6,7 @@ import {
   venueListQuerySchema,
   venueRequestSchema,
 } from '@pickleball/core/venues/schema';
-import { memberOf, requireMember } from '../http/guards';
+import { memberOf, requireMember, requirePoster } from '../http/guards';
 import type { App } from '../http/types';
 import { addFavorite, listFavorites, removeFavorite } from './favorites';
 import { listVenues } from './listVenues';
@@ -45,7 +45,7 @@ export async function venueRoutes(app: App): Promise<void> {
 
   app.put(
     '/api/venues/:id/review',
-    { ...forMembers, schema: { params, body: reviewFieldsSchema } },
+    { onRequest: requirePoster, schema: { params, body: reviewFieldsSchema } },
     (request) => saveReview(db, memberOf(request).id, request.params.id, request.body),
   );
 
@@ -70,7 +70,7 @@ export async function venueRoutes(app: App): Promise<void> {
 
   app.post(
     '/api/venue-requests',
-    { ...forMembers, schema: { body: venueRequestSchema } },
+    { onRequest: requirePoster, schema: { body: venueRequestSchema } },
     async (request, reply) => {
       await requestVenue(db, memberOf(request).id, request.body);
       return reply.code(204).send();

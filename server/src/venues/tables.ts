@@ -1,4 +1,4 @@
-import { sql, type NotNull } from 'drizzle-orm';
+import { not, sql, type NotNull } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -7,7 +7,7 @@ import {
   pgTable,
   primaryKey,
   text,
-  unique,
+  uniqueIndex,
   uuid,
   type PgUUIDBuilderInitial,
 } from 'drizzle-orm/pg-core';
@@ -56,6 +56,13 @@ function venueReference(): NotNull<PgUUIDBuilderInitial<''>> {
     .references(() => venues.id, { onDelete: 'cascade' });
 }
 
+/** Where links to a merged venue lead. */
+export const mergedVenues = pgTable(
+  'merged_venues',
+  { id: uuid().primaryKey(), venueId: venueReference() },
+  (table) => [index().on(table.venueId)],
+);
+
 /** The pins of the zoomed-out map, kept ready so that drawing it reads no more rows than it shows. */
 export const venueCells = pgTable(
   'venue_cells',
@@ -84,9 +91,17 @@ export const reviews = pgTable(
     text: text().notNull(),
     photoKeys: text().array().notNull(),
     hidden: boolean().notNull().default(false),
+    /** Emptied by its author while hidden. The row stays so that the hiding does. */
+    deleted: boolean().notNull().default(false),
+    /** Its author also reviewed a twin of this venue. It is still shown, but the other one is rated and edited. */
+    superseded: boolean().notNull().default(false),
     createdAt: instant().notNull().defaultNow(),
   },
-  (table) => [unique().on(table.userId, table.venueId), index().on(table.venueId, table.createdAt, table.id)],
+  (table) => [
+    uniqueIndex().on(table.venueId, table.userId).where(not(table.superseded)),
+    index().on(table.userId),
+    index().on(table.venueId, table.createdAt, table.id),
+  ],
 );
 
 export const favorites = pgTable(

@@ -7,6 +7,7 @@ import { onlyRow, type Database } from '../../db/database';
 import type { App } from '../../http/types';
 import { dropBlockedNews } from '../../notifications/inbox';
 import { leavePlans } from '../../plans/leftPlans';
+import { DEFAULT_NAME } from '../profile';
 import { users, type Member } from '../tables';
 import { revokeAppleGrants } from './appleGrants';
 import { identities } from './tables';
@@ -26,7 +27,7 @@ export function findOrCreateMember(
       .innerJoin(users, eq(users.id, identities.userId))
       .where(and(eq(identities.provider, provider), eq(identities.subject, subject)));
     if (known) return known.member;
-    const displayName = [...cleanLine(name)].slice(0, LIMITS.nameLength).join('').trim() || 'Player';
+    const displayName = [...cleanLine(name)].slice(0, LIMITS.nameLength).join('').trim() || DEFAULT_NAME;
     const member = onlyRow(await tx.insert(users).values({ displayName, locale }).returning());
     await tx.insert(identities).values({ provider, subject, userId: member.id });
     return member;

@@ -1,4 +1,5 @@
 import type { AccessRow } from '../../../testing/access';
+import { addTestVenue } from '../../venues/testing/venues';
 import { seedReview, seedVenueRequest } from './content';
 
 const moderatorsRead = { guest: 401, stranger: 403, moderator: 200, owner: 403 };
@@ -59,5 +60,39 @@ export const moderationAccessRows: AccessRow[] = [
       url: `/api/moderation/content/review/${(await seedReview(server.db, owner.id, true)).id}`,
       body: { hidden: false },
     }),
+  },
+  {
+    route: 'POST /api/moderation/members/:id',
+    ...moderatorsWrite,
+    prepare: async ({ owner }) => ({
+      url: `/api/moderation/members/${owner.id}`,
+      body: { action: 'allowPosting' },
+    }),
+  },
+  {
+    route: 'GET /api/moderation/venues/:id',
+    ...moderatorsRead,
+    prepare: async ({ server }) => ({ url: `/api/moderation/venues/${(await addTestVenue(server.db)).id}` }),
+  },
+  {
+    route: 'PUT /api/moderation/venues/:id',
+    ...moderatorsWrite,
+    async prepare({ server }) {
+      const { id, ...body } = await addTestVenue(server.db);
+      return { url: `/api/moderation/venues/${id}`, body };
+    },
+  },
+  {
+    route: 'POST /api/moderation/venues/:id/merge',
+    ...moderatorsWrite,
+    prepare: async ({ server }) => ({
+      url: `/api/moderation/venues/${(await addTestVenue(server.db)).id}/merge`,
+      body: { keptId: (await addTestVenue(server.db)).id },
+    }),
+  },
+  {
+    route: 'DELETE /api/moderation/venues/:id',
+    ...moderatorsWrite,
+    prepare: async ({ server }) => ({ url: `/api/moderation/venues/${(await addTestVenue(server.db)).id}` }),
   },
 ];
