@@ -76,3 +76,10 @@ test('between games only Next game and Undo do anything', () => {
   expect(callAfter(match, tapOn(match, 'undo'))).toBe('10-0-2');
   expect(callAfter(match, tapOn(match, 'nextGame'), tapOn(match, 1))).toBe('1-0-2');
 });
+
+test("Undo takes back a match's last rally, but a remote left in a bag cannot reopen it later", () => {
+  const won = (winners) => rallies(winners).map((rally) => ({ ...rally, at: NOW }));
+  const match = newMatch({ log: [...won('A'.repeat(11)), { kind: 'nextGame' }, ...won('A'.repeat(12))] });
+  expect(callAfter(match, tapOn(match, 'undo'))).toBe('10-0-1');
+  expect(hearTaps({ match, heard: [] }, [tapOn(match, 'undo')], NOW + 3_600_000).match).toBe(match);
+});

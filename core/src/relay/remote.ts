@@ -36,8 +36,10 @@ function withTap(match: Match, { answers, button }: RemoteTap, at: number): Matc
   );
 }
 
-export function tapOn(match: Match, button: RemoteTap['button']): RemoteTap {
-  return { answers: nameOfScore(match), button };
+/** Nothing for a press that would change nothing, so that a refusal always means that the board was first. */
+export function tapOn(match: Match, button: RemoteTap['button'], now: number): RemoteTap | undefined {
+  const tap = { answers: nameOfScore(match), button };
+  return withTap(match, tap, now) === match ? undefined : tap;
 }
 
 /** What the remote shows, and so what its next tap answers: the recorder's match with the taps still on their way. */

@@ -1,3 +1,4 @@
+import { recorderTime } from '@pickleball/core/relay/link';
 import { tapOn, withWaitingTaps, type RemoteTap } from '@pickleball/core/relay/remote';
 import { unpackMatch } from '@pickleball/core/scoring/schema';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -28,7 +29,9 @@ export function RemoteScreen({ code }: { code?: string }): ReactElement {
   const match = withWaitingTaps(unpackMatch(view.match), outbox);
   const isOnCourt = match.mode === 'analysis';
   function press(button: RemoteTap['button']): void {
-    send(tapOn(match, button));
+    const tap = tapOn(match, button, recorderTime({ clockOffset }, Date.now()));
+    if (!tap) return;
+    send(tap);
     playHaptic('point');
   }
   const controls = { onRallyWon: press, onUndo: () => press('undo'), onNextGame: () => press('nextGame') };
