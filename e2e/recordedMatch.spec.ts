@@ -2,6 +2,7 @@ import { seenFrom } from '../core/src/analysis/court';
 import { doubleTapCourt, expectCaption, SPOTS, startAnalysis, tapCourt } from './support/analysis';
 import { closeInvitation, joinAsAssistant } from './support/assistant';
 import { expect, signIn, test } from './support/members';
+import { expectLive, takeOver } from './support/relay';
 import { openPublish, openReplay, publishAs } from './support/replays';
 import { chooseFromMenu, expectServe, play, startMatch } from './support/scoreboard';
 import { bringToFront } from './support/sync';
@@ -52,29 +53,32 @@ test("a member's second phone follows the match, and the assistant stays with th
   const member = await signIn(page, 'Aiko');
   await signIn(second, member);
   await startMatch(page);
-  const onceSynced = (check) =>
-    expect(async () => {
-      await Promise.all([page, second].map(bringToFront));
-      await check(expect.configure({ timeout: 1000 }));
-    }).toPass();
-  const expectSyncedCall = (phone, call) =>
-    onceSynced((soon) => soon(phone.getByTestId('call')).toHaveText(call));
   await second.goto(page.url());
-  await expectSyncedCall(second, '0-0-2');
+  await expect(async () => {
+    await Promise.all([page, second].map(bringToFront));
+    await expect(second.getByTestId('call')).toHaveText('0-0-2', { timeout: 1000 });
+  }).toPass();
 
   await chooseFromMenu(page, 'open-invite');
   await page.getByTestId('switch-to-analysis').click();
   await joinAsAssistant(assistant, await page.getByTestId('invite-code').innerText());
   await closeInvitation(page);
   await tapCourt(assistant, SPOTS.farBaseline);
-  await onceSynced((soon) => soon(second.getByTestId('analysis-court')).toBeVisible());
-  await expect(second.getByTestId('invite-sheet')).toHaveCount(0);
   await expectCaption(page, 'Shot 2: B1');
+  await play(page, 'A');
+  await expect(assistant.getByTestId('call')).toHaveText('1-0-2');
+  await expectLive(second, '1-0-2');
 
-  // A rally scored on the second phone replaces the one in play on the other two.
+  await takeOver(second);
+  await expect(second.getByTestId('analysis-court')).toBeVisible();
+  await expect(second.getByTestId('invite-sheet')).toHaveCount(0);
+  await expect(assistant.getByTestId('link-down')).toBeVisible();
   await play(second, 'A');
-  await expectSyncedCall(assistant, '1-0-2');
+  await expectLive(page, '2-0-2');
+
+  await takeOver(page);
+  await expect(assistant.getByTestId('call')).toHaveText('2-0-2');
   await expect(page.getByTestId('undo-shot')).toBeDisabled();
-  await doubleTapCourt(assistant, { x: 0.75, y: 0.15 });
-  await expectSyncedCall(second, '2-0-2');
+  await doubleTapCourt(assistant, { x: 0.25, y: 0.15 });
+  await expectLive(second, '3-0-2');
 });

@@ -2,7 +2,9 @@ import { toVersion } from '@pickleball/core/replica/formats';
 import { storedHistory } from '../bench/support/matches';
 import { newSession, syncRequest } from '../server/src/replica/testing/records';
 import { expectAccessible } from './support/accessibility';
+import { signalOf } from './support/assistant';
 import { expect, signIn, signOut, test } from './support/members';
+import { takeOver } from './support/relay';
 import { expectServe, play, startMatch } from './support/scoreboard';
 import { enterScore, startSession } from './support/sessions';
 import { bringToFront, expectSyncStates } from './support/sync';
@@ -43,11 +45,15 @@ test('a guest’s records move to the account, and undo and delete reach a secon
   await laptop.getByTestId('tab-sessions').click();
   await expect(laptop.getByTestId('session-card')).toHaveCount(1);
 
+  // Without the relay, so that only sync can carry the changes.
+  await (await signalOf(phone)).drop();
   await Promise.all([phone, laptop].map((page) => page.goto(matchUrl)));
   await expectServe(laptop, '3-0-2');
+  await takeOver(laptop);
   await laptop.getByTestId('undo').click();
   // Nothing is done on the phone: its poll brings the change.
   await expect(phone.getByTestId('call')).toHaveText('2-0-2', { timeout: 60_000 });
+  await takeOver(phone);
   await play(phone, 'B');
   await expectOnServer(member, [3]);
   await bringToFront(laptop);
@@ -127,6 +133,7 @@ for (const [clock, error, later] of [
       const now = Date.now;
       Date.now = () => now() + by;
     }, error);
+    await (await signalOf(phone)).drop();
     const member = await signIn(phone, 'Mika');
     await startMatch(phone);
     await play(phone, 'A');
@@ -139,6 +146,8 @@ for (const [clock, error, later] of [
 
     const [first, second] = later === 'phone' ? [laptop, phone] : [phone, laptop];
     for (const page of [first, second]) await page.context().setOffline(true);
+    await expect(laptop.getByTestId('link-down')).toBeVisible();
+    await takeOver(laptop);
     await play(first, 'A');
     await first.goBack();
     await expectSyncStates(first, ['pending']);
