@@ -26,7 +26,9 @@ export async function giveVerdict(
   text: string,
   verdict: 'approve' | 'reject' | 'hide' | 'dismiss' | 'restore' | 'stopPosting' | 'allowPosting',
 ) {
-  const card = page.getByTestId(/^(venue-request|moderated-\w+)$/).filter({ hasText: text });
+  // An approved venue is then named on its neighbours' cards.
+  const hasNot = page.getByTestId('nearby-venues').filter({ hasText: text });
+  const card = page.getByTestId(/^(venue-request|moderated-\w+)$/).filter({ hasText: text, hasNot });
   await card.getByTestId(verdict).click();
   await expect(card).toHaveCount(0);
 }

@@ -36,6 +36,7 @@ const VISITS = {
   requestVenue: () => ['/venue/request', 'request-name'],
   reportVenue: ({ venueId }) => [`/venue/${venueId}/report`, 'report-note'],
   editVenue: ({ venueId }) => [`/venue/${venueId}/edit`, 'edit-name'],
+  venueRequests: () => ['/venue/requests', 'no-requests'],
   review: ({ venueId }) => [`/venue/${venueId}/review`, 'review-text'],
   partners: () => ['/partners', 'partner'],
   partner: ({ partnerId }) => [`/partners/${partnerId}`, 'remove-partner'],

@@ -20,8 +20,7 @@ beforeEach(async () => {
 
 const list = async (name: string) => expectOk(await moderator.get(`/api/moderation/${name}`)).items;
 const report = (by: TestMember, target: object) => by.post('/api/reports', { target, reason: 'abuse' });
-const act = (action: string, { id } = author) =>
-  moderator.post(`/api/moderation/members/${id}`, { action });
+const act = (action: string, { id } = author) => moderator.post(`/api/moderation/members/${id}`, { action });
 
 test('resets their name and their photo, each by itself', async () => {
   const { avatarUrl } = expectOk(await author.patch('/api/me', { avatarKey: await author.uploadPhoto() }));

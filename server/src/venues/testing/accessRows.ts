@@ -68,6 +68,8 @@ export const venueAccessRows: AccessRow[] = [
   {
     route: 'POST /api/venue-requests',
     ...members(204),
+    // The stranger has used the id by then.
+    owner: 409,
     prepare: async () => ({
       body: {
         id: randomUUID(),
