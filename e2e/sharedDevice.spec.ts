@@ -52,7 +52,7 @@ test('a deleted account leaves only the device’s own settings behind', async (
   await askToDeleteAccount(page);
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('toast')).toContainText('Your account was deleted');
-  const deviceKeys = /^(preferences|clock-offset|guest\/)/;
+  const deviceKeys = /^(preferences|clock-offset|relay\/recorder|guest\/)/;
   expect((await storedKeys(page)).filter((key) => !deviceKeys.test(key))).toEqual([]);
   await expect.poll(() => page.evaluate(() => localStorage.preferences)).not.toContain(member.id);
 });

@@ -1,7 +1,7 @@
 import type { Listing } from '@pickleball/core/replica/listing';
 import type { RecordBase } from '@pickleball/core/replica/recordKind';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import type { Records } from '@/slices/replicaSlice';
 import { useIsUnsaved } from './useRecord';
 import { useAppSelector, useServices } from './useStore';
@@ -22,32 +22,32 @@ export function useRecordList<Value extends RecordBase, Summary extends RecordBa
   firstCount = PAGE_SIZE,
 ): RecordList<Summary> {
   const { records } = useServices();
-  const isFocused = useIsFocused();
   const owner = useAppSelector((state) => state.owner);
   const [wanted, setWanted] = useState({ count: firstCount });
   const [read, setRead] = useState<{ owner: string; listing: Listing<Summary> | undefined }>();
 
-  useEffect(() => {
-    if (!isFocused) return;
-    let isWanted = true;
-    let changes = 0;
-    // One read at a time, and one more for all that changed during it.
-    async function follow(): Promise<void> {
-      if (changes++ > 0) return;
-      while (isWanted && changes > 0) {
-        const covered = changes;
-        const listing = await records.list(kind, wanted.count).catch(() => undefined);
-        if (isWanted && records.owner() === owner) setRead({ owner, listing });
-        changes -= covered;
+  useFocusEffect(
+    useCallback(() => {
+      let isWanted = true;
+      let changes = 0;
+      // One read at a time, and one more for all that changed during it.
+      async function follow(): Promise<void> {
+        if (changes++ > 0) return;
+        while (isWanted && changes > 0) {
+          const covered = changes;
+          const listing = await records.list(kind, wanted.count).catch(() => undefined);
+          if (isWanted && records.owner() === owner) setRead({ owner, listing });
+          changes -= covered;
+        }
       }
-    }
-    void follow();
-    const unsubscribe = records.subscribe(({ type }) => type !== 'opened' && void follow());
-    return () => {
-      isWanted = false;
-      unsubscribe();
-    };
-  }, [records, kind, wanted, owner, isFocused]);
+      void follow();
+      const unsubscribe = records.subscribe(({ type }) => type !== 'opened' && void follow());
+      return () => {
+        isWanted = false;
+        unsubscribe();
+      };
+    }, [records, kind, wanted, owner]),
+  );
 
   const current = read?.owner === owner ? read : undefined;
   const listing = current?.listing ?? NOTHING;

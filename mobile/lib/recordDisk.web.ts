@@ -1,6 +1,6 @@
 import { inSlices, isRecordKey, type Disk, type Entry } from '@pickleball/core/replica/device';
 import { parseKey } from '@pickleball/core/replica/layout';
-import { createStore, getMany, promisifyRequest } from 'idb-keyval';
+import { createStore, promisifyRequest } from 'idb-keyval';
 
 /*
  * Records live in IndexedDB, whose writes a closing tab can cut short. So a user's change is first put in
@@ -24,6 +24,13 @@ function releaseLoose([key, text]: Entry): void {
   if (text !== null && readLoose(key) === text) localStorage.removeItem(key);
 }
 
+/** Requests finish in order, so only the last needs a listener. */
+async function getAll(store: IDBObjectStore, keys: string[]): Promise<(string | null)[]> {
+  const requests: IDBRequest<string | undefined>[] = keys.map((key) => store.get(key));
+  if (requests.length > 0) await promisifyRequest(requests.at(-1)!);
+  return requests.map(({ result }) => result ?? null);
+}
+
 function putAll(store: IDBObjectStore, entries: Entry[]): Promise<unknown> {
   try {
     for (const [key, text] of entries)
@@ -44,8 +51,11 @@ export function createRecordDisk(): Disk {
 
   async function write(entries: Entry[], expected: Entry[] = []): Promise<boolean> {
     const isWritten = await inStore('readwrite', async (store) => {
-      const texts = await Promise.all(expected.map(([key]) => promisifyRequest<unknown>(store.get(key))));
-      if (expected.some(([, text], index) => (texts[index] ?? null) !== text)) return false;
+      const texts = await getAll(
+        store,
+        expected.map(([key]) => key),
+      );
+      if (expected.some(([, text], index) => texts[index] !== text)) return false;
       return putAll(store, entries).then(() => true);
     });
     if (!isWritten) return false;
@@ -60,7 +70,7 @@ export function createRecordDisk(): Disk {
 
   return {
     write,
-    read: async (keys) => (await getMany<string | undefined>(keys, inStore)).map((text) => text ?? null),
+    read: (keys) => inStore('readonly', (store) => getAll(store, keys)),
     keys: (prefix, limit) => keysIn(IDBKeyRange.bound(prefix, prefix + AFTER_EVERY_KEY), limit),
     async owners() {
       const owners: string[] = [];
