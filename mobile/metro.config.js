@@ -11,6 +11,9 @@ config.resolver.assetExts.push('woff2');
 /** Metro keeps unused exports, and a first visit on the web would pay for these parts that the app never calls. */
 const UNUSED = [
   /\/zod\/v4\/(locales\/index|core\/(compile|serialize)|classic\/(from-json-schema|deserialize))\.c?js$/,
+  // Without these, a schema cannot describe itself, as in `.maxLength`. It still checks values.
+  /\/zod\/v4\/core\/(to-json-schema|json-schema-(processors|generator))\.c?js$/,
+  /\/react-native-toast-message\/.*\/BaseToast\.js$/,
   /\/react-i18next\/dist\/\w+\/(Icu)?Trans(WithoutContext)?\.js$/,
   /\/@react-navigation\/elements\/.*\/(Badge|Button|Header|HeaderBackButton)\.js$/,
   /\/@react-navigation\/bottom-tabs\/.*\/BottomTabItem\.js$/,
