@@ -6,12 +6,16 @@ const DOUBLE_TAP_MS = 520;
 function timeToWait(element, doubleTapMs) {
   if (!('lastLift' in window)) {
     window.lastLift = null;
-    const remember = (event) => {
-      const { clientX: x, clientY: y, timeStamp, target } = event;
-      const control = target.closest('button');
-      window.lastLift = { x, y, timeStamp, control, testId: control?.dataset.testid };
-    };
-    window.addEventListener('pointerup', remember, true);
+    // Unnamed, since tsx rewrites a named function to call a helper that the page lacks.
+    window.addEventListener(
+      'pointerup',
+      (event) => {
+        const { clientX: x, clientY: y, timeStamp, target } = event;
+        const control = target.closest('button');
+        window.lastLift = { x, y, timeStamp, control, testId: control?.dataset.testid };
+      },
+      true,
+    );
   }
   if (!window.lastLift) return 0;
   const { x, y, timeStamp, control, testId } = window.lastLift;
