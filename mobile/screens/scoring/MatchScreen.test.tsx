@@ -3,11 +3,11 @@ import * as Haptics from 'expo-haptics';
 import keyboard from 'expo-key-event/build/ExpoKeyEventModule';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { startMatch } from '@/slices/scoringSlice';
 import { createApp } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
 import { useBoardLayout } from './board/boardLayout';
+import { TextDrawing } from './board/TextDrawing';
 import { MatchScreen } from './MatchScreen';
 
 jest.mock('expo-haptics', () => ({
@@ -17,8 +17,8 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-speech', () => ({ stop: jest.fn(async () => {}), speak: jest.fn() }));
 // These two run as they are, and count their calls.
-jest.mock('@/components/ui/AppText', () => ({
-  AppText: jest.fn(jest.requireActual('@/components/ui/AppText').AppText),
+jest.mock('./board/TextDrawing', () => ({
+  TextDrawing: jest.fn(jest.requireActual('./board/TextDrawing').TextDrawing),
 }));
 jest.mock('./board/boardLayout', () => {
   const actual = jest.requireActual('./board/boardLayout');
@@ -84,7 +84,7 @@ test('a tap redraws the texts that it changed, and not the board around them', a
   fireEvent.press(screen.getByTestId('panel-b'));
   expect(screen.getByLabelText('0-1-1')).toBeOnTheScreen();
   expect(screen.getByLabelText('B1 serves from the right to A2')).toBeOnTheScreen();
-  expect(AppText.mock.calls.map(([{ children }]) => children).sort()).toEqual([
+  expect(TextDrawing.mock.calls.map(([{ children }]) => children).sort()).toEqual([
     'B1',
     'Mika',
     'Side out',
@@ -125,5 +125,14 @@ test("a clicker scores aloud without stopping music, and a remote's own button c
   await tap('close-sheet');
   expect(screen.getByLabelText('0-1-1')).toBeOnTheScreen();
   press(KEYS.volumeUp);
+  expect(screen.getByLabelText('1-0-2')).toBeOnTheScreen();
+});
+
+test('locked touch scores nothing until the lock is held', async () => {
+  await openNewMatch();
+  for (const testId of ['match-menu', 'open-keys', 'lock-touch', 'panel-a']) await tap(testId);
+  expect(screen.getByLabelText('0-0-2')).toBeOnTheScreen();
+  fireEvent(screen.getByTestId('unlock-touch'), 'longPress');
+  await tap('panel-a');
   expect(screen.getByLabelText('1-0-2')).toBeOnTheScreen();
 });

@@ -47,14 +47,17 @@ export function Scoreboard({ matchId, isCovered, onOpenSheet }: ScoreboardProps)
   };
   return (
     <View style={grow}>
-      <Board
-        matchId={matchId}
-        firstTeam={panels.firstTeam}
-        controls={controls}
-        leading={<LeaveButton matchId={matchId} />}
-        trailing={<MenuButtons matchId={matchId} onOpenMenu={() => onOpenSheet('menu')} />}
-        notice={isUnsaved ? t('common.notSaved') : undefined}
-      />
+      {/* On Android a panel's gesture would find the touch through the transparent lock. */}
+      <View style={[grow, isLocked && { pointerEvents: 'none' }]}>
+        <Board
+          matchId={matchId}
+          firstTeam={panels.firstTeam}
+          controls={controls}
+          leading={<LeaveButton matchId={matchId} />}
+          trailing={<MenuButtons matchId={matchId} onOpenMenu={() => onOpenSheet('menu')} />}
+          notice={isUnsaved ? t('common.notSaved') : undefined}
+        />
+      </View>
       {isLocked && <TouchLock onUnlock={() => dispatch(preferencesChanged({ touchLocked: false }))} />}
     </View>
   );

@@ -51,7 +51,7 @@ function createRemote(
     const match = dispatch(matches.held(matchId));
     if (!match) return;
     const effect = effectOf(match, command, pressedAt);
-    clearTimeout(moveOnTimer);
+    if (effect === 'rally' || effect === 'undo') stayPut();
     if (effect === 'rally') dispatch(scoreRally(matchId, { winnerTeam: command === 'teamA' ? 0 : 1 }));
     if (effect === 'undo') dispatch(undoLast(matchId));
     if (effect === 'nextGame') moveOn(() => dispatch(appendEvent(matchId, { kind: 'nextGame' })));
@@ -59,7 +59,18 @@ function createRemote(
   }
 
   function moveOn(go: () => unknown): void {
-    moveOnTimer = setTimeout(go, pressedAt + MOVE_ON_MS - Date.now());
+    moveOnTimer ??= setTimeout(
+      () => {
+        stayPut();
+        go();
+      },
+      pressedAt + MOVE_ON_MS - Date.now(),
+    );
+  }
+
+  function stayPut(): void {
+    clearTimeout(moveOnTimer);
+    moveOnTimer = undefined;
   }
 
   function followButton(input: ButtonInput): void {
@@ -85,7 +96,7 @@ function createRemote(
     },
     stop() {
       clearTimeout(buttonTimer);
-      clearTimeout(moveOnTimer);
+      stayPut();
     },
   };
 }
