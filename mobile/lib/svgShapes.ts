@@ -1,0 +1,1 @@
+export { Circle, Path, Text } from 'react-native-svg';
