@@ -31,7 +31,7 @@ export const account = {
   error_rate_limited: 'Too many tries. Wait a minute and try again.',
   error_not_a_photo: 'That file could not be read as a photo. Choose a JPEG, PNG or WebP.',
   error_media_unavailable: 'That photo is no longer available. Choose it again.',
-  error_photo_too_large: 'Choose a photo of at most 15 MB and 50 megapixels.',
+  error_photo_too_large: 'Choose a photo of at most 15 MB and 64 megapixels.',
   history: 'Match history',
   settings: 'Settings',
   language: 'Language',

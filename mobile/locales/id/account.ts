@@ -33,7 +33,7 @@ export const account: Strings<'account'> = {
   error_rate_limited: 'Terlalu banyak percobaan. Tunggu semenit lalu coba lagi.',
   error_not_a_photo: 'File itu tidak terbaca sebagai foto. Pilih JPEG, PNG, atau WebP.',
   error_media_unavailable: 'Foto itu sudah tidak tersedia. Pilih lagi.',
-  error_photo_too_large: 'Pilih foto maksimal 15 MB dan 50 megapiksel.',
+  error_photo_too_large: 'Pilih foto maksimal 15 MB dan 64 megapiksel.',
   history: 'Riwayat pertandingan',
   settings: 'Pengaturan',
   language: 'Bahasa',

@@ -33,7 +33,7 @@ export const account: Strings<'account'> = {
   error_rate_limited: '操作が多すぎます。1分ほど待って再試行してください。',
   error_not_a_photo: '写真として読み込めませんでした。JPEG、PNG、WebPを選んでください。',
   error_media_unavailable: 'その写真は使えなくなりました。もう一度選んでください。',
-  error_photo_too_large: '15MB・5000万画素以下の写真を選んでください。',
+  error_photo_too_large: '15MB・6400万画素以下の写真を選んでください。',
   history: '試合履歴',
   settings: '設定',
   language: '言語',

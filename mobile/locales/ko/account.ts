@@ -32,7 +32,7 @@ export const account: Strings<'account'> = {
   error_rate_limited: '시도가 너무 많습니다. 1분 후 다시 시도하세요.',
   error_not_a_photo: '사진으로 읽을 수 없는 파일입니다. JPEG, PNG 또는 WebP를 선택하세요.',
   error_media_unavailable: '그 사진은 더 이상 쓸 수 없습니다. 다시 선택하세요.',
-  error_photo_too_large: '15MB, 5000만 화소 이하의 사진을 선택하세요.',
+  error_photo_too_large: '15MB, 6400만 화소 이하의 사진을 선택하세요.',
   history: '경기 기록',
   settings: '설정',
   language: '언어',

@@ -30,7 +30,7 @@ export const account: Strings<'account'> = {
   error_rate_limited: 'ทำรายการบ่อยเกินไป รอหนึ่งนาทีแล้วลองอีกครั้ง',
   error_not_a_photo: 'อ่านไฟล์นี้เป็นรูปภาพไม่ได้ เลือกไฟล์ JPEG, PNG หรือ WebP',
   error_media_unavailable: 'รูปนี้ใช้ไม่ได้แล้ว โปรดเลือกใหม่',
-  error_photo_too_large: 'เลือกรูปขนาดไม่เกิน 15 MB และ 50 ล้านพิกเซล',
+  error_photo_too_large: 'เลือกรูปขนาดไม่เกิน 15 MB และ 64 ล้านพิกเซล',
   history: 'ประวัติแมตช์',
   settings: 'การตั้งค่า',
   language: 'ภาษา',

@@ -30,7 +30,7 @@ export const account: Strings<'account'> = {
   error_rate_limited: '操作过于频繁。请一分钟后重试。',
   error_not_a_photo: '无法将该文件读取为照片。请选择 JPEG、PNG 或 WebP。',
   error_media_unavailable: '该照片已失效。请重新选择。',
-  error_photo_too_large: '请选择不超过 15 MB、5000 万像素的照片。',
+  error_photo_too_large: '请选择不超过 15 MB、6400 万像素的照片。',
   history: '比赛记录',
   settings: '设置',
   language: '语言',

@@ -30,7 +30,7 @@ export const account: Strings<'account'> = {
   error_rate_limited: '操作過於頻繁。請一分鐘後再試。',
   error_not_a_photo: '無法將該檔案讀取為照片。請選擇 JPEG、PNG 或 WebP。',
   error_media_unavailable: '該照片已失效。請重新選擇。',
-  error_photo_too_large: '請選擇不超過 15 MB、5000 萬像素的照片。',
+  error_photo_too_large: '請選擇不超過 15 MB、6400 萬像素的照片。',
   history: '比賽紀錄',
   settings: '設定',
   language: '語言',

@@ -59,7 +59,6 @@ export function CourtTools({ match, play, taps, recorder, wide, onCall }: CourtT
         )}
         <ToolButton
           icon="backspace"
-          tone="warning"
           label={t(undoable.shot === 'ending' ? 'analysis.undoEnding' : 'analysis.undoShot')}
           disabled={!undoable.shot}
           onPress={() => edit(undoShot)}
@@ -67,7 +66,6 @@ export function CourtTools({ match, play, taps, recorder, wide, onCall }: CourtT
         />
         <ToolButton
           icon="arrow-undo"
-          tone="warning"
           label={t(undoable.rally === 'inPlay' ? 'analysis.clearRally' : 'analysis.undoRally')}
           action={undoable.rally === 'result' ? 'undo' : undefined}
           disabled={!undoable.rally}
