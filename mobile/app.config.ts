@@ -22,7 +22,7 @@ const config: ExpoConfig = {
   name: 'Pickleball Scoreboard',
   slug: 'pickleball-scoreboard',
   scheme: 'pickleball',
-  version: '1.0.0',
+  version: '1.1.0',
   icon: ICON,
   userInterfaceStyle: 'automatic',
   ios: {
