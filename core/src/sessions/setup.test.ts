@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { migrate } from '../replica/formats';
 import { sessionKind } from '../replica/sessionKind';
 import { completePairs, groupByPair, pairPlayers } from './assignPairs';
 import { planSession } from './planSession';
@@ -41,6 +42,6 @@ test.each(['rotating', 'fixed', 'singles'] as const)('a new %s session survives 
 test('a format 1 session opens with its nameless players told apart', () => {
   const session = board('singles', ['a-b']);
   const roster = session.roster.map((entry) => ({ ...entry, name: '\u2060' }));
-  const opened = sessionKind.open({ ...session, roster, format: 1, sessionFormat: 'singles' });
+  const opened = migrate(sessionKind, { ...session, roster, format: 1, sessionFormat: 'singles' }).record;
   expect(displayNames(opened.roster)).toEqual({ a: '?', b: '? (2)' });
 });

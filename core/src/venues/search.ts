@@ -70,9 +70,5 @@ export function parseSearch(typed: string): Search {
 }
 
 export function matches(entry: SearchEntry, { words, keys }: Search): boolean {
-  return (
-    words.length > 0 &&
-    keys.every((key) => entry.keys.includes(key)) &&
-    words.every((word) => entry.text.includes(word))
-  );
+  return keys.every((key) => entry.keys.includes(key)) && words.every((word) => entry.text.includes(word));
 }

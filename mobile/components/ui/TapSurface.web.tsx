@@ -26,7 +26,7 @@ const SURFACE: CSSProperties = {
 };
 
 /** Follows each pointer itself, since browsers send no click for a long press or while another finger is down. */
-function followFingers(button: HTMLElement, onTap: (tap: Tap, box: DOMRect) => void): () => void {
+function followFingers(button: HTMLButtonElement, onTap: (tap: Tap, box: DOMRect) => void): () => void {
   const following = new AbortController();
   const presses = new Map<number, { landedAt: number; box: DOMRect }>();
 
@@ -43,7 +43,7 @@ function followFingers(button: HTMLElement, onTap: (tap: Tap, box: DOMRect) => v
   }
 
   take(['pointerdown'], (event) => {
-    if (event.button !== 0) return;
+    if (event.button !== 0 || button.disabled) return;
     // Measured before the dimming, which would make the browser work out styles first.
     presses.set(event.pointerId, { landedAt: event.timeStamp, box: button.getBoundingClientRect() });
     button.style.opacity = '0.8';
@@ -68,6 +68,7 @@ export function TapSurface({
   frame,
   children,
   testID,
+  disabled,
   ...rules
 }: TapSurfaceProps): ReactElement {
   const counts = useTapCounts(testID, rules);
@@ -79,6 +80,7 @@ export function TapSurface({
     <button
       ref={button}
       type="button"
+      disabled={disabled}
       aria-description={label}
       data-testid={testID}
       style={{ ...SURFACE, ...frame }}

@@ -62,7 +62,9 @@ export function useVenueSearch({ viewport, moveTo }: MapCamera): VenueSearch {
 
   const favorites = favoritesQuery.data ?? NO_VENUES;
   const parsed = parseSearch(text);
-  const matchingFavorites = favorites.filter((venue) => text === '' || matches(searchEntryOf(venue), parsed));
+  const matchingFavorites = favorites.filter(
+    (venue) => text === '' || (parsed.words.length > 0 && matches(searchEntryOf(venue), parsed)),
+  );
   const found = onlyFavorites ? favoritesQuery.data && matchingFavorites : listQuery.currentData?.venues;
 
   const shownFilter = useRef('');
