@@ -61,8 +61,8 @@ tour('sessions', async ({ page, shoot }) => {
   await page.goto('/sessions');
   await scrolledTo('session-card', 'sessions');
   await after(['delete-session'], 'session-delete');
-  await page.goto('/no-such-page', { waitUntil: 'networkidle' });
-  await scrolledTo('back', 'not-found');
+  await page.goto('/no-such-page');
+  await scrolledTo('not-found', 'not-found');
 });
 
 tour('partners and plans', async ({ page, server, shoot }) => {

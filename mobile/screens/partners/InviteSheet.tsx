@@ -30,11 +30,12 @@ function newInviteToken(): string {
 export function InviteSheet({ onClose }: { onClose(): void }): ReactElement | null {
   const { t } = useTranslation();
   const [token, setToken] = useState(newInviteToken);
+  const pollingInterval = useInvitePollingInterval();
   // It would cover the sign-in screen, and comes back after it.
   if (useAccount().isExpired) return null;
   return (
     <Sheet title={t('partners.invite')} onClose={onClose} testID="invite-sheet">
-      <Invite key={token} token={token} />
+      <Invite key={token} token={token} pollingInterval={pollingInterval} />
       <Button
         variant="text"
         icon="refresh"
@@ -46,12 +47,11 @@ export function InviteSheet({ onClose }: { onClose(): void }): ReactElement | nu
   );
 }
 
-function Invite({ token }: { token: string }): ReactElement {
+function Invite({ token, pollingInterval }: { token: string; pollingInterval: number }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const query = useInviteLinkQuery(token);
   const link = query.data;
-  const pollingInterval = useInvitePollingInterval();
   // Someone who scans the code is standing right there, and both want to see that it worked.
   const isUsed = useInviteStatusQuery(token, { skip: !link, pollingInterval }).data?.status === 'used';
   // The lists behind the sheet change when the invite is made, and again when it is used.

@@ -3,8 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
-import { signedIn } from '@/slices/accountSlice';
-import { forgetOwner } from '@/slices/replicaActions';
+import { signedIn, signedOut } from '@/slices/accountSlice';
 import { createApp } from '@/store';
 import { renderScreen } from '@/testing/renderScreen';
 import { InviteScreen } from './InviteScreen';
@@ -68,13 +67,13 @@ test.each([
   expect(await screen.findByText('This invite has expired')).toBeOnTheScreen();
 });
 
-test('accepting stores the new partner for offline use, until the account is deleted', async () => {
+test('accepting stores the new partner for offline use, until the member leaves', async () => {
   const stored = () => AsyncStorage.getItem(`${AYA.id}/partners`);
   serve((path) => [path === '/api/partners' ? [KEN] : KEN]);
   const store = await renderScreen(<InviteScreen token={TOKEN} />, storeOfAya());
   await screen.findByTestId('now-partners');
   await waitFor(async () => expect(await stored()).toContain(KEN.id));
 
-  await store.dispatch(forgetOwner(AYA.id));
-  expect(await stored()).toBeNull();
+  store.dispatch(signedOut());
+  await waitFor(async () => expect(await stored()).toBeNull());
 });

@@ -24,17 +24,18 @@ beforeAll(async () => {
   const journalFile = path.join(firstOnly, 'meta/_journal.json');
   const journal = JSON.parse(await fs.readFile(journalFile, 'utf8'));
   await fs.writeFile(journalFile, JSON.stringify({ ...journal, entries: journal.entries.slice(0, 1) }));
-  connection = await openEmbedded(await blankInMemory(), firstOnly);
+  const embedded = await blankInMemory();
+  connection = await openEmbedded(embedded, firstOnly);
   await fs.rm(firstOnly, { recursive: true });
 
   for (const [table, rows] of Object.entries(serverRows)) {
     const columns = Object.keys(rows[0]).join();
-    await connection.embedded.query(
+    await embedded.query(
       `insert into ${table} (${columns}) select ${columns} from json_populate_recordset(null::${table}, $1)`,
       [JSON.stringify(rows)],
     );
   }
-  await migrate(drizzle(connection.embedded), { migrationsFolder: MIGRATIONS });
+  await migrate(drizzle(embedded), { migrationsFolder: MIGRATIONS });
 });
 afterAll(() => connection?.close());
 
