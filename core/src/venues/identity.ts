@@ -4,18 +4,21 @@ import type { Venue } from './schema';
 
 type Place = Pick<Venue, 'name' | 'lat' | 'lng'>;
 
-/** A row of an imported list. What it leaves blank is unknown, and overwrites nothing. */
-export type ListedVenue = Place & Partial<Venue>;
-
 const SAME_SITE_KM = 0.5;
+const STEPS_PER_DEGREE = 1e4;
 
 function spotOf({ lat, lng }: Spot): string {
-  return `${Math.round(lat * 1e4)} ${Math.round(lng * 1e4)}`;
+  return `${Math.round(lat * STEPS_PER_DEGREE)} ${Math.round(lng * STEPS_PER_DEGREE)}`;
 }
 
 /** The same name at the same spot, to about 11 metres, is the same venue. */
 export function fingerprintOf(place: Place): string {
   return `${spotOf(place)} ${comparable(place.name)}`;
+}
+
+export function placeOf(fingerprint: string): Place {
+  const [lat, lng, ...words] = fingerprint.split(' ');
+  return { name: words.join(' '), lat: Number(lat) / STEPS_PER_DEGREE, lng: Number(lng) / STEPS_PER_DEGREE };
 }
 
 /** Whether two names differ by a slip within one word, unlike "Hall A" and "Hall B" or "East Gym" and "West Gym". */
@@ -45,14 +48,19 @@ export class CorrectableVenues<Known extends Place> {
     }
   }
 
-  /** Each venue is given once, and none where the row could mean several. */
-  take(row: Place): Known | undefined {
+  /** Those that the row could mean, and that no other row has taken. */
+  meantBy(row: Place): Known[] {
     const free = (key: string): Known[] =>
       (this.#byNameOrSpot.get(key) ?? []).filter((venue) => !this.#taken.has(venue));
-    const [venue, rival] = [
+    return [
       ...free(` ${comparable(row.name)}`).filter((known) => kilometresBetween(known, row) < SAME_SITE_KM),
       ...free(spotOf(row)).filter((known) => isRespelling(known.name, row.name)),
     ];
+  }
+
+  /** Each venue is given once, and none where the row could mean several. */
+  take(row: Place): Known | undefined {
+    const [venue, rival] = this.meantBy(row);
     if (!venue || rival) return undefined;
     this.#taken.add(venue);
     return venue;

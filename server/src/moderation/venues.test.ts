@@ -35,7 +35,12 @@ async function review(member: TestMember, { id }: Venue, rating: number) {
 }
 
 async function expectImportToSkip({ id: _id, ...row }: Venue) {
-  expect(await importVenues(server.db, [row])).toEqual({ added: 0, updates: [], settled: 1 });
+  expect(await importVenues(server.db, [row])).toEqual({
+    added: 0,
+    updates: [],
+    settled: [row],
+    unknown: [],
+  });
 }
 
 test('reports about a venue reach moderators with their notes, until dismissed', async () => {

@@ -5,7 +5,7 @@ import { afterAll, expect, test } from 'vitest';
 import { WORLD } from '@pickleball/core/venues/geo';
 import { pinsOf } from '@pickleball/core/venues/pins';
 import { useTestServer } from '../../testing/useTestServer';
-import { deleteVenue, settleVenues, updateVenues } from './changeVenues';
+import { editVenue, mergeVenue, removeVenue } from '../moderation/venues';
 import { readPins } from './pins';
 import { venueColumns, venues } from './tables';
 
@@ -78,12 +78,51 @@ test("an old list undoes nothing of a moderator's", async () => {
   const file = 'name,lat,lng\nPier Closed,60,70\nPier Wrong,60.001,70';
   await importFile(file);
   const [[closed], [wrong]] = [await found('pier closed'), await found('pier wrong')];
-  await settleVenues(server.db, [closed, wrong]);
-  await deleteVenue(server.db, closed.id);
-  await updateVenues(server.db, [{ ...wrong, name: 'Pier Right' }]);
+  await removeVenue(server.db, closed.id);
+  const right = { ...wrong, name: 'Pier Right', indoor: true };
+  await editVenue(server.db, right);
   expect(await importFile(file)).toContain('0 added, 2 left as a moderator set them');
-  expect(await found('pier')).toMatchObject([{ name: 'Pier Right' }]);
+  for (const row of [
+    `${wrong.id},Pier Wrong,60.001,70`,
+    `${wrong.id},Pier Older,61,70`,
+    ',Pier Right,60.0011,70',
+    ',Pier Rigt,60.001,70',
+    ',Pier Wrong,60.0011,70',
+    ',Pier Closed,60.0001,70',
+    ',Pier Clossed,60,70',
+    `${closed.id},Pier Closed,60.0001,70`,
+  ])
+    expect(await importFile(`venueId,name,lat,lng,indoor\n${row},no`), row).toMatch(
+      /^Pier .* was changed or removed by a moderator.*\n0 added, 1 left as a moderator set them/,
+    );
+  await expect(importFile(`venueId,name,lat,lng\n${closed.id},Pier Older,61,70`)).rejects.toThrow(
+    'refused rows',
+  );
+  expect(await found('pier')).toEqual([right]);
   await expectTruePins();
+});
+
+test("a merged twin's row neither returns nor moves the venue that was kept, whose own row still updates it", async () => {
+  await importFile('name,lat,lng\nDock Gym,62,70\nDock Gym,62.001,70');
+  const [kept, twin] = await found('dock');
+  await mergeVenue(server.db, twin.id, kept.id);
+  await importFile('name,lat,lng\nDock Gym,62.0011,70');
+  await importFile('name,lat,lng,courts\nDock Gym,62.0011,70,2\nDock Gym,62,70,6');
+  expect(await found('dock')).toEqual([{ ...kept, lat: 62, courtsCount: 6 }]);
+});
+
+test('a blank address or city erases nothing of a joined address', async () => {
+  for (const [cells, address] of [
+    [',', ''],
+    [',Honolulu', 'Honolulu'],
+    ['12 Mill Road,Honolulu', '12 Mill Road, Honolulu'],
+    [',Honolulu', '12 Mill Road, Honolulu'],
+    ['12 Mill Road,', '12 Mill Road, Honolulu'],
+    ['3 Bay Street,Hilo', '3 Bay Street, Hilo'],
+  ]) {
+    await importFile(`name,lat,lng,address,city\nReef Hall,21,-157,${cells}`);
+    expect(await found('reef'), cells).toMatchObject([{ address }]);
+  }
 });
 
 test('an oversized or missing file is refused in words', async () => {

@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import type { Venue } from '@pickleball/core/venues/schema';
+import type { ListedVenue } from '@pickleball/core/venues/listedVenue';
 import type { Command } from '../commands/command';
 import { createPacer } from '../db/pacing';
 import { readVenues } from './csv/readVenues';
@@ -8,7 +8,7 @@ import { importVenues } from './importVenues';
 
 const LARGEST_FILE_MB = 50;
 
-const describe = ({ name, lat, lng }: Venue): string => `${name} (${lat}, ${lng})`;
+const describe = ({ name, lat, lng }: ListedVenue): string => `${name} (${lat}, ${lng})`;
 
 export const venueCommands: Command[] = [
   {
@@ -29,21 +29,29 @@ export const venueCommands: Command[] = [
         );
       const pacer = createPacer();
       const file = await readVenues(await fs.readFile(resolvePath(path)), values.encoding, pacer);
-      const { added, updates, settled } = await importVenues(db, file.venues, pacer);
+      const { added, updates, settled, unknown } = await importVenues(db, file.venues, pacer);
+      const refusals = [
+        ...file.refusals,
+        ...unknown.map(
+          (row) => `${describe(row)}: no venue has its venueId. It may have been merged or removed`,
+        ),
+      ];
 
       if (file.ignoredHeadings.length > 0) print(`Ignored columns: ${file.ignoredHeadings.join(', ')}`);
       for (const { before, after } of updates)
         if (describe(before) !== describe(after)) print(`${describe(before)} is now ${describe(after)}`);
-      for (const refusal of file.refusals) print(refusal);
+      for (const row of settled)
+        print(`${describe(row)} was changed or removed by a moderator, and stays so`);
+      for (const refusal of refusals) print(refusal);
       const counts = [
         `${added} added`,
         updates.length > 0 && `${updates.length} updated`,
-        settled > 0 && `${settled} left as a moderator set them`,
-        `${file.venues.length - added - updates.length - settled} already there`,
-        `${file.refusals.length} refused`,
+        settled.length > 0 && `${settled.length} left as a moderator set them`,
+        `${file.venues.length - added - updates.length - settled.length - unknown.length} already there`,
+        `${refusals.length} refused`,
       ];
       print(`${counts.filter(Boolean).join(', ')}.`);
-      if (file.refusals.length > 0) throw new Error('Correct the refused rows and run it again.');
+      if (refusals.length > 0) throw new Error('Correct the refused rows and run it again.');
     },
   },
 ];

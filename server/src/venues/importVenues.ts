@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { gt, sql } from 'drizzle-orm';
-import { CorrectableVenues, fingerprintOf, type ListedVenue } from '@pickleball/core/venues/identity';
+import { CorrectableVenues, fingerprintOf, placeOf } from '@pickleball/core/venues/identity';
+import { correctedBy, newVenueOf, type ListedVenue } from '@pickleball/core/venues/listedVenue';
 import { cellOf } from '@pickleball/core/venues/pins';
 import type { Venue } from '@pickleball/core/venues/schema';
 import type { Database } from '../db/database';
@@ -12,7 +13,14 @@ import { settledVenues, venueCells, venueColumns, venues } from './tables';
 const TOWN_ZOOM = 8;
 
 type Update = { before: Venue; after: Venue };
-type ImportPlan = { additions: Omit<Venue, 'id'>[]; updates: Update[]; settled: number };
+type ImportPlan = {
+  additions: Omit<Venue, 'id'>[];
+  updates: Update[];
+  /** Rows about a venue that a moderator has ruled on. */
+  settled: ListedVenue[];
+  /** Rows whose id no venue has. */
+  unknown: ListedVenue[];
+};
 
 async function readAllVenues(db: Database, pacer: Pacer): Promise<Map<string, Venue>> {
   const byFingerprint = new Map<string, Venue>();
@@ -39,6 +47,8 @@ async function planImport(db: Database, listed: ListedVenue[], pacer: Pacer): Pr
   }
   const known = await readAllVenues(db, pacer);
   const settled = new Set((await db.select().from(settledVenues)).map(({ fingerprint }) => fingerprint));
+  const settledPlaces = new CorrectableVenues();
+  for (const fingerprint of settled) settledPlaces.add(placeOf(fingerprint));
   const listedIds = new Set(listed.map(({ id }) => id));
   const byId = new Map<string | undefined, Venue>();
   const correctable = new CorrectableVenues<Venue>();
@@ -48,22 +58,25 @@ async function planImport(db: Database, listed: ListedVenue[], pacer: Pacer): Pr
     else if (!rows.has(fingerprint)) correctable.add(venue);
   }
 
-  const plan: ImportPlan = { additions: [], updates: [], settled: 0 };
+  const plan: ImportPlan = { additions: [], updates: [], settled: [], unknown: [] };
   // Neighbours share their stored pins, so a batch of them writes each pin once.
   const towns: Record<string, ImportPlan['additions']> = {};
-  for (const [fingerprint, { id, ...row }] of rows) {
+  for (const [fingerprint, row] of rows) {
     await pacer.giveWay();
-    if (settled.has(fingerprint) && !byId.has(id)) {
-      plan.settled++;
+    const named = known.get(fingerprint) ?? byId.get(row.id);
+    // An edit settles the new name and spot as well as the old, so no row is taken for a correction of either.
+    if (named ? settled.has(fingerprintOf(named)) : settledPlaces.meantBy(row).length > 0) {
+      plan.settled.push(row);
       continue;
     }
-    const before = known.get(fingerprint) ?? byId.get(id) ?? correctable.take(row);
+    const before = row.id ? named : (named ?? correctable.take(row));
     if (before) {
-      const after = { ...before, ...row };
+      const after = correctedBy(row, before);
       if (!isDeepStrictEqual(before, after)) plan.updates.push({ before, after });
-    } else {
+    } else if (row.id) plan.unknown.push(row);
+    else {
       const { x, y } = cellOf(row, TOWN_ZOOM);
-      (towns[`${x} ${y}`] ??= []).push({ address: '', indoor: false, courtsCount: null, ...row });
+      (towns[`${x} ${y}`] ??= []).push(newVenueOf(row));
     }
   }
   return { ...plan, additions: Object.values(towns).flat() };
@@ -74,9 +87,9 @@ export async function importVenues(
   db: Database,
   listed: ListedVenue[],
   pacer = createPacer(),
-): Promise<{ added: number; updates: Update[]; settled: number }> {
-  const { additions, updates, settled } = await planImport(db, listed, pacer);
-  const unwritten = updates.map(({ after }) => after);
+): Promise<Omit<ImportPlan, 'additions'> & { added: number }> {
+  const { additions, ...plan } = await planImport(db, listed, pacer);
+  const unwritten = plan.updates.map(({ after }) => after);
   await pacer.inBatches(async (size) => {
     await updateVenues(db, unwritten.splice(0, size));
     return unwritten.length > 0;
@@ -91,5 +104,5 @@ export async function importVenues(
     await tx.execute(sql`set local default_statistics_target = 5`);
     await tx.execute(sql`analyze ${venues}, ${venueCells}`);
   });
-  return { added, updates, settled };
+  return { ...plan, added };
 }

@@ -27,14 +27,22 @@ const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)? ?°?$/;
 const WITH_HEMISPHERE =
   /^([nsew]?) ?([\d.]+) ?(?:° ?(?:([\d.]+)['′’] ?(?:([\d.]+)(?:["”]|′′|''))?)?)? ?([nsew]?)$/;
 
-/** `hemispheres` holds the letters of the positive and the negative one, as in `21.3 N` or `157°41'W`. */
-export function readDegrees(cell: string, hemispheres: 'ns' | 'ew'): number | string | undefined {
+/**
+ * `hemispheres` holds the letters of the positive and the negative one, as in `21.3 N` or `157°41'W`.
+ * Where the heading names the negative one, a sign could mean either, and is not read.
+ */
+export function readDegrees(
+  cell: string,
+  hemispheres: 'ns' | 'ew',
+  isNegated = false,
+): number | string | undefined {
   const text = numberText(cell);
   if (text === '') return undefined;
-  if (DECIMAL.test(text)) return Number.parseFloat(text);
+  if (!isNegated && DECIMAL.test(text)) return Number.parseFloat(text);
   const [, before = '', degrees, minutes = 0, seconds = 0, after = ''] = WITH_HEMISPHERE.exec(text) ?? [];
-  const sign = [1, -1][[...hemispheres].indexOf(before + after)];
-  if (!sign || Number(minutes) >= 60 || Number(seconds) >= 60) return cell;
+  const letter = before + after;
+  const sign = isNegated && letter === '' ? -1 : [1, -1][[...hemispheres].indexOf(letter)];
+  if (!sign || !degrees || Number(minutes) >= 60 || Number(seconds) >= 60) return cell;
   return sign * (Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600);
 }
 

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { newVenueOf } from '@pickleball/core/venues/listedVenue';
 import { readVenues } from './readVenues';
 
 const read = (text) => readVenues(Buffer.from(text));
@@ -33,7 +34,9 @@ test.each([
   ['hemispheres and minutes', `${HEADINGS}\n${ROW.replace('-6.25,106.5', "6.25 S,106°30'E")}`],
   ['typed numbers', `${HEADINGS}\n "Hall, ""North""", −６．２５ ,106.5°, Mill  Road ,Ｙ,４`],
 ])('reads a file with %s', async (_form, text) => {
-  expect(await read(text)).toEqual({ venues: [HALL], refusals: [], ignoredHeadings: [] });
+  const { venues, ...remarks } = await read(text);
+  expect(venues.map(newVenueOf)).toEqual([HALL]);
+  expect(remarks).toEqual({ refusals: [], ignoredHeadings: [] });
 });
 
 test('blank and missing cells say nothing, and other columns are named', async () => {
@@ -83,6 +86,18 @@ test.each([
   ['name,lat,latitude,lng\n', /two columns for lat/],
   ['name,lat,lng\n"Open,1,2\nB,1,2', /Row 2 opens a quote/],
   ['name,lat,lng\nA,1,2\n"Open,1,2\nB,1,2\n"C",1,2\nD,1,2', /Row 3 opens a quote/],
+  [
+    '"name","lat","lng","address"\n"A","1","2","1 St\n"B","3","4","x"\n"C","5","6","y"',
+    /Row 2 opens a quote/,
+  ],
+  ['name,lat,lng,address\nA,1,2,"1 St\n"B",,,\nC,5,6,y', /Row 2 opens a quote/],
+  ['name,lat,lng,address,indoor\n"A","1","2","1 St,"yes"', /Row 2 opens a quote/],
+  ['Name (English),Name (Thai),lat,lng\nA,B,1,2', /two columns for name/],
+  ['name,Latitude,Latitude (N/S),lng\nA,1,S,2', /two columns for lat/],
+  [
+    'name,lat,Longitude (west is negative)\nA,1,2',
+    /"Longitude \(west is negative\)" leaves the sign in doubt/,
+  ],
   ['name,lat,lng\n\n', /no rows below/],
   [`name,lat,lng\n${'A,1,2\n'.repeat(100_001)}`, /at most 100,000 rows/],
 ])('file %# is refused as a whole', (text, message) => expect(read(text)).rejects.toThrow(message));
@@ -91,5 +106,47 @@ test.each(['address,city', 'addr:full,addr:city'])('%s make one address', async 
   const { venues } = await read(
     `name,lat,lng,${headings}\nA,1,2,Mill Road,Hilo\nB,1,2,,Hilo\nC,1,2,Mill Road Hilo,Hilo`,
   );
-  expect(venues.map(({ address }) => address)).toEqual(['Mill Road, Hilo', 'Hilo', 'Mill Road Hilo']);
+  expect(venues.map((row) => newVenueOf(row).address)).toEqual(['Mill Road, Hilo', 'Hilo', 'Mill Road Hilo']);
+});
+
+test.each([
+  ['Latitude (°S),Longitude (°E)', '6.2,106.8', -6.2, 106.8],
+  ['Latitude (N),Longitude (W)', '21.3,157.8', 21.3, -157.8],
+  ['Latitude [degrees south],Longitude (ºW)', `6°30',70°15'`, -6.5, -70.25],
+  ['Lintang (LS),Bujur (BT)', '6.2,106.8', -6.2, 106.8],
+  ['緯度（南緯）,経度（西経）', '6.2,70', -6.2, -70],
+  ['Latitude (S),Longitude (W)', '6.2 N,70 W', 6.2, -70],
+  ['Latitude (N),Longitude (E/W)', '-6.2,70', -6.2, 70],
+  ['Latitude (D M S),Longitude (WGS84)', '6.2,70', 6.2, 70],
+])('under %s, %s is %d and %d', async (headings, cells, lat, lng) => {
+  expect((await read(`name,${headings}\nA,${cells}`)).venues).toEqual([{ name: 'A', lat, lng }]);
+});
+
+test('a sign under a southern or western heading could mean either side, so its row is refused', async () => {
+  expect(await read('name,Latitude (S),lng\nA,-6.2,106.8')).toMatchObject({
+    venues: [],
+    refusals: ['Row 2: lat "-6.2" has a sign, and its heading names a hemisphere: remove one of the two'],
+  });
+});
+
+test.each([
+  ['Name,Name (English),lat,lng', 'A,B,1,2', ['Name (English)']],
+  ['名称（カナ）,名称,緯度,経度', 'B,A,1,2', ['名称（カナ）']],
+  ['名称,name,lat,lng', 'B,A,1,2', ['名称']],
+  ['name,lat (DMS),lat,lng', `A,1°N,1,2`, ['lat (DMS)']],
+  ['name,lat,lng,Courts (indoor),Courts (outdoor)', 'A,1,2,3,4', ['Courts (indoor)', 'Courts (outdoor)']],
+])(
+  'of %s, the plainest heading is read and its siblings are named',
+  async (headings, row, ignoredHeadings) => {
+    expect(await read(`${headings}\n${row}`)).toEqual({
+      venues: [{ name: 'A', lat: 1, lng: 2 }],
+      refusals: [],
+      ignoredHeadings,
+    });
+  },
+);
+
+test('a closed quote may hold lines, quotes and separators', async () => {
+  const { venues } = await read('"name","lat","lng"\r\n"体育館, ""A""\r\nNorth","1","2"\r\n"B","3","4"');
+  expect(venues).toMatchObject([{ name: '体育館, "A" North' }, { name: 'B' }]);
 });

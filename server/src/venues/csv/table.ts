@@ -3,7 +3,7 @@ import { CsvError, parse as parseStream, type Options } from 'csv-parse';
 import { parse } from 'csv-parse/sync';
 import { LIMITS } from '@pickleball/core/common/limits';
 import { readDegrees } from './cells';
-import { fieldOf, REQUIRED, type Field } from './headings';
+import { columnsOf, fieldOf, REQUIRED, type Columns } from './headings';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED_FOR_HEADINGS = 20;
@@ -19,8 +19,9 @@ const LENIENT = {
 type Row = { number: number; cells: string[] };
 
 export type Table = {
-  /** The field each column holds, if any. */
-  fields: (Field | undefined)[];
+  columns: Columns;
+  /** The number of columns up to the last heading. */
+  width: number;
   ignoredHeadings: string[];
   rows: AsyncIterable<Row>;
 };
@@ -55,6 +56,14 @@ function hasSwallowedRows(raw: string, delimiter: string): boolean {
   return lines.length > 1 && lines.filter(hasCoordinates).length > 1;
 }
 
+/** A quote left open is ended by the one that opens a later cell, and the lenient parser joins the two cells. */
+function hasJoinedCells(cells: string[], raw: string, delimiter: string): boolean {
+  return cells.some(
+    (cell) =>
+      (cell.includes(delimiter) || /[\r\n]/.test(cell)) && !raw.includes(`"${cell.replaceAll('"', '""')}"`),
+  );
+}
+
 function unclosedQuote(row: number): Error {
   return new Error(`Row ${row} opens a quote that it does not close. Nothing was imported.`);
 }
@@ -65,7 +74,8 @@ async function* rowsBelow(headingRow: number, text: string, delimiter: string): 
   try {
     for await (const { record: cells, raw } of parser as AsyncIterable<{ record: string[]; raw: string }>) {
       if (++number <= headingRow || cells.every(isBlank)) continue;
-      if (hasSwallowedRows(raw, delimiter)) throw unclosedQuote(number);
+      if (hasJoinedCells(cells, raw, delimiter) || hasSwallowedRows(raw, delimiter))
+        throw unclosedQuote(number);
       if (++filled > LIMITS.rowsPerVenueImport)
         throw new Error(
           `An import takes at most ${LIMITS.rowsPerVenueImport.toLocaleString('en')} rows. Split the file.`,
@@ -81,12 +91,12 @@ async function* rowsBelow(headingRow: number, text: string, delimiter: string): 
 
 export function readTable(text: string): Table {
   const { delimiter, number, cells: headings } = findHeadings(text);
-  const fields = headings.slice(0, headings.findLastIndex((heading) => !isBlank(heading)) + 1).map(fieldOf);
-  const repeated = fields.find((field, column) => field && fields.indexOf(field) < column);
-  if (repeated) throw new Error(`Row ${number} has two columns for ${repeated}. Remove one.`);
+  const columns = columnsOf(headings, number);
+  const used = Object.values(columns).map(({ index }) => index);
   return {
-    fields,
-    ignoredHeadings: headings.filter((heading) => !isBlank(heading) && !fieldOf(heading)),
+    columns,
+    width: headings.findLastIndex((heading) => !isBlank(heading)) + 1,
+    ignoredHeadings: headings.filter((heading, index) => !isBlank(heading) && !used.includes(index)),
     rows: rowsBelow(number, text, delimiter),
   };
 }
