@@ -1,5 +1,5 @@
 import { APP_RETURN_URL } from '@pickleball/core/account/browserFlow';
-import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions, type NavigatorScreenParams } from '@react-navigation/native';
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import type { Params, Route } from './route';
 import { STACK, TABS } from './routes';
@@ -17,6 +17,9 @@ export const linking: LinkingOptions<RootParams> = {
   // A phone hands over only the links of the server that the app was built for.
   prefixes: [SCHEME, 'https://*'],
   config: { screens: { tabs: { screens: pathsOf(TABS) }, ...pathsOf(STACK) } },
+  // An address with a broken escape matches nothing, not even the wildcard.
+  getStateFromPath: (path, config) =>
+    getStateFromPath(path, config) ?? getStateFromPath('/not-found', config),
   // A provider's answer names no screen. It is for the sign-in that waits for it, unless the app was closed.
   filter: (url) => !url.startsWith(APP_RETURN_URL),
   getInitialURL() {

@@ -93,3 +93,9 @@ describe('a member', () => {
 test.each(linkedPaths)('%s, which a phone hands to the app, has a screen', (prefix) => {
   expect(Object.values(STACK).filter(({ path }) => path.startsWith(prefix))).toHaveLength(1);
 });
+
+test('an address with a broken escape opens the not-found page', async () => {
+  await renderApp('/match/%E0%A4%A');
+  await screen.findByTestId('not-found');
+  expect(currentRoute()).toBe('notFound');
+});

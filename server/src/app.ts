@@ -23,7 +23,7 @@ import type { Settings } from './settings';
 import { syncRoutes } from './replica/routes';
 import { userRoutes } from './account/routes';
 import { venueRoutes } from './venues/routes';
-import { webRoutes } from './web/routes';
+import { refuseAddress, webRoutes } from './web/routes';
 
 /** Time to receive a whole request, such as a photo over a weak signal. */
 const REQUEST_TIMEOUT_MS = 300_000;
@@ -50,7 +50,7 @@ export function buildApp(settings: Settings, { db, pool, disk }: Connection, web
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     bodyLimit: LIMITS.bytesPerJsonRequest,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    frameworkErrors: sendError,
+    frameworkErrors: refuseAddress,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.decorate('db', db).decorate('pool', pool).decorate('disk', disk);

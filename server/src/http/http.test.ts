@@ -64,6 +64,16 @@ test("the app's addresses get its page, and the API's never do", async () => {
   expect((await open('/media/%E0')).body.code).toBe('invalid_request');
 });
 
+test.each(['/match/%E0%A4%A', '/100%', '/match/%00', `/replay/${'a'.repeat(200)}`, `/${'a'.repeat(300)}`])(
+  'malformed address %# leads a browser to the app, and gives a program the error',
+  async (path) => {
+    const page = await fetch(server.url + path, { headers: { accept: 'text/html' } });
+    expect(await page.text()).toContain('<div id="root">');
+    const { status, body } = await server.guest.get(path);
+    expect([status < 500, body.code]).toEqual([true, expect.any(String)]);
+  },
+);
+
 test('answers carry the security headers, and only files may be cached', async () => {
   const [config, page] = [await server.guest.get('/api/config'), await server.guest.get('/')];
   for (const { headers } of [config, page]) {
