@@ -177,6 +177,58 @@ test('a review outlasts a reload, holds still while it is sent, and is not publi
   expect((await member.get(`/api/venues/${venue.id}`)).body.ownReview).toBeNull();
 });
 
+test('a review that has left offers no Discard, until it has failed', async ({ page, server }) => {
+  await importVenues(server, ['Yarrow Courts,53,11,,,']);
+  const { id } = await findVenue(server, 'Yarrow');
+  await signIn(page);
+  await page.goto(`/venue/${id}/review`);
+  await page.getByTestId('rating-3').click();
+  await addReviewPhotos(page, 1);
+  await expect(page.getByTestId('draft-photo')).toHaveCount(1);
+  const hold = (url) => new Promise((resolve) => page.route(url, resolve, { times: 1 }));
+  const [upload, save] = [hold('/media'), hold(`/api/venues/${id}/review`)];
+  await page.getByTestId('send-review').click();
+  await page.getByTestId('back').click();
+  await expect(page.getByTestId('dialog-confirm')).toBeVisible();
+  await (await upload).continue();
+  await expect(page.getByTestId('dialog-confirm')).toBeHidden();
+  await page.getByTestId('back').click();
+  await expect(page.getByTestId('toast')).toContainText('Still sending');
+  await expect(page.getByTestId('dialog-confirm')).toBeHidden();
+
+  await (await save).abort();
+  await expect(page.getByTestId('send-failure')).toBeVisible();
+  await expect(page.getByText('Still sending')).not.toBeInViewport({ timeout: 2000 });
+  await page.getByTestId('back').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('no-reviews')).toBeVisible();
+});
+
+test('authors have initials of their own, and one whose review is hidden can delete it', async ({
+  page,
+  server,
+  newDevice,
+}) => {
+  await importVenues(server, ['Tansy Courts,54,12,,,']);
+  const review = `/api/venues/${(await findVenue(server, 'Tansy')).id}/review`;
+  await (await server.signIn('Mark')).put(review, { rating: 5 });
+  const { id } = (await (await signIn(page, 'Mary')).put(review, { rating: 1, text: 'Rude' })).body;
+  await openVenue(page, 'Tansy Courts');
+  await expect(page.getByTestId('review-avatar')).toHaveText(['My', 'Mk']);
+
+  const moderator = await signInModerator(await newDevice(), server);
+  await moderator.put(`/api/moderation/content/review/${id}`, { hidden: true });
+  await page.reload();
+  await expect(page.getByTestId('own-review-hidden')).toBeVisible();
+  await page.getByTestId('delete-review').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('delete-review')).toBeHidden();
+  expect((await moderator.get('/api/moderation/hidden')).body.items).toContainEqual(
+    expect.objectContaining({ id, deleted: true, text: '' }),
+  );
+  await moderator.put(`/api/moderation/content/review/${id}`, { hidden: false });
+});
+
 test('stacked marks in a review paint nothing outside it', async ({ page, server }) => {
   await importVenues(server, ['Sorrel Courts,52,10,,,']);
   const { id } = await findVenue(server, 'Sorrel');

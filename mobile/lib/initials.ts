@@ -47,6 +47,13 @@ export function distinctInitials(names: readonly string[]): string[] {
   });
 }
 
+/** For a list in which one member may appear several times. */
+export function initialsById(members: readonly { id: string; displayName: string }[]): Map<string, string> {
+  const names = new Map(members.map(({ id, displayName }) => [id, displayName]));
+  const letters = distinctInitials([...names.values()]);
+  return new Map([...names.keys()].map((id, index) => [id, letters[index]!]));
+}
+
 function keyOf(...choices: (string | undefined)[]): string {
   return choices.join().toLowerCase();
 }

@@ -99,6 +99,8 @@ export type VenueDetail = Venue & {
   averageRating: number | null;
   photoKeys: string[];
   ownReview: ReviewFields | 'hidden' | null;
+  /** Also for a review that cannot be edited: a hidden one, or the older one after a merge. */
+  canDeleteReview: boolean;
 };
 
 export type VenueRequestStatus = 'pending' | 'approved' | 'rejected';

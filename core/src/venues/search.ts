@@ -1,4 +1,5 @@
 import { comparable } from '../common/text';
+import type { Venue } from './schema';
 
 const GRAM = 3;
 const HIRAGANA_TO_KATAKANA = 0x60;
@@ -71,4 +72,11 @@ export function parseSearch(typed: string): Search {
 
 export function matches(entry: SearchEntry, { words, keys }: Search): boolean {
   return keys.every((key) => entry.keys.includes(key)) && words.every((word) => entry.text.includes(word));
+}
+
+/** The server's search, for venues held on the device. */
+export function venuesMatching(venues: Venue[], typed: string): Venue[] {
+  if (typed === '') return venues;
+  const search = parseSearch(typed);
+  return venues.filter((venue) => search.words.length > 0 && matches(searchEntryOf(venue), search));
 }

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeaveWarning } from '@/lib/browserLeaving';
+import { showUntilDone } from '@/lib/toast';
 import { ConfirmDialog } from './ConfirmDialog';
 
 export function DiscardDialog(props: { onConfirm(): void; onCancel(): void }): ReactElement {
@@ -18,23 +19,37 @@ export function DiscardDialog(props: { onConfirm(): void; onCancel(): void }): R
 
 interface DiscardGuardProps {
   hasEntries: boolean;
+  /** A request that has left cannot be discarded, so the form stays open until it is answered. */
+  isSending?: boolean;
   /** Clears a draft that is kept on the device. Closing the tab still asks, since a private window keeps nothing. */
   onDiscard?(): void;
 }
 
 /** Asks before leaving a form that holds entries. A form that saves leaves by `replaceWith`, which passes. */
-export function DiscardGuard({ hasEntries, onDiscard }: DiscardGuardProps): ReactElement | null {
+export function DiscardGuard({
+  hasEntries,
+  isSending = false,
+  onDiscard,
+}: DiscardGuardProps): ReactElement | null {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction>();
   const [allowed, setAllowed] = useState<NavigationAction>();
-  useLeaveWarning(hasEntries);
+  const [isWaiting, setWaiting] = useState(false);
+  if (isSending && held) {
+    setHeld(undefined);
+    setWaiting(true);
+  } else if (!isSending && isWaiting) setWaiting(false);
+  useEffect(() => (isWaiting ? showUntilDone(t('common.stillSending')) : undefined), [isWaiting, t]);
+  const isGuarded = hasEntries || isSending;
+  useLeaveWarning(isGuarded);
   // A refused swipe back is still sliding when the dialog opens, which can freeze iOS. The Back button asks.
-  useEffect(() => navigation.setOptions({ gestureEnabled: !hasEntries }), [navigation, hasEntries]);
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isGuarded }), [navigation, isGuarded]);
   // For the same reason, the screen leaves only once the dialog has closed.
   useEffect(() => {
     if (allowed) navigation.dispatch(allowed);
   }, [navigation, allowed]);
-  usePreventRemove(hasEntries, ({ data: { action } }) =>
+  usePreventRemove(isGuarded, ({ data: { action } }) =>
     action.type === 'REPLACE' ? navigation.dispatch(action) : setHeld(action),
   );
 

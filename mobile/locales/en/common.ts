@@ -26,6 +26,7 @@ export const common = {
   tooLong: 'Use at most {{limit}} characters',
   discardTitle: 'Discard what you entered?',
   discard: 'Discard',
+  stillSending: 'Still sending. Wait a moment.',
   notSaved: 'Not saved',
   notSavedDetail:
     'Storage on this device is full or blocked. Keep the app open and delete old matches to save your changes.',

@@ -28,6 +28,7 @@ export const common: Strings<'common'> = {
   tooLong: 'Maksimal {{limit}} karakter',
   discardTitle: 'Buang isian Anda?',
   discard: 'Buang',
+  stillSending: 'Masih mengirim. Tunggu sebentar.',
   notSaved: 'Belum tersimpan',
   notSavedDetail:
     'Penyimpanan perangkat penuh atau diblokir. Biarkan aplikasi terbuka dan hapus pertandingan lama agar perubahan tersimpan.',

@@ -28,6 +28,7 @@ export const common: Strings<'common'> = {
   tooLong: '{{limit}}文字以内で入力してください',
   discardTitle: '入力内容を破棄しますか？',
   discard: '破棄',
+  stillSending: '送信中です。少々お待ちください。',
   notSaved: '未保存',
   notSavedDetail:
     '端末の保存領域がいっぱいか、使用できません。アプリを開いたまま古い試合を削除すると保存されます。',

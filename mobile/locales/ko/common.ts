@@ -28,6 +28,7 @@ export const common: Strings<'common'> = {
   tooLong: '{{limit}}자 이내로 입력해 주세요',
   discardTitle: '입력한 내용을 버릴까요?',
   discard: '버리기',
+  stillSending: '보내는 중이에요. 잠시만 기다려 주세요.',
   notSaved: '저장되지 않음',
   notSavedDetail:
     '기기 저장 공간이 가득 찼거나 사용할 수 없습니다. 앱을 켠 채 오래된 경기를 삭제하면 저장됩니다.',

@@ -28,6 +28,7 @@ export const common: Strings<'common'> = {
   tooLong: 'ใช้ได้ไม่เกิน {{limit}} ตัวอักษร',
   discardTitle: 'ละทิ้งข้อมูลที่กรอกไว้ไหม',
   discard: 'ละทิ้ง',
+  stillSending: 'กำลังส่ง โปรดรอสักครู่',
   notSaved: 'ยังไม่ได้บันทึก',
   notSavedDetail: 'พื้นที่เก็บข้อมูลเต็มหรือใช้ไม่ได้ เปิดแอปค้างไว้แล้วลบแมตช์เก่าเพื่อบันทึกการเปลี่ยนแปลง',
   notDeleted: 'ลบไม่สำเร็จ',

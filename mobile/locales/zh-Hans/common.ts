@@ -28,6 +28,7 @@ export const common: Strings<'common'> = {
   tooLong: '最多 {{limit}} 个字符',
   discardTitle: '放弃已输入的内容？',
   discard: '放弃',
+  stillSending: '正在发送，请稍候。',
   notSaved: '未保存',
   notSavedDetail: '设备存储空间已满或不可用。请保持应用打开，并删除旧比赛以保存更改。',
   notDeleted: '无法删除',

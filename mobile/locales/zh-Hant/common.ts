@@ -28,6 +28,7 @@ export const common: Strings<'common'> = {
   tooLong: '最多 {{limit}} 個字元',
   discardTitle: '要捨棄已輸入的內容嗎？',
   discard: '捨棄',
+  stillSending: '正在傳送，請稍候。',
   notSaved: '未儲存',
   notSavedDetail: '裝置儲存空間已滿或無法使用。請保持 App 開啟，並刪除舊比賽以儲存變更。',
   notDeleted: '無法刪除',

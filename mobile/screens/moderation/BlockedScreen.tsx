@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { showRequestError } from '@/lib/apiErrors';
+import { initialsById } from '@/lib/initials';
 import { useBlockedQuery, useUnblockMutation } from '@/slices/moderationApi';
 
 export function BlockedScreen(): ReactElement {
@@ -25,6 +26,7 @@ export function BlockedScreen(): ReactElement {
 function BlockedList(): ReactElement {
   const { t } = useTranslation();
   const query = useBlockedQuery();
+  const letters = initialsById(query.data ?? []);
   return (
     <>
       <QueryStatus query={query} />
@@ -37,18 +39,18 @@ function BlockedList(): ReactElement {
         />
       )}
       {query.data?.map((user) => (
-        <BlockedCard key={user.id} user={user} />
+        <BlockedCard key={user.id} user={user} letters={letters.get(user.id)} />
       ))}
     </>
   );
 }
 
-function BlockedCard({ user }: { user: PublicUser }): ReactElement {
+function BlockedCard({ user, letters }: { user: PublicUser; letters?: string }): ReactElement {
   const { t } = useTranslation();
   const [unblock, { isLoading }] = useUnblockMutation();
   return (
     <Card testID="blocked-person">
-      <PersonRow user={user}>
+      <PersonRow user={user} letters={letters}>
         <Button
           variant="outline"
           label={t('moderation.unblock')}

@@ -17,7 +17,13 @@ import { ReportReasons } from './ReportReasons';
 import { VerdictButton } from './VerdictButton';
 
 /** Something reported or hidden, with what a moderator can do about it. */
-export function ContentCard({ content }: { content: Content | ReportedContent }): ReactElement {
+export function ContentCard({
+  content,
+  letters,
+}: {
+  content: Content | ReportedContent;
+  letters?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const [setHidden] = useSetHiddenMutation();
   const [dismissReports] = useDismissReportsMutation();
@@ -25,7 +31,7 @@ export function ContentCard({ content }: { content: Content | ReportedContent })
   const isReported = 'reasons' in content;
   return (
     <Card testID={`moderated-${kind}`}>
-      <PersonRow user={author}>
+      <PersonRow user={author} letters={letters}>
         <Badge label={t(`moderation.kind_${kind}`)} />
       </PersonRow>
       {Boolean(title) && (

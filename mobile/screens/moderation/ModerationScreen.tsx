@@ -86,14 +86,18 @@ function Lists({ memberId }: { memberId: string }): ReactElement {
         <ModerationList
           query={requests}
           emptyTitle={emptyTitle}
-          renderItem={(item) => <VenueRequestCard request={item} />}
+          renderItem={(item, letters) => <VenueRequestCard request={item} letters={letters} />}
         />
       ) : (
         <ModerationList<Content | Reported>
           query={{ reports, hidden }[list]}
           emptyTitle={emptyTitle}
-          renderItem={(item) =>
-            item.kind === 'venue' ? <ReportedVenueCard venue={item} /> : <ContentCard content={item} />
+          renderItem={(item, letters) =>
+            item.kind === 'venue' ? (
+              <ReportedVenueCard venue={item} />
+            ) : (
+              <ContentCard content={item} letters={letters} />
+            )
           }
         />
       )}

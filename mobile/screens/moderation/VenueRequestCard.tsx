@@ -12,13 +12,19 @@ import { NearbyVenues } from '@/screens/venues/NearbyVenues';
 import { useDecideVenueMutation } from '@/slices/moderationApi';
 import { VerdictButton } from './VerdictButton';
 
-export function VenueRequestCard({ request }: { request: WaitingVenue }): ReactElement {
+export function VenueRequestCard({
+  request,
+  letters,
+}: {
+  request: WaitingVenue;
+  letters?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const [decide] = useDecideVenueMutation();
   const { id, author, name, lat, lng, address, indoor, note } = request;
   return (
     <Card testID="venue-request">
-      <PersonRow user={author}>
+      <PersonRow user={author} letters={letters}>
         <Badge label={t(indoor ? 'venues.indoor' : 'venues.outdoor')} />
       </PersonRow>
       <AppText variant="heading" userText>

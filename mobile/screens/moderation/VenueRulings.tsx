@@ -1,3 +1,4 @@
+import { truncated } from '@pickleball/core/common/text';
 import { VENUE_LIMITS, type Venue } from '@pickleball/core/venues/schema';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -88,7 +89,7 @@ function MergeSheet({ twin, onMerge, onClose }: MergeSheetProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [kept, setKept] = useState<Venue>();
-  const q = [...typed.trim()].slice(0, VENUE_LIMITS.searchLength).join('');
+  const q = truncated(typed.trim(), VENUE_LIMITS.searchLength);
   const query = useVenueListQuery({ q, lat: twin.lat, lng: twin.lng }, { refetchOnMountOrArgChange: true });
   const others = query.currentData?.venues.filter(({ id }) => id !== twin.id);
   return (

@@ -12,7 +12,13 @@ import { useAccount } from '@/hooks/useAccount';
 import { PhotoStrip } from './PhotoStrip';
 import { Stars } from './Stars';
 
-export function ReviewCard({ review, onReport }: { review: Review; onReport(): void }): ReactElement {
+interface ReviewCardProps {
+  review: Review;
+  letters?: string;
+  onReport(): void;
+}
+
+export function ReviewCard({ review, letters, onReport }: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { author, rating, text, photoKeys, createdAt } = review;
@@ -20,7 +26,7 @@ export function ReviewCard({ review, onReport }: { review: Review; onReport(): v
   return (
     <Card testID="review">
       <Row>
-        {author && <Avatar user={author} size={36} testID="review-avatar" />}
+        {author && <Avatar user={author} letters={letters} size={36} testID="review-avatar" />}
         <View style={grow}>
           <AppText variant="strong" userText={author !== null} numberOfLines={1} testID="review-author">
             {author?.displayName ?? t('venues.aPlayer')}

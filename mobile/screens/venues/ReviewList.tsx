@@ -5,6 +5,7 @@ import { QueryStatus } from '@/components/network/QueryStatus';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
+import { initialsById } from '@/lib/initials';
 import { useReviewsInfiniteQuery } from '@/slices/venuesApi';
 import { ReviewCard } from './ReviewCard';
 
@@ -19,6 +20,7 @@ export function ReviewList({ venueId, flaggedId, onFlag }: ReviewListProps): Rea
   const { t } = useTranslation();
   const query = useReviewsInfiniteQuery(venueId, { refetchOnMountOrArgChange: true });
   const reviews = query.data?.pages.flatMap((page) => page.reviews);
+  const letters = initialsById(reviews?.flatMap(({ author }) => author ?? []) ?? []);
   return (
     <Section title={t('venues.reviews')} testID="reviews">
       <QueryStatus query={query} feature="venues" rows={1} />
@@ -28,7 +30,12 @@ export function ReviewList({ venueId, flaggedId, onFlag }: ReviewListProps): Rea
         </AppText>
       )}
       {reviews?.map((review) => (
-        <ReviewCard key={review.id} review={review} onReport={() => onFlag(review.id)} />
+        <ReviewCard
+          key={review.id}
+          review={review}
+          letters={review.author ? letters.get(review.author.id) : undefined}
+          onReport={() => onFlag(review.id)}
+        />
       ))}
       {query.hasNextPage && (
         <Button

@@ -1,16 +1,16 @@
-import type { ReviewFields, Venue } from '@pickleball/core/venues/schema';
+import type { ReviewFields, VenueDetail } from '@pickleball/core/venues/schema';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Address } from '@/app/routes';
 import { View } from 'react-native';
 import { SignInGate } from '@/components/account/SignInGate';
+import { DeleteReviewButton } from './DeleteReviewButton';
 import { PhotoField } from './PhotoField';
 import { SendFailure } from './SendFailure';
 import { RatingField } from './Stars';
 import { QueryStatus } from '@/components/network/QueryStatus';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Notice } from '@/components/ui/Notice';
 import { grow } from '@/components/ui/Row';
@@ -19,31 +19,25 @@ import { TextField } from '@/components/ui/TextField';
 import { SPACE } from '@/constants/theme';
 import { useLeaveWhenDone } from '@/hooks/useLeaveWhenDone';
 import { useReviewDraft } from './useReviewDraft';
-import { showRequestError } from '@/lib/apiErrors';
 import { showSuccess } from '@/lib/toast';
-import { useDeleteReviewMutation, useVenueToReviewQuery } from '@/slices/venuesApi';
+import { useVenueToReviewQuery } from '@/slices/venuesApi';
 
 const sheetOf = (venueId: string): Address => `/map?venue=${encodeURIComponent(venueId)}`;
 
-function ReviewForm({ venue, saved }: { venue: Venue; saved: ReviewFields | null }): ReactElement | null {
+function ReviewForm({
+  venue,
+  saved,
+}: {
+  venue: VenueDetail;
+  saved: ReviewFields | null;
+}): ReactElement | null {
   const { t } = useTranslation();
   const draft = useReviewDraft(venue.id, saved);
-  const [deleteReview, deletion] = useDeleteReviewMutation();
-  const [isDeleting, setDeleting] = useState(false);
   const [isDone, finish] = useLeaveWhenDone(sheetOf(venue.id));
 
   async function send(): Promise<void> {
     if (!(await draft.send())) return;
     showSuccess(t('venues.reviewSaved'));
-    finish();
-  }
-
-  async function remove(): Promise<void> {
-    setDeleting(false);
-    const { error } = await deleteReview(venue.id);
-    if (error) return showRequestError(error, 'venues');
-    draft.discard();
-    showSuccess(t('venues.reviewDeleted'));
     finish();
   }
 
@@ -89,27 +83,21 @@ function ReviewForm({ venue, saved }: { venue: Venue; saved: ReviewFields | null
       <AppText variant="caption" muted>
         {t('venues.whoSees')}
       </AppText>
-      {saved && (
-        <Button
-          variant="danger"
-          icon="trash-outline"
-          label={t('venues.deleteReview')}
-          busy={deletion.isLoading}
+      {venue.canDeleteReview && (
+        <DeleteReviewButton
+          venueId={venue.id}
           disabled={draft.isBusy}
-          onPress={() => setDeleting(true)}
-          testID="delete-review"
+          onDeleted={() => {
+            draft.discard();
+            finish();
+          }}
         />
       )}
-      {isDeleting && (
-        <ConfirmDialog
-          title={t('venues.deleteReviewTitle')}
-          confirmLabel={t('common.delete')}
-          destructive
-          onConfirm={() => void remove()}
-          onCancel={() => setDeleting(false)}
-        />
-      )}
-      <DiscardGuard hasEntries={draft.isChanged && !isDone} onDiscard={draft.discard} />
+      <DiscardGuard
+        hasEntries={draft.isChanged && !isDone}
+        isSending={draft.isSaving}
+        onDiscard={draft.discard}
+      />
     </Screen>
   );
 }
@@ -117,6 +105,7 @@ function ReviewForm({ venue, saved }: { venue: Venue; saved: ReviewFields | null
 function LoadedReview({ venueId }: { venueId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useVenueToReviewQuery(venueId);
+  const [, leave] = useLeaveWhenDone(sheetOf(venueId));
   // The form keeps the answer it started from, so that no later one disturbs the draft.
   const [detail, setDetail] = useState<typeof query.data>();
   if (!detail && query.data && !query.isFetching) setDetail(query.data);
@@ -125,7 +114,10 @@ function LoadedReview({ venueId }: { venueId: string }): ReactElement {
   return (
     <Screen title={t('venues.writeReview')} backTo={sheetOf(venueId)}>
       {detail ? (
-        <Notice text={t('venues.error_review_hidden')} />
+        <>
+          <Notice text={t('venues.error_review_hidden')} />
+          {detail.canDeleteReview && <DeleteReviewButton venueId={venueId} onDeleted={leave} />}
+        </>
       ) : (
         <QueryStatus query={{ ...query, data: undefined }} feature="venues" />
       )}

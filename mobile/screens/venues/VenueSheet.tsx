@@ -14,6 +14,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { errorCode } from '@/lib/apiErrors';
 import { goTo } from '@/lib/navigation';
 import { useVenueQuery } from '@/slices/venuesApi';
+import { DeleteReviewButton } from './DeleteReviewButton';
 import { FavoriteButton } from './FavoriteButton';
 import { PhotoStrip } from './PhotoStrip';
 import { ReviewList } from './ReviewList';
@@ -69,6 +70,7 @@ export function VenueSheet({ venueId, known, footer, onClose }: VenueSheetProps)
   const detail = query.currentData;
   const venue = errorCode(query.error) === 'not_found' ? undefined : (detail ?? known);
   const isOwnHidden = detail?.ownReview === 'hidden';
+  const isOwnEditable = Boolean(detail?.ownReview) && !isOwnHidden;
   return (
     <Sheet
       title={venue?.name ?? t('venues.venue')}
@@ -91,7 +93,7 @@ export function VenueSheet({ venueId, known, footer, onClose }: VenueSheetProps)
             {!isOwnHidden && (
               <Chip
                 icon="create-outline"
-                label={t(detail?.ownReview ? 'venues.editReview' : 'venues.writeReview')}
+                label={t(isOwnEditable ? 'venues.editReview' : 'venues.writeReview')}
                 onPress={() => goTo(`/venue/${venue.id}/review`)}
                 testID="write-review"
               />
@@ -112,6 +114,7 @@ export function VenueSheet({ venueId, known, footer, onClose }: VenueSheetProps)
             )}
           </Row>
           {isOwnHidden && <Notice text={t('venues.error_review_hidden')} testID="own-review-hidden" />}
+          {detail?.canDeleteReview && !isOwnEditable && <DeleteReviewButton venueId={venue.id} />}
           <ReviewList venueId={venue.id} flaggedId={flaggedId} onFlag={setFlaggedId} />
         </>
       ) : (

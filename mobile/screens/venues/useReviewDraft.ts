@@ -33,19 +33,21 @@ export interface ReviewDraft {
   errors: { rating?: string; text?: string };
   /** While photos are being shrunk or the review is being sent, nothing can be changed. */
   isBusy: boolean;
+  /** Its photos are up and the review itself has left, so it can no longer be stopped. */
+  isSaving: boolean;
   failure: unknown;
   /** Counted from 1, when the failure was one photo's. */
   failedPhoto?: number;
   /** Resolves to whether the review was saved. */
   send(): Promise<boolean>;
-  /** Also stops a review that is on its way. */
+  /** Also stops a review whose photos are on their way. */
   discard(): void;
 }
 
 export function useReviewDraft(venueId: string, saved: ReviewFields | null): ReviewDraft {
   const { t } = useTranslation();
   const [uploadPhoto] = useUploadPhotoMutation();
-  const [saveReview] = useSaveReviewMutation();
+  const [saveReview, { isLoading: isSaving }] = useSaveReviewMutation();
   const initial = {
     rating: saved?.rating,
     text: saved?.text ?? '',
@@ -116,6 +118,7 @@ export function useReviewDraft(venueId: string, saved: ReviewFields | null): Rev
       text: isWrong('text') ? t('common.tooLong', { limit: LIMITS.reviewLength }) : undefined,
     },
     isBusy,
+    isSaving,
     failure,
     failedPhoto,
     async send() {

@@ -1,3 +1,4 @@
+import { truncated } from '@pickleball/core/common/text';
 import { VENUE_LIMITS, type Pin, type Venue } from '@pickleball/core/venues/schema';
 import {
   areaAround,
@@ -10,7 +11,7 @@ import {
   type Spot,
 } from '@pickleball/core/venues/geo';
 import { pinsOf, withoutOverlaps } from '@pickleball/core/venues/pins';
-import { matches, parseSearch, searchEntryOf } from '@pickleball/core/venues/search';
+import { venuesMatching } from '@pickleball/core/venues/search';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ComponentProps } from 'react';
 import type { QueryStatus } from '@/components/network/QueryStatus';
@@ -61,11 +62,9 @@ export function useVenueSearch({ viewport, moveTo }: MapCamera): VenueSearch {
   const pinsQuery = usePinsQuery(viewport.view, freshUnless(isFiltered));
 
   const favorites = favoritesQuery.data ?? NO_VENUES;
-  const parsed = parseSearch(text);
-  const matchingFavorites = favorites.filter(
-    (venue) => text === '' || (parsed.words.length > 0 && matches(searchEntryOf(venue), parsed)),
-  );
-  const found = onlyFavorites ? favoritesQuery.data && matchingFavorites : listQuery.currentData?.venues;
+  const found = onlyFavorites
+    ? favoritesQuery.data && venuesMatching(favorites, text)
+    : listQuery.currentData?.venues;
 
   const shownFilter = useRef('');
   useEffect(() => {
@@ -95,7 +94,7 @@ export function useVenueSearch({ viewport, moveTo }: MapCamera): VenueSearch {
   return {
     text,
     setText(typed) {
-      const q = [...typed.trim()].slice(0, VENUE_LIMITS.searchLength).join('');
+      const q = truncated(typed.trim(), VENUE_LIMITS.searchLength);
       setPressedSpot(undefined);
       setSearch((current) => (q === '' ? undefined : { ...(current ?? viewport.centre), q }));
     },

@@ -122,6 +122,16 @@ test('a hidden review stays hidden through a merge, and supersedes no visible on
   expect(await photoStatus(hidden)).toBe(404);
 });
 
+test('whoever has the newer of two merged reviews hidden can still delete the public one', async () => {
+  const [, newer] = [await review(ana, kept, 4), await review(ana, twin, 1)];
+  expectOk(await merge(twin, kept));
+  await moderator.put(`/api/moderation/content/review/${newer.id}`, { hidden: true });
+  const path = `/api/venues/${kept.id}`;
+  expect(await read(path)).toMatchObject({ reviewCount: 1, ownReview: 'hidden', canDeleteReview: true });
+  expectOk(await ana.delete(`${path}/review`));
+  expect(await read(path)).toMatchObject({ reviewCount: 0, ownReview: 'hidden', canDeleteReview: false });
+});
+
 test("a merged venue's id serves members through further merges, but takes no moderator's decision", async () => {
   const last = await addTestVenue(server.db);
   expectOk(await merge(twin, kept));

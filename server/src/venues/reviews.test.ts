@@ -61,9 +61,10 @@ test('deleting removes only the own review, with its photos', async () => {
 test('a hidden review leaves lists, counts, averages and photos, and its author cannot bring it back', async () => {
   const { path, author, other, id } = await reviewedVenue();
   await server.db.update(reviews).set({ hidden: true }).where(eq(reviews.id, id));
+  expect((await author.get(path)).body.canDeleteReview).toBe(true);
   await author.delete(`${path}/review`);
   expect((await author.put(`${path}/review`, { rating: 5 })).body.code).toBe('review_hidden');
-  expect((await author.get(path)).body.ownReview).toBe('hidden');
+  expect((await author.get(path)).body).toMatchObject({ ownReview: 'hidden', canDeleteReview: false });
   for (const viewer of [server.guest, other, author]) {
     expect((await viewer.get(path)).body).toMatchObject({ reviewCount: 1, averageRating: 2, photoKeys: [] });
     expect((await viewer.get(`${path}/reviews`)).body.reviews).toMatchObject([{ rating: 2 }]);

@@ -43,15 +43,20 @@ function writtenBy(userId: string, venueId: string | SQL): SQL | undefined {
 
 async function readOwnReview(
   db: Database,
-  userId: string,
+  userId: string | undefined,
   venueId: string,
-): Promise<VenueDetail['ownReview']> {
-  const [own] = await db
-    .select({ fields: fieldColumns, hidden: reviews.hidden })
+): Promise<Pick<VenueDetail, 'ownReview' | 'canDeleteReview'>> {
+  if (userId === undefined) return { ownReview: null, canDeleteReview: false };
+  const { hidden, deleted, superseded } = reviews;
+  const written = await db
+    .select({ fields: fieldColumns, hidden, deleted, superseded })
     .from(reviews)
-    .where(and(writtenBy(userId, venueId), isCurrent));
-  if (!own) return null;
-  return own.hidden ? 'hidden' : own.fields;
+    .where(writtenBy(userId, venueId));
+  const current = written.find((review) => !review.superseded);
+  return {
+    ownReview: current?.hidden ? 'hidden' : (current?.fields ?? null),
+    canDeleteReview: written.some((review) => !review.deleted),
+  };
 }
 
 export async function readVenueDetail(
@@ -61,7 +66,7 @@ export async function readVenueDetail(
 ): Promise<VenueDetail> {
   const venue = await readVenue(db, venueId);
   const isVisible = visibleAt(venue.id, viewerId);
-  const [totals, withPhotos, ownReview] = await Promise.all([
+  const [totals, withPhotos, own] = await Promise.all([
     db.select({ reviewCount: count(), averageRating }).from(reviews).where(isVisible),
     db
       .select({ photoKeys: reviews.photoKeys })
@@ -69,10 +74,10 @@ export async function readVenueDetail(
       .where(and(isVisible, sql`cardinality(${reviews.photoKeys}) > 0`))
       .orderBy(...newestFirst)
       .limit(VENUE_LIMITS.photosPerSheet),
-    viewerId === undefined ? null : readOwnReview(db, viewerId, venue.id),
+    readOwnReview(db, viewerId, venue.id),
   ]);
   const photoKeys = withPhotos.flatMap((review) => review.photoKeys).slice(0, VENUE_LIMITS.photosPerSheet);
-  return { ...venue, ...onlyRow(totals), photoKeys, ownReview };
+  return { ...venue, ...onlyRow(totals), photoKeys, ...own };
 }
 
 export async function listReviews(
