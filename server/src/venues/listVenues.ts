@@ -1,4 +1,4 @@
-import { and, arrayContains, not, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, sql, type SQL } from 'drizzle-orm';
 import {
   VENUE_LIMITS,
   type Venue,
@@ -27,33 +27,34 @@ async function nearestVenues(db: Database, centre: Spot): Promise<Venue[]> {
 }
 
 /**
- * Takes the venues of that very name, then the matches nearby and then any others, because sorting them all
- * would take longer as venues grow.
+ * Takes the venues of that very name, and then the nearest matches. Those far away are read only when too few
+ * are nearby, because sorting them all takes longer as venues grow.
  */
 async function matchingVenues(db: Database, search: Search, centre: Spot): Promise<Venue[]> {
   const isNamed = arrayContains(venues.searchKeys, [search.nameKey]);
-  const isOtherMatch = and(
+  const isMatch = and(
     arrayContains(venues.searchKeys, search.keys),
-    ...search.words.map((word) => sql`strpos(${venues.searchText}, ${word}) > 0`),
-    not(isNamed),
+    ...search.words
+      .filter((word) => !search.keys.includes(word))
+      .map((word) => sql`strpos(${venues.searchText}, ${word}) > 0`),
   );
   // A circle, so that whatever is nearby is nearer than whatever is not. The box around it is for the index.
   const isNearby = sql`(${liesIn(areaAround(centre, NEARBY_DEGREES / Math.cos(radians(centre.lat))))}
     and ${closenessTo(centre)} > cosd(${NEARBY_DEGREES}))`;
-  const select = (...where: (SQL | undefined)[]): SQL =>
-    sql`select id, name, lat, lng, address, indoor, courts_count as "courtsCount", ${closenessTo(centre)} as closeness
-      from ${venues} where ${and(...where)}`;
-  // Materialized hides the limit from the planner, which would bet on finding enough rows without the index.
-  const { rows } = await db.execute<Venue & { closeness: number; named: boolean }>(sql`
-    with named as materialized (${select(isNamed)}),
-      nearby as materialized (${select(isOtherMatch, isNearby)} order by closeness desc limit ${ROWS}),
-      elsewhere as materialized (${select(isOtherMatch, not(isNearby))})
-    (select *, true as named from named order by closeness desc limit ${ROWS})
-    union all select *, false from nearby
-    union all (select *, false from elsewhere order by closeness desc limit ${ROWS}) limit ${ROWS}`);
-  return nearestFirst(rows, centre)
-    .sort((a, b) => Number(b.named) - Number(a.named))
-    .map(({ closeness, named, ...venue }) => venue);
+  // The offset hides the limit from the planner, which would bet on finding enough rows without the index.
+  const nearest = (...where: (SQL | undefined)[]): SQL =>
+    sql`(select * from (
+      select id, name, lat, lng, address, indoor, courts_count as "courtsCount" from ${venues}
+      where ${and(...where)} offset 0
+    ) ${venues} order by ${closenessTo(centre)} desc limit ${ROWS})`;
+  const isEnoughNearby = sql`(select count(*) from nearby) = ${ROWS}`;
+  const { rows } = await db.execute<Venue & { named: boolean }>(sql`
+    with nearby as materialized ${nearest(isMatch, isNearby)}
+    select *, true as named from ${nearest(isNamed)} named
+    union all select *, false from nearby where ${isEnoughNearby}
+    union all select *, false from ${nearest(isMatch)} anywhere where not ${isEnoughNearby}`);
+  const sorted = nearestFirst(rows, centre).sort((a, b) => Number(b.named) - Number(a.named));
+  return [...new Map(sorted.map(({ named, ...venue }) => [venue.id, venue])).values()].slice(0, ROWS);
 }
 
 export async function listVenues(db: Database, { q, ...centre }: VenueListQuery): Promise<VenueList> {

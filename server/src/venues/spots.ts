@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { Area, Spot } from '@pickleball/core/venues/geo';
+import { radians, type Area, type Spot } from '@pickleball/core/venues/geo';
 import { venues } from './tables';
 
 // Both are written in the form that `venues_spot_index` serves.
@@ -15,6 +15,6 @@ export function degreesFrom({ lat, lng }: Spot): SQL {
 
 /** The cosine of the angle to a spot: 1 there, and less with true distance. No index serves it. */
 export function closenessTo({ lat, lng }: Spot): SQL {
-  return sql`sin(radians(${venues.lat})) * sind(${lat})
-    + cos(radians(${venues.lat})) * cosd(${lat}) * cos(radians(${venues.lng} - ${lng}))`;
+  return sql`sin(radians(${venues.lat})) * ${Math.sin(radians(lat))}
+    + cos(radians(${venues.lat})) * ${Math.cos(radians(lat))} * cos(radians(${venues.lng} - ${lng}))`;
 }
