@@ -2,7 +2,7 @@ import { expectAccessible } from './support/accessibility';
 import { lastSpoken, watchDevice } from './support/device';
 import { expect, test } from './support/fixtures';
 import { chooseFromMenu, expectServe, firstPanel, play, playByKeys, startMatch } from './support/scoreboard';
-import { centreOf } from './support/taps';
+import { centreOf, touch } from './support/taps';
 
 /** From here time passes only by `page.clock.runFor`, so a slow machine stretches no press. */
 async function stopTime(page) {
@@ -101,4 +101,19 @@ test("a remote's buttons are learned and kept, and touch can be locked meanwhile
   await expect(page.getByTestId(/^(touch-lock|menu-sheet)$/)).toHaveCount(0);
   await play(page, 'B');
   await expectServe(page, '1-1-1');
+});
+
+test('the touch lock stays on over the summary', async ({ page }) => {
+  await startMatch(page);
+  await chooseFromMenu(page, 'open-keys');
+  await page.getByTestId('lock-touch').click();
+  await expect(page.getByTestId('lock-touch')).toHaveCount(0);
+  await playByKeys(page, 'A'.repeat(11));
+  for (const control of ['undo', 'rematch'])
+    await touch(page, [await centreOf(page.getByTestId(control)), 0, 40]);
+  await expect(page.getByText('Touch is locked')).toBeVisible();
+  await expect(page.getByTestId('match-summary')).toBeVisible();
+  await page.getByTestId('unlock-touch').click({ delay: 1200 });
+  await page.getByTestId('undo').click();
+  await expectServe(page, '10-0-2');
 });

@@ -2,9 +2,11 @@ import { SAME_RALLY_MS } from '@pickleball/core/relay/remote';
 import { syncRequest } from '../server/src/replica/testing/records';
 import { expectAccessible } from './support/accessibility';
 import { enterCode } from './support/assistant';
+import { watchDevice } from './support/device';
 import { expect, signIn, test } from './support/members';
 import { expectLive, lossySignalOf, pair, shareLink } from './support/relay';
 import { chooseFromMenu, expectServe, firstPanel, play, startMatch } from './support/scoreboard';
+import { doubleTap } from './support/taps';
 
 test.describe.configure({ timeout: 180_000 });
 
@@ -21,6 +23,7 @@ test('a second phone scores a best of three, and a display follows through cuts,
   async function expectEverywhere(call) {
     for (const page of [board, remote, display]) await expectLive(page, call);
   }
+  await watchDevice(board);
   await startMatch(board, ['games-3'], NAMES);
   await pair(board, remote, 'remote');
   await pair(board, display, 'display');
@@ -55,8 +58,10 @@ test('a second phone scores a best of three, and a display follows through cuts,
     await server.halt();
     try {
       for (const page of [remote, display]) await expect(page.getByTestId('link-down')).toBeVisible();
+      await board.waitForTimeout(SAME_RALLY_MS);
       await play(board, 'A');
       await expectServe(board, '5-0-2');
+      await board.waitForTimeout(SAME_RALLY_MS);
     } finally {
       await server.resume();
     }
@@ -72,8 +77,11 @@ test('a second phone scores a best of three, and a display follows through cuts,
   await expect(board.getByTestId('match-summary')).toBeVisible();
   await expect(display.getByTestId('game-result')).toContainText(/Aki.*11-0\s*0-11\s*11-0/);
 
-  await board.getByTestId('rematch').click();
+  expect(await board.evaluate(() => window.device.locks)).toBe(1);
+  await doubleTap(remote.getByTestId('rematch'));
   await expectEverywhere('0-0-2');
+  await play(remote, 'A');
+  await expectEverywhere('1-0-2');
 });
 
 test('a display joins by code, only shows, mirrors, and stops when the recorder ends its link', async ({
@@ -122,12 +130,22 @@ test('one rally tapped on both phones counts once', async ({ page: board, newDev
   await play(board, 'A');
   await expect(board.getByText('Already scored on the other phone')).toBeVisible();
 
+  await play(board, 'B');
+  await expect(board.getByText('A tap did not count')).toBeVisible();
+
   await setTime(start + SAME_RALLY_MS);
   await play(board, 'A');
   await expectServe(remote, '2-0-2');
   await play(remote, 'A');
   await expect(remote.getByText('Already scored on the other phone')).toBeVisible();
   for (const page of [remote, board]) await expectServe(page, '2-0-2');
+
+  await setTime(start + 2 * SAME_RALLY_MS);
+  await play(board, 'A');
+  await expectServe(remote, '3-0-2');
+  await play(remote, 'B');
+  await expect(remote.getByText('A tap did not count')).toBeVisible();
+  for (const page of [remote, board]) await expectServe(page, '3-0-2');
 });
 
 test("a member's second device follows live until it takes over, and no copy is made", async ({

@@ -1,16 +1,17 @@
 import { hostRoom, type Host, type Hosting, type RoomSeat } from '@pickleball/core/relay/hostRoom';
 import type { Relay } from '@pickleball/core/relay/relay';
-import { hearTaps, refusedTapId, type HeardTaps } from '@pickleball/core/relay/remote';
+import { canRematch, hearTaps, refusedTaps, type HeardTaps } from '@pickleball/core/relay/remote';
 import type { Role, ViewOf } from '@pickleball/core/relay/roles';
 import type { HostCredentials } from '@pickleball/core/relay/schema';
 import { isScoredElsewhere, shareMatch, withRecorder, withSeen } from '@pickleball/core/relay/sharedMatch';
 import { stateOf, type Match } from '@pickleball/core/scoring/match';
 import { panelOrder } from '@pickleball/core/scoring/panelOrder';
+import { replaceWith } from '@/lib/navigation';
 import { HEARD_TAPS, ownId, RECORDER_ID, SHOWN_MATCH_ID } from '@/services/relay/relayStorage';
 import type { AppThunk } from '@/store';
 import type { LastingRole } from './relaySlice';
 import { syncRecordNow } from './replicaActions';
-import { matches } from './scoringSlice';
+import { matches, startNextMatch } from './scoringSlice';
 
 const HAND_OVER_PATIENCE_MS = 6000;
 const HAND_OVER_POLL_MS = 300;
@@ -65,30 +66,51 @@ export function hostLastingRoom(
   key: string,
   seatsChanged: (seats: RoomSeat[]) => void,
 ): AppThunk<Hosting> {
-  return (dispatch, _getState, { values, records }) => {
+  return (dispatch, getState, { values, records }) => {
     const view = (): ViewOf<'display'> => dispatch(shownView());
     if (role === 'display') return dispatch(hostShownMatch(relay, { role, key }, { view, seatsChanged }));
     const heardTaps = (): HeardTaps => values.peek(HEARD_TAPS)?.value ?? [];
+    function offersRematch(): boolean {
+      const match = dispatch(shownMatch());
+      return match !== undefined && match.id === getState().relay.matchInFront && canRematch(match);
+    }
     return dispatch(
       hostShownMatch(
         relay,
         { role, key },
         {
           seatsChanged,
-          view: () => ({ ...view(), refusedId: refusedTapId(heardTaps()) }),
+          view: () => ({ ...view(), ...refusedTaps(heardTaps()), canRematch: offersRematch() }),
           async receive(taps) {
             await values.read(HEARD_TAPS);
             const before = dispatch(shownMatch());
             if (!before) return false;
-            const { match, heard } = hearTaps({ match: before, heard: heardTaps() }, taps, Date.now());
+            const { match, heard, rematch } = hearTaps(
+              { match: before, heard: heardTaps(), rematch: offersRematch() ? 'offered' : undefined },
+              taps,
+              Date.now(),
+            );
             dispatch(matches.update(match.id, () => match));
             // If this is not stored, a repeated tap still answers a score that has passed.
-            values.write(HEARD_TAPS, heard).catch(() => undefined);
-            return records.whenSaved('match', match.id);
+            if (heard !== heardTaps()) values.write(HEARD_TAPS, heard).catch(() => undefined);
+            return records.whenSaved(
+              'match',
+              rematch === 'accepted' ? dispatch(openRematch(match)) : match.id,
+            );
           },
         },
       ),
     );
+  };
+}
+
+/** Returns the new match's id. It is the shown match before its screen opens, so that a second press starts no other. */
+function openRematch(match: Match): AppThunk<string> {
+  return (dispatch, _getState, { values }) => {
+    const id = dispatch(startNextMatch(match));
+    values.write(SHOWN_MATCH_ID, id).catch(() => undefined);
+    replaceWith(`/match/${id}`);
+    return id;
   };
 }
 

@@ -1,7 +1,7 @@
 import { recordOf } from '@pickleball/core/replica/formats';
 import { matchKind } from '@pickleball/core/replica/matchKind';
 import { LIMITS } from '@pickleball/core/common/limits';
-import { isJustScoredByRemote } from '@pickleball/core/relay/remote';
+import { hasRally, isJustScoredByRemote } from '@pickleball/core/relay/remote';
 import { isScoredElsewhere } from '@pickleball/core/relay/sharedMatch';
 import { redo, refusalOf, undidTimeout, undo, withEvent } from '@pickleball/core/scoring/log';
 import type { Match, NewMatch } from '@pickleball/core/scoring/match';
@@ -60,7 +60,8 @@ export function scoreRally(id: string, rally: Omit<RallyEvent, 'kind'>): AppThun
     const match = recordOf(records.peek(matchKind, id));
     if (!match || !isJustScoredByRemote(match, values.peek(HEARD_TAPS)?.value ?? [], Date.now()))
       return dispatch(appendEvent(id, { kind: 'rally', ...rally }));
-    showSuccess(t('relay.tapRefused'));
+    if (hasRally(match, rally.winnerTeam, Date.now())) showSuccess(t('relay.tapRefused'));
+    else showError(t('relay.tapLost'));
     return false;
   };
 }

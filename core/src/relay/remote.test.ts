@@ -7,7 +7,7 @@ import {
   hearTaps,
   isJustScoredByRemote,
   nameOfScore,
-  refusedTapId,
+  refusedTaps,
   SAME_RALLY_MS,
   withWaitingTaps,
 } from './remote';
@@ -43,7 +43,8 @@ test('one rally tapped on both phones counts once, whichever is first', () => {
   const scored = onBoard(start, 0);
   const crossed = tapOn(start, 0);
   expect(hear(scored, crossed).match).toBe(scored);
-  expect(refusedTapId(hear(scored, crossed).heard)).toBe(crossed.id);
+  expect(refusedTaps(hear(scored, crossed).heard)).toEqual({ duplicateId: crossed.id });
+  expect(callAfter(scored, tapOn(scored, 0, NOW + 2500))).toBe('1-0-2');
   expect(callAfter(scored, tapOn(scored, 0, NOW + SAME_RALLY_MS - 1))).toBe('1-0-2');
   expect(callAfter(scored, tapOn(scored, 0, NOW + SAME_RALLY_MS))).toBe('2-0-2');
   expect(callAfter(undo(scored), crossed)).toBe('0-0-2');
@@ -82,4 +83,47 @@ test("Undo takes back a match's last rally, but a remote left in a bag cannot re
   const match = newMatch({ log: [...won('A'.repeat(11)), { kind: 'nextGame' }, ...won('A'.repeat(12))] });
   expect(callAfter(match, tapOn(match, 'undo'))).toBe('10-0-1');
   expect(hearTaps({ match, heard: [] }, [tapOn(match, 'undo')], NOW + 3_600_000).match).toBe(match);
+});
+
+test('a late Undo leaves alone a newer rally that brought the same score back', () => {
+  const first = onBoard(newMatch(), 0, NOW - 30_000);
+  const late = tapOn(first, 'undo', NOW - 28_000);
+  const { match, heard } = hear(onBoard(undo(first), 0, NOW - 5000), late);
+  expect([stateOf(match).call, refusedTaps(heard)]).toEqual(['1-0-2', { lostId: late.id }]);
+});
+
+test('a late slip and its Undo cancel out, and never take a rally that the board has scored since', () => {
+  const start = newMatch();
+  const slip = tapOn(start, 0, NOW - 30_000);
+  const taps = [slip, tapOn(withWaitingTaps(start, [slip]), 'undo', NOW - 29_000)];
+  expect(callAfter(start, ...taps)).toBe('0-0-2');
+  expect(callAfter(onBoard(start, 0, NOW - 5000), ...taps)).toBe('1-0-2');
+});
+
+test.each([
+  ['a later rally for the other team', 1, NOW],
+  ['a later rally for the same team', 0, NOW],
+  ['that rally for the other team', 1, NOW - 19_000],
+])('a tap is reported as lost when the board has scored %s', (_, team, at) => {
+  const start = newMatch();
+  const tap = tapOn(start, 0, NOW - 20_000);
+  expect(refusedTaps(hear(onBoard(start, team, at), tap).heard)).toEqual({ lostId: tap.id });
+});
+
+test("the remote can put a board's slip right at once", () => {
+  const slip = onBoard(newMatch(), 0, NOW - 2000);
+  expect(callAfter(slip, tapOn(slip, 'undo'), tapOn(undo(slip), 1))).toBe('0-0-1');
+});
+
+test('Rematch is taken once, and only for a finished match that is in front and in no session', () => {
+  const match = newMatch({
+    log: [...rallies('A'.repeat(11)), { kind: 'nextGame' }, ...rallies('A'.repeat(12))],
+  });
+  const tap = tapOn(match, 'rematch');
+  const ask = (fields) => hearTaps({ match, heard: [], rematch: 'offered', ...fields }, [tap], NOW);
+  const { rematch, heard } = ask({});
+  expect(rematch).toBe('accepted');
+  for (const fields of [{ heard }, { match: undo(match) }, { match: { ...match, sessionId: randomUUID() } }])
+    expect(ask(fields).rematch).toBe('offered');
+  expect(refusedTaps(ask({ rematch: undefined }).heard)).toEqual({ lostId: tap.id });
 });

@@ -11,16 +11,24 @@ const shownSchema = z.object({
   arrangement: z.object({ firstTeam: zeroOrOneSchema, dismissedBannerAt: z.number().optional() }).optional(),
 });
 
+const remoteViewSchema = shownSchema.extend({
+  /** See `refusedTaps`. */
+  duplicateId: idSchema.optional(),
+  lostId: idSchema.optional(),
+  /** The shared match does not say whether it is a session's. */
+  canRematch: z.boolean().optional(),
+});
+
 const remoteTapSchema = z.object({
   /** The name of the score that the remote showed. */
   answers: z.string().max(80),
   /** The team that won the rally, or another button. */
-  button: z.union([zeroOrOneSchema, z.enum(['undo', 'nextGame'])]),
+  button: z.union([zeroOrOneSchema, z.enum(['undo', 'nextGame', 'rematch'])]),
 });
 
 const SCHEMAS = {
   assistant: { view: boardSchema, event: tapSchema },
-  remote: { view: shownSchema.extend({ refusedId: idSchema.optional() }), event: remoteTapSchema },
+  remote: { view: remoteViewSchema, event: remoteTapSchema },
   display: { view: shownSchema, event: z.never() },
   /** Another device of the member who is scoring. */
   follower: { view: shownSchema, event: z.object({ takeOverOn: idSchema }) },

@@ -116,6 +116,12 @@ test.each(Array.from({ length: 12 }, (_, seed) => seed))(
       if (stateOf(played).betweenGames) {
         played = withEvent(played, { kind: 'nextGame' });
         remote.press('nextGame');
+      } else if (cutOff && cutOff !== display && played.log.at(-1)?.kind === 'rally' && random(2)) {
+        // The remote's Undo does not arrive, so the board takes over, and the replayed rally goes the same way.
+        remote.press('undo');
+        recorder.store({ match: undo(recorder.stored.match) });
+        await net.run(SAME_RALLY_MS);
+        tapBoard(played.log.at(-1).winnerTeam);
       } else if (random(10) === 0) {
         played = undo(played);
         remote.press('undo');

@@ -17,5 +17,4 @@ export const assistant = {
   phaseDetail_break: 'Stay at your end. The court returns with the next game.',
   phase_over: 'The match is over',
   phaseDetail_over: "The result is on the recorder's phone.",
-  unsent: 'Taps waiting to be sent: {{total}}',
 } as const;

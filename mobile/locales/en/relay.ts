@@ -49,6 +49,7 @@ export const relay = {
   waitingDetail: 'The score appears when the recorder has a match open.',
   sending: 'Sending…',
   tapRefused: 'Already scored on the other phone',
+  tapLost: 'A tap did not count. Check the score.',
   onCourt: 'Not scoring: analysis mode',
   following: 'Your other device is scoring',
   takeOver: 'Score here',

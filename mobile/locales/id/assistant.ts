@@ -19,5 +19,4 @@ export const assistant: Strings<'assistant'> = {
   phaseDetail_break: 'Tetap di sisi Anda. Lapangan kembali pada gim berikutnya.',
   phase_over: 'Pertandingan selesai',
   phaseDetail_over: 'Hasilnya ada di ponsel pencatat.',
-  unsent: 'Ketukan menunggu dikirim: {{total}}',
 };

@@ -51,6 +51,7 @@ export const relay: Strings<'relay'> = {
   waitingDetail: 'Skor muncul saat pencatat membuka pertandingan.',
   sending: 'Mengirim…',
   tapRefused: 'Sudah dicatat di ponsel lain',
+  tapLost: 'Ada ketukan yang tidak dihitung. Periksa skornya.',
   onCourt: 'Tidak mencatat: mode analisis',
   following: 'Perangkat Anda yang lain mencatat',
   takeOver: 'Catat di sini',

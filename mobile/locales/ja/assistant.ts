@@ -19,5 +19,4 @@ export const assistant: Strings<'assistant'> = {
   phaseDetail_break: '同じエンドでお待ちください。次のゲームでコートが表示されます。',
   phase_over: '試合が終了しました',
   phaseDetail_over: '結果は記録者の端末で確認できます。',
-  unsent: '送信待ちのタップ: {{total}}',
 };

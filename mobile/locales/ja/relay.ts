@@ -51,6 +51,7 @@ export const relay: Strings<'relay'> = {
   waitingDetail: '記録者が試合を開くとスコアが表示されます。',
   sending: '送信中…',
   tapRefused: 'もう一方の端末で入力済み',
+  tapLost: '反映されなかったタップがあります。スコアを確認してください。',
   onCourt: '分析モードでは入力できません',
   following: '別の端末で記録中',
   takeOver: 'この端末で記録',

@@ -19,5 +19,4 @@ export const assistant: Strings<'assistant'> = {
   phaseDetail_break: '같은 쪽에서 기다리세요. 다음 게임에 코트가 다시 표시됩니다.',
   phase_over: '경기가 끝났습니다',
   phaseDetail_over: '결과는 기록자의 휴대폰에 있습니다.',
-  unsent: '전송 대기 중인 탭: {{total}}',
 };

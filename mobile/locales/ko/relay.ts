@@ -51,6 +51,7 @@ export const relay: Strings<'relay'> = {
   waitingDetail: '기록자가 경기를 열면 점수가 표시됩니다.',
   sending: '보내는 중…',
   tapRefused: '다른 휴대폰에서 이미 입력됨',
+  tapLost: '반영되지 않은 탭이 있습니다. 점수를 확인하세요.',
   onCourt: '분석 모드에서는 입력 불가',
   following: '다른 기기에서 기록 중',
   takeOver: '여기서 기록',

@@ -18,5 +18,4 @@ export const assistant: Strings<'assistant'> = {
   phaseDetail_break: 'อยู่แดนเดิม สนามจะกลับมาเมื่อเริ่มเกมถัดไป',
   phase_over: 'แมตช์จบแล้ว',
   phaseDetail_over: 'ผลการแข่งขันอยู่ในเครื่องของผู้บันทึก',
-  unsent: 'การแตะที่รอส่ง: {{total}}',
 };

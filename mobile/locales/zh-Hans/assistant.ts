@@ -18,5 +18,4 @@ export const assistant: Strings<'assistant'> = {
   phaseDetail_break: '请留在这一端，下一局开始时会显示球场。',
   phase_over: '比赛已结束',
   phaseDetail_over: '结果在记录员的手机上。',
-  unsent: '等待发送的点按：{{total}}',
 };

@@ -48,6 +48,7 @@ export const relay: Strings<'relay'> = {
   waitingDetail: '记录员打开比赛后会显示比分。',
   sending: '正在发送…',
   tapRefused: '另一部手机已计分',
+  tapLost: '有一次点按未计入，请核对比分。',
   onCourt: '分析模式下无法计分',
   following: '你的另一台设备正在计分',
   takeOver: '在此计分',

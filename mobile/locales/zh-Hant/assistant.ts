@@ -18,5 +18,4 @@ export const assistant: Strings<'assistant'> = {
   phaseDetail_break: '請留在這一端，下一局開始時會顯示球場。',
   phase_over: '比賽已結束',
   phaseDetail_over: '結果在記錄員的手機上。',
-  unsent: '等待傳送的點按：{{total}}',
 };

@@ -48,6 +48,7 @@ export const relay: Strings<'relay'> = {
   waitingDetail: '記錄員開啟比賽後會顯示比分。',
   sending: '正在傳送…',
   tapRefused: '另一支手機已計分',
+  tapLost: '有一次點按未計入，請核對比分。',
   onCourt: '分析模式下無法計分',
   following: '你的另一部裝置正在計分',
   takeOver: '在此計分',

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { keepScreenAwake } from '@/lib/wakeLock';
 import { JoinScreen } from '@/screens/relay/JoinScreen';
-import { LeaveButton } from '@/screens/relay/LeaveButton';
+import { LeaveSeatButton } from '@/screens/relay/LeaveSeatButton';
 import { useLink, type Linking } from '@/screens/relay/useLink';
 import { AssistantRally } from './AssistantRally';
 
@@ -45,7 +45,7 @@ function AssistantCourt({
       title={t('assistant.title')}
       scroll={false}
       testID="assistant-court"
-      actions={<LeaveButton hasUnsent={link.outbox.length > 0} onLeave={linking.leave} />}
+      actions={<LeaveSeatButton hasUnsent={link.outbox.length > 0} onLeave={linking.leave} />}
     >
       {shown === 'play' ? (
         board && <AssistantRally linking={linking} link={link} board={board} />

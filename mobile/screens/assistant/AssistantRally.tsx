@@ -72,9 +72,7 @@ export function AssistantRally({
         <View style={[grow, styles.caption]}>
           {!isWhole ? (
             <BoardText size={13} numberOfLines={4} centered testID="rally-caption">
-              {outbox.length > 0
-                ? t('assistant.unsent', { total: outbox.length })
-                : t('assistant.phase_waiting')}
+              {outbox.length > 0 ? t('relay.unsent', { total: outbox.length }) : t('assistant.phase_waiting')}
             </BoardText>
           ) : (
             <RallyCaption play={play} names={names} before={t('assistant.hint')} lines={4} />

@@ -5,13 +5,15 @@ import { useStoredValue } from '@/hooks/useStoredValue';
 import { ownId, ROOM_KEYS, SHOWN_MATCH_ID } from '@/services/relay/relayStorage';
 import { selectToken } from '@/slices/accountSlice';
 import { hostFollowers, hostLastingRoom } from '@/slices/relayActions';
-import { linkSheetChanged, type LastingRole } from '@/slices/relaySlice';
+import { linkSheetChanged, linkUseChanged, type LastingRole } from '@/slices/relaySlice';
 import { LinkSheet } from './LinkSheet';
 import { RelayContext } from './RelayContext';
 import { useScoredOn } from './useSharing';
 
 /** An empty room is given up so that the app stops connecting, but not while another browser tab may be inviting. */
 const EMPTY_ROOM_MS = 30_000;
+/** A remote goes quiet when it is pocketed between matches, and is still in use. */
+const QUIET_LINK_MS = 5 * 60_000;
 
 export function HostedRooms(): ReactElement {
   const token = useAppSelector(selectToken);
@@ -69,6 +71,15 @@ function OpenRoom({
   }, [dispatch, relay, role, roomKey]);
 
   useEffect(() => void hosting?.list(), [hosting, openings]);
+
+  const isHeard = seats?.some((seat) => seat.isHeard) ?? false;
+  const hasSeat = Boolean(seats?.length);
+  useEffect(() => {
+    const tell = (): void => void dispatch(linkUseChanged({ role, isInUse: isHeard }));
+    const timer = setTimeout(tell, hasSeat && !isHeard ? QUIET_LINK_MS : 0);
+    return () => clearTimeout(timer);
+  }, [dispatch, role, isHeard, hasSeat]);
+  useEffect(() => () => void dispatch(linkUseChanged({ role, isInUse: false })), [dispatch, role]);
 
   const isUnused = !isSheetOpen && seats?.length === 0;
   useEffect(() => {

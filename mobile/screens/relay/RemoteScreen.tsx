@@ -4,9 +4,9 @@ import { unpackMatch } from '@pickleball/core/scoring/schema';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { playHaptic } from '@/lib/haptics';
-import { showSuccess } from '@/lib/toast';
+import { showError, showSuccess } from '@/lib/toast';
 import { JoinScreen } from './JoinScreen';
-import { LeaveButton } from './LeaveButton';
+import { LeaveSeatButton } from './LeaveSeatButton';
 import { LiveBoard } from './LiveBoard';
 import { useLink } from './useLink';
 import { WaitingScreen } from './WaitingScreen';
@@ -19,11 +19,12 @@ export function RemoteScreen({ code }: { code?: string }): ReactElement {
   const { stage, isRecorderHeard, join, send, leave } = useLink('remote', code);
   const link = stage.name === 'linked' ? stage.link : undefined;
   const isSending = useIsSlow(link?.outbox[0]?.id);
-  useRefusalToast(link?.view && (link.view.refusedId ?? null));
+  useRefusalToast(link?.view && (link.view.duplicateId ?? null), showSuccess, t('relay.tapRefused'));
+  useRefusalToast(link?.view && (link.view.lostId ?? null), showError, t('relay.tapLost'));
   if (stage.name !== 'linked') return <JoinScreen linkedCode={code} stage={stage} onJoin={join} />;
 
   const { view, outbox, clockOffset } = stage.link;
-  const leaveButton = <LeaveButton hasUnsent={outbox.length > 0} onLeave={leave} />;
+  const leaveButton = <LeaveSeatButton hasUnsent={outbox.length > 0} onLeave={leave} />;
   if (!view?.match) return <WaitingScreen title={t('relay.remote')} actions={leaveButton} />;
 
   const match = withWaitingTaps(unpackMatch(view.match), outbox);
@@ -34,7 +35,12 @@ export function RemoteScreen({ code }: { code?: string }): ReactElement {
     send(tap);
     playHaptic('point');
   }
-  const controls = { onRallyWon: press, onUndo: () => press('undo'), onNextGame: () => press('nextGame') };
+  const controls = {
+    onRallyWon: press,
+    onUndo: () => press('undo'),
+    onNextGame: () => press('nextGame'),
+    onRematch: view.canRematch && outbox.length === 0 ? () => press('rematch') : undefined,
+  };
   return (
     <LiveBoard
       match={match}
@@ -61,12 +67,14 @@ function useIsSlow(oldestTapId: string | undefined): boolean {
 }
 
 /** Undefined stands for not yet known, so that a refusal from before this screen opened is no news. */
-function useRefusalToast(refusedId: string | null | undefined): void {
-  const { t } = useTranslation();
+function useRefusalToast(
+  refusedId: string | null | undefined,
+  show: (text: string) => void,
+  text: string,
+): void {
   const known = useRef(refusedId);
   useEffect(() => {
-    if (refusedId && known.current !== undefined && known.current !== refusedId)
-      showSuccess(t('relay.tapRefused'));
+    if (refusedId && known.current !== undefined && known.current !== refusedId) show(text);
     known.current = refusedId;
-  }, [refusedId, t]);
+  }, [refusedId, show, text]);
 }

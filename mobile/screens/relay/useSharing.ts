@@ -5,7 +5,7 @@ import { useRecordSelector } from '@/hooks/useRecord';
 import { useAppDispatch, useAppSelector, useServices } from '@/hooks/useStore';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { RECORDER_ID, SHOWN_MATCH_ID } from '@/services/relay/relayStorage';
-import { linkSheetChanged, matchOpened } from '@/slices/relaySlice';
+import { matchLeft, matchOpened } from '@/slices/relaySlice';
 import { matches } from '@/slices/scoringSlice';
 
 /** Undefined while the match loads. A guest has no other device, so an imported match is theirs to score. */
@@ -25,9 +25,9 @@ export function useSharing(id: string, isBeingScored: boolean): void {
   const isFocused = useIsFocused();
   useEffect(() => {
     if (!isFocused) return;
-    dispatch(matchOpened());
-    return () => void dispatch(linkSheetChanged(null));
-  }, [dispatch, isFocused]);
+    dispatch(matchOpened(id));
+    return () => void dispatch(matchLeft(id));
+  }, [dispatch, id, isFocused]);
   useEffect(() => {
     if (isFocused && isBeingScored) values.write(SHOWN_MATCH_ID, id).catch(() => undefined);
   }, [values, id, isFocused, isBeingScored]);

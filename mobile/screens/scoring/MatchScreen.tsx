@@ -50,7 +50,7 @@ function OwnMatch({ id, isOver }: { id: string; isOver: boolean }): ReactElement
       {isOver && <Whole id={id}>{(whole) => <MatchSummaryScreen {...whole} justEnded={wasInPlay} />}</Whole>}
       {mode === 'score' ? (
         <>
-          <Scoreboard matchId={id} isCovered={sheet !== null} onOpenSheet={setSheet} />
+          <Scoreboard matchId={id} isCovered={sheet !== null} wasInPlay={wasInPlay} onOpenSheet={setSheet} />
           {sheet && (
             <Whole id={id}>{(whole) => <MatchSheets {...whole} sheet={sheet} onChange={setSheet} />}</Whole>
           )}

@@ -20,6 +20,7 @@ export interface ResultControls {
   onUndo(): void;
   onNextGame(): void;
   onChooseServers?(): void;
+  onRematch?(): void;
 }
 
 interface GameResultProps {
@@ -66,6 +67,15 @@ export function GameResult({ matchId, layout, controls }: GameResultProps): Reac
             onPress={controls.onNextGame}
             style={styles.action}
             testID="next-game"
+          />
+        )}
+        {!isBreak && controls.onRematch && (
+          <Button
+            icon="repeat"
+            label={t('scoring.rematch')}
+            onPress={controls.onRematch}
+            style={styles.action}
+            testID="rematch"
           />
         )}
       </View>

@@ -19,11 +19,13 @@ interface ScoreboardProps {
   matchId: string;
   /** Keys do not score while a sheet is open. */
   isCovered: boolean;
+  /** The touch lock stays on over the summary of a match that ended here, and is on no other. */
+  wasInPlay: boolean;
   onOpenSheet(sheet: MatchSheet): void;
 }
 
-/** The board of a match that is scored here. It draws nothing once the match is over, but a remote still works. */
-export function Scoreboard({ matchId, isCovered, onOpenSheet }: ScoreboardProps): ReactNode {
+/** The board of a match that is scored here. Once the match is over, only its keys and its lock remain. */
+export function Scoreboard({ matchId, isCovered, wasInPlay, onOpenSheet }: ScoreboardProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOver = useMatchState(matchId, ({ state }) => state.ending !== null);
@@ -32,7 +34,10 @@ export function Scoreboard({ matchId, isCovered, onOpenSheet }: ScoreboardProps)
   const isUnsaved = useIsUnsaved(matches, matchId);
   const isLocked = useAppSelector(({ preferences }) => preferences.touchLocked);
   useScoringKeys(matchId, isCovered);
-  if (isOver) return null;
+  const lock = isLocked && (
+    <TouchLock onUnlock={() => dispatch(preferencesChanged({ touchLocked: false }))} />
+  );
+  if (isOver) return wasInPlay && lock;
 
   const controls: BoardControls = {
     onRallyWon: (winnerTeam) => dispatch(scoreRally(matchId, { winnerTeam })),
@@ -58,7 +63,7 @@ export function Scoreboard({ matchId, isCovered, onOpenSheet }: ScoreboardProps)
           notice={isUnsaved ? t('common.notSaved') : undefined}
         />
       </View>
-      {isLocked && <TouchLock onUnlock={() => dispatch(preferencesChanged({ touchLocked: false }))} />}
+      {lock}
     </View>
   );
 }

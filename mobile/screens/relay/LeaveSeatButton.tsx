@@ -4,7 +4,13 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 
 /** Gives up this phone's seat, after asking. */
-export function LeaveButton({ hasUnsent, onLeave }: { hasUnsent: boolean; onLeave(): void }): ReactElement {
+export function LeaveSeatButton({
+  hasUnsent,
+  onLeave,
+}: {
+  hasUnsent: boolean;
+  onLeave(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   return (
