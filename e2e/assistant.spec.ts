@@ -167,6 +167,30 @@ test('in a cut the recorder is asked, later taps join their own rally, and a wro
   await expect.poll(() => storedRallies(page)).toContain('A out: serve hit* hit bounce* hit* land');
 });
 
+test("late taps that would move a game's end lead to the correction sheet", async ({ page, assistant }) => {
+  const signal = await signalOf(assistant);
+  await startAnalysis(page, ['games-3']);
+  await joinAsAssistant(assistant, await openInvitation(page));
+  await closeInvitation(page);
+  await play(page, 'A'.repeat(10));
+  await expectServe(assistant, '10-0-2');
+
+  await signal.drop();
+  await tapCourt(assistant, SPOTS.farBaseline);
+  await tapCourt(page, SPOTS.nearRight);
+  await doubleTapCourt(page, SPOTS.tape);
+  await page.getByTestId('rally-to-a').click();
+  await page.getByTestId('next-game').click();
+  await play(page, 'BBB');
+  signal.restore();
+  await expect(page.getByTestId('dispute')).toContainText('changes when a game ended');
+  await expect(page.getByTestId('mend-result')).toHaveCount(0);
+  await page.getByTestId('correct-result').click();
+  await expect(page.getByTestId('correct-preview')).toContainText('11–0 · 3-0-2');
+  await page.getByTestId('correct-apply').click();
+  await expect(page.getByTestId('dispute')).toHaveCount(0);
+});
+
 test('score mode offers to switch, and the QR code is read by the decoder that the app serves itself', async ({
   page,
   assistant,

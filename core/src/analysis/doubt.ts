@@ -1,5 +1,5 @@
 import { other } from '../scoring/teams';
-import { endOf, isBehindBaseline, isOnNetTape, type End } from './court';
+import { COURT, endOf, inchesFromNet, isBehindBaseline, isInBounds, isOnNetTape, type End } from './court';
 import { hasUntappedStrokes, hittersEnd, verdictAfterReply, type Play, type Serve } from './judgeRally';
 import { canBeSameBall, isSpot, standingMarks, type Mark, type SpotMark } from './marks';
 import { DOUBLE_TAP } from './taps';
@@ -11,6 +11,13 @@ export interface Hearing {
   assistants: readonly { side: End; completeUntil: number }[];
 }
 
+/** An assistant that lost its seat. Whatever it tapped between the two times will never come. */
+export interface Departure {
+  side: End;
+  completeUntil: number;
+  leftAt: number;
+}
+
 /** Until this long after a tap, a second may still make it a landing. */
 export const SECOND_TAP_MS = DOUBLE_TAP.milliseconds + 100;
 /** One person can tap this much later than another. */
@@ -18,6 +25,17 @@ export const SLOW_HAND_MS = 1000;
 
 export function hasHeardAll({ now, assistants }: Hearing, until: number): boolean {
   return now >= until && assistants.every(({ completeUntil }) => completeUntil >= until);
+}
+
+/** The hearing for a rally that began at `since`. An assistant that left after its last hit may have had a later one. */
+export function withDeparted(
+  hearing: Hearing,
+  departures: readonly Departure[] = [],
+  { since, marks }: { since: number; marks: readonly Mark[] },
+): Hearing {
+  const lastHitAt = standingMarks(marks).findLast(({ kind }) => kind === 'hit')?.ts ?? since;
+  const departed = departures.filter(({ leftAt }) => leftAt >= lastHitAt);
+  return { ...hearing, assistants: [...departed, ...hearing.assistants] };
 }
 
 /** Whether the ended rally's winner hangs on a mark that may be missing, mistaken or out of order. */
@@ -36,8 +54,9 @@ export function isWinnerInDoubt(serve: Serve, play: Play, marks: readonly Mark[]
 
 /** A ball on its hitter's own half is lost either way, but it may be the other team's winner and no fault. */
 export function isReasonInDoubt(serve: Serve, play: Play, last: Mark, hearing: Hearing): boolean {
-  const end = hittersEnd(serve, play);
-  return isSpot(last) && !isOnNetTape(last) && endOf(last) === end && isUnheard(other(end), last, hearing);
+  const isInOwnCourt =
+    isSpot(last) && isInBounds(last) && !isOnNetTape(last) && endOf(last) === hittersEnd(serve, play);
+  return isInOwnCourt && mayLackReply(serve, play, last, hearing);
 }
 
 function isUnheard(end: End, last: Mark, { assistants }: Hearing): boolean {
@@ -51,11 +70,13 @@ function mayLackReply(serve: Serve, play: Play, last: Mark, hearing: Hearing): b
   const end = hittersEnd(serve, play);
   // Nobody hits a ball out over their own baseline.
   if (isSpot(last) && isBehindBaseline(last, other(end))) return false;
-  const wentBackwards = isSpot(last) && isBehindBaseline(last, end);
-  const hasGaps = hasUntappedStrokes(play);
-  // A recorder alone has seen every mark before ending the rally, so it takes both signs to question that.
-  if (hearing.assistants.length === 0) return wentBackwards && hasGaps;
-  return wentBackwards || hasGaps || isUnheard(other(end), last, hearing);
+  return hasComeBack(play, last, end) || hasUntappedStrokes(play) || isUnheard(other(end), last, hearing);
+}
+
+/** Whether the ball lies further back at its hitter's end than a miss would leave it. A netted serve drops by the net. */
+function hasComeBack({ strokes }: Play, last: Mark, end: End): boolean {
+  if (!isSpot(last) || endOf(last) !== end) return false;
+  return strokes === 1 ? inchesFromNet(last) > COURT.kitchen : isBehindBaseline(last, end);
 }
 
 /** When both phones double-tap one landing, the first tap of one passes for the last hit until its second comes. */

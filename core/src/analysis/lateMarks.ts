@@ -1,11 +1,13 @@
 import { LIMITS } from '../common/limits';
+import { lastDecisionIndex } from '../scoring/log';
+import type { Match } from '../scoring/match';
 import { scoreMatch } from '../scoring/scoreMatch';
 import type { MatchEvent, RallyEvent, Team } from '../scoring/types';
-import { isWinnerInDoubt, type Hearing } from './doubt';
+import { isReasonInDoubt, isWinnerInDoubt, withDeparted, type Hearing } from './doubt';
 import { judgeRally, serveOf, shotsUpTo, type Play, type Serve, type Verdict } from './judgeRally';
-import { isSpot, splitAfter, standingMarks, type Mark } from './marks';
+import { isSpot, splitAfter, standingMarks, withdrawn, type Mark } from './marks';
 import { basisOf, withEnded, withShots, type EndedRally, type Recorded } from './recording';
-import { repeatsEnding } from './slowerPhone';
+import { endedOnlyBy, repeatsEnding, secondEndings } from './slowerPhone';
 
 /** A result that late marks contradict. */
 export interface Dispute {
@@ -31,16 +33,25 @@ export function reviewRally(recorded: Recorded, rally: EndedRally, hearing: Hear
   const { index, marks, lastMark } = rally;
   const event = log[index] as RallyEvent;
   const judged = judgeAgain(recorded, rally);
-  const agreed =
-    judged.length === 1 && judged[0]!.verdict.winnerTeam === event.winnerTeam ? judged[0] : undefined;
-  const isClear = judged.some(({ serve, play, marks }) => !isWinnerInDoubt(serve, play, marks, hearing));
+  const agreed = agreeing(judged, event);
+  const heard = (marks: Mark[]): Hearing =>
+    withDeparted(hearing, recorded.recording.departures, { since: rally.since, marks });
+  // Two phones that saw the ball land differently disagree whichever hits are missing.
+  const isOtherLanding = (ending: Mark): boolean =>
+    Boolean(agreed && isSpot(agreed.lastMark) && isSpot(ending));
+  const isDisputed = objectionTo(recorded, rally, judged).judged.some(
+    ({ serve, play, marks, lastMark }) =>
+      isOtherLanding(lastMark) || !isWinnerInDoubt(serve, play, marks, heard(marks)),
+  );
+  const isExplained =
+    agreed && !isReasonInDoubt(agreed.serve, agreed.play, agreed.lastMark, heard(agreed.marks));
 
   const serve = serveOf(setup.type, scoreMatch(setup, log.slice(0, index)));
   const explained = replaceEvent(recorded, index, [
-    { ...event, endReason: agreed?.verdict.endReason ?? 'tap' },
+    { ...event, endReason: isExplained ? agreed.verdict.endReason : 'tap' },
   ]);
   return withShots(
-    withEnded(explained, { ...rally, status: !agreed && isClear ? 'disputed' : 'settled' }),
+    withEnded(explained, { ...rally, status: isDisputed ? 'disputed' : 'settled' }),
     index,
     agreed?.play.shots ?? shotsUpTo(serve, marks, lastMark),
   );
@@ -53,7 +64,7 @@ export function disputeOf(recorded: Recorded): Dispute | undefined {
   const rally = recorded.recording.ended.find(
     ({ status, index }) => status === 'disputed' && index > corrected,
   );
-  const winners = rally ? judgeAgain(recorded, rally).map(({ verdict }) => verdict.winnerTeam) : [];
+  const winners = rally ? objectionTo(recorded, rally).judged.map(({ verdict }) => verdict.winnerTeam) : [];
   return rally && winners.length > 0
     ? { index: rally.index, call: scoreMatch(setup, log.slice(0, rally.index)).call, winners }
     : undefined;
@@ -64,29 +75,43 @@ export function keepResult(recorded: Recorded, { index }: Dispute): Recorded {
   return rally ? withEnded(recorded, { ...rally, status: 'settled' }) : recorded;
 }
 
+/** False where a game's end would move past a rally, and so put it in a game that it was not played in. */
+export function canMend(recorded: Recorded, { index, winners }: Dispute): boolean {
+  const mended = winners.map((winnerTeam): MatchEvent => ({ kind: 'rally', winnerTeam }));
+  const { match } = replaceEvent(recorded, index, mended);
+  const formerPlace = (place: number): number => Math.max(index, place - winners.length + 1);
+  return match.log.every(
+    ({ kind }, place) =>
+      place <= index ||
+      kind !== 'rally' ||
+      gameAt(match, place) === gameAt(recorded.match, formerPlace(place)),
+  );
+}
+
 /** Scores the rally as its marks say. Later ones keep their winners, and are reviewed for their new servers. */
-export function mendResult(recorded: Recorded, { index }: Dispute): Recorded {
-  const rally = disputedAt(recorded, index);
-  if (!rally) return recorded;
-  const judged = judgeAgain(recorded, rally);
-  const { match } = replaceEvent(
+export function mendResult(recorded: Recorded, dispute: Dispute): Recorded {
+  const { index } = dispute;
+  const disputed = disputedAt(recorded, index);
+  if (!disputed || !canMend(recorded, dispute)) return recorded;
+  const { rally, judged } = objectionTo(recorded, disputed);
+  const { match: mended } = replaceEvent(
     recorded,
     index,
     judged.map(({ verdict }) => ({ kind: 'rally', ...verdict, at: rally.at })),
   );
+  // What was begun since the last rally belongs to the game that was then in play.
+  const isSameGame = gameAt(mended) === gameAt(recorded.match);
+  const match = isSameGame
+    ? mended
+    : { ...mended, log: mended.log.slice(0, lastDecisionIndex(mended.log) + 1) };
   if (match.log.length > LIMITS.eventsPerMatch) return { ...recorded, limit: 'eventsPerMatch' };
 
   const parts = judged.map(({ lastMark }, part): EndedRally => {
     const since = judged[part - 1]?.lastMark.ts;
     const isOwn = ({ ts }: Mark): boolean =>
       ts > (since ?? -1) && (ts <= lastMark.ts || part === judged.length - 1);
-    return {
-      ...rally,
-      since: since ?? rally.since,
-      marks: rally.marks.filter(isOwn),
-      lastMark,
-      index: index + part,
-    };
+    const marks = rally.marks.filter(isOwn);
+    return endedOnlyBy({ ...rally, since: since ?? rally.since, marks, index: index + part }, lastMark);
   });
   const { open, ended } = recorded.recording;
   const later = ended
@@ -98,11 +123,41 @@ export function mendResult(recorded: Recorded, { index }: Dispute): Recorded {
     status: 'changed',
   }));
   const earlier = ended.filter((each) => each.index < index);
+  const basis = basisOf(match.log);
   return {
     // What was undone cannot be redone on another score.
     match: { ...match, undone: undefined },
-    recording: { open: { ...open, basis: basisOf(match.log) }, ended: [...earlier, ...moved] },
+    recording: {
+      ...recorded.recording,
+      open: isSameGame ? { ...open, basis } : { basis, since: open.since, marks: open.marks.map(withdrawn) },
+      ended: [...earlier, ...moved],
+    },
   };
+}
+
+/** The number of the game in play before the event at `place`, or null once the match is over. */
+function gameAt({ setup, log }: Match, place = log.length): number | null {
+  const { games, ending } = scoreMatch(setup, log.slice(0, place));
+  return ending ? null : games.length;
+}
+
+function agreeing(judged: Judged[], { winnerTeam }: RallyEvent): Judged | undefined {
+  return judged.length === 1 && judged[0]!.verdict.winnerTeam === winnerTeam ? judged[0] : undefined;
+}
+
+/** The reading of a rally that goes against its result: its marks as they stand, or with another phone's ending. */
+function objectionTo(
+  recorded: Recorded,
+  rally: EndedRally,
+  judged = judgeAgain(recorded, rally),
+): { rally: EndedRally; judged: Judged[] } {
+  const event = recorded.match.log[rally.index] as RallyEvent;
+  const agreed = agreeing(judged, event);
+  if (!agreed) return { rally, judged };
+  const readings = secondEndings({ ...rally, lastMark: agreed.lastMark })
+    .map((ending) => endedOnlyBy(rally, ending, agreed.lastMark))
+    .map((reading) => ({ rally: reading, judged: judgeAgain(recorded, reading) }));
+  return readings.find((reading) => !agreeing(reading.judged, event)) ?? { rally, judged: [] };
 }
 
 function disputedAt({ recording }: Recorded, index: number): EndedRally | undefined {

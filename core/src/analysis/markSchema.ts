@@ -46,8 +46,12 @@ export const recordingSchema = z
         status: z.enum(['settled', 'changed', 'disputed']).default('settled'),
       }),
     ),
+    departures: z
+      .array(z.object({ side: zeroOrOneSchema, completeUntil: timestampSchema, leftAt: timestampSchema }))
+      .optional(),
   })
-  .transform(({ open, ended }) => ({
+  .transform(({ open, ended, ...rest }) => ({
+    ...rest,
     open: { ...open, since: open.since || (ended.at(-1)?.lastMark.ts ?? 0) },
     ended,
   }));

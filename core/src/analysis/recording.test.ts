@@ -6,6 +6,7 @@ import { packMatch, storedMatchSchema, unpackMatch } from '../scoring/schema';
 import { recordingSchema } from './markSchema';
 import { fileMark, followLog, openPlay, swapHitter } from './recording';
 import { answerQuestion, settle } from './settle';
+import { strokesOf, thirdShotDrop } from './strokes';
 import { isRepeat, storablePoint } from './taps';
 import { ralliesOf, SPOTS, unrecordedMatch } from './testing/recordings';
 import { undoRally, undoShot } from './undo';
@@ -136,6 +137,47 @@ test("with the far hits untapped, a ball beyond the near baseline is not taken f
   phone.edit((recorded, now) => answerQuestion(recorded, 0, now));
   expect(phone.rallies()).toEqual(['A tap: serve hit land']);
   expect(phone.recording.ended).toMatchObject([{ status: 'settled' }]);
+});
+
+const NEAR_WIDE = { x: -0.08, y: 0.95 };
+const DEEP_IN_NEAR_COURT = { x: 0.2, y: 0.95 };
+
+test.each([
+  ['wide of the near sideline', (phone) => phone.doubleTap(NEAR_WIDE), 'B out'],
+  ['on the tape', (phone) => phone.doubleTap(SPOTS.tape), 'B net'],
+  ['by Double bounce', (phone) => phone.press('doubleBounce'), 'A doubleBounce'],
+  ['by Kitchen fault', (phone) => phone.press('kitchenFault'), 'B kitchenFault'],
+])('a rally ended %s is asked about only if hits went untapped', (_, end, result) => {
+  const phone = recorder();
+  phone.tap(SPOTS.nearRight);
+  end(phone);
+  expect([phone.rallies(), phone.recording.open.question]).toEqual([[], 'winner']);
+  phone.edit(undoRally);
+  phone.rally(2);
+  end(phone);
+  expect(phone.rallies()).toEqual([expect.stringContaining(result)]);
+});
+
+test.each([
+  ['deep in the near court', DEEP_IN_NEAR_COURT, 'B tap'],
+  ['beyond the far baseline', SPOTS.beyondFarBaseline, 'B out'],
+  ['in the far court', SPOTS.farBox, 'A winner'],
+])('with the far hits untapped, a ball %s is scored unasked, and is no failed drop', (_, spot, result) => {
+  const phone = recorder();
+  phone.tap(SPOTS.nearRight);
+  phone.doubleTap(spot);
+  expect(phone.rallies()).toEqual([`${result}: serve hit land`]);
+  expect(thirdShotDrop(strokesOf(phone.match.log[0]))).toBeUndefined();
+});
+
+test.each([
+  ['long', SPOTS.beyondNearBaseline, [], 'winner'],
+  ['wide', NEAR_WIDE, [], 'winner'],
+  ['in', DEEP_IN_NEAR_COURT, ['B tap: serve land'], undefined],
+])('an untapped return that lands %s is no service fault', (_, spot, scored, question) => {
+  const phone = recorder();
+  phone.doubleTap(spot);
+  expect([phone.rallies(), phone.recording.open.question]).toEqual([scored, question]);
 });
 
 test('one tap gives the last hit to the partner, and another gives it back', () => {

@@ -1,8 +1,10 @@
 import { LIMITS } from '../common/limits';
+import { SAME_RALLY_MS } from '../relay/remote';
 import { stateOf, type Match } from '../scoring/match';
 import { packMatch } from '../scoring/schema';
 import { playersOf, teamOf } from '../scoring/teams';
 import type { MatchEvent, RallyEvent, Shot } from '../scoring/types';
+import type { Departure } from './doubt';
 import { isFull, judgeRally, serveOf, type Play } from './judgeRally';
 import { MARKS_PER_RALLY } from './markSchema';
 import { isSpot, withdrawn, withMark, type Mark } from './marks';
@@ -33,6 +35,7 @@ export interface EndedRally extends MarkedRally {
 export interface Recording {
   open: OpenRally;
   ended: EndedRally[];
+  departures?: Departure[];
 }
 
 export interface Recorded {
@@ -69,7 +72,11 @@ export function followLog(
     log[index]?.kind === 'rally' && log[index].at === at;
   const known = recording?.ended ?? [];
   const undone = known.find((rally) => rally.basis === basis && !isInLog(rally));
-  return { open: undone ? reopened(undone) : { basis, since: now, marks: [] }, ended: known.filter(isInLog) };
+  return {
+    ...recording,
+    open: undone ? reopened(undone) : { basis, since: now, marks: [] },
+    ended: known.filter(isInLog),
+  };
 }
 
 function reopened({ basis, since, marks, lastMark }: EndedRally): OpenRally {
@@ -95,14 +102,25 @@ export function withEnded(recorded: Recorded, rally: EndedRally): Recorded {
   return { ...recorded, recording: { ...recording, ended } };
 }
 
+export function withDepartures(recorded: Recorded, added: Departure[]): Recorded {
+  const { recording } = recorded;
+  return {
+    ...recorded,
+    recording: { ...recording, departures: [...(recording.departures ?? []), ...added] },
+  };
+}
+
 /** Files a mark under the rally that was in play at its time. It scores nothing: `settle` does. */
 export function fileMark(recorded: Recorded, mark: Mark): Recorded {
   const { open, ended } = recorded.recording;
   const holdsIt = ({ marks }: MarkedRally): boolean =>
     marks.some(({ id }) => id === mark.id || id === mark.takesBack);
   const wasInPlay = ({ since, lastMark }: EndedRally): boolean => since <= mark.ts && mark.ts <= lastMark.ts;
+  const hadJustEnded = ({ lastMark }: EndedRally): boolean =>
+    lastMark.ts < mark.ts && mark.ts <= lastMark.ts + SAME_RALLY_MS;
   const isForOpen = holdsIt(open) || mark.source === 'recorder' || mark.ts > open.since;
-  const rally = ended.find(holdsIt) ?? (isForOpen ? undefined : ended.find(wasInPlay));
+  const rally =
+    ended.find(holdsIt) ?? (isForOpen ? undefined : (ended.find(wasInPlay) ?? ended.findLast(hadJustEnded)));
   if (rally) {
     const marks = withMark(rally.marks, mark);
     if (marks.length > MARKS_PER_RALLY) return { ...recorded, limit: 'shotsPerRally' };

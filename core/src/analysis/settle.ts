@@ -1,7 +1,8 @@
 import { refusalOf, withEvent } from '../scoring/log';
 import { stateOf } from '../scoring/match';
+import { scoreMatch } from '../scoring/scoreMatch';
 import type { RallyEvent, Team } from '../scoring/types';
-import { hasHeardAll, isReasonInDoubt, isWinnerInDoubt, type Hearing } from './doubt';
+import { hasHeardAll, isReasonInDoubt, isWinnerInDoubt, withDeparted, type Hearing } from './doubt';
 import { judgeRally, serveOf, type Verdict } from './judgeRally';
 import { reviewRally } from './lateMarks';
 import type { Tap } from './markSchema';
@@ -18,7 +19,7 @@ import {
   type OpenRally,
   type Recorded,
 } from './recording';
-import { lateLastHit, repeatsEnding, withMarksBack } from './slowerPhone';
+import { lateLastHit, repeatsEnding, secondEndings, withMarksBack } from './slowerPhone';
 
 /** A few are kept so that they can be reopened, and more for as long as an assistant may hold marks for them. */
 const ENDED_KEPT = { always: 5, unheard: 200 } as const;
@@ -28,11 +29,16 @@ const ENDED_KEPT = { always: 5, unheard: 200 } as const;
  * late ones against their rally's result. Call it whenever marks or the hearing change.
  */
 export function settle(recorded: Recorded, hearing: Hearing): Recorded {
-  const scored = scoreOpenRallies(returnLateHits(recorded, hearing), hearing);
+  const scored = scoreOpenRallies(returnLateEndings(returnLateHits(recorded, hearing), hearing), hearing);
   const reviewed = scored.recording.ended
-    .filter(({ status, lastMark }) => status === 'changed' && hasHeardAll(hearing, lastMark.ts))
+    .filter((rally) => rally.status === 'changed' && canReview(rally, hearing))
     .reduce((before, rally) => reviewRally(before, rally, hearing), scored);
   return forgetOldRallies(reviewed, hearing);
+}
+
+/** A tap on a team's score says who won, whatever marks are still to come. */
+function canReview(rally: EndedRally, hearing: Hearing): boolean {
+  return hasHeardAll(hearing, rally.lastMark.ts) || secondEndings(rally).some(({ kind }) => kind === 'award');
 }
 
 /** A tap or a button on the recorder's own phone. While a rally is in question, a team's score answers it. */
@@ -59,17 +65,19 @@ function scoreOpenRallies(recorded: Recorded, hearing: Hearing): Recorded {
   const state = stateOf(match);
   const serve = serveOf(match.setup.type, state);
   const play = judgeRally(serve, recording.open.marks);
-  if (!play.ending || state.betweenGames || state.ending) return ask(recorded, undefined);
+  if (!play.ending) return ask(recorded, undefined);
 
   const { mark: last, ...verdict } = play.ending;
   const [marks] = splitAfter(recording.open.marks, last);
   const previous = justEnded(recorded);
   const isRepeat = previous ? repeatsEnding(previous, marks, last) : 'no';
   if (isRepeat === 'yes') return scoreOpenRallies(dropRepeat(recorded), hearing);
+  if (state.betweenGames || state.ending) return ask(recorded, undefined);
   if (isRepeat === 'maybe') return ask(recorded, 'repeat');
-  if (isWinnerInDoubt(serve, play, marks, hearing)) return ask(recorded, 'winner');
+  const heard = withDeparted(hearing, recording.departures, { since: recording.open.since, marks });
+  if (isWinnerInDoubt(serve, play, marks, heard)) return ask(recorded, 'winner');
 
-  const scored = isReasonInDoubt(serve, play, last, hearing)
+  const scored = isReasonInDoubt(serve, play, last, heard)
     ? scoreOpen(recorded, { ...verdict, endReason: 'tap' }, 'changed', hearing.now)
     : scoreOpen(recorded, verdict, 'settled', hearing.now);
   return scoreOpenRallies(scored, hearing);
@@ -92,6 +100,7 @@ function scoreOpen(recorded: Recorded, verdict: Verdict, status: EndedRally['sta
   const index = match.log.length - 1;
   const [marks, later] = splitAfter(open.marks, ending.mark);
   const recording = {
+    ...recorded.recording,
     open: { basis: basisOf(match.log), since: ending.mark.ts, marks: later },
     ended: [
       ...ended,
@@ -121,6 +130,23 @@ function returnLateHits(recorded: Recorded, hearing: Hearing): Recorded {
     const marks = (next ?? open).marks.filter((mark) => mark !== hit);
     const returned = withEnded(before, withMarksBack(rally, [hit]));
     return next ? withEnded(returned, { ...next, marks, status: 'changed' }) : withOpen(returned, { marks });
+  }, recorded);
+}
+
+/** A second ending that arrives once the next rally is over too is filed at the start of that one. */
+function returnLateEndings(recorded: Recorded, hearing: Hearing): Recorded {
+  const { setup, log } = recorded.match;
+  return recorded.recording.ended.reduce((before, _, place) => {
+    const [rally, next] = [before.recording.ended[place]!, before.recording.ended[place + 1]];
+    if (next?.status !== 'changed' || next.since !== rally.lastMark.ts || !canReview(next, hearing))
+      return before;
+    const serve = serveOf(setup.type, scoreMatch(setup, log.slice(0, next.index)));
+    const ending = judgeRally(serve, next.marks).ending?.mark;
+    if (!ending || ending.ts >= next.lastMark.ts) return before;
+    const [repeat, marks] = splitAfter(next.marks, ending);
+    return repeatsEnding(rally, repeat, ending) === 'yes'
+      ? withEnded(withEnded(before, withMarksBack(rally, repeat, ending)), { ...next, marks })
+      : before;
   }, recorded);
 }
 

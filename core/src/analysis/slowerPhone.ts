@@ -1,5 +1,7 @@
+import { SAME_RALLY_MS } from '../relay/remote';
+import { isInBounds } from './court';
 import { hasHeardAll, SLOW_HAND_MS, type Hearing } from './doubt';
-import { canBeSameBall, isSpot, standingMarks, unwithdrawnMarks, type Mark } from './marks';
+import { canBeSameBall, isSpot, standingMarks, unwithdrawnMarks, withdrawn, type Mark } from './marks';
 import type { EndedRally } from './recording';
 
 // What one phone taps after another has ended the rally falls, by its time, in the next one.
@@ -7,8 +9,6 @@ import type { EndedRally } from './recording';
 type Ended = Pick<EndedRally, 'marks' | 'lastMark' | 'at'>;
 
 const DOUBLE_PRESS_MS = 1000;
-/** No serve comes down this soon after a rally. */
-const SHORTEST_PAUSE_MS = 4500;
 /** Someone may go on ending a rally for this long after it was scored. */
 const LONGEST_ECHO_MS = 8000;
 
@@ -24,10 +24,10 @@ export function repeatsEnding(previous: Ended, marks: readonly Mark[], last: Mar
     ({ side, ts }) => side === last.side && ts >= lastMark.ts,
   );
   if (ownEnding) return isBare && isSecondPress(ownEnding, last) ? 'yes' : 'no';
-  if (isBare && pause <= SHORTEST_PAUSE_MS) return 'yes';
+  if (isBare && pause <= SAME_RALLY_MS) return 'yes';
   const isSoon = isBare
     ? last.ts - previous.at <= LONGEST_ECHO_MS
-    : isSpot(lastMark) && pause <= SHORTEST_PAUSE_MS;
+    : isSpot(lastMark) && pause <= SAME_RALLY_MS;
   return isSoon && canBeSameBall(lastMark, last) ? 'maybe' : 'no';
 }
 
@@ -39,7 +39,7 @@ function isSecondPress(first: Mark, second: Mark): boolean {
 
 /** The last hit of `previous`, if another phone tapped it just after the end and then the usual pause followed. */
 export function lateLastHit({ lastMark }: Ended, marks: readonly Mark[], hearing: Hearing): Mark | undefined {
-  const pauseEnd = lastMark.ts + SHORTEST_PAUSE_MS;
+  const pauseEnd = lastMark.ts + SAME_RALLY_MS;
   if (lastMark.kind === 'award' || !hasHeardAll(hearing, pauseEnd)) return undefined;
   const [first, second] = standingMarks(marks);
   const isLate =
@@ -54,6 +54,26 @@ export function withMarksBack(rally: EndedRally, marks: readonly Mark[], ending?
   return {
     ...rally,
     marks: [...rally.marks, ...marks.map((mark) => (shots.includes(mark) ? { ...mark, ts } : mark))],
-    status: shots.length > 0 ? 'changed' : rally.status,
+    status: 'changed',
   };
+}
+
+/** How other phones ended the rally, after the ending that counted. */
+export function secondEndings({ marks, lastMark }: Ended): Mark[] {
+  const isEnding = (mark: Mark): boolean =>
+    mark.kind === 'bounce' ? !isInBounds(mark) : mark.kind !== 'hit';
+  return unwithdrawnMarks(marks).filter(
+    (mark) => mark.ts >= lastMark.ts && mark.side !== lastMark.side && isEnding(mark),
+  );
+}
+
+/** The rally with `ending` in the place of `first`, and with no other ending left to contradict it. */
+export function endedOnlyBy(rally: EndedRally, ending: Mark, first = ending): EndedRally {
+  const lastMark = { ...ending, ts: first.ts };
+  const isOverruled = ({ id, ts, kind }: Mark): boolean =>
+    id === first.id || ts > first.ts || (ts === first.ts && kind !== 'hit');
+  const marks = rally.marks.map((mark) =>
+    mark.id === ending.id ? lastMark : isOverruled(mark) ? withdrawn(mark) : mark,
+  );
+  return { ...rally, marks, lastMark };
 }

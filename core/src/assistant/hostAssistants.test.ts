@@ -1,9 +1,12 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { keepResult, mendResult } from '../analysis/lateMarks';
-import { openPlay } from '../analysis/recording';
+import { canMend, keepResult, mendResult } from '../analysis/lateMarks';
+import { recordingSchema } from '../analysis/markSchema';
+import { followLog, openPlay } from '../analysis/recording';
 import { answerQuestion } from '../analysis/settle';
 import { SPOTS, unrecordedMatch } from '../analysis/testing/recordings';
 import { undoRally, undoShot } from '../analysis/undo';
+import { withEvent } from '../scoring/log';
+import { stateOf } from '../scoring/match';
 import { rallies } from '../scoring/testing/fixtures';
 import { twoPhones } from './testing/twoPhones';
 
@@ -26,6 +29,19 @@ const RECONNECT = [assistant('mend'), 3000];
 const RETURN = assistant('tap', SPOTS.farBaseline);
 const THIRD = recorder('tap', SPOTS.nearRight);
 const FOURTH = assistant('tap', SPOTS.farBox);
+const TAPE = recorder('doubleTap', SPOTS.tape);
+const award = (team) => recorder('press', 'award', { team });
+const addEvent = (event) => () =>
+  court.edit(({ match: before, recording }, at) => {
+    const match = withEvent(before, { ...event, at });
+    return { match, recording: followLog(recording, match.log, at) };
+  });
+const NEXT_GAME = addEvent({ kind: 'nextGame' });
+/** 10-0-2 with A at the near end, which in a single game it reaches at the midpoint. */
+async function atGamePoint(bestOf) {
+  const log = [{ kind: 'lineup', firstEndTeam: bestOf === 1 ? 1 : 0 }, ...rallies('A'.repeat(10))];
+  court = await twoPhones(unrecordedMatch(log, { bestOf }));
+}
 const openShots = () =>
   openPlay(court.held.recorded)
     .shots.map(({ kind }) => kind)
@@ -173,4 +189,113 @@ test('an assistant marks only its own half, and takes back only its own marks', 
   await court.play(...[own, recorders].map((takesBack) => assistant('press', 'takeBack', { takesBack })));
   await court.play(assistant('doubleTap', SPOTS.nearLeft));
   expect(openPlay(court.held.recorded).shots).toMatchObject([{ kind: 'serve' }, { source: 'recorder' }]);
+});
+
+describe('when a silent assistant is removed', () => {
+  const REMOVE = () => court.removeAssistant();
+  const RELOAD = () =>
+    court.edit(({ match, recording }) => ({
+      match,
+      recording: recordingSchema.parse(JSON.parse(JSON.stringify(recording))),
+    }));
+
+  test.each([
+    ['all its hits', [CUT, RETURN, THIRD, FOURTH]],
+    ['only its last hit', [RETURN, THIRD, CUT, FOURTH]],
+  ])('with %s unsent, the question stays open, also once another phone has its seat', async (_, hits) => {
+    await court.play(...hits, TAPE, REMOVE, RELOAD);
+    expect([court.call(), court.question()]).toEqual(['2-0-2', 'winner']);
+    court.assistant.mend();
+    await court.seatAssistant();
+    await court.net.run(5000);
+    expect([court.call(), court.question()]).toEqual(['2-0-2', 'winner']);
+    await court.play(answer(0), 5000);
+    expect([court.call(), court.dispute()]).toEqual(['3-0-2', undefined]);
+  });
+
+  test("the marks that did come do not dispute the recorder's answer", async () => {
+    await court.play(RETURN, THIRD, CUT, FOURTH, TAPE, answer(0), REMOVE);
+    expect([court.call(), court.dispute()]).toEqual(['3-0-2', undefined]);
+  });
+
+  test('the rally in play is asked about, and one that the recorder then taps alone is not', async () => {
+    await court.play(RETURN, THIRD, CUT, FOURTH, REMOVE, TAPE);
+    expect(court.question()).toBe('winner');
+    await court.play(answer(0), 8000, recorder('tap', SPOTS.farBaseline), THIRD, TAPE);
+    expect(court.rallies()).toEqual(['A tap: serve hit* hit land', 'B net: serve hit hit land']);
+  });
+});
+
+describe('a second ending with another winner', () => {
+  const IN = recorder('doubleTap', { x: 0.7, y: 0.02 });
+  const OUT = assistant('doubleTap', { x: 0.7, y: -0.02 });
+  const DISAGREE = [RETURN, THIRD, IN, 500, OUT];
+
+  test('is disputed, and the mend is not disputed in turn', async () => {
+    await court.play(...DISAGREE);
+    expect([court.call(), court.dispute()]).toEqual(['3-0-2', { index: 2, call: '2-0-2', winners: [1] }]);
+    await court.play(decide(mendResult), 10_000);
+    expect([court.rallies(), court.dispute()]).toEqual([['B out: serve hit* hit land*'], undefined]);
+  });
+
+  test('can be overruled', async () => {
+    await court.play(...DISAGREE, decide(keepResult), 10_000);
+    expect([court.rallies(), court.dispute()]).toEqual([['A winner: serve hit* hit land'], undefined]);
+  });
+
+  test("is disputed at once when it is a tap on a team's score, though the link has dropped", async () => {
+    await court.play(RETURN, THIRD, assistant('doubleTap', SPOTS.farBox), 40, CUT, 2000, award(1), 0);
+    expect([court.call(), court.dispute()?.winners]).toEqual(['3-0-2', [1]]);
+    await court.play(decide(mendResult), ...RECONNECT);
+    expect([court.rallies(), court.dispute()]).toEqual([['B tap: serve hit* hit'], undefined]);
+  });
+
+  test('is disputed when it came between the two halves of the first', async () => {
+    await court.play(RETURN, THIRD);
+    const half = court.assistant.tap(SPOTS.farBox);
+    await court.net.run(100);
+    await court.play(TAPE, 100, assistant('tap', SPOTS.farBox, 'land', half));
+    expect([court.call(), court.dispute()?.winners]).toEqual(['3-0-2', [1]]);
+  });
+
+  test('is disputed when it arrives rallies later', async () => {
+    await court.play(CUT, ...DISAGREE, 10_000, award(0), 10_000, award(0), ...RECONNECT);
+    expect(court.dispute()).toEqual({ index: 2, call: '2-0-2', winners: [1] });
+  });
+
+  test.each([
+    ['the match is over', 1, DISAGREE],
+    ['the game is over', 3, DISAGREE],
+    ['the next game has begun', 3, [CUT, ...DISAGREE, NEXT_GAME, ...RECONNECT]],
+  ])('is disputed when %s', async (_, bestOf, steps) => {
+    await atGamePoint(bestOf);
+    await court.play(...steps);
+    expect(court.dispute()).toMatchObject({ call: '10-0-2', winners: [1] });
+  });
+});
+
+describe("a mend that moves a game's end", () => {
+  const THREE_TO_B = [10_000, award(1), 10_000, award(1), 10_000, award(1)];
+  const WRONGLY_WON = [CUT, RETURN, THIRD, TAPE, answer(0)];
+  beforeEach(() => atGamePoint(3));
+
+  test.each([
+    ['join two games', [...WRONGLY_WON, NEXT_GAME]],
+    ['split a game', [CUT, RETURN, THIRD, FOURTH, TAPE, answer(1)]],
+  ])('is refused where it would %s, and a correction ends the dispute', async (_, steps) => {
+    await court.play(...steps, ...THREE_TO_B, ...RECONNECT);
+    const { match } = court.held.recorded;
+    expect(canMend(court.held.recorded, court.dispute())).toBe(false);
+    await court.play(decide(mendResult));
+    expect(court.held.recorded.match).toBe(match);
+    await court.play(addEvent({ kind: 'correction', a: 1, b: 3, serverPlayer: 2, serverNumber: 1 }));
+    expect(court.dispute()).toBeUndefined();
+  });
+
+  test("takes back the next game's start while nothing is played in it", async () => {
+    const lineup = addEvent({ kind: 'lineup', startingServers: [1, 1] });
+    await court.play(...WRONGLY_WON, lineup, NEXT_GAME, ...RECONNECT, decide(mendResult));
+    const played = unrecordedMatch(rallies('A'.repeat(10) + 'B'), { bestOf: 3 });
+    expect(stateOf(court.held.recorded.match)).toEqual(stateOf(played));
+  });
 });

@@ -1,5 +1,5 @@
-import type { Hearing } from '../analysis/doubt';
-import { fileMark, type Recorded } from '../analysis/recording';
+import { hasHeardAll, SECOND_TAP_MS, type Hearing } from '../analysis/doubt';
+import { fileMark, withDepartures, type Recorded } from '../analysis/recording';
 import { settle } from '../analysis/settle';
 import { hostRoom, type RoomSeat, type SeatRequests } from '../relay/hostRoom';
 import type { Relay } from '../relay/relay';
@@ -35,13 +35,14 @@ export function hostAssistants(
 ): AssistedRecorder {
   let { seats } = room;
   let isStopped = false;
+  let isAsking = false;
   let stopLooking = relay.after(LOOK_EVERY_MS, keepLooking);
 
-  function hearing(): Hearing {
-    const taken = seats.filter(({ device }) => device);
+  function hearing(from = seats): Hearing {
+    const taken = from.filter(({ device }) => device);
     return {
       now: relay.now(),
-      assistants: taken.map(({ side }) => ({ side, completeUntil: hosting.completeUntil(side) })),
+      assistants: taken.map((seat) => ({ side: seat.side, completeUntil: hosting.completeUntil(seat) })),
     };
   }
 
@@ -56,7 +57,27 @@ export function hostAssistants(
   }
 
   function askForMarks(): void {
-    void hosting.catchUp(SILENCE_MS).then((isCaughtUp) => isCaughtUp && look());
+    if (isAsking) return;
+    isAsking = true;
+    void hosting.catchUp(SILENCE_MS).then(() => {
+      isAsking = false;
+      look();
+    });
+  }
+
+  /** Once all that was tapped around the ending is in, only the recorder can answer. */
+  function canMarksAnswer(): boolean {
+    const open = store.read()?.recording.open;
+    if (!open?.question || !seats.some(({ isHeard }) => isHeard)) return false;
+    return !hasHeardAll(hearing(), Math.max(...open.marks.map(({ ts }) => ts)) + SECOND_TAP_MS);
+  }
+
+  function takeSeats(told: RoomSeat[]): void {
+    const gone = hearing(seats.filter(({ code }) => !told.some((seat) => seat.code === code && seat.device)));
+    const departures = gone.assistants.map((assistant) => ({ ...assistant, leftAt: gone.now }));
+    seats = told;
+    if (departures.length > 0) void edit((recorded) => withDepartures(recorded, departures));
+    store.seatsChanged(told);
   }
 
   function look(): void {
@@ -70,7 +91,7 @@ export function hostAssistants(
   function keepLooking(): void {
     stopLooking = relay.after(LOOK_EVERY_MS, keepLooking);
     look();
-    if (store.read()?.recording.open.question && seats.some(({ isHeard }) => isHeard)) askForMarks();
+    if (canMarksAnswer()) askForMarks();
   }
 
   const hosting = hostRoom(
@@ -82,10 +103,7 @@ export function hostAssistants(
         return recorded && boardOf(recorded);
       },
       receive: (taps, { side }) => edit((recorded) => marksOf(taps, side).reduce(fileMark, recorded)),
-      seatsChanged(told) {
-        seats = told;
-        store.seatsChanged(told);
-      },
+      seatsChanged: takeSeats,
     },
   );
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { endOfTeam, seenFrom } from '../analysis/court';
-import { mendResult } from '../analysis/lateMarks';
+import { endOf, endOfTeam, seenFrom } from '../analysis/court';
+import { keepResult, mendResult } from '../analysis/lateMarks';
 import { answerQuestion } from '../analysis/settle';
 import { storablePoint } from '../analysis/taps';
 import { unrecordedMatch } from '../analysis/testing/recordings';
@@ -38,20 +38,17 @@ function knownRally(state, random) {
   return { kind: 'rally', winnerTeam: isWon ? team : 1 - team, endReason, shots };
 }
 
+const poorSignal = (seed) => ({ seed, loss: 0.25, repeat: 0.25, maxDelayMs: [40, 200, 700][seed % 3] });
+const winners = (log) => log.map(({ winnerTeam }) => winnerTeam);
+
 test.each(SEEDS)(
   'through lost, late and repeated messages the score is right or the recorder is asked, and every shot is kept once (seed %i)',
   async (seed) => {
     const random = seededRandom(seed, 1);
     const match = unrecordedMatch([], { scoring: seed % 3 ? 'rally' : 'sideout' });
-    const court = await twoPhones(match, {
-      seed,
-      loss: 0.25,
-      repeat: 0.25,
-      maxDelayMs: [40, 200, 700][seed % 3],
-    });
+    const court = await twoPhones(match, poorSignal(seed));
     const { net, recorder, assistant } = court;
     const played = [];
-    const winners = (log) => log.map(({ winnerTeam }) => winnerTeam);
 
     async function pass(ms) {
       const phone = random(3) ? assistant : recorder;
@@ -111,4 +108,62 @@ test.each(SEEDS)(
       played.map((rally) => ({ ...rally, shots: [{ kind: 'serve' }, ...rally.shots] })),
     );
   },
+);
+
+/** Has `record` put each rally of a game on two phones, after which the score must be right. */
+async function playGame(seed, record) {
+  const random = seededRandom(seed, 2);
+  const match = unrecordedMatch([], { scoring: 'rally' });
+  const court = await twoPhones(match, poorSignal(seed));
+  const played = [];
+  for (let state = scoreMatch(match.setup, played); !state.ending; state = scoreMatch(match.setup, played)) {
+    played.push(knownRally(state, random));
+    await record(court, played.at(-1), random, state);
+    await court.net.run(10_000);
+    expect([winners(court.held.recorded.match.log), court.dispute()]).toEqual([winners(played), undefined]);
+  }
+}
+
+const tapOn =
+  (phone, { kind, ...spot }) =>
+  () =>
+    kind === 'land' ? phone.doubleTap(spot) : phone.tap(spot, kind);
+const tapsByHalf = ({ recorder, assistant }, shots) =>
+  shots.map((shot) => tapOn(endOf(shot) === FAR_END ? assistant : recorder, shot));
+
+test.each(SEEDS)('an assistant removed with taps unsent leaves no rally to a guess (seed %i)', (seed) =>
+  playGame(seed, async (court, { shots, winnerTeam }, random) => {
+    const steps = [...tapsByHalf(court, shots.slice(0, -1)), tapOn(court.recorder, shots.at(-1))];
+    await court.play(...steps.toSpliced(random(steps.length), 0, court.assistant.cut, 0));
+    const answer = () => court.edit((recorded, now) => answerQuestion(recorded, winnerTeam, now));
+    if (random(3) === 0) answer();
+    await court.play(court.removeAssistant, court.assistant.mend);
+    await court.seatAssistant();
+    await court.net.run(random(5000));
+    answer();
+  }),
+);
+
+test.each(SEEDS)('two endings with different winners are always put to the recorder (seed %i)', (seed) =>
+  playGame(seed, async (court, { shots, winnerTeam, endReason }, random, state) => {
+    const { recorder, assistant } = court;
+    const isWon = endReason === 'winner';
+    const hittersEnd = endOfTeam(state, isWon ? winnerTeam : 1 - winnerTeam);
+    const landing = shots.at(-1);
+    const { x } = seenFrom(hittersEnd, landing);
+    const misread = { kind: 'land', ...seenFrom(hittersEnd, { x, y: isWon ? -0.05 : 0.05 }) };
+    // The assistant can mark only a ball that comes to its half.
+    if (hittersEnd === FAR_END) return court.play(...tapsByHalf(court, shots), 20_000);
+
+    const phones = random(2) ? [recorder, assistant] : [assistant, recorder];
+    const [first, second] = (random(2) ? [landing, misread] : [misread, landing]).map((shot, place) =>
+      tapOn(phones[place], shot),
+    );
+    if (random(3) === 0) assistant.cut();
+    await court.play(...tapsByHalf(court, shots.slice(0, -1)), first, random(3200), second);
+    await court.play(assistant.mend, 30_000);
+    expect(court.dispute()?.winners).toEqual([1 - court.held.recorded.match.log.at(-1).winnerTeam]);
+    const decide = court.dispute().winners[0] === winnerTeam ? mendResult : keepResult;
+    court.edit((recorded) => decide(recorded, court.dispute()));
+  }),
 );

@@ -39,8 +39,8 @@ export interface SeatRequests {
 export interface Hosting extends SeatRequests {
   /** Sends the view, which has changed, if anyone is there to see it. */
   show(): void;
-  /** This phone's time before which none of that side's events can be missing, or 0. */
-  completeUntil(side: Side): number;
+  /** This phone's time before which none of that seat's events can be missing, or 0. It outlasts the seat. */
+  completeUntil(seat: SeatName): number;
   /** True once all that the seated phones did before this call has been received, and false if that takes too long. */
   catchUp(patienceMs: number): Promise<boolean>;
   stop(): void;
@@ -163,10 +163,7 @@ export function hostRoom<R extends Role>(
     },
     remove: (side) => ask({ action: 'remove', side }),
     show: () => void (silences.size > 0 && send()),
-    completeUntil(side) {
-      const seat = seats.find((each) => each.side === side);
-      return (seat && completeTimes.get(seat.code)) ?? 0;
-    },
+    completeUntil: ({ code }) => completeTimes.get(code) ?? 0,
     catchUp,
     stop() {
       silences.forEach((cancel) => cancel());

@@ -29,6 +29,7 @@ export const analysis = {
   playOn: 'It is not over',
   disputeWinner: 'Late taps say that {{names}} won the rally at {{call}}.',
   disputeMissed: 'Late taps show {{total}} rallies at {{call}}, where one was scored. Winners: {{names}}.',
+  movesGameEnd: 'That changes when a game ended, so enter the score that stands now.',
   mend: 'Fix the score',
   keep: 'Keep the score',
 } as const;

@@ -32,6 +32,7 @@ export const analysis: Strings<'analysis'> = {
   disputeWinner: 'Menurut ketukan yang terlambat, {{names}} memenangi reli pada {{call}}.',
   disputeMissed:
     'Menurut ketukan yang terlambat, ada {{total}} reli pada {{call}}, tetapi hanya satu yang dihitung. Pemenang: {{names}}.',
+  movesGameEnd: 'Itu mengubah kapan gim berakhir, jadi masukkan skor saat ini.',
   mend: 'Perbaiki skor',
   keep: 'Biarkan skor',
 };

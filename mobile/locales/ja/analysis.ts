@@ -32,6 +32,7 @@ export const analysis: Strings<'analysis'> = {
   disputeWinner: '遅れて届いたタップでは、{{call}}のラリーは{{names}}が取っています。',
   disputeMissed:
     '遅れて届いたタップでは、{{call}}からのラリーは1回ではなく{{total}}回です。勝者: {{names}}。',
+  movesGameEnd: 'ゲームの終了時点が変わるため、現在のスコアを入力してください。',
   mend: 'スコアを直す',
   keep: 'このままにする',
 };

@@ -32,6 +32,7 @@ export const analysis: Strings<'analysis'> = {
   disputeWinner: '늦게 도착한 탭에 따르면 {{call}} 랠리의 승자는 {{names}}입니다.',
   disputeMissed:
     '늦게 도착한 탭에 따르면 {{call}}에서 랠리가 한 번이 아니라 {{total}}번 있었습니다. 승자: {{names}}.',
+  movesGameEnd: '게임이 끝난 시점이 달라지므로 현재 점수를 입력하세요.',
   mend: '점수 고치기',
   keep: '점수 유지',
 };

@@ -31,6 +31,7 @@ export const analysis: Strings<'analysis'> = {
   playOn: 'ยังไม่จบ',
   disputeWinner: 'การแตะที่มาถึงช้าระบุว่า {{names}} ชนะแรลลี่ที่ {{call}}',
   disputeMissed: 'การแตะที่มาถึงช้าระบุว่ามี {{total}} แรลลี่ที่ {{call}} แต่นับไว้เพียงหนึ่ง ผู้ชนะ: {{names}}',
+  movesGameEnd: 'ผลนี้ทำให้จุดจบเกมเปลี่ยนไป โปรดใส่คะแนนปัจจุบัน',
   mend: 'แก้คะแนน',
   keep: 'คงคะแนนเดิม',
 };

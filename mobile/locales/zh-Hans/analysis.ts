@@ -31,6 +31,7 @@ export const analysis: Strings<'analysis'> = {
   playOn: '还没结束',
   disputeWinner: '迟到的点按显示，{{call}} 的回合由 {{names}} 获胜。',
   disputeMissed: '迟到的点按显示，{{call}} 时打了 {{total}} 个回合，但只记了一个。胜方：{{names}}。',
+  movesGameEnd: '这会改变一局结束的时间，请输入当前的比分。',
   mend: '更正比分',
   keep: '保持比分',
 };

@@ -31,6 +31,7 @@ export const analysis: Strings<'analysis'> = {
   playOn: '還沒結束',
   disputeWinner: '延遲送達的點按顯示，{{call}} 的回合由 {{names}} 獲勝。',
   disputeMissed: '延遲送達的點按顯示，{{call}} 時打了 {{total}} 個回合，但只記了一個。勝方：{{names}}。',
+  movesGameEnd: '這會改變一局結束的時間，請輸入目前的比分。',
   mend: '更正比分',
   keep: '維持比分',
 };

@@ -33,7 +33,7 @@ export function AnalysisMatch({
           onSheetChange={onSheetChange}
         />
       )}
-      <DisputeCard match={match} recorder={recorder} />
+      <DisputeCard match={match} recorder={recorder} onCorrect={() => onSheetChange('correct')} />
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { disputeOf, keepResult, mendResult } from '@pickleball/core/analysis/lateMarks';
-import type { Match } from '@pickleball/core/scoring/match';
+import { canMend, disputeOf, keepResult, mendResult } from '@pickleball/core/analysis/lateMarks';
+import { stateOf, type Match } from '@pickleball/core/scoring/match';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,8 +8,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { grow, Row } from '@/components/ui/Row';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useAppDispatch } from '@/hooks/useStore';
 import { themedStyles } from '@/hooks/useTheme';
 import { teamNames } from '@/screens/scoring/matchText';
+import { undoLast } from '@/slices/scoringSlice';
 import type { OpenRecorder } from './useRecorder';
 
 /** Leaves the call and both scores free to be read and tapped. */
@@ -19,18 +21,31 @@ const BELOW_SCORES = 108;
 export function DisputeCard({
   match,
   recorder: { recording, edit },
+  onCorrect,
 }: {
   match: Match;
   recorder: OpenRecorder;
+  onCorrect(): void;
 }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const dispute = disputeOf({ match, recording });
   if (!dispute) return null;
 
   const { index, call, winners } = dispute;
   const names = winners.map((team) => teamNames(match, team)).join(' → ');
+  const isMendable = canMend({ match, recording }, dispute);
+  // A finished match takes no correction.
+  const correct = stateOf(match).ending
+    ? { label: t('scoring.reopen'), onPress: () => dispatch(undoLast(match.id)), testID: 'reopen-result' }
+    : { label: t('scoring.correct'), onPress: onCorrect, testID: 'correct-result' };
+  const mend = {
+    label: t('analysis.mend'),
+    onPress: () => edit((recorded) => mendResult(recorded, dispute)),
+    testID: 'mend-result',
+  };
   return (
     <View style={[styles.lane, { top: insets.top + BELOW_SCORES }]}>
       <View key={index} style={styles.card} testID="dispute">
@@ -39,6 +54,7 @@ export function DisputeCard({
             ? t('analysis.disputeMissed', { names, call, total: winners.length })
             : t('analysis.disputeWinner', { names, call })}
         </AppText>
+        {!isMendable && <AppText>{t('analysis.movesGameEnd')}</AppText>}
         <Row>
           <Button
             variant="outline"
@@ -47,12 +63,7 @@ export function DisputeCard({
             style={grow}
             testID="keep-result"
           />
-          <Button
-            label={t('analysis.mend')}
-            onPress={() => edit((recorded) => mendResult(recorded, dispute))}
-            style={grow}
-            testID="mend-result"
-          />
+          <Button {...(isMendable ? mend : correct)} style={grow} />
         </Row>
       </View>
     </View>

@@ -43,21 +43,28 @@ export async function twoPhones(match = unrecordedMatch(), faults: Faults = { se
     },
   );
   await net.run(100);
-  await host.invite(1);
-  const joined = joinRoom(
-    far,
-    { role: 'assistant', key: far.newId(), code: held.seats[0].code, device: 'ios' },
-    undefined,
-    { changed: (link) => (held.link = link), heard() {}, ended() {} },
-  );
-  while (!held.link?.view) await net.run(500);
+  let joined;
+  async function seatAssistant() {
+    held.link = undefined;
+    await host.invite(1);
+    joined = joinRoom(
+      far,
+      { role: 'assistant', key: far.newId(), code: held.seats[0].code, device: 'ios' },
+      undefined,
+      { changed: (link) => (held.link = link), heard() {}, ended() {} },
+    );
+    while (!held.link?.view) await net.run(500);
+  }
+  await seatAssistant();
 
   return {
     net,
     held,
     edit: host.edit,
     recorder: fingerOn(near, (mark) => host.edit((recorded, now) => recordOwnMark(recorded, mark, now))),
-    assistant: fingerOn(far, joined.send),
+    assistant: fingerOn(far, (tap) => joined.send(tap)),
+    removeAssistant: () => host.remove(1),
+    seatAssistant,
     /** Does each step a second after the one before, or waits as many milliseconds as a number says. */
     async play(...steps) {
       for (const [index, step] of steps.entries()) {
