@@ -69,6 +69,11 @@ test('a guest signs in and publishes, a visitor watches and likes, and unpublish
   await expect(page.getByTestId('publish-error')).toContainText('A moderator has hidden this replay');
   await page.reload();
   await expect(page.getByTestId('replay-hidden')).toBeVisible();
+  await page.getByTestId('unpublish').click();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('unpublish')).toHaveCount(0);
+  await moderator.put(`/api/moderation/content/replay/${secondLink.split('/').at(-1)}`, { hidden: false });
+  expect((await visitor.request.get(secondLink)).status()).toBe(404);
 });
 
 test('a match that is played on after publishing says so, and Update moves its default title too', async ({
@@ -145,4 +150,18 @@ test('the feed pages, follows a like made on a replay, and says when it is offli
   await expect(page.getByTestId('offline-banner')).toBeInViewport();
   await page.emulateMedia({ colorScheme: 'dark' });
   await screenshot(page, 'feed-offline-dark');
+});
+
+test('the feed tells Mark from Mary, and gives one member the same letters on every card', async ({
+  page,
+  server,
+}) => {
+  const [mark, mary] = [await server.signIn('Mark'), await server.signIn('Mary')];
+  for (const member of [mark, mary, mark]) await publishMatch(member, 'Initials');
+  await openFeed(page);
+  await expect(page.getByTestId('feed-card').filter({ hasText: 'Initials' })).toContainText([
+    'Mk',
+    'My',
+    'Mk',
+  ]);
 });

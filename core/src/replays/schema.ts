@@ -52,7 +52,8 @@ export interface PublicReplay extends FeedEntry {
 /** What the owner of a match knows of its replay. */
 export type Publication =
   | { status: 'unpublished' }
-  | { status: 'hidden' }
+  /** Until its owner unpublishes it, a moderator can make it public again. */
+  | { status: 'hidden'; canUnpublish: boolean }
   | { status: 'published'; slug: string; title: string; url: string };
 
 export function replayPath(slug: string): `/replay/${string}` {

@@ -11,7 +11,13 @@ import { useTheme } from '@/hooks/useTheme';
 import { goTo } from '@/lib/navigation';
 import { Byline } from './Byline';
 
-export const FeedCard = memo(function FeedCard({ entry }: { entry: FeedEntry }): ReactElement {
+export const FeedCard = memo(function FeedCard({
+  entry,
+  letters,
+}: {
+  entry: FeedEntry;
+  letters: string | undefined;
+}): ReactElement {
   const { primary } = useTheme();
   return (
     <Card testID="feed-card">
@@ -24,7 +30,7 @@ export const FeedCard = memo(function FeedCard({ entry }: { entry: FeedEntry }):
         </Row>
         <ResultPreview result={entry.result} />
       </Touchable>
-      <Byline entry={entry} />
+      <Byline entry={entry} letters={letters} />
     </Card>
   );
 });

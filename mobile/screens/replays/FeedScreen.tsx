@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { pageContent, Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/theme';
 import { useOnline } from '@/hooks/useOnline';
+import { distinctInitials } from '@/lib/initials';
 import { useFeedInfiniteQuery } from '@/slices/replaysApi';
 
 /** What was taken down leaves a feed that is left open within this time. */
@@ -25,6 +26,9 @@ export function FeedScreen(): ReactElement {
   });
   const { data, refetch, fetchNextPage, hasNextPage, isFetching, isError } = query;
   useEffect(() => void (isFocused && refetch()), [isFocused, refetch]);
+  const entries = data?.pages.flatMap((page) => page.entries) ?? [];
+  const owners = [...new Set(entries.map(({ ownerName }) => ownerName))];
+  const letters = distinctInitials(owners);
 
   const refresh = (
     <IconButton
@@ -60,9 +64,11 @@ export function FeedScreen(): ReactElement {
       </View>
       {data && (
         <FlatList
-          data={data.pages.flatMap(({ entries }) => entries)}
+          data={entries}
           keyExtractor={({ slug }) => slug}
-          renderItem={({ item }) => <FeedCard entry={item} />}
+          renderItem={({ item }) => (
+            <FeedCard entry={item} letters={letters[owners.indexOf(item.ownerName)]} />
+          )}
           contentContainerStyle={[pageContent, { gap: SPACE.m }]}
           ListEmptyComponent={empty}
           ListFooterComponent={hasNextPage ? more : null}

@@ -54,12 +54,25 @@ function MatchPublication({ match, header }: PublicationProps): ReactElement {
   const { t } = useTranslation();
   const query = usePublicationQuery(match.id);
   const publication = query.data;
+  const requireSignIn = useRequireSignIn();
+  const [setPublication, { isLoading, error }] = useSetPublicationMutation();
   const status = <QueryStatus query={query} rows={2} />;
   if (publication && publication.status !== 'hidden')
     return <PublishForm match={match} header={header} publication={publication} status={status} />;
+  const footer = publication?.canUnpublish && (
+    <UnpublishButton
+      disabled={isLoading}
+      onConfirm={() => requireSignIn(() => void setPublication({ matchId: match.id }))}
+      large
+      style={grow}
+    />
+  );
   return (
-    <Screen {...header}>
+    <Screen {...header} footer={footer || undefined}>
       {status}
+      {error !== undefined && (
+        <Notice tone="error" text={errorMessage(error, 'replays')} testID="publish-error" />
+      )}
       {publication && (
         <EmptyState icon="eye-off" title={t('replays.error_replay_hidden')} testID="replay-hidden" />
       )}

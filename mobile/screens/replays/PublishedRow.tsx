@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { goTo } from '@/lib/navigation';
-import { useOwnReplay } from './useOwnReplay';
+import { useOwnPublication } from './useOwnPublication';
 
 /** The way to Unpublish from the menu of a published match that was reopened, and so has no summary. */
 export function PublishedRow({ matchId, onDone }: { matchId: string; onDone(): void }): ReactElement | null {
   const { t } = useTranslation();
-  if (!useOwnReplay(matchId)) return null;
+  const publication = useOwnPublication(matchId);
+  if (publication?.status === 'hidden' ? !publication.canUnpublish : !publication?.replay) return null;
 
   function open(): void {
     onDone();

@@ -4,6 +4,7 @@ import { users } from '../account/tables';
 import type { Database } from '../db/database';
 import { notFound } from '../http/errors';
 import { setMediaHidden } from '../media/attachments';
+import { setMatchHidden } from '../replays/publishing';
 import { replays } from '../replays/tables';
 import { reviews } from '../venues/tables';
 import { withContent } from './content';
@@ -12,7 +13,8 @@ import { closeReports } from './reports';
 
 type Kind = Hideable['kind'];
 
-const HIDERS: Record<Kind, (tx: Database, id: string, hidden: boolean) => Promise<void>> = {
+/** Each returns the ids of all that it changed. */
+const HIDERS: Record<Kind, (tx: Database, id: string, hidden: boolean) => Promise<string[]>> = {
   async review(tx, id, hidden) {
     const [review] = await tx
       .update(reviews)
@@ -22,22 +24,16 @@ const HIDERS: Record<Kind, (tx: Database, id: string, hidden: boolean) => Promis
     if (!review) throw notFound('review');
     if (review.deleted && !hidden) await tx.delete(reviews).where(eq(reviews.id, id));
     await setMediaHidden(tx, review.photoKeys, hidden);
+    return [id];
   },
-  async replay(tx, slug, hidden) {
-    const [replay] = await tx
-      .update(replays)
-      .set({ hidden })
-      .where(eq(replays.slug, slug))
-      .returning({ slug: replays.slug });
-    if (!replay) throw notFound('replay');
-  },
+  replay: setMatchHidden,
 };
 
 /** Hiding also closes the reports about it. */
 export function setHidden(db: Database, target: Hideable, hidden: boolean): Promise<void> {
   return db.transaction(async (tx) => {
-    await HIDERS[target.kind](tx, target.id, hidden);
-    if (hidden) await closeReports(tx, target);
+    const ids = await HIDERS[target.kind](tx, target.id, hidden);
+    if (hidden) for (const id of ids) await closeReports(tx, { ...target, id });
   });
 }
 

@@ -90,7 +90,10 @@ describe('hiding', () => {
 
     expect((await author.put(`/api/venues/${venue.id}/review`, fields)).status).toBe(409);
     expect((await author.patch('/api/me', { avatarKey: fields.photoKeys[0] })).status).toBe(400);
-    expect((await author.get(`/api/matches/${matchId}/replay`)).body).toEqual({ status: 'hidden' });
+    expect((await author.get(`/api/matches/${matchId}/replay`)).body).toEqual({
+      status: 'hidden',
+      canUnpublish: false,
+    });
     expect(await listedFor(reader)).toEqual([false, false, false]);
     expect(await statusesFor(reader)).toEqual([404, 404, 404, 404]);
   });

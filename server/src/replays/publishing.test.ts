@@ -4,6 +4,8 @@ import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { recordedMatch } from '@pickleball/core/replays/testing/recordedMatches';
 import { useTestServer } from '../../testing/useTestServer';
+import { setHidden } from '../moderation/hiding';
+import { reports } from '../moderation/tables';
 import { syncRequest } from '../replica/testing/records';
 import { likes, replayImages, replays } from './tables';
 import { publishMatch, uploadMatch } from './testing/publishMatch';
@@ -171,6 +173,30 @@ describe('taking down', () => {
     expect(await publishAs({ log: sameScore })).toBe('published');
   });
 
+  test('a hiding and its undoing take along a copy that was published before, and no other match', async () => {
+    const [owner, reporter] = [await server.signIn(), await server.signIn()];
+    const { match, slug } = await publishMatch(owner);
+    const publishAs = async (member, fields = {}) =>
+      (await publishMatch(member, 'Again', { ...match, id: randomUUID(), ...fields })).slug;
+    const copy = await publishAs(owner);
+    const others = [
+      await publishAs(owner, { log: match.log.map((rally, index) => ({ ...rally, at: rally.at + index })) }),
+      await publishAs(reporter),
+    ];
+    const statusOf = async (each) => (await server.guest.get(`/api/replays/${each}`)).status;
+    await reporter.post('/api/reports', { target: { kind: 'replay', id: copy }, reason: 'spam' });
+    const openReports = () => server.db.$count(reports, eq(reports.targetId, copy));
+    expect(await openReports()).toBe(1);
+
+    await setHidden(server.db, { kind: 'replay', id: slug }, true);
+    await expectDown(copy);
+    expect([await openReports(), ...(await Promise.all(others.map(statusOf)))]).toEqual([0, 200, 200]);
+
+    await deleteMatch(owner, match);
+    await setHidden(server.db, { kind: 'replay', id: copy }, false);
+    expect([await statusOf(copy), await statusOf(await publishAs(owner))]).toEqual([200, 200]);
+  });
+
   test('the migration gives an older replay the fingerprint that publishing would', async () => {
     const match = recordedMatch('BAB' + 'A'.repeat(13));
     match.log.splice(2, 0, { kind: 'timeout', team: 0 });
@@ -193,7 +219,7 @@ describe('taking down', () => {
     await hide(slug);
     for (const attempt of ['at once', 'after unpublishing']) {
       expect((await owner.put(path, { title: attempt })).body.code).toBe('replay_hidden');
-      expect((await owner.delete(path)).body).toEqual({ status: 'hidden' });
+      expect((await owner.delete(path)).body).toEqual({ status: 'hidden', canUnpublish: false });
     }
     await expectDown(slug);
 

@@ -9,8 +9,8 @@ import { ApiError, notFound } from '../http/errors';
 import { reopenReplayReports } from '../moderation/reports';
 import { readStoredMatch } from '../replica/queries';
 import { syncAccounts } from '../replica/tables';
-import { isMatchHidden } from './queries';
-import { likes, replayImages, replays } from './tables';
+import { isMatchHidden, isOfMatch } from './queries';
+import { hiddenMatches, likes, replayImages, replays } from './tables';
 
 const SLUG_BYTES = 8;
 
@@ -25,7 +25,7 @@ export async function readPublication(
     .select({ slug, title, hidden, isUp: isNotNull(snapshot).mapWith(Boolean) })
     .from(replays)
     .where(and(eq(replays.ownerId, ownerId), eq(replays.matchId, matchId)));
-  if (replay?.hidden) return { status: 'hidden' };
+  if (replay?.hidden) return { status: 'hidden', canUnpublish: replay.isUp };
   if (!replay?.isUp) return { status: 'unpublished' };
   return {
     status: 'published',
@@ -69,6 +69,25 @@ export function publish(db: Database, ownerId: string, matchId: string, title: s
 
 function hiddenByModerator(): ApiError {
   return new ApiError(403, 'replay_hidden', 'A moderator has hidden this replay');
+}
+
+/** Hides or restores a replay with its owner's copies of the match under other ids, and returns their slugs. */
+export async function setMatchHidden(tx: Database, slug: string, hidden: boolean): Promise<string[]> {
+  const [replay] = await tx
+    .select({ ownerId: replays.ownerId, fingerprint: replays.fingerprint })
+    .from(replays)
+    .where(eq(replays.slug, slug));
+  if (!replay) throw notFound('replay');
+  const { ownerId, fingerprint } = replay;
+  // Publishing shares this row, so no copy can slip in unhidden.
+  await tx.select().from(syncAccounts).where(eq(syncAccounts.ownerId, ownerId)).for('update');
+  if (!hidden) await tx.delete(hiddenMatches).where(isOfMatch(hiddenMatches, ownerId, fingerprint));
+  const copies = await tx
+    .update(replays)
+    .set({ hidden })
+    .where(isOfMatch(replays, ownerId, fingerprint))
+    .returning({ slug: replays.slug });
+  return copies.map((copy) => copy.slug);
 }
 
 /** Takes the replay down with its likes. */

@@ -32,12 +32,18 @@ export async function removeReplaysOfMatches(
   if (kept.length > 0) await db.insert(hiddenMatches).values(kept).onConflictDoNothing();
 }
 
+export function isOfMatch(
+  table: typeof replays | typeof hiddenMatches,
+  ownerId: string,
+  fingerprint: string,
+): SQL | undefined {
+  return and(eq(table.ownerId, ownerId), eq(table.fingerprint, fingerprint));
+}
+
 /** Whether a moderator has hidden this member's replay of the match, under whatever id. */
 export async function isMatchHidden(db: Database, ownerId: string, fingerprint: string): Promise<boolean> {
-  const ofMatch = (table: typeof replays | typeof hiddenMatches): SQL | undefined =>
-    and(eq(table.ownerId, ownerId), eq(table.fingerprint, fingerprint));
   return (
-    (await db.$count(replays, and(ofMatch(replays), replays.hidden))) > 0 ||
-    (await db.$count(hiddenMatches, ofMatch(hiddenMatches))) > 0
+    (await db.$count(replays, and(isOfMatch(replays, ownerId, fingerprint), replays.hidden))) > 0 ||
+    (await db.$count(hiddenMatches, isOfMatch(hiddenMatches, ownerId, fingerprint))) > 0
   );
 }

@@ -7,12 +7,12 @@ import { grow, Row } from '@/components/ui/Row';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { goTo } from '@/lib/navigation';
 import { OutOfDateNotice } from '@/screens/replays/OutOfDateNotice';
-import { useOwnReplay } from '@/screens/replays/useOwnReplay';
+import { useOwnPublication } from '@/screens/replays/useOwnPublication';
 
 export function ReplayActions({ match }: { match: Match }): ReactElement | null {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
-  const replay = useOwnReplay(match.id);
+  const replay = useOwnPublication(match.id)?.replay;
   if (!replay && !isPublishable(match)) return null;
   return (
     <>
