@@ -1,6 +1,6 @@
 import { playerName, summarizeMatch, type Match } from '../scoring/match';
 import type { GameScore, Team } from '../scoring/types';
-import { isScored, winnerOf } from '../sessions/gameScores';
+import { isScored, winnerOf, withLiveResults } from '../sessions/gameScores';
 import { displayNames, type Session } from '../sessions/session';
 import type { Archive } from './archive';
 
@@ -62,13 +62,20 @@ function withoutCopies<Value extends Match | Session>(all: Value[]): Value[] {
   return all.filter(({ copyOf }) => !copyOf || !ids.has(copyOf));
 }
 
-/** One row for each finished match and each scored game of a session, oldest first. A game scored live appears once. */
+/** One row for each finished match and each scored game of a session, oldest first. */
 export function writeResultsCsv(archive: Archive, formatTime: (time: number) => string): string {
-  const ofSessions = withoutCopies(archive.session as Session[]).flatMap(sessionResults);
+  const matches = withoutCopies(archive.match as Match[]);
+  const sessions = withoutCopies(archive.session as Session[]);
+  // A game scored live counts as its board shows it, also once a typed score has taken over from the match.
+  const boards = new Set<string | undefined>(sessions.flatMap(({ id, copyOf }) => [id, copyOf ?? id]));
+  const live = new Map(
+    matches
+      .filter(({ sessionId }) => boards.has(sessionId))
+      .map((match) => [match.id, summarizeMatch(match)]),
+  );
+  const ofSessions = sessions.flatMap((session) => sessionResults(withLiveResults(session, live)));
   const linked = new Set(ofSessions.map(({ matchId }) => matchId));
-  const ofMatches = withoutCopies(archive.match as Match[])
-    .filter(({ id }) => !linked.has(id))
-    .flatMap(matchResults);
+  const ofMatches = matches.filter(({ id }) => !live.has(id) && !linked.has(id)).flatMap(matchResults);
   const rows = [...ofSessions, ...ofMatches]
     .sort((first, second) => first.at - second.at)
     .map(({ at, teams, winner, games, round, court, sessionId, matchId }) => [
