@@ -30,6 +30,15 @@ export interface RecordKind<Value extends RecordBase, Summary extends RecordBase
   isSummary(stored: unknown): stored is Summary;
   /** Stamps the parts of a change that sync merges one by one. */
   stamp?(before: Value, after: Value): Value;
-  /** Joins the sides of a sync conflict. `isComplete` says that the loser needs no copy. */
-  merge?(winner: Value, loser: Value): { record: Value; isComplete: boolean };
+  /** Corrects those stamps, for a clock that ran fast. */
+  restamp?(value: Value, correct: (time: number) => number): Value;
+  /** Joins two versions. `leftOver` is the one that holds something which the result lacks, and so needs a copy. */
+  merge?(later: Value, earlier: Value): Merged<Value>;
+  /** For a kind with no merge, whether a version holds all that an earlier one did. A file does not name its base. */
+  continues?(later: Value, earlier: Value): boolean;
+}
+
+export interface Merged<Value> {
+  record: Value;
+  leftOver?: Value;
 }

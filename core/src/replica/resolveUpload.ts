@@ -59,24 +59,40 @@ function hasSameContent(
   return JSON.stringify(content) === JSON.stringify(isSameFormat ? stored.content : normalContent(stored));
 }
 
+/** The content that a conflict ends on, and that of the side which needs a copy. */
 function mergeOf(
   kind: KindName,
   ...sides: [winner: Version, loser: Version]
-): { content: Version['content']; isComplete: boolean } | undefined {
+): { content: Version['content']; leftOver?: Version['content'] } {
   const { merge } = KINDS[kind];
   const [winner, loser] = merge ? sides.map((side) => recordOf(openVersion(side))) : [];
-  const merged = winner && loser && merge?.(winner, loser);
-  return merged && { content: normalContent(toVersion(kind, merged.record)), isComplete: merged.isComplete };
+  if (!merge || !winner || !loser) return { content: sides[0].content, leftOver: sides[1].content };
+  const { record, leftOver } = merge(winner, loser);
+  return {
+    content: record === winner ? sides[0].content : normalContent(toVersion(kind, record)),
+    leftOver: leftOver && sides[leftOver === winner ? 0 : 1].content,
+  };
+}
+
+/** Moves the stamps that a fast clock left inside a record back by as much as the record is ahead. */
+function clampedContent(upload: Version & { kind: KindName }, now: number): Version['content'] {
+  const { restamp } = KINDS[upload.kind];
+  const record = restamp && recordOf(openVersion(upload));
+  if (!restamp || !record) return upload.content;
+  const correct = (time: number): number =>
+    time > now + CLOCK_TOLERANCE_MS ? Math.max(time - (upload.updatedAt - now), 0) : time;
+  return toVersion(upload.kind, restamp(record, correct)).content;
 }
 
 /** Last writer wins, and whatever the winner never saw is merged into it or else kept as a copy. */
 export function resolveUpload(
   stored: ServerRecord | undefined,
-  { base, ...upload }: CheckedUpload,
+  { base, ...sent }: CheckedUpload,
   deviceId: string,
   now: number,
 ): Resolution {
-  const isAhead = upload.updatedAt > now + CLOCK_TOLERANCE_MS;
+  const isAhead = sent.updatedAt > now + CLOCK_TOLERANCE_MS;
+  const upload = isAhead ? { ...sent, content: clampedContent(sent, now) } : sent;
   const time = isAhead ? now : upload.updatedAt;
   const [, lastBase = -1, lastTime = -1, highest = -1] =
     stored?.lastUploads.find(([id]) => id === deviceId) ?? [];
@@ -107,8 +123,8 @@ export function resolveUpload(
   const isTaken = time > stored.updatedAt;
   const sides = [{ ...upload, updatedAt: time }, stored] as const;
   const [winner, loser] = isTaken ? sides : ([sides[1], sides[0]] as const);
-  const merged = mergeOf(upload.kind, winner, loser);
-  const copy = merged?.isComplete ? undefined : loser.content && { ...loser.content, copyOf: upload.id };
-  if (!merged || hasSameContent(merged, winner)) return { record: isTaken ? taken : kept, isTaken, copy };
-  return { record: { ...taken, content: merged.content, authorId: null }, isTaken: false, copy };
+  const { content, leftOver } = mergeOf(upload.kind, winner, loser);
+  const copy = leftOver && { ...leftOver, copyOf: upload.id };
+  if (content === winner.content) return { record: isTaken ? taken : kept, isTaken, copy };
+  return { record: { ...taken, content, authorId: null }, isTaken: false, copy };
 }

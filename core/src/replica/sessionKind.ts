@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { mergeResults, stampResults } from '../sessions/mergeResults';
+import { mergeSessions, restampResults, stampResults } from '../sessions/mergeResults';
 import {
   packSession,
   SESSION_FORMAT,
@@ -25,11 +25,6 @@ export const sessionKind: RecordKind<Session, SessionSummary> = {
   summarize: summarizeSession,
   isSummary: (stored): stored is SessionSummary => summarySchema.safeParse(stored).success,
   stamp: stampResults,
-  merge(winner, loser) {
-    const merged = mergeResults(winner, loser);
-    // A late score must not undo the next round that the other device started meanwhile.
-    const { session, isComplete } =
-      [merged, mergeResults(loser, winner)].find((each) => each.isComplete) ?? merged;
-    return { record: session, isComplete };
-  },
+  restamp: restampResults,
+  merge: mergeSessions,
 };

@@ -1,3 +1,4 @@
+import type { Merged } from '../replica/recordKind';
 import { hasSameResult, isScored, resultOf } from './gameScores';
 import { mapGames, type Session, type SessionGame } from './session';
 
@@ -22,14 +23,20 @@ export function stampResults(before: Session, after: Session): Session {
   });
 }
 
-/** All that an organiser chose, apart from results, in a session's first `roundCount` rounds. */
-function arrangement(session: Session, roundCount: number): string {
+export function restampResults(session: Session, correct: (time: number) => number): Session {
+  return mapGames(session, (game) =>
+    game.scoredAt === undefined ? game : { ...game, scoredAt: correct(game.scoredAt) },
+  );
+}
+
+/** All that an organiser chose, apart from results, for as many players and rounds as `extent` has. */
+function arrangement(session: Session, extent: Session): string {
   const { courts, closedCourts = [], mixGroups, roster, rounds, arrangedNext } = session;
   return JSON.stringify([
     [courts, closedCourts, mixGroups],
-    roster.map(({ id, name, active, pairId }) => [id, name, active, pairId]),
+    roster.slice(0, extent.roster.length).map(({ id, name, active, pairId }) => [id, name, active, pairId]),
     [...rounds, ...(arrangedNext ? [arrangedNext] : [])]
-      .slice(0, roundCount)
+      .slice(0, extent.rounds.length + (extent.arrangedNext ? 1 : 0))
       .map((round) => round.courts.map((game) => gameKey(game, round.number))),
   ]);
 }
@@ -58,9 +65,16 @@ export function mergeResults(winner: Session, loser: Session): MergedSession {
     dropsScore ||= scoredAt === ownTime && isScored(other);
     return game;
   });
-  const roundCount = loser.rounds.length + (loser.arrangedNext ? 1 : 0);
   return {
     session,
-    isComplete: !dropsScore && arrangement(winner, roundCount) === arrangement(loser, roundCount),
+    isComplete: !dropsScore && arrangement(winner, loser) === arrangement(loser, loser),
   };
+}
+
+/** Builds on the side that holds all of the other, or else has more rounds, so that a late score undoes no round. */
+export function mergeSessions(later: Session, earlier: Session): Merged<Session> {
+  const [first, second] = earlier.rounds.length > later.rounds.length ? [earlier, later] : [later, earlier];
+  const merged = mergeResults(first, second);
+  const complete = [merged, mergeResults(second, first)].find(({ isComplete }) => isComplete);
+  return complete ? { record: complete.session } : { record: merged.session, leftOver: second };
 }

@@ -15,22 +15,24 @@ const roundOf = (number: number) => ({
   resting: [],
 });
 
-async function sharedSession() {
+/** With `begin`, the device whose clock is fast starts the session, and none has synced yet. */
+async function sharedSession(begin?) {
   const member = await server.signIn();
   const devices = [0, 3_600_000, -3_600_000].map((clockError) => simulateDevice(member, { clockError }));
   const roster = ['a1', 'a2', 'a3', 'b1', 'b2', 'b3'].map((name) => ({ id: name, name, active: true }));
-  const id = await devices[0].startSession({ courts: 3, roster, rounds: [roundOf(1)] });
-  await syncAll(...devices);
+  const id = await devices[begin ? 1 : 0].startSession({ courts: 3, roster, rounds: [roundOf(1)] });
   const edit = (device, change) => ((skippedMs += 5000), device.edit('session', id, change));
+  const score = (device, court: number, scoreB: number) =>
+    edit(device, (session) =>
+      mapGames(session, (game, round) =>
+        round === 1 && game.court === court ? { ...game, scoreA: 11, scoreB } : game,
+      ),
+    );
+  await (begin ? begin(devices, score) : syncAll(...devices));
   return {
     devices,
     edit,
-    score: (device, court: number, scoreB: number) =>
-      edit(device, (session) =>
-        mapGames(session, (game, round) =>
-          round === 1 && game.court === court ? { ...game, scoreA: 11, scoreB } : game,
-        ),
-      ),
+    score,
     /** What every device ends up with, the session before its copies. */
     async settled() {
       await syncAll(...devices);
@@ -60,6 +62,45 @@ test('a late score does not undo the round that another device started', async (
   const sessions = await settled();
   expect([sessions.map(scoresOf), sessions[0].rounds.length]).toEqual([[[undefined, undefined, 9]], 2]);
 });
+
+test.each([
+  ['an arrival', (roster) => [...roster, { id: 'z', name: 'z', active: true }], [2]],
+  ['a leaver', (roster) => roster.with(0, { ...roster[0], active: false }), [2, 1]],
+])('a late score does not undo a round that was started after %s', async (_who, change, roundCounts) => {
+  for (const [organiser, late] of [
+    [0, 1],
+    [1, 0],
+  ]) {
+    const { devices, edit, score, settled } = await sharedSession();
+    const { roster } = await edit(devices[organiser], (session) => ({
+      roster: change(session.roster),
+      rounds: [...session.rounds, roundOf(2)],
+    }));
+    await score(devices[late], 3, 9);
+    const sessions = await settled();
+    expect(sessions.map(({ rounds }) => rounds.length)).toEqual(roundCounts);
+    expect([scoresOf(sessions[0]), sessions[0].roster]).toEqual([[undefined, undefined, 9], roster]);
+  }
+});
+
+test.each([
+  ['arrives', ONLINE],
+  ['is lost', LOSES_ANSWERS],
+])(
+  'a score from a fast clock does not beat its correction when the first answer %s',
+  async (_how, network) => {
+    const { devices, score, settled } = await sharedSession(async ([, fast], score) => {
+      await score(fast, 1, 1);
+      fast.network = network;
+      await fast.trySync();
+    });
+    await devices[0].sync();
+    await score(devices[0], 1, 9);
+    await devices[0].sync();
+    await score(devices[1], 2, 2);
+    expect((await settled()).map(scoresOf)).toEqual([[9, 2, undefined]]);
+  },
+);
 
 test('any other change that loses is kept as a copy, and the scores still merge', async () => {
   const { devices, edit, score, settled } = await sharedSession();
