@@ -62,6 +62,11 @@ export function createRecordDisk(): Disk {
     // A loose copy would bring back what was deleted.
     for (const [key, text] of entries) if (text === null) releaseLoose([key, readLoose(key)]);
     otherTabs.postMessage(entries.map(([key]) => key));
+    // Asked only once there is something to lose, since Firefox asks the user. Plain HTTP has no `storage`.
+    if (!hasAskedToPersist && entries.some(([key, text]) => text !== null && parseKey(key)?.shelf === '')) {
+      hasAskedToPersist = true;
+      navigator.storage?.persist?.().catch(() => false);
+    }
     return true;
   }
 
@@ -89,9 +94,6 @@ export function createRecordDisk(): Disk {
       }
       await write(entries);
       releaseLoose([recordKey, text]);
-      // Asked only once there is something to lose, since Firefox asks the user. Plain HTTP has no `storage`.
-      if (!hasAskedToPersist) navigator.storage?.persist().catch(() => false);
-      hasAskedToPersist = true;
     },
     async offerLoose(take) {
       // Marks sort before their records, whose "/" comes after their "-".

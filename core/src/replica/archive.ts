@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { inSlices, parseStored, type Device } from './device';
-import { FORMAT, KIND_NAMES, KINDS, migrate, nextVersionTime } from './formats';
-import { keyOf, openText, type Slot } from './layout';
+import { waitingShelf } from './answers';
+import { GUEST, inSlices, keysAfter, parseStored, type Device } from './device';
+import { FORMAT, KIND_NAMES, KINDS, migrate } from './formats';
+import { keyOf, openText } from './layout';
 import { idsOf } from './owners';
+import { hasWholeHistory, readProgress } from './progress';
 import type { KindName, RecordBase, Unreadable } from './recordKind';
-import type { Decision, Repository } from './repository';
+import type { Repository } from './repository';
 
 const APP = 'pickleball-scoreboard';
 /** Twice what an account may hold. */
@@ -12,7 +14,14 @@ export const ARCHIVE_BYTES = 100_000_000;
 
 export type Archive = Record<KindName, RecordBase[]>;
 export type ArchiveRefusal = 'foreign' | Unreadable;
-export type ImportCounts = Record<'added' | 'updated' | 'known', number>;
+
+export interface Gathered {
+  archive: Archive;
+  /** How many records cannot be read, in their stored version or in one that waits for a newer app. */
+  leftOut: number;
+  /** Whether the account may hold records that this device has never fetched. */
+  lacksHistory: boolean;
+}
 
 const archiveSchema = z.strictObject({
   app: z.literal(APP),
@@ -21,24 +30,27 @@ const archiveSchema = z.strictObject({
   sessions: z.array(z.unknown()),
 });
 
-/** All that the present owner sees, oldest first. `leftOut` counts the records that cannot be read. */
-export async function gatherArchive(records: Repository): Promise<{ archive: Archive; leftOut: number }> {
+/** All that the present owner sees, oldest first. */
+export async function gatherArchive(records: Repository): Promise<Gathered> {
   const [owners, disk] = [records.shownOwners().reverse(), await records.disk()];
   const archive: Archive = { match: [], session: [] };
-  let leftOut = 0;
+  const member = owners.at(-1)!;
+  const lacksHistory = member !== GUEST && !hasWholeHistory(await readProgress(records, member));
+  const leftOut = new Set(keysAfter(waitingShelf(member), await disk.keys(waitingShelf(member))));
   for (const kind of KIND_NAMES) {
     const found = new Map<string, RecordBase>();
     for (const owner of owners)
       await inSlices(records.device, await idsOf(records, owner, kind), async (ids) => {
-        for (const text of await disk.read(ids.map((id) => keyOf({ owner, kind, id })))) {
+        const texts = await disk.read(ids.map((id) => keyOf({ owner, kind, id })));
+        for (const [index, text] of texts.entries()) {
           const opened = openText(kind, text);
           if (opened.status === 'ready') found.set(opened.record.id, opened.record);
-          else if (opened.status !== 'missing') leftOut++;
+          else if (opened.status !== 'missing') leftOut.add(`${kind}.${ids[index]}`);
         }
       });
     archive[kind] = [...found.values()].sort((a, b) => a.createdAt - b.createdAt);
   }
-  return { archive, leftOut };
+  return { archive, leftOut: leftOut.size, lacksHistory };
 }
 
 /** JSON with one record to a line, each in its stored form. */
@@ -78,35 +90,4 @@ export async function readArchive(
     if (ids.size < archive[kind].length) refusal ??= 'damaged';
   }
   return refusal ?? archive;
-}
-
-function decide(slot: Slot, record: RecordBase, now: number): Decision[] {
-  const { opened, updatedAt: last } = slot;
-  if (opened.status === 'newer' || (opened.status === 'ready' && opened.record.updatedAt >= record.updatedAt))
-    return [];
-  // A record that a member deleted must come back as a later change, or sync would delete it again.
-  const updatedAt = opened.status === 'missing' && last ? nextVersionTime(now, last) : record.updatedAt;
-  return [{ slot, next: { record: { ...record, updatedAt }, updatedAt } }];
-}
-
-/** Adds what is missing and updates what is older, so it can be repeated. Rejects if the disk fills up. */
-export async function importArchive(records: Repository, archive: Archive): Promise<ImportCounts> {
-  const owner = records.owner();
-  const counts = { added: 0, updated: 0, known: 0 };
-  await records.disk();
-  for (const kind of KIND_NAMES)
-    await inSlices(records.device, archive[kind], async (slice) => {
-      let decisions: Decision[] = [];
-      await records.revise(
-        slice.map(({ id }) => ({ owner, kind, id })),
-        (slots) => {
-          decisions = slots.flatMap((slot, index) => decide(slot, slice[index]!, records.device.clock.now()));
-          return { decisions };
-        },
-        { mustReachDisk: true },
-      );
-      for (const { slot } of decisions) counts[slot.text === null ? 'added' : 'updated']++;
-      counts.known += slice.length - decisions.length;
-    });
-  return counts;
 }

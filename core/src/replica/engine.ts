@@ -1,15 +1,13 @@
-import { z } from 'zod';
-import { idSchema } from '../common/schema';
 import { takeAnswer, waitingShelf } from './answers';
 import { createQueue, GUEST, inSlices, parseStored, type Entry } from './device';
 import { FORMAT, KIND_NAMES } from './formats';
 import { keyOf, parseMark, progressKey } from './layout';
 import { createOutbox } from './outbox';
 import { eraseOwner, hasRecords, idsOf, inheritRecords, moveRecords } from './owners';
+import { hasWholeHistory, readProgress, type Progress } from './progress';
 import type { RecordReference } from './recordKind';
 import type { Repository } from './repository';
 import {
-  historyMarkSchema,
   versionSchema,
   type FormerAccount,
   type Refusal,
@@ -48,17 +46,6 @@ export interface SyncEngine {
   stop(): void;
 }
 
-const progressSchema = z.object({
-  deviceId: idSchema,
-  cursor: z.int().min(0),
-  seen: z.int().min(0),
-  /** Set by the server's first answer. */
-  identity: z.string().optional(),
-  /** While older records are still to be fetched, where they start. */
-  history: historyMarkSchema.optional(),
-});
-type Progress = z.infer<typeof progressSchema>;
-
 /** Syncs the records of the repository's present owner. Several engines may share one disk, as browser tabs do. */
 export function createSyncEngine(
   records: Repository,
@@ -75,11 +62,6 @@ export function createSyncEngine(
   let hasStopped = false;
   const isStopped = (): boolean => hasStopped;
 
-  async function readProgress(of = owner): Promise<Progress | undefined> {
-    const [text] = await (await records.disk()).read([progressKey(of)]);
-    return progressSchema.safeParse(parseStored(text)).data;
-  }
-
   const progressEntry = (progress: Progress): Entry => [progressKey(owner), JSON.stringify(progress)];
 
   async function writeProgress(progress: Progress): Promise<void> {
@@ -87,14 +69,14 @@ export function createSyncEngine(
   }
 
   async function readStatus(): Promise<SyncStatus> {
-    const progress = await readProgress();
+    const progress = await readProgress(records, owner);
     const isOutdated = (await (await records.disk()).keys(waitingShelf(owner), 1)).length > 0;
     const left = await Promise.all(
       (deletedOwners ?? []).map(async (id) => ((await hasRecords(records, id)) ? [id] : [])),
     );
     return {
       obstacle: !(await records.flush()) ? 'storageFull' : isOutdated ? 'appOutdated' : null,
-      history: progress?.identity && !progress.history ? 'complete' : hasFailed ? 'failed' : 'fetching',
+      history: hasWholeHistory(progress) ? 'complete' : hasFailed ? 'failed' : 'fetching',
       deletedOwners: left.flat(),
     };
   }
@@ -137,7 +119,7 @@ export function createSyncEngine(
   async function settleFormerAccounts(identity: string): Promise<string[]> {
     const deleted: string[] = [];
     for (const former of await (await records.disk()).owners()) {
-      if (former === owner || (await readProgress(former))?.identity !== identity) continue;
+      if (former === owner || (await readProgress(records, former))?.identity !== identity) continue;
       const { wasDeleted } = await transport.askAboutFormerAccount(former);
       if (hasStopped) break;
       if (!wasDeleted)
@@ -150,7 +132,7 @@ export function createSyncEngine(
 
   /** One request. True if there is more to send or to fetch. */
   async function step(): Promise<boolean> {
-    const saved = await readProgress();
+    const saved = await readProgress(records, owner);
     const { deviceId, cursor, seen } = saved ?? { deviceId: records.device.newId(), cursor: 0, seen: 0 };
     if (!saved) await writeProgress({ deviceId, cursor, seen });
     const uploads = await outbox.takeBatch();

@@ -6,6 +6,7 @@ import {
   unpackMatch,
   upgradeMatchFrom1,
 } from '../scoring/schema';
+import { canRedo, redo } from '../scoring/log';
 import { summarizeMatch, type Match, type MatchSummary } from '../scoring/match';
 import type { RecordKind } from './recordKind';
 
@@ -24,6 +25,13 @@ function isSummary(stored: unknown): stored is MatchSummary {
   );
 }
 
+/** What Redo can put back is held too. */
+function continues(later: Match, earlier: Match): boolean {
+  const opening = ({ setup, players, log }: Match): string =>
+    JSON.stringify([setup, players, log.slice(0, earlier.log.length)]);
+  return opening(later) === opening(earlier) || (canRedo(later) && continues(redo(later), earlier));
+}
+
 export const matchKind: RecordKind<Match, MatchSummary> = {
   name: 'match',
   versions: { format: MATCH_FORMAT, rules: MATCH_RULES },
@@ -32,4 +40,5 @@ export const matchKind: RecordKind<Match, MatchSummary> = {
   open: (stored) => unpackMatch(storedMatchSchema.parse(stored)),
   summarize: summarizeMatch,
   isSummary,
+  continues,
 };

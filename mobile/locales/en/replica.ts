@@ -8,7 +8,7 @@ export const replica = {
   tooLarge: 'This record is over the {{recordMb}} MB limit. It is safe on this device.',
   accountFull: 'Your account has reached its {{accountMb}} MB limit. Delete old matches to make room.',
   copy: 'Conflict copy',
-  copyDetail: 'Two devices changed this at once. This copy keeps the earlier change.',
+  copyDetail: 'Two devices changed this. This copy keeps the other version.',
   storageFull:
     'Storage on this device is full, so some of your records cannot be kept on it. Free some space.',
   appOutdated: 'Some of your records need a newer version of the app. Update it to see them.',
@@ -28,8 +28,11 @@ export const replica = {
   exportCsvDetail: 'A CSV file for spreadsheets',
   nothingToExport: 'There is nothing to export yet',
   exportFailed: 'Could not export',
+  exportIncomplete:
+    'The file may be incomplete, because this device has not finished syncing. Export again once it has.',
   leftOut: 'Records that could not be read and were left out: {{number}}',
   imported: 'Added: {{added}}. Updated: {{updated}}. Already here: {{known}}.',
+  importedCopies: 'Conflict copies: {{copies}}.',
   import_foreign:
     'This is not a file made with Export. Choose the one that ends in .json. Nothing was changed.',
   import_damaged: 'This file is damaged or incomplete. Export it again. Nothing was changed.',

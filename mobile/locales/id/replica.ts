@@ -10,7 +10,7 @@ export const replica: Strings<'replica'> = {
   tooLarge: 'Catatan ini melebihi batas {{recordMb}} MB. Catatan tetap aman di perangkat ini.',
   accountFull: 'Akun Anda mencapai batas {{accountMb}} MB. Hapus pertandingan lama untuk memberi ruang.',
   copy: 'Salinan konflik',
-  copyDetail: 'Dua perangkat mengubahnya bersamaan. Salinan ini menyimpan perubahan yang lebih awal.',
+  copyDetail: 'Dua perangkat mengubahnya. Salinan ini menyimpan versi lainnya.',
   storageFull: 'Penyimpanan perangkat penuh, jadi sebagian catatan tidak dapat disimpan. Kosongkan ruang.',
   appOutdated: 'Sebagian catatan memerlukan versi aplikasi yang lebih baru. Perbarui untuk melihatnya.',
   deleteEverywhere:
@@ -30,8 +30,11 @@ export const replica: Strings<'replica'> = {
   exportCsvDetail: 'File CSV untuk spreadsheet',
   nothingToExport: 'Belum ada yang bisa diekspor',
   exportFailed: 'Tidak dapat mengekspor',
+  exportIncomplete:
+    'File mungkin belum lengkap karena perangkat ini belum selesai tersinkron. Ekspor lagi setelah selesai.',
   leftOut: 'Catatan yang tidak terbaca dan dilewati: {{number}}',
   imported: 'Ditambahkan: {{added}}. Diperbarui: {{updated}}. Sudah ada: {{known}}.',
+  importedCopies: 'Salinan konflik: {{copies}}.',
   import_foreign: 'Ini bukan file hasil Ekspor. Pilih file berakhiran .json. Tidak ada yang diubah.',
   import_damaged: 'File ini rusak atau tidak lengkap. Ekspor lagi. Tidak ada yang diubah.',
   import_newer:

@@ -10,7 +10,7 @@ export const replica: Strings<'replica'> = {
   tooLarge: 'この記録は上限の{{recordMb}} MBを超えています。この端末には保存されています。',
   accountFull: 'アカウントが上限の{{accountMb}} MBに達しました。古い試合を削除して空きを作ってください。',
   copy: '競合コピー',
-  copyDetail: '2台の端末で同時に変更されました。このコピーには先の変更が残っています。',
+  copyDetail: '2台の端末で変更されました。このコピーにはもう一方の内容が残っています。',
   storageFull: '端末の空き容量がないため、一部の記録を保存できません。空きを増やしてください。',
   appOutdated: '一部の記録には新しいバージョンのアプリが必要です。更新すると表示されます。',
   deleteEverywhere: 'アカウントとほかの端末からも削除され、公開したリプレイも取り下げられます。',
@@ -28,8 +28,11 @@ export const replica: Strings<'replica'> = {
   exportCsvDetail: '表計算ソフト用のCSVファイル',
   nothingToExport: 'エクスポートするものがまだありません',
   exportFailed: 'エクスポートできませんでした',
+  exportIncomplete:
+    'この端末の同期が終わっていないため、ファイルに含まれない記録があるかもしれません。同期後にもう一度エクスポートしてください。',
   leftOut: '読み取れず除外した記録: {{number}}件',
   imported: '追加 {{added}}件、更新 {{updated}}件、保存済み {{known}}件。',
+  importedCopies: '競合コピー {{copies}}件。',
   import_foreign:
     '「エクスポート」で作ったファイルではありません。.json のファイルを選んでください。何も変更していません。',
   import_damaged:

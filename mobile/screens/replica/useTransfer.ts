@@ -1,11 +1,11 @@
 import {
   ARCHIVE_BYTES,
   gatherArchive,
-  importArchive,
   readArchive,
   writeArchive,
   type Archive,
 } from '@pickleball/core/replica/archive';
+import { importArchive } from '@pickleball/core/replica/importArchive';
 import { writeResultsCsv } from '@pickleball/core/replica/resultsCsv';
 import dayjs from 'dayjs';
 import { t } from 'i18next';
@@ -28,6 +28,8 @@ export interface Transfer {
 /** In the device's zone, and the same in every language. */
 const plainTime = (time: number, pattern: string): string => dayjs(time).locale('en').format(pattern);
 
+const sentences = (...texts: (string | false)[]): string => texts.filter(Boolean).join(' ');
+
 const EXPORTS = {
   export: { name: 'records', extension: 'json', type: 'application/json', write: writeArchive },
   exportCsv: {
@@ -38,9 +40,12 @@ const EXPORTS = {
   },
 };
 
-async function exportFile({ records }: Services, task: keyof typeof EXPORTS): Promise<Outcome> {
+async function exportFile({ records, sync }: Services, task: keyof typeof EXPORTS): Promise<Outcome> {
   const { name, extension, type, write } = EXPORTS[task];
-  const { archive, leftOut } = await gatherArchive(records);
+  const atHand = await gatherArchive(records);
+  const { archive, leftOut, lacksHistory } = atHand.lacksHistory
+    ? await sync.now().then(() => gatherArchive(records))
+    : atHand;
   const isEmpty = archive.match.length + archive.session.length === 0;
   if (!isEmpty)
     await saveFile(
@@ -48,7 +53,11 @@ async function exportFile({ records }: Services, task: keyof typeof EXPORTS): Pr
       type,
       write(archive),
     );
-  if (leftOut > 0) return { tone: 'warning', text: t('replica.leftOut', { number: leftOut }) };
+  const warning = sentences(
+    lacksHistory && t(isEmpty ? 'replica.historyFailed' : 'replica.exportIncomplete'),
+    leftOut > 0 && t('replica.leftOut', { number: leftOut }),
+  );
+  if (warning) return { tone: 'warning', text: warning };
   return isEmpty ? { tone: 'info', text: t('replica.nothingToExport') } : undefined;
 }
 
@@ -59,7 +68,10 @@ async function importFile({ records, sync }: Services, file: PickedFile): Promis
     return { tone: 'error', text: t(`replica.import_${archive}`, { megabytes: ARCHIVE_BYTES / 1e6 }) };
   const counts = await importArchive(records, archive);
   void sync.now();
-  return { tone: 'success', text: t('replica.imported', counts) };
+  return {
+    tone: 'success',
+    text: sentences(t('replica.imported', counts), counts.copies > 0 && t('replica.importedCopies', counts)),
+  };
 }
 
 export function useTransfer(): Transfer {

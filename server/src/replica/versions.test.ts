@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
+import { gatherArchive } from '@pickleball/core/replica/archive';
 import { matchKind } from '@pickleball/core/replica/matchKind';
 import { useTestServer } from '../../testing/useTestServer';
 import { syncedRecords } from './tables';
@@ -35,6 +36,7 @@ test.each(Object.entries(FROM_A_LATER_RELEASE))(
     const phone = simulateDevice(member);
     await phone.sync();
     expect([phone.ids(), phone.status.obstacle]).toEqual([[usual.id], 'appOutdated']);
+    expect(await gatherArchive(phone.records)).toMatchObject({ leftOut: 1, lacksHistory: false });
   },
 );
 
