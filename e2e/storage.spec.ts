@@ -2,7 +2,13 @@ import fs from 'node:fs';
 import { storedRallies } from './support/analysis';
 import { expect, signIn, test } from './support/members';
 import { expectServe, play, startMatch } from './support/scoreboard';
-import { limitRecordWrites, putRecordEntries, storedItems, storedKeys } from './support/storage';
+import {
+  limitRecordWrites,
+  putRecordEntries,
+  storedItems,
+  storedKeys,
+  watchPersistence,
+} from './support/storage';
 import { expectSyncStates } from './support/sync';
 
 // Never edit this: release 1.0 left it in a browser, beside what its screens then showed.
@@ -138,11 +144,15 @@ test('a full store says so, scoring goes on, and nothing is lost by a reload or 
   await expectServe(page, '4-0-2');
 });
 
-test('the first match asks the browser to keep its storage', async ({ page }) => {
-  await page.addInitScript('navigator.storage.persist = async () => (window.hasAsked = true)');
-  await startMatch(page);
-  await expect.poll(() => page.evaluate('window.hasAsked')).toBe(true);
-});
+for (const [first, arrive] of Object.entries({
+  'the first match': startMatch,
+  'the move from localStorage': (page) => restoreReleasedBrowser(page).then(() => page.goto('/')),
+}))
+  test(`${first} asks the browser to keep its storage`, async ({ page }) => {
+    const hasAsked = await watchPersistence(page);
+    await arrive(page);
+    await expect.poll(hasAsked).toBe(true);
+  });
 
 test('a new device whose first sync fails says so, instead of having no matches', async ({ page }) => {
   await page.route('**/api/sync', (route) => route.abort());

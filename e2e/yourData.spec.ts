@@ -1,9 +1,11 @@
 import fs from 'node:fs/promises';
+import { newMatch, syncRequest, uploadOf } from '../server/src/replica/testing/records';
 import { expectAccessible } from './support/accessibility';
-import { expect, test } from './support/members';
+import { expect, signIn, test } from './support/members';
 import { play, startMatch } from './support/scoreboard';
 import { startSession } from './support/sessions';
-import { storedItems } from './support/storage';
+import { storedItems, watchPersistence } from './support/storage';
+import { expectSyncStates } from './support/sync';
 
 async function download(page, testId) {
   const [file] = await Promise.all([page.waitForEvent('download'), page.getByTestId(testId).click()]);
@@ -37,11 +39,14 @@ test('a guest in a Safari tab carries their records to the Home Screen in a file
 
   const installed = await newDevice();
   await installed.addInitScript('navigator.standalone = true');
+  const hasAsked = await watchPersistence(installed);
   await installed.goto('/me');
   await expectImport(installed, file.slice(0, -40), 'damaged or incomplete');
   await expectImport(installed, file.replace('"seed"', '"ladder":1,"seed"'), 'newer version');
   expect(await storedItems(installed)).toEqual({});
+  expect(await hasAsked()).toBe(false);
   await expectImport(installed, file, 'Added: 2. Updated: 0. Already here: 0.');
+  expect(await hasAsked()).toBe(true);
   await expectImport(installed, file, 'Added: 0. Updated: 0. Already here: 2.');
   await expectAccessible(installed);
 
@@ -53,4 +58,42 @@ test('a guest in a Safari tab carries their records to the Home Screen in a file
   await installed.getByTestId('tab-score').click();
   await expect(installed.getByTestId('match-card')).toContainText('田中');
   await expect(installed.getByTestId('safari-advice')).toHaveCount(0);
+});
+
+test('a match that went on in two browsers is imported with one labelled copy', async ({
+  page,
+  newDevice,
+}) => {
+  await startMatch(page);
+  const matchUrl = page.url();
+  const other = await newDevice();
+  for (const each of [page, other]) await each.goto('/me');
+  await expectImport(other, await download(page, 'export-records'), 'Added: 1.');
+  for (const [each, winners] of [
+    [other, 'B'],
+    [page, 'AA'],
+  ]) {
+    await each.goto(matchUrl);
+    await play(each, winners);
+    await each.goto('/me');
+  }
+  const file = await download(page, 'export-records');
+  await expectImport(other, file, 'Updated: 1. Already here: 0. Conflict copies: 1.');
+  await expectImport(other, file, /Updated: 0. Already here: 1.$/);
+  await other.goto('/match');
+  await expectSyncStates(other, ['local', 'local', 'copy']);
+});
+
+test('an export before the first sync fetches the account, or says that it could not', async ({ page }) => {
+  await page.route('**/api/sync', (route) => route.abort());
+  await startMatch(page);
+  const member = await signIn(page, 'Mika');
+  await member.post('/api/sync', syncRequest([uploadOf(newMatch())]));
+  expect(JSON.parse(await download(page, 'export-records')).matches).toHaveLength(1);
+  await expect(page.getByTestId('transfer-outcome')).toContainText('may be incomplete');
+
+  await page.unroute('**/api/sync');
+  await page.reload();
+  expect(JSON.parse(await download(page, 'export-records')).matches).toHaveLength(2);
+  await expect(page.getByTestId('transfer-outcome')).toHaveCount(0);
 });

@@ -42,3 +42,9 @@ export function limitRecordWrites(room: number) {
     return put.apply(this, entry);
   };
 }
+
+/** Its function says whether the page has asked the browser to keep its storage. */
+export async function watchPersistence(page): Promise<() => Promise<boolean>> {
+  await page.addInitScript('navigator.storage.persist = async () => (window.hasAsked = true)');
+  return () => page.evaluate('window.hasAsked === true');
+}
