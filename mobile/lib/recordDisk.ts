@@ -1,33 +1,17 @@
-import { createQueue, inSlices, isRecordKey, type Disk, type Entry } from '@pickleball/core/replica/device';
+import { createQueue } from '@pickleball/core/common/queue';
+import { inSlices, isRecordKey, type Disk, type Entry } from '@pickleball/core/replica/device';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createKeyIndex, type KeyIndex } from './recordDiskIndex';
 
 /** Present once the records of format 1 have their index. */
 const INDEXED_KEY = 'records-indexed';
 
-/** AsyncStorage cannot list by prefix, so its keys are read once and kept by folder. */
-type Folders = Map<string, Set<string>>;
-
-function file(folders: Folders, key: string, isPresent: boolean): void {
-  const folder = key.slice(0, key.lastIndexOf('/') + 1);
-  const keys = folders.get(folder) ?? new Set();
-  if (isPresent) folders.set(folder, keys.add(key));
-  else keys.delete(key);
-}
-
 /** A phone runs one copy of the app, so nothing is `expected` in vain and there is nothing to watch. */
 export function createRecordDisk(): Disk {
   const inOrder = createQueue();
-  const recordKeys = async (): Promise<string[]> => (await AsyncStorage.getAllKeys()).filter(isRecordKey);
-  let known: Folders | undefined;
-
-  async function readFolders(): Promise<[string, Set<string>][]> {
-    if (!known) {
-      const folders: Folders = new Map();
-      for (const key of await recordKeys()) file(folders, key, true);
-      known = folders;
-    }
-    return [...known];
-  }
+  let known: KeyIndex | undefined;
+  const readIndex = async (): Promise<KeyIndex> =>
+    (known ??= createKeyIndex(await AsyncStorage.getAllKeys()));
 
   async function read(keys: string[]): Promise<(string | null)[]> {
     const texts = new Map(await inOrder(() => AsyncStorage.multiGet(keys)));
@@ -40,7 +24,7 @@ export function createRecordDisk(): Disk {
       const removed = entries.flatMap(([key, text]) => (text === null ? [key] : []));
       if (added.length > 0) await AsyncStorage.multiSet(added);
       if (removed.length > 0) await AsyncStorage.multiRemove(removed);
-      if (known) for (const [key, text] of entries) file(known, key, text !== null);
+      for (const [key, text] of entries) known?.set(key, text !== null);
       return true;
     });
 
@@ -48,15 +32,11 @@ export function createRecordDisk(): Disk {
     read,
     write,
     writeAtOnce: write,
-    keys: async (prefix, limit) =>
-      (await inOrder(readFolders))
-        .flatMap(([folder, keys]) => (folder.startsWith(prefix) ? [...keys] : []))
-        .sort()
-        .slice(0, limit),
-    owners: async () => [...new Set((await inOrder(readFolders)).map(([folder]) => folder.split('/')[0]!))],
+    keys: (prefix, limit) => inOrder(async () => (await readIndex()).first(prefix, limit)),
+    owners: () => inOrder(async () => (await readIndex()).owners()),
     async offerLoose(take) {
       if (await AsyncStorage.getItem(INDEXED_KEY)) return;
-      const keys = await recordKeys();
+      const keys = (await AsyncStorage.getAllKeys()).filter(isRecordKey);
       // The old summaries go first, which makes room for the new.
       await write(keys.filter((key) => key.includes('-summary/')).map((key) => [key, null]));
       let isOnDisk = true;

@@ -1,4 +1,5 @@
-import { createQueue, GUEST, isRecordKey, keysAfter, parseStored } from '@pickleball/core/replica/device';
+import { createQueue } from '@pickleball/core/common/queue';
+import { GUEST, isRecordKey, keysAfter, parseStored } from '@pickleball/core/replica/device';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 

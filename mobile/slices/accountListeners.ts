@@ -1,5 +1,6 @@
 import type { Language } from '@pickleball/core/common/language';
-import { createQueue, GUEST } from '@pickleball/core/replica/device';
+import { createQueue } from '@pickleball/core/common/queue';
+import { GUEST } from '@pickleball/core/replica/device';
 import { createAction, type Middleware } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { onStorageChange } from '@/lib/storageChanges';

@@ -38,17 +38,6 @@ export interface Device {
   pause(): Promise<void>;
 }
 
-export type Queue = <Result>(task: () => Promise<Result>) => Promise<Result>;
-
-export function createQueue(): Queue {
-  let last: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = last.then(task);
-    last = result.catch(() => undefined);
-    return result;
-  };
-}
-
 const SLICE_SIZE = 100;
 
 /** Works through a long list with pauses between its slices. */

@@ -1,5 +1,6 @@
+import { createQueue } from '../common/queue';
 import { takeAnswer, waitingShelf } from './answers';
-import { createQueue, GUEST, inSlices, parseStored, type Entry } from './device';
+import { GUEST, inSlices, parseStored, type Entry } from './device';
 import { FORMAT, KIND_NAMES } from './formats';
 import { keyOf, parseMark, progressKey } from './layout';
 import { createOutbox } from './outbox';

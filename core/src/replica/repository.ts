@@ -1,5 +1,6 @@
+import { createQueue } from '../common/queue';
 import { adoptLoose } from './adoptLoose';
-import { createQueue, GUEST, type Device, type Entry } from './device';
+import { GUEST, type Device, type Entry } from './device';
 import { nextVersionTime, recordOf } from './formats';
 import {
   FLAG,

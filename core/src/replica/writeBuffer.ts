@@ -1,4 +1,5 @@
-import { createQueue, type Disk, type Entry } from './device';
+import { createQueue } from '../common/queue';
+import { type Disk, type Entry } from './device';
 
 export type WriteOutcome = 'written' | 'buffered' | 'overtaken';
 

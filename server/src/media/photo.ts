@@ -1,5 +1,6 @@
 import sharp, { type Metadata } from 'sharp';
 import { LIMITS } from '@pickleball/core/common/limits';
+import { createQueue } from '@pickleball/core/common/queue';
 import { ApiError } from '../http/errors';
 
 const LONGEST_SIDE = 1600;
@@ -7,7 +8,7 @@ const LONGEST_SIDE = 1600;
 const PHOTO_SIGNATURE = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
 /** Enough for any colour JPEG within the limit on pixels. */
 const DECODING_BYTES = LIMITS.pixelsPerPhoto * 6;
-export const PHOTOS_WAITING = 16;
+const PHOTOS_WAITING = 16;
 
 // Its cache would keep each decoder's memory after the photo is done.
 sharp.cache(false);
@@ -30,7 +31,7 @@ function checkSize({ width, height, channels, isProgressive }: Metadata): void {
 
 /** Its function makes an upright JPEG with no metadata. It decodes one photo at a time, which bounds memory. */
 export function createPhotoEncoder(): (upload: Buffer) => Promise<Buffer> {
-  let last: Promise<unknown> = Promise.resolve();
+  const inTurn = createQueue();
   let waiting = 0;
   return async (upload) => {
     if (!PHOTO_SIGNATURE.test(upload.toString('hex', 0, 12))) refuse();
@@ -39,7 +40,7 @@ export function createPhotoEncoder(): (upload: Buffer) => Promise<Buffer> {
     checkSize(await photo.metadata().catch(refuse));
     if (waiting >= PHOTOS_WAITING) throw busy();
     waiting++;
-    const encoding = last.then(() =>
+    return inTurn(() =>
       photo
         .rotate()
         .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
@@ -47,8 +48,6 @@ export function createPhotoEncoder(): (upload: Buffer) => Promise<Buffer> {
         .jpeg()
         .toBuffer()
         .catch(refuse),
-    );
-    last = Promise.allSettled([encoding]).then(() => waiting--);
-    return encoding;
+    ).finally(() => waiting--);
   };
 }

@@ -1,3 +1,4 @@
+import { createQueue } from '@pickleball/core/common/queue';
 import { ApiError } from '../../http/errors';
 
 export const MAX_WAITING_DRAWINGS = 20;
@@ -7,7 +8,7 @@ export type DrawingQueue = (key: string, draw: () => Promise<Buffer>) => Promise
 /** Draws one picture at a time, so other requests run between them. Callers with the same key share a drawing. */
 export function createDrawingQueue(): DrawingQueue {
   const waiting = new Map<string, Promise<Buffer>>();
-  let last: Promise<unknown> = Promise.resolve();
+  const inTurn = createQueue();
   return async (key, draw) => {
     const shared = waiting.get(key);
     if (shared) return shared;
@@ -17,9 +18,8 @@ export function createDrawingQueue(): DrawingQueue {
         'rate_limited',
         `${MAX_WAITING_DRAWINGS} previews are waiting. Try again shortly`,
       );
-    const drawing = last.then(draw).finally(() => waiting.delete(key));
+    const drawing = inTurn(draw).finally(() => waiting.delete(key));
     waiting.set(key, drawing);
-    last = Promise.allSettled([drawing]);
     return drawing;
   };
 }
