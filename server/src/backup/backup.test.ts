@@ -7,13 +7,12 @@ import { blankInMemory } from '../../testing/blankDatabase';
 import { startBuiltServer } from '../../testing/builtServer';
 import { expectOk } from '../../testing/client';
 import { addSamples } from '../../testing/demo/samples';
+import { openAsFirstRelease } from '../../testing/firstRelease';
 import { runBuiltCommand } from '../../testing/serverProcess';
 import { temporaryFolder } from '../../testing/temporaryFolder';
-import { MIGRATIONS } from '../../testing/testServer';
 import { createThrowawayDatabase } from '../../testing/throwawayDatabase';
 import { connect } from '../db/connect';
 import { withOpened } from '../db/database';
-import { openEmbedded } from '../db/embedded';
 import { newMatch, syncRequest, uploadOf } from '../replica/testing/records';
 import { readSettings } from '../settings';
 
@@ -90,13 +89,8 @@ test('every row comes back, also through a second backup, and nothing is overwri
 });
 
 test('a backup of release 1.0 restores, and a cut or wrong file leaves nothing', async () => {
-  const firstOnly = temporaryFolder();
-  fs.cpSync(MIGRATIONS, firstOnly, { recursive: true });
-  const journalFile = path.join(firstOnly, 'meta/_journal.json');
-  const journal = JSON.parse(fs.readFileSync(journalFile, 'utf8'));
-  fs.writeFileSync(journalFile, JSON.stringify({ ...journal, entries: journal.entries.slice(0, 1) }));
   const released = await blankInMemory();
-  const backup = await withOpened(openEmbedded(released, firstOnly), async () => {
+  const backup = await withOpened(openAsFirstRelease(released), async () => {
     await released.exec(`insert into users (display_name, locale) values ('Mika', 'ja')`);
     await released.exec('checkpoint');
     return Buffer.from(await (await released.dumpDataDir('gzip')).arrayBuffer());

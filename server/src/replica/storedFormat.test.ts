@@ -1,13 +1,10 @@
-import fs from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { scoreMatch } from '@pickleball/core/scoring/scoreMatch';
 import { blankInMemory } from '../../testing/blankDatabase';
+import { openAsFirstRelease } from '../../testing/firstRelease';
 import { MIGRATIONS } from '../../testing/testServer';
-import { openEmbedded } from '../db/embedded';
 import { exchange } from './exchange';
 // Never edit these: they are what the first release left on devices and servers.
 import deviceItems from './testing/fixtures/device-format-1.json';
@@ -19,14 +16,8 @@ let connection;
 
 /** The rows go into the first release's tables, and every later migration then runs over them. */
 beforeAll(async () => {
-  const firstOnly = await fs.mkdtemp(path.join(os.tmpdir(), 'pickleball-migrations-'));
-  await fs.cp(MIGRATIONS, firstOnly, { recursive: true });
-  const journalFile = path.join(firstOnly, 'meta/_journal.json');
-  const journal = JSON.parse(await fs.readFile(journalFile, 'utf8'));
-  await fs.writeFile(journalFile, JSON.stringify({ ...journal, entries: journal.entries.slice(0, 1) }));
   const embedded = await blankInMemory();
-  connection = await openEmbedded(embedded, firstOnly);
-  await fs.rm(firstOnly, { recursive: true });
+  connection = await openAsFirstRelease(embedded);
 
   for (const [table, rows] of Object.entries(serverRows)) {
     const columns = Object.keys(rows[0]).join();
