@@ -14,6 +14,7 @@ import { loadNumeralFont } from '@/lib/fonts';
 import { newId } from '@/lib/ids';
 import { createRecordDisk } from '@/lib/recordDisk';
 import { onStorageChange } from '@/lib/storageChanges';
+import { createSignInPrompt, type SignInPrompt } from '@/services/account/signInPrompt';
 import { PREFERENCES } from '@/services/preferenceStorage';
 import { RECORDER_ID } from '@/services/relay/relayStorage';
 import {
@@ -67,6 +68,7 @@ export interface Services {
   clock: Clock;
   records: Repository;
   sync: SyncService;
+  signInPrompt: SignInPrompt;
 }
 
 export type RootState = ReturnType<typeof reducer>;
@@ -101,6 +103,7 @@ export function createApp(): WiredApp {
     clock,
     records,
     sync: createSyncService(records),
+    signInPrompt: createSignInPrompt(),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch>();
   const store: AppStore = configureStore({

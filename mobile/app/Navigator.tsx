@@ -11,11 +11,11 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useServices } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { navigation } from '@/lib/navigation';
 import { ResetAtSignOut } from '@/screens/shell/ResetAtSignOut';
 import { TabBar } from '@/screens/shell/TabBar';
-import { signInClosed } from '@/services/account/signInPrompt';
 import { linking } from './linking';
 import { STACK, TABS } from './routes';
 import { RouteScreen } from './RouteScreen';
@@ -54,6 +54,7 @@ function Tabs(): ReactElement {
 
 export function Navigator({ onReady }: { onReady(): void }): ReactElement {
   const { dark, page } = useTheme();
+  const { signInPrompt } = useServices();
   const base = dark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
@@ -63,7 +64,7 @@ export function Navigator({ onReady }: { onReady(): void }): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={onReady}
       onStateChange={(state) => {
-        if (!state?.routes.some(({ name }) => name === 'signIn')) signInClosed();
+        if (!state?.routes.some(({ name }) => name === 'signIn')) signInPrompt.closed();
       }}
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>

@@ -4,7 +4,7 @@ import type { SyncState, SyncStatus } from '@pickleball/core/replica/engine';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { selectSync } from '@/slices/replicaSlice';
+import { selectReplica } from '@/slices/replicaSlice';
 import { useAppSelector, useAppStore, useServices } from './useStore';
 
 /** Whether a record is only on this device, waiting, synced or refused. Undefined while that is looked up. */
@@ -19,7 +19,7 @@ export function useSyncState(kind: KindName, { id, updatedAt }: RecordBase): Syn
     useCallback(() => {
       let answered: SyncStatus | undefined;
       async function lookUp(): Promise<void> {
-        const status = selectSync(store.getState());
+        const status = selectReplica(store.getState());
         if (status === answered) return;
         answered = status;
         const state = await sync.stateOf({ kind, id }, updatedAt).catch(() => undefined);

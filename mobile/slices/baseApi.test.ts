@@ -1,6 +1,5 @@
 import { errorCode } from '@/lib/apiErrors';
 import { goTo } from '@/lib/navigation';
-import { signInClosed } from '@/services/account/signInPrompt';
 import { createApp } from '@/store';
 import { releaseStore } from '@/testing/releaseStore';
 import { selectIsExpired, selectToken, signedIn } from './accountSlice';
@@ -22,7 +21,6 @@ const refusal = () => Response.json({ code: 'unauthorized', message: '' }, { sta
 let store;
 beforeEach(() => {
   jest.clearAllMocks();
-  signInClosed();
   store = createApp().store;
   store.dispatch(signedIn(account('a')));
 });

@@ -11,7 +11,7 @@ import { errorCode, localFailure } from '@/lib/apiErrors';
 import { checkReachability } from '@/lib/reachability';
 import { SERVER_URL } from '@/lib/serverAddress';
 import type { Account } from '@/services/account/accountStorage';
-import { openSignIn } from '@/services/account/signInPrompt';
+import type { SignInPrompt } from '@/services/account/signInPrompt';
 import { foundDeleted, tokenExpired } from './accountSlice';
 
 export interface RequestOptions {
@@ -64,7 +64,8 @@ const sendAsOwner: BaseQueryFn<
     if (after.account?.token) api.dispatch(tokenExpired());
     // A screen that reads without a token offers sign-in itself.
     const isAsked = api.type === 'mutation' || (Boolean(token) && !UNASKED.has(api.startReason));
-    if (isAsked && !options?.background) void openSignIn();
+    if (isAsked && !options?.background)
+      void (api.extra as { signInPrompt: SignInPrompt }).signInPrompt.open();
   }
   return result;
 };

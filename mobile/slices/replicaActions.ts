@@ -3,7 +3,7 @@ import { eraseOwner, inheritRecords, isOnDevice } from '@pickleball/core/replica
 import type { KindName } from '@pickleball/core/replica/recordKind';
 import { eraseOrphanedRecorders } from '@/services/recordingStorage';
 import type { AppThunk } from '@/store';
-import { selectSync, syncProgressed } from './replicaSlice';
+import { selectReplica, syncProgressed } from './replicaSlice';
 
 /** Uploads a record without waiting. True once the server holds it as this device shows it. */
 export function syncRecordNow(kind: KindName, id: string): AppThunk<Promise<boolean>> {
@@ -21,7 +21,7 @@ export function forgetOwner(userId: string): AppThunk<Promise<void>> {
     if (records.owner() === userId) sync.stop();
     await eraseOwner(records, userId);
     await eraseOrphanedRecorders(values, (id) => isOnDevice(records, { kind: 'match', id }));
-    const status = selectSync(getState());
+    const status = selectReplica(getState());
     dispatch(
       syncProgressed({ ...status, deletedOwners: status.deletedOwners.filter((id) => id !== userId) }),
     );

@@ -9,14 +9,14 @@ import { ownerChanged } from './ownerSlice';
 
 /** A new status whenever a record's state may have changed. Cards then ask for their own. */
 export const replicaSlice = createSlice({
-  name: 'sync',
+  name: 'replica',
   initialState: UNKNOWN_STATUS,
   reducers: { syncProgressed: (_status, action: PayloadAction<SyncStatus>) => action.payload },
   extraReducers: (builder) => builder.addCase(ownerChanged, () => UNKNOWN_STATUS),
 });
 
 export const { syncProgressed } = replicaSlice.actions;
-export const { selectSlice: selectSync } = replicaSlice;
+export const { selectSlice: selectReplica } = replicaSlice;
 
 /** The repository's matches or sessions, for screens to dispatch. The records themselves are not in Redux. */
 export interface Records<Value extends RecordBase, Summary extends RecordBase> {

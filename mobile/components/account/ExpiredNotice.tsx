@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useAppSelector } from '@/hooks/useStore';
-import { openSignIn } from '@/services/account/signInPrompt';
+import { useAppSelector, useServices } from '@/hooks/useStore';
 import { selectIsExpired } from '@/slices/accountSlice';
 
 /** Says why records keep waiting, since sync itself never opens sign-in. */
 export function ExpiredNotice(): ReactElement | null {
   const { t } = useTranslation();
+  const { signInPrompt } = useServices();
   if (!useAppSelector(selectIsExpired)) return null;
   return (
     <>
@@ -16,7 +16,7 @@ export function ExpiredNotice(): ReactElement | null {
       <Button
         variant="soft"
         label={t('account.signIn')}
-        onPress={() => void openSignIn()}
+        onPress={() => void signInPrompt.open()}
         testID="resume-sync"
       />
     </>

@@ -5,7 +5,7 @@ import type { HeaderProps } from '@/components/ui/Header';
 import type { IconName } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';
-import { openSignIn } from '@/services/account/signInPrompt';
+import { useServices } from '@/hooks/useStore';
 
 interface SignInGateProps {
   /** What signing in gives here. */
@@ -19,6 +19,7 @@ interface SignInGateProps {
 /** Shows its children to a member, and keeps them mounted through an expired token but not for another user. */
 export function SignInGate({ reason, icon = 'person', screen, children }: SignInGateProps): ReactElement {
   const { t } = useTranslation();
+  const { signInPrompt } = useServices();
   const { user } = useAccount();
   if (user) return <Fragment key={user.id}>{children}</Fragment>;
   const prompt = (
@@ -29,7 +30,7 @@ export function SignInGate({ reason, icon = 'person', screen, children }: SignIn
       action={{
         label: t('account.signIn'),
         variant: 'filled',
-        onPress: () => void openSignIn(),
+        onPress: () => void signInPrompt.open(),
         testID: 'sign-in',
       }}
       testID="sign-in-gate"

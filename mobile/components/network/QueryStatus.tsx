@@ -5,9 +5,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useOnline } from '@/hooks/useOnline';
+import { useServices } from '@/hooks/useStore';
 import { errorCode, errorMessage } from '@/lib/apiErrors';
 import type { Catalogue } from '@/locales/types';
-import { openSignIn } from '@/services/account/signInPrompt';
 import { OfflineBanner } from './OfflineBanner';
 
 interface QueryStatusProps {
@@ -25,12 +25,13 @@ interface QueryStatusProps {
  */
 export function QueryStatus({ query, feature, rows }: QueryStatusProps): ReactElement {
   const { t } = useTranslation();
+  const { signInPrompt } = useServices();
   const isOnline = useOnline();
   const failure = query.isFetching ? undefined : query.error;
   const code = failure ? errorCode(failure) : undefined;
   const action: ButtonProps =
     code === 'unauthorized'
-      ? { label: t('account.signIn'), onPress: () => void openSignIn(), testID: 'sign-in' }
+      ? { label: t('account.signIn'), onPress: () => void signInPrompt.open(), testID: 'sign-in' }
       : { label: t('common.retry'), onPress: () => void query.refetch(), testID: 'retry' };
 
   if (query.data === undefined)

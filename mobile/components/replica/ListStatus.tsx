@@ -8,7 +8,7 @@ import { useAccount } from '@/hooks/useAccount';
 import type { RecordList } from '@/hooks/useRecordList';
 import { useAppSelector, useServices } from '@/hooks/useStore';
 import { SafariAdvice } from '@/screens/replica/SafariAdvice';
-import { selectSync } from '@/slices/replicaSlice';
+import { selectReplica } from '@/slices/replicaSlice';
 
 /** Everything a list of stored records says besides its rows: loading, empty, unreadable, unsaved or not syncing. */
 export function ListStatus<Summary>({
@@ -22,9 +22,9 @@ export function ListStatus<Summary>({
   const { sync } = useServices();
   const { isSignedIn } = useAccount();
   const obstacle = useAppSelector(
-    (state) => selectSync(state).obstacle ?? (list.unreadable.newer > 0 ? 'appOutdated' : null),
+    (state) => selectReplica(state).obstacle ?? (list.unreadable.newer > 0 ? 'appOutdated' : null),
   );
-  const history = useAppSelector((state) => (isSignedIn ? selectSync(state).history : 'complete'));
+  const history = useAppSelector((state) => (isSignedIn ? selectReplica(state).history : 'complete'));
   const isEmpty = list.status === 'ready' && list.summaries.length === 0;
   return (
     <>

@@ -7,7 +7,7 @@ import { useStoredValue } from '@/hooks/useStoredValue';
 import { showError } from '@/lib/toast';
 import { DELETED_ACCOUNTS } from '@/services/account/accountStorage';
 import { settleDeletedAccount } from '@/slices/accountActions';
-import { selectSync } from '@/slices/replicaSlice';
+import { selectReplica } from '@/slices/replicaSlice';
 
 /** Asks what becomes of the records that a deleted account left here. Backing out keeps them. */
 export function DeletedAccountQuestion(): ReactElement | null {
@@ -15,7 +15,7 @@ export function DeletedAccountQuestion(): ReactElement | null {
   const dispatch = useAppDispatch();
   const [isSettling, setSettling] = useState(false);
   const signedOutHere = useStoredValue(DELETED_ACCOUNTS).value;
-  const formerlyOwn = useAppSelector((state) => selectSync(state).deletedOwners);
+  const formerlyOwn = useAppSelector((state) => selectReplica(state).deletedOwners);
   // A member is asked only about accounts that were their own.
   const [userId] = useAccount().isSignedIn ? formerlyOwn : signedOutHere;
   if (!userId || isSettling) return null;

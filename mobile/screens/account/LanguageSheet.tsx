@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '@pickleball/core/common/language';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -7,9 +7,9 @@ import { Icon } from '@/components/ui/Icon';
 import { grow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
-import { useLanguageFont } from './useLanguageFont';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
+import { areFontsLoaded, loadLanguageFonts } from '@/lib/fonts';
 import { currentLanguage } from '@/lib/i18n';
 import { LANGUAGE_NAMES } from '@/locales/languageNames';
 import { chooseLanguage } from '@/slices/accountListeners';
@@ -33,7 +33,10 @@ function LanguageRow({ language, onChosen }: { language: Language | null; onChos
   const dispatch = useAppDispatch();
   const selected = useAppSelector(({ preferences }) => preferences.language === language);
   const writtenIn = language ?? currentLanguage();
-  const hasFont = useLanguageFont(writtenIn);
+  const [hasFont, setHasFont] = useState(() => areFontsLoaded(writtenIn));
+  useEffect(() => {
+    void loadLanguageFonts(writtenIn).then(() => setHasFont(true));
+  }, [writtenIn]);
   return (
     <Touchable
       role="radio"

@@ -10,11 +10,12 @@ import { Notice } from '@/components/ui/Notice';
 import { grow, Row } from '@/components/ui/Row';
 import { SPACE } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
-import { openSignIn } from '@/services/account/signInPrompt';
+import { useServices } from '@/hooks/useStore';
 import { ProfileSheet } from './ProfileSheet';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
+  const { signInPrompt } = useServices();
   const { user, isExpired } = useAccount();
   const [editedUserId, setEditedUserId] = useState<string | null>(null);
   return (
@@ -40,7 +41,7 @@ export function ProfileCard(): ReactElement {
       )}
       {isExpired && <Notice text={t('account.error_unauthorized')} testID="sign-in-expired" />}
       {(!user || isExpired) && (
-        <Button label={t('account.signIn')} onPress={() => void openSignIn()} testID="open-sign-in" />
+        <Button label={t('account.signIn')} onPress={() => void signInPrompt.open()} testID="open-sign-in" />
       )}
       {user?.id === editedUserId && <ProfileSheet user={user} onClose={() => setEditedUserId(null)} />}
     </Card>

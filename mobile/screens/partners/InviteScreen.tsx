@@ -8,9 +8,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';
+import { useServices } from '@/hooks/useStore';
 import { errorCode } from '@/lib/apiErrors';
 import { goTo, replaceWith } from '@/lib/navigation';
-import { openSignIn } from '@/services/account/signInPrompt';
 import { useAcceptInviteQuery, useInviteStatusQuery } from '@/slices/partnersApi';
 
 const REFUSALS = {
@@ -47,6 +47,7 @@ export function InviteScreen({ token }: { token: string }): ReactElement {
 
 function Invitation({ token }: { token: string }): ReactElement {
   const { t } = useTranslation();
+  const { signInPrompt } = useServices();
   const query = useInviteStatusQuery(token);
   const status = REFUSAL_OF_CODE[errorCode(query.error)] ?? query.data?.status;
   if (!status) return <QueryStatus query={query} rows={2} />;
@@ -59,7 +60,7 @@ function Invitation({ token }: { token: string }): ReactElement {
       action={{
         label: t('account.signIn'),
         variant: 'filled',
-        onPress: () => void openSignIn(),
+        onPress: () => void signInPrompt.open(),
         testID: 'sign-in',
       }}
       testID="invite-open"

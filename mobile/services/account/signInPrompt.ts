@@ -1,18 +1,23 @@
 import { goTo } from '@/lib/navigation';
 
-let prompt: Promise<void> | undefined;
-let settle: (() => void) | undefined;
-
-/** Opens sign-in once, over the current screen, which stays mounted with its draft. Resolves when it closes. */
-export function openSignIn(): Promise<void> {
-  prompt ??= new Promise((resolve) => {
-    settle = resolve;
-    goTo('/sign-in');
-  });
-  return prompt;
+export interface SignInPrompt {
+  /** Opens sign-in once, over the current screen, which stays mounted with its draft. Resolves when it closes. */
+  open(): Promise<void>;
+  closed(): void;
 }
 
-export function signInClosed(): void {
-  prompt = undefined;
-  settle?.();
+export function createSignInPrompt(): SignInPrompt {
+  let prompt: Promise<void> | undefined;
+  let settle: (() => void) | undefined;
+  return {
+    open: () =>
+      (prompt ??= new Promise((resolve) => {
+        settle = resolve;
+        goTo('/sign-in');
+      })),
+    closed() {
+      prompt = undefined;
+      settle?.();
+    },
+  };
 }
