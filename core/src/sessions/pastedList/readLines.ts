@@ -7,7 +7,7 @@ import {
   trimOrnaments,
   type MarkedLine,
 } from './markers';
-import { BRACKETED } from './readNames';
+import { BRACKETED, peopleAfter, SHORT_NAME, splitOpening } from './readNames';
 import {
   isAnnouncement,
   meansDetail,
@@ -27,7 +27,12 @@ export interface Line extends MarkedLine {
   /** The same for lines with no blank one between them. */
   paragraph: number;
   /** Set where the line opens with a heading. `body` then holds any names that follow it. */
-  heading?: { text: string; section: Section };
+  heading?: {
+    text: string;
+    section: Section;
+    /** No colon, bracket or dash sets it off, as in "Maybe Dan". */
+    isRunIn?: boolean;
+  };
 }
 
 /** The time and sender before a message copied from LINE, WhatsApp (two forms) or KakaoTalk. */
@@ -41,6 +46,7 @@ const MESSAGE_PREFIXES = [
 const TRAILING_TAG = /(\p{L}) <[^<>]*>/gu;
 /** "Label: rest", though not at the colon of a time or a link. */
 const COLON_LABEL = /^(.*?)[:：](?!\/\/|\p{Nd}\p{Nd}(?![:：]))(.*)$/u;
+const DASH_LABEL = /^(.+?)(?: [-–—] |[?？!！])(.+)$/u;
 const BRACKET_LABEL = /^[^\p{L}\p{N}]{0,4}[【[<＜《〈](.*?)[】\]>＞》〉](.*)$/u;
 
 function sectionNamed(text: string, isLabel: boolean): Section | undefined {
@@ -54,6 +60,31 @@ function sectionNamed(text: string, isLabel: boolean): Section | undefined {
   if (meansGroup(words)) return 'group';
   if (meansRules(words)) return 'rules';
   return isLabel && meansDetail(words) ? 'detail' : undefined;
+}
+
+/** A heading with no colon, as in "Waitlist - Dan, Eve", "대기1 정하늘" and "참석 민수 서연". */
+function withOpeningAsHeading(line: Line): Line {
+  const waiting = splitOpening(line.body, meansNotPlaying);
+  const [text, rest] =
+    waiting ?? splitOpening(line.body, (words) => meansPlaying(words) || meansGroup(words)) ?? [];
+  if (!text || !rest) {
+    // "Court 1 - Ana, Bo" and "Who is coming? Ana, Bo", but not the pairs in "Ana - Bo, Cy - Di".
+    const [, label, names = ''] = DASH_LABEL.exec(line.body) ?? [];
+    return label && (!SHORT_NAME.test(label) || isAnnouncement(label)) && peopleAfter(label, names).length > 1
+      ? { ...line, body: names.trim(), heading: { text: label, section: 'other' } }
+      : line;
+  }
+  const names = rest.replace(/^[-–—=→…]+ ?/, '');
+  const isRunIn = names === rest;
+  // "In Young" and "Player 2" are people.
+  if (!waiting && isRunIn && /[a-z]/i.test(text)) return line;
+  const isSentence = isRunIn && /^\P{L}*\p{Lu}/u.test(text) && /^\p{Ll}/u.test(names);
+  const section = waiting ? 'notPlaying' : 'playing';
+  return {
+    ...line,
+    body: isSentence ? '' : names,
+    heading: { text: isSentence ? line.text : text, section, isRunIn },
+  };
 }
 
 function readLine(text: string, paragraph: number): Line {
@@ -73,10 +104,12 @@ function readLine(text: string, paragraph: number): Line {
   if (line.marker === 'number' && !(label && section)) return line;
   if (section === 'detail' || section === 'rules') return headed(trimOrnaments(rest) ? 'other' : section);
   if (section) return headed(section, label, rest.trim());
-  if (label === undefined) return line;
+  if (label === undefined) return line.marker ? line : withOpeningAsHeading(line);
   if (!trimOrnaments(rest)) return headed('other');
   // "Court 1: Ana, Bo" lists people, while "Ken: paid" is one.
-  return isAnnouncement(label) || /^(?:team|group|pair)\b/i.test(label)
+  const people = peopleAfter(label, rest);
+  const listsPeople = people.length > 1 || people.some((name) => SHORT_NAME.test(name));
+  return isAnnouncement(label) || /^(?:team|group|pair)\b/i.test(label) || listsPeople
     ? headed('other', label, rest.trim())
     : line;
 }
@@ -84,7 +117,8 @@ function readLine(text: string, paragraph: number): Line {
 /** Gives a waiting list its own line and colon, in "Ana, Bo Waitlist: Cy" and in "候補1.雅婷". */
 function splitAtWaitlist(line: string): string[] {
   return line
-    .replace(/^WL?\d+[.)]? /, 'WL: ')
+    .replace(/^(?:WL?|R(?=\d+[.)]))\d+[.)]? /, 'WL: ')
+    .replace(/^(?:[候备備] ?(?=\p{Nd})|(?:候[补補]|[备備]取)[一二三四五六七八九十][ .、])/u, '候補: ')
     .replace(/^(\p{L}+) ?(?=\p{Nd}+[.．、)])/u, (text, word: string) =>
       meansNotPlaying(word) ? `${word}: ` : text,
     )

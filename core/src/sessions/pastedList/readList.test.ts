@@ -69,6 +69,68 @@ test.each([
   expect(namesIn(text)).toBe(names);
 });
 
+test.each([
+  ['So far: Ana, Bo, Cy', 'Ana|Bo|Cy', ''],
+  ['RSVP: Ana', 'Ana', ''],
+  ['Yang main: Budi\nคนที่มา: ต้น\n今天来的：王伟', 'Budi|ต้น|王伟', ''],
+  ["Who's playing? Ana, Bo\nCan't: Cy", 'Ana|Bo', 'Cy'],
+  ['Court 1 - Ana & Bo vs Cy & Di\nSitting out - Ed', 'Ana|Bo|Cy|Di', 'Ed'],
+  ['참석 - 민수, 서연\n게스트 - 하늘\n불참 - 철수', '민수|서연|하늘', '철수'],
+  ['午前：田中、佐藤\n体験　山本\n見学：鈴木\nキャン待ち2 渡辺', '田中|佐藤|山本', '鈴木|渡辺'],
+  ['今晚来的有王伟、李娜、张三、赵六\n请假的：刘洋', '王伟|李娜|张三|赵六', '刘洋'],
+  ['季繳：阿明、小美\n臨打：Jason\n候補一 雅婷', '阿明|小美|Jason', '雅婷'],
+  ['มา: ต้น แนน บอล\nลา: เมย์, ฝน', 'ต้น|แนน|บอล', 'เมย์|ฝน'],
+  ['The usual crowd: Ana and Bo', 'Ana|Bo', ''],
+  ['Yang main: Budi, Siti, Dewi', 'Budi|Siti|Dewi', ''],
+  ['오늘 멤버: 민수, 서연, 지훈', '민수|서연|지훈', ''],
+  ['참석 민수 서연 지훈\n불참 유진', '민수|서연|지훈', '유진'],
+  ['คนที่มา: ต้น, แนน, บอล', 'ต้น|แนน|บอล', ''],
+  ['今天来的：王伟、李娜、张三', '王伟|李娜|张三', ''],
+  ['参加：田中\n未回答：伊藤、渡辺', '田中', '伊藤|渡辺'],
+  ['Tonight we have Ana, Bo, Cy and Dan', 'Ana|Bo|Cy|Dan', ''],
+  ['Snacks: Chips, Fruit\n1. Ana\n2. Bo', 'Ana|Bo', ''],
+  ['Ken: yes, paid\nBo: will be late, sorry', 'Ken|Bo', ''],
+  ['田中、ますみ、佐藤', '田中|ますみ|佐藤', ''],
+  ['ますだ、佐藤 ますみ\nよろしくお願いしますね', 'ますだ|佐藤 ますみ', ''],
+  ['Ton, Nan, New, M, Ball', 'Ton|Nan|New|M|Ball', ''],
+  ['1. Ken, M, 3.5\n2. Ana & Bo, Paid', 'Ken|Ana|Bo', ''],
+  ['Ana 555-1234\nCy 3.0-3.5\nBudi 0812-3456-789', 'Ana|Cy|Budi', ''],
+  ['1. 王伟已付\n2. 李娜候补\n3. Ed PAID', '王伟|Ed', '李娜'],
+  ['1. Ana\n2. Bo\nWaitlist - Dan, Eve', 'Ana|Bo', 'Dan|Eve'],
+  ['1. Ana\n2. Bo\nReserve 1 Dan\nReserve 2 Eve\nR3. Flo', 'Ana|Bo', 'Dan|Eve|Flo'],
+  ['1. Ana\n2. Bo\nWaiting list if anyone drops\n1. Dan', 'Ana|Bo', 'Dan'],
+  ['1. 김민수\n대기1 정하늘\n대기 2번 한지민', '김민수', '정하늘|한지민'],
+  ['1.阿明\n——額滿——\n候補1 雅婷\n備2.志明', '阿明', '雅婷|志明'],
+  ['1. ต้น\nสำรอง 1 บอล', 'ต้น', 'บอล'],
+  ['1.田中\nキャンセル待ち　高橋', '田中', '高橋'],
+  ['1. Ana\n2. Reserve Dan\n3. Bo', 'Ana|Bo', 'Dan'],
+  ['Ana\nMaybe Dan\nBo', 'Ana|Bo', 'Dan'],
+  ['#接龙\n周六打球\n例 张三\n\n1. 王伟\n2. 李娜', '王伟|李娜', ''],
+  ['Sign up\nSocial night\n1. Ana\n2. Bo', 'Ana|Bo', ''],
+  ['Out: Mike\n\n1. Ana\n2. Bo', 'Ana|Bo', 'Mike'],
+  ['Social night\nOut: Mike\n1. Ana\n2. Bo', 'Ana|Bo', 'Mike'],
+  ['Out:\nMike\nSue\n\nAna\nBo', 'Ana|Bo', 'Mike|Sue'],
+  ['Subs: please text Mike\n1. Ana\n2. Bo', 'Ana|Bo', ''],
+  ['Subs needed\n1. Ana\n2. Bo', 'Ana|Bo', ''],
+  ['Ana\nWaitlist: Bo\nCy', 'Ana', 'Bo|Cy'],
+])('tells labels, players and those waiting apart in %j', (text, playing, notPlaying) => {
+  expect([namesIn(text), namesIn(text, 'notPlaying')]).toEqual([playing, notPlaying]);
+});
+
+test.each([
+  ['1. Ton, New', 'New'],
+  ['1. Ana - Bo\n2. Cy w/ Dan', 'Bo|Dan'],
+  ['Captain: Ana', 'Captain'],
+  ['1. Captain: Ana', 'Ana'],
+  ['Sam: Ana, Bo', 'Sam'],
+  ['Ana, Bo, Friday', 'Friday'],
+  ['Sunday, Bo', 'Sunday|Bo'],
+  ['1. Ana\n2. Bo\n\nCy, Dan', 'Cy|Dan'],
+  ['Ken, paid\nBo, paid', 'paid'],
+])('whatever may be somebody in %j has a row to switch in', (text, rows) => {
+  expect(namesIn(text, 'notName')).toBe(rows);
+});
+
 test('names that look like other things stay whole, numbered or not', () => {
   const names = [
     ...[

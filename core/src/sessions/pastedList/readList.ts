@@ -2,7 +2,7 @@ import { LIMITS } from '../../common/limits';
 import { characterCount, cleanLine, comparable } from '../../common/text';
 import { readMarker, trimOrnaments } from './markers';
 import { readLines, type Line, type Section } from './readLines';
-import { BRACKETED, readNames } from './readNames';
+import { BRACKETED, readNames, SHORT_NAME, type ListedName } from './readNames';
 import { hasTime, isAnnouncement, isSmallTalk } from './vocabulary';
 
 /** A person on a pasted list, or a line of it that seems to be no player. The organiser has the last word. */
@@ -17,9 +17,11 @@ const LONGEST_LIST = 20_000;
 const MOST_ENTRIES = 2 * LIMITS.playersPerSession;
 
 const MOST_WORDS_IN_A_NAME = 5;
+/** Fewer could be an address, as in "Wednesday 7pm, Riverside, Leeds". */
+const FEWEST_NAMES_AFTER_PROSE = 3;
 const EMOJI_NAME = /^[\u{1F300}-\u{1FAFF}]/u;
 
-type ReadEntry = ListEntry & { aside?: string };
+type ReadEntry = ListEntry & Pick<ListedName, 'aside' | 'isDoubtful'>;
 
 /**
  * The title and small print around a list: what is above its heading or its first number or bullet,
@@ -27,7 +29,8 @@ type ReadEntry = ListEntry & { aside?: string };
  */
 function linesOutsideList(lines: readonly Line[]): Set<Line> {
   const end = lines.findIndex(
-    ({ heading }) => heading?.section === 'notPlaying' || heading?.section === 'rules',
+    ({ heading, body }) =>
+      heading?.section === 'rules' || (heading?.section === 'notPlaying' && !heading.isRunIn && body === ''),
   );
   const main = end < 0 ? lines : lines.slice(0, end);
   const kind = main.some(({ text }) => text.startsWith('1. '))
@@ -36,12 +39,14 @@ function linesOutsideList(lines: readonly Line[]): Set<Line> {
   const listParagraphs = new Set(
     lines.filter(({ marker }) => marker === kind).map(({ paragraph }) => paragraph),
   );
-  const start = lines.findIndex(({ heading }) => heading?.section === 'playing');
+  const start = lines.findIndex(({ heading }) => heading?.section === 'playing' && !heading.isRunIn);
   let markedParagraph = -1;
   return new Set(
-    lines.filter(({ marker, paragraph }, index) => {
+    lines.filter(({ marker, paragraph, heading }, index) => {
       if (marker) markedParagraph = paragraph;
-      return kind ? !listParagraphs.has(paragraph) || paragraph !== markedParagraph : index < start;
+      return kind
+        ? !listParagraphs.has(paragraph) || paragraph !== markedParagraph
+        : index < start && !heading;
     }),
   );
 }
@@ -59,19 +64,41 @@ function isProse({ text, marker, body }: Line, firstName: string): boolean {
   return isAnnouncement(marker === 'number' ? (/^\P{L}*\p{Nd} ?\p{L}+/u.exec(text)?.[0] ?? '') : firstName);
 }
 
-function entriesOn(line: Line, isWaiting: boolean): ReadEntry[] {
+function asEntries(
+  { name, aside, isWithdrawn, isDoubtful, plus }: ListedName,
+  isWaiting: boolean,
+): ReadEntry[] {
+  if (isDoubtful) return [{ name, leftOut: 'notName', isDoubtful }];
+  return [
+    { name, aside, leftOut: isWaiting || isWithdrawn ? 'notPlaying' : undefined },
+    ...(plus ? [{ name: `${name} ${plus}`, leftOut: 'guest' as const }] : []),
+  ];
+}
+
+/** A line that is left out is one row, unless it could be a row of names, which must each be able to come in. */
+function leftOutLine(text: string, names: readonly ListedName[]): ListEntry[] {
+  const isRow = names.length > 1 && !/\p{Nd}|[:：]/u.test(readMarker(text).body);
+  return (isRow ? names.map(({ name }) => name) : [text]).flatMap(notName);
+}
+
+function entriesOn(line: Line, place: 'inList' | 'waiting' | 'around'): ReadEntry[] {
   const { text, marker, body, heading } = line;
   const names = readNames(heading ? readMarker(body).body : body);
+  if (place === 'around') return leftOutLine(heading ? body : text, names);
   // Some go by an emoji alone. Otherwise a number with no name after it is a free slot.
   if (!names[0] && marker === 'number') {
     if (!EMOJI_NAME.test(body)) return notName(body);
     names.push({ name: cleanLine(body), isWithdrawn: false });
   }
-  if (!names[0] || isProse(line, names[0].name)) return notName(heading ? body : text);
-  return names.flatMap(({ name, aside, isWithdrawn, plus }) => [
-    { name, aside, leftOut: isWaiting || isWithdrawn ? 'notPlaying' : undefined },
-    ...(plus ? [{ name: `${name} ${plus}`, leftOut: 'guest' as const }] : []),
-  ]);
+  const entriesOf = (listed: ListedName): ReadEntry[] => asEntries(listed, place === 'waiting');
+  const [first, ...others] = names;
+  if (first && !isProse(line, first.name)) return names.flatMap(entriesOf);
+  const followers = others.filter(({ name, isDoubtful }) => !isDoubtful && SHORT_NAME.test(name));
+  if (!first || followers.length < FEWEST_NAMES_AFTER_PROSE) return leftOutLine(heading ? body : text, names);
+  // "Tonight we have Ana, Bo, Cy and Dan"
+  const [, opening = first.name, name] =
+    /^(.* \p{Ll}+ |.+有)(\p{Lu}\p{Ll}+|[一-鿿]{2,3})$/u.exec(first.name) ?? [];
+  return [...notName(opening), ...(name ? [{ ...first, name }, ...others] : others).flatMap(entriesOf)];
 }
 
 /** In a table, a row is one person, and the cells after the name are about them. */
@@ -81,32 +108,73 @@ function asRowOf(section: Section, cells: ReadEntry[]): ReadEntry[] {
   return [{ ...cells[0], name: parts.map(({ name }) => name).join(' ') }];
 }
 
+/** The lines between a list's heading and its first number, where WeChat's form has a title and an example. */
+function linesAboveNumbers(lines: readonly Line[]): Set<Line> {
+  const above = lines.slice(
+    0,
+    Math.max(
+      0,
+      lines.findIndex(({ marker }) => marker === 'number'),
+    ),
+  );
+  const start = above.findLastIndex(
+    ({ heading }) => heading && !['other', 'detail'].includes(heading.section),
+  );
+  return new Set(above[start]?.heading?.section === 'playing' ? above.slice(start + 1) : []);
+}
+
+/** Below the players, a waiting list runs on to the next heading. Above them, it must leave room for them. */
+function isStillWaiting(opener: Line, line: Line, previous: Line, isBelowPlayers: boolean): boolean {
+  const isSameParagraph = line.paragraph === previous.paragraph;
+  if (opener.heading?.isRunIn) return isBelowPlayers && isSameParagraph && line.marker !== undefined;
+  if (opener.body !== '') return isBelowPlayers && isSameParagraph;
+  return isBelowPlayers || isSameParagraph || previous === opener;
+}
+
 function readEntries(lines: readonly Line[]): ReadEntry[] {
-  const outside = linesOutsideList(lines);
+  const [outside, aboveNumbers] = [linesOutsideList(lines), linesAboveNumbers(lines)];
   const entries: ReadEntry[] = [];
-  let section: Section = 'other';
+  let opener: Line | undefined;
   for (const [index, line] of lines.entries()) {
     const { text, heading, paragraph, marker } = line;
     const previous = lines[index - 1];
     const followsHeading = previous?.heading !== undefined && previous.body === '';
     const opensParagraph = paragraph !== previous?.paragraph;
-    // A waiting list runs on to the next heading. Other sections end with their paragraph.
-    const isOver: boolean = section === 'detail' || (section !== 'notPlaying' && opensParagraph);
-    section = heading?.section ?? (isOver && !followsHeading ? 'other' : section);
+    const isBelowPlayers = entries.findLast(({ leftOut }) => !leftOut) !== undefined;
+    // Other sections end with their paragraph.
+    const goesOn =
+      opener?.heading?.section === 'notPlaying'
+        ? isStillWaiting(opener, line, previous!, isBelowPlayers)
+        : followsHeading || (opener?.heading?.section !== 'detail' && !opensParagraph);
+    if (heading || !goesOn) opener = line;
+    const section = opener?.heading?.section ?? 'other';
+    const place = section === 'notPlaying' ? 'waiting' : 'inList';
 
+    if (heading) {
+      // "Snacks: Chips, Fruit" above a numbered list names no players.
+      const isUnsure = section === 'other' || (section === 'playing' && heading.isRunIn);
+      entries.push(
+        ...notName(heading.text),
+        ...entriesOn(line, isUnsure && outside.has(line) ? 'around' : place),
+      );
+      continue;
+    }
     // "Riverside 7pm" above the names is a title, and "Ken 7:30" among them is a latecomer.
-    const isTitle =
-      !marker && hasTime(text.replace(BRACKETED, '')) && !entries.findLast(({ leftOut }) => !leftOut);
+    const isTitle = !marker && !isBelowPlayers && hasTime(text.replace(BRACKETED, ''));
     const isAround =
       section === 'rules' ||
       (section === 'detail' && !marker) ||
       (section === 'other' && isTitle) ||
-      (outside.has(line) && (section === 'other' || (opensParagraph && !followsHeading)));
-    if (heading) entries.push(...notName(heading.text), ...entriesOn(line, section === 'notPlaying'));
-    else if (isAround) entries.push(...notName(text));
-    else entries.push(...asRowOf(section, entriesOn(line, section === 'notPlaying')));
+      (outside.has(line) &&
+        (section === 'other' || aboveNumbers.has(line) || (opensParagraph && !followsHeading)));
+    entries.push(...(isAround ? entriesOn(line, 'around') : asRowOf(section, entriesOn(line, place))));
   }
-  return entries.filter(({ name }) => cleanLine(name) !== '');
+  // A remark made on every line needs only one row.
+  const doubted = new Set<string>();
+  return entries.filter(
+    ({ name, isDoubtful }) =>
+      cleanLine(name) !== '' && (!isDoubtful || (!doubted.has(name) && doubted.add(name))),
+  );
 }
 
 /** Reads a list pasted from a chat, in order. A repeated name is another person. */

@@ -4,16 +4,16 @@ import { comparable } from '../../common/text';
 // Words are written without spaces or punctuation, and as regular expressions.
 
 const FILLERS = [
-  'onthe the list players? names? total below here',
+  'onthe the list players? names? total below here sofar today tonight',
   '者 リスト 一覧 予定 希望 現在 以下 本日の 今日の',
-  '名单 名單 人员 人員 人 名 位 共 区 區 已 目前',
-  '자 명단 명 인원 현황',
-  'รายชื่อ ผู้ ตัว คน',
-  'daftar nama pemain orang yang yg',
+  '名单 名單 人员 人員 人 名 位 共 区 區 已 目前 今天 今晚 的',
+  '자 명단 명 인원 현황 오늘 현재',
+  'รายชื่อ ผู้ ตัว คน ที่ วันนี้',
+  'daftar nama pemain orang yang yg hariini',
 ];
 const NAME = ['(?:player|full|first)?names?', '名前 氏名', '姓名 名字', '이름 성명', 'ชื่อ(?:เล่น)?', 'nama'];
 const PLAYING = [
-  'players? list in whosin going coming playing yes attending attendees participants confirmed signups? signedup roster members',
+  'players? list in whosin going coming playing yes attending attendees participants confirmed signups? signedup roster members rsvps?',
   '参加 出席 メンバー',
   '參加 报名 報名 接龙 接龍 名单 名單 正取 球员 球員',
   '참석 참가 참여 신청 명단 멤버',
@@ -22,22 +22,22 @@ const PLAYING = [
 ];
 const GROUPS = [
   'guests men women ladies beginners? intermediate advanced',
-  '男性 女性 男子 女子 初級 中級 上級',
+  '男性 女性 男子 女子 初級 中級 上級 体験',
   '男生? 女生?',
-  '남자? 여자?',
+  '남자? 여자? 게스트',
   'ผู้ชาย ผู้หญิง',
   'pria wanita',
 ];
 const NOT_PLAYING = [
-  'wait(?:ing|list|listed)? wl reserves? subs? substitutes? standby alternates? backups? maybes? tentative out absent declined cancell?ed not(?:coming|going|playing|attending) can(?:no)?t(?:makeit|come|play)',
-  'キャンセル(?:待ち)? 補欠 欠席 不参加 未定 保留 お?休み',
-  '候补 候補 替补 替補 后补 後補 備取 备取 排队 排隊 等候 请假 請假 缺席 不參加 待定 取消',
-  '대기 예비 후보 불참 미정 보류 취소 결석',
-  'สำรอง รอคิว ไม่(?:มา|ไป|ว่าง|แน่ใจ) ยกเลิก',
-  'cadangan tunggu antri(?:an)? antrean batal i[zj]in cancel (?:tidak|tdk|gak?|nggak)(?:hadir|ikut|bisa)',
+  'wait(?:ing|list|listed)? wl reserves? subs? substitutes? standby alternates? backups? maybes? tentative out absent declined cancell?ed not(?:coming|going|playing|attending) can(?:no)?t(?:makeit|come|play)? alts? sittingout no(?:reply|response|answer) ondeck away injured',
+  'キャンセル(?:待ち)? キャン待ち 見学 補欠 欠席 不参加 未定 保留 お?休み 未回答',
+  '候补 候補 替补 替補 后补 後補 備取 备取 排队 排隊 等候 请假 請假 缺席 不參加 待定 取消 未回[复覆] 不[来來]',
+  '대기 예비 후보 불참 미정 보류 취소 결석 미응답',
+  'สำรอง รอคิว ไม่(?:มา|ไป|ว่าง|แน่ใจ) ยกเลิก ยังไม่ตอบ ลา',
+  'cadangan tunggu antri(?:an)? antrean batal i[zj]in cancel (?:tidak|tdk|gak?|nggak)(?:hadir|ikut|bisa) (?:belum|blm)(?:jawab|konfirmasi)',
 ];
 const RULES = [
-  'notes? nb ps rules? reminders? important payment',
+  'notes? nb ps rules? reminders? important payment bring',
   '注意(?:事項)? 備考 持ち物 ルール 連絡事項',
   '注意事项 备注 備註 规则 規則 须知 須知',
   '공지(?:사항)? 주의(?:사항)? 준비물 규칙 안내',
@@ -53,17 +53,19 @@ const DETAILS = [
   'hari tanggal tgl jam waktu pukul tempat lokasi biaya htm kuota',
 ];
 const REMARKS = [
-  '(?:un|not)?paid late early new cash venmo ok yes in guest member confirmed beginner intermediate advanced dupr m f male female',
-  '遅刻 早退 遅れます 支払い?済み? 初参加 初心者 参加 男 女 男性 女性',
-  '[已未](?:付款?|[缴繳][费費]?|转账) 迟到 遲到 晚到 新手',
-  '입금(?:완료)? 늦참 지각 게스트 초보 참석 남 여',
-  '(?:จ่าย|โอน)แล้ว มาสาย มือใหม่ ครับ ค่ะ',
+  '(?:un|not)?paid late early new cash venmo ok yes in guest member confirmed beginner intermediate advanced dupr m f male female sure me sorry',
+  '遅刻 早退 遅れます 支払い?済み? 初参加 初心者 参加 男 女 男性 女性 [初中上]級',
+  '[已未](?:付款?|[缴繳][费費]?|转账) 迟到 遲到 晚到 新手 我?[来來] 报名 報名',
+  '입금(?:완료)? 늦참 지각 게스트 초보 참석 남 여 님 저요',
+  '(?:จ่าย|โอน)แล้ว มาสาย มือใหม่ มา ไป ครับ ค่ะ',
   'lunas (?:sudah|sdh|belum|blm)(?:bayar|tf|transfer) telat nyusul hadir ikut pemula',
 ];
+/** Remarks and days that people also go by, as many Thais do by an English word or letter. */
+const ALSO_NAMES = ['new cash in m f sunday minggu'];
 const SMALL_TALK = [
   '(?:hi|hey|hello|thanks|thankyou)(?:all|everyone|guys|team)? seeyou(?:there|all)? cheers open(?:spot|slot)? empty full available tb[acd]',
   '空き 募集中 以上 敬称略 こんにちは こんばんは',
-  '空位 大家好 (?:谢谢|謝謝)(?:大家)?',
+  '空位 [额額已][满滿] 大家好 (?:谢谢|謝謝)(?:大家)?',
   '빈자리 마감',
   'ว่าง เต็ม(?:แล้ว)?',
   'kosong dst terimakasih makasih halo(?:semua)?',
@@ -98,11 +100,13 @@ export const meansRules = phrase(RULES);
 export const meansDetail = phrase(DETAILS, FILLERS);
 /** What people write after a name, such as "paid". */
 export const isRemark = phrase(REMARKS);
+export const isAlsoName = phrase(ALSO_NAMES);
 /** Greetings, and what stands in a free slot. */
 export const isSmallTalk = phrase(SMALL_TALK);
 
-/** Not "3.75", which is a rating. */
-const TIME = /\d:\d\d|\d\d\.\d\d|\d ?[ap]\.?m\b|\d[/~-]\d|\d ?(?:[時时点點月시월]|โมง|ทุ่ม)/;
+/** Not a rating such as "3.75" or "3.0-3.5", nor a phone number. */
+const TIME =
+  /\d:\d\d|\d\d\.\d\d|\d ?[ap]\.?m\b|(?:^|[^\d.])\d\d?[/~-]\d\d?(?!\d)|\d\.?[03]0[~-]\d\d?\.?[03]0\b|\d ?(?:[時时点點月시월]|โมง|ทุ่ม)/;
 
 /** Whether a text holds a time of day or a date. */
 export function hasTime(text: string): boolean {
@@ -122,7 +126,7 @@ const ANNOUNCEMENT = new RegExp(
     // The sport and its places.
     /pickle ?ball|open play|\bmabar\b|\bcourts? ?#?\d|\blapangan\b|\bgor\b|ピックル|練習|体育[館馆]|體育館|コート|匹克球|球[场場馆館]|피클볼|코트|체육관|모임|พิ[คก]เ[คก]ิลบอล|สนาม|คอร์[ทต]|ก๊วน/,
     // Sentences.
-    /\b(?:please|pls|bring|mohon|silakan|tolong|yuk)\b|ます|です|ください|[请請]|[欢歡]迎|니다|세요|ครับ|ค่ะ|นะคะ|\S \S.*[!?]$/,
+    /\b(?:please|pls|bring|mohon|silakan|tolong|yuk|see you|let me know)\b|\S(?:ます|です)(?:[かがけねのよ]|(?![ぁ-ゖ]))|ください|[请請]|[欢歡]迎|니다|세요|ครับ|ค่ะ|นะคะ|\S \S.*[!?]$/,
   ]
     .map(({ source }) => source)
     .join('|'),
