@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Provider } from '@pickleball/core/account/schema';
 import type { Language } from '@pickleball/core/common/language';
 import { LIMITS } from '@pickleball/core/common/limits';
-import { cleanLine } from '@pickleball/core/common/text';
+import { cleanLine, truncated } from '@pickleball/core/common/text';
 import { onlyRow, type Database } from '../../db/database';
 import type { App } from '../../http/types';
 import { dropBlockedNews } from '../../notifications/inbox';
@@ -27,7 +27,7 @@ export function findOrCreateMember(
       .innerJoin(users, eq(users.id, identities.userId))
       .where(and(eq(identities.provider, provider), eq(identities.subject, subject)));
     if (known) return known.member;
-    const displayName = [...cleanLine(name)].slice(0, LIMITS.nameLength).join('').trim() || DEFAULT_NAME;
+    const displayName = truncated(cleanLine(name), LIMITS.nameLength) || DEFAULT_NAME;
     const member = onlyRow(await tx.insert(users).values({ displayName, locale }).returning());
     await tx.insert(identities).values({ provider, subject, userId: member.id });
     return member;
