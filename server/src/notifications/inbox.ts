@@ -22,13 +22,16 @@ export async function postNews<Kind extends NewsKind>(
   post: Post<Kind>,
 ): Promise<void> {
   if (userIds.length === 0) return;
+  // Whoever missed the older news still believes what it corrected. An invitation corrected nothing.
+  const expiresAt = sql`case when ${news.kind} = 'plan_invited' and excluded.kind = 'plan_invited'
+    then excluded.expires_at else greatest(${news.expiresAt}, excluded.expires_at) end`;
   await tx
     .insert(news)
     .values(userIds.map((userId) => ({ ...post, userId })))
     .onConflictDoUpdate({
       target: [news.subjectId, news.userId],
       // With a new id, a device that reports on the older news cannot dismiss this.
-      set: { fromId: null, ...post, id: sql`excluded.id`, announced: false },
+      set: { fromId: null, ...post, expiresAt, id: sql`excluded.id`, announced: false },
     });
 }
 
@@ -69,6 +72,7 @@ export function unseenNews(db: Database, userId: string): Promise<News[]> {
   return selectNews(db, userId, NEWS_LIMITS.unseenListed);
 }
 
+/** All that release 1.0 of the app asks for. */
 export function waitingInvitations(db: Database, userId: string): Promise<News[]> {
   return selectNews(db, userId, NEWS_LIMITS.invitationsListed, isUnannounced('plan_invited'));
 }

@@ -239,6 +239,22 @@ test('a move, a removal and a cancellation are each news once, until they are se
   expect([await unseen(ana), await unseen(owner)]).toEqual([[], []]);
 });
 
+test.each([
+  ['plan_cancelled', (owner, url) => owner.post(`${url}/cancel`)],
+  ['plan_removed', (owner, url, fields) => owner.put(url, { ...fields, inviteeIds: [] })],
+  ['plan_moved', (owner, url, fields) => owner.put(url, { ...fields, placeText: 'West gym' })],
+])('%s is news until the time that its reader last heard of', async (kind, change) => {
+  const [owner, ana, bo] = await members('Zoe', 'Ana', 'Bo');
+  const url = `/api/plans/${(await createPlan(owner, [ana, bo])).id}`;
+  await ana.put(`${url}/answer`, { status: 'attending' });
+  const yesterday = planFields({ startsAt: Date.now() - DAY_MS, inviteeIds: [ana.id, bo.id] });
+  await owner.put(url, yesterday);
+  expect(await unseen(bo)).toEqual([]);
+  await change(owner, url, yesterday);
+  await sweepNews(server.db);
+  expect(await unseen(ana)).toMatchObject([{ kind }]);
+});
+
 test('a plan moved into the past is news until its old time', async () => {
   const [owner, ana] = await members('Zoe', 'Ana');
   const url = `/api/plans/${(await createPlan(owner, [ana])).id}`;
