@@ -128,6 +128,31 @@ test("an open editor keeps another device's edit, and the organiser sees who con
   ]);
 });
 
+test('a roster changed by hand takes in the answers that arrive later', async ({ page, server }) => {
+  const id = (name) => page.getByTestId(name);
+  const [owner, ana, bo] = [await signIn(page, 'Zoe'), await server.signIn('Ana'), await server.signIn('Bo')];
+  const plan = await createPlan(owner, [ana, bo]);
+  const answer = (member, status) => member.put(`/api/plans/${plan.id}/answer`, { status });
+  await answer(ana, 'attending');
+  await openPlan(page, plan.id);
+  await page.goto('/');
+  await answer(ana, 'declined');
+  await answer(bo, 'attending');
+
+  const release = await holdRequest(page, `**/api/plans/${plan.id}`);
+  await page.goto(`/session/new?planId=${plan.id}`);
+  await id('player-name').fill('Walk-in');
+  await id('add-player').click();
+  await expect(id('attendee')).toHaveText(['Ana', 'Walk-in']);
+  await release();
+  await expect(id('attendee')).toHaveText(['Walk-in', 'Bo']);
+
+  await id('remove-attendee').last().click();
+  await answer(owner, 'attending');
+  await page.reload();
+  await expect(id('attendee')).toHaveText(['Walk-in', 'Zoe']);
+});
+
 test('a past date is questioned, and all partners are invited again a week on', async ({ page, server }) => {
   const id = (name) => page.getByTestId(name).filter({ visible: true });
   const owner = await signIn(page, 'Zoe');

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { migrate } from '../replica/formats';
 import { sessionKind } from '../replica/sessionKind';
 import { completePairs, groupByPair, pairPlayers } from './assignPairs';
-import { planSession } from './planSession';
+import { draftRoster, planSession, rosterByHand } from './planSession';
 import { displayNames } from './session';
 import { board } from './testing/boards';
 
@@ -44,4 +44,16 @@ test('a format 1 session opens with its nameless players told apart', () => {
   const roster = session.roster.map((entry) => ({ ...entry, name: '\u2060' }));
   const opened = migrate(sessionKind, { ...session, roster, format: 1, sessionFormat: 'singles' }).record;
   expect(displayNames(opened.roster)).toEqual({ a: '?', b: '? (2)' });
+});
+
+test('a roster changed by hand goes on following the answers', () => {
+  const attending = (ids: string) => [...ids].map((id) => ({ id, userId: id, name: id, active: true }));
+  const [walkIn, pickedPartner] = [roster[4], { ...attending('d')[0], id: 'picked' }];
+  const draft = rosterByHand([...attending('ab'), walkIn, pickedPartner], attending('abc'));
+  const names = (answers?: string) =>
+    draftRoster(draft, answers === undefined ? undefined : attending(answers))
+      .map(({ name }) => name)
+      .join('');
+  expect([names('abc'), names('acdf'), names(''), names()]).toEqual(['abed', 'aedf', 'ed', 'abed']);
+  expect(draftRoster(rosterByHand([walkIn], undefined), attending('a'))).toHaveLength(2);
 });

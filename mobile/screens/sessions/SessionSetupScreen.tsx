@@ -1,12 +1,14 @@
+import { LIMITS } from '@pickleball/core/common/limits';
 import { roundCapacity } from '@pickleball/core/pairing/capacity';
 import type { RosterEntry } from '@pickleball/core/pairing/types';
 import { attendingRoster } from '@pickleball/core/plans/plan';
 import { sessionFormatSchema } from '@pickleball/core/sessions/schema';
-import { completePairs } from '@pickleball/core/sessions/assignPairs';
 import {
+  draftRoster,
   holdsNames,
   NO_NAMES,
   planSession,
+  rosterByHand,
   setupDraftSchema,
   type SessionSetup,
   type SetupDraft,
@@ -63,7 +65,10 @@ export function SessionSetupScreen({ planId: initialPlanId }: { planId?: string 
   const { choices, planId } = draft;
   const planQuery = usePlan(planId);
   const plan = planQuery.data;
-  const roster = draft.roster ?? completePairs(plan ? attendingRoster(plan) : []);
+  const attending = plan && attendingRoster(plan);
+  const roster = draftRoster(draft, attending);
+  // Answers can arrive after the roster was filled by hand.
+  const hasTooMany = roster.length > LIMITS.playersPerSession;
   const hasEntries = Boolean(draft.roster?.length);
   const hasUnaddedNames = holdsNames(draft.names);
   const isWorthAsking = hasEntries || hasUnaddedNames;
@@ -78,7 +83,7 @@ export function SessionSetupScreen({ planId: initialPlanId }: { planId?: string 
 
   const change = (changes: Partial<SetupDraft['choices']>): void =>
     edit({ choices: { ...choices, ...changes } });
-  const changeRoster = (players: RosterEntry[]): void => edit({ roster: completePairs(players) });
+  const changeRoster = (players: RosterEntry[]): void => edit(rosterByHand(players, attending));
 
   // Leaving with no question discards too, or a plan picked today would fill next week's roster.
   useEffect(
@@ -106,12 +111,15 @@ export function SessionSetupScreen({ planId: initialPlanId }: { planId?: string 
           >
             {courtsUsed > 0 ? t('sessions.restingCount', { number: restingCount }) : t('sessions.notEnough')}
           </AppText>
+          {hasTooMany && (
+            <Notice tone="error" text={t('sessions.tooMany', { limit: LIMITS.playersPerSession })} />
+          )}
           <Button
             label={t('sessions.start')}
             icon="play"
             once
             onPress={hasUnaddedNames ? () => setAsking(true) : start}
-            disabled={courtsUsed === 0}
+            disabled={courtsUsed === 0 || hasTooMany}
             large
             testID="start-session"
           />
@@ -122,7 +130,7 @@ export function SessionSetupScreen({ planId: initialPlanId }: { planId?: string 
       <FromPlan
         plan={plan}
         hasEntries={hasEntries}
-        onPick={(id) => edit({ planId: id, roster: undefined })}
+        onPick={(id) => edit({ planId: id, roster: undefined, attendingIds: undefined })}
       />
       {/* Its fields hold their own text, so they wait for the draft and start afresh for another user. */}
       {isLoaded && (
