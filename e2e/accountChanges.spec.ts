@@ -1,6 +1,7 @@
 import { plainPicture } from '../server/testing/client';
 import { askToDeleteAccount, chooseAvatar, chooseLanguage, openProfileSheet } from './support/account';
 import { expect, expireToken, signIn, signOut, test } from './support/members';
+import { setUpSession } from './support/sessions';
 import { storedItems } from './support/storage';
 
 /** Leaves the page on the match history, with the match synced. */
@@ -41,6 +42,23 @@ test('a device whose account was deleted elsewhere says so, and keeps or erases 
     await expect(device.getByTestId('sync-synced')).toHaveCount(0);
   }
 });
+
+for (const [answer, names] of [
+  ['Keep them', ['Ana', 'Bo']],
+  ['Erase them', []],
+])
+  test(`an unfinished form of an account deleted elsewhere waits for "${answer}"`, async ({ page }) => {
+    const member = await signIn(page);
+    await setUpSession(page, ['Ana', 'Bo']);
+    await member.delete('/api/me');
+    for (let launch = 0; launch < 2; launch++) {
+      await page.reload();
+      await expect(page.getByRole('dialog')).toContainText('unfinished forms');
+    }
+    await page.getByRole('button', { name: answer }).click();
+    await expect.poll(async () => JSON.stringify(await storedItems(page))).not.toContain(member.id);
+    await expect(page.getByTestId('attendee')).toHaveText(names);
+  });
 
 test('a match under way goes on after its account is found deleted', async ({ page }) => {
   const member = await signIn(page);

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { useMemo, useRef } from 'react';
 import type { z } from 'zod';
 import { showError } from '@/lib/toast';
-import type { StoredValue } from '@/services/storedValues';
+import { DRAFT_PREFIX, type StoredValue } from '@/services/storedValues';
 import { useAppSelector, useAppStore, useServices } from './useStore';
 import { useStoredValue } from './useStoredValue';
 
@@ -33,7 +33,7 @@ export function useDraft<Fields extends object>(
   const hasFailed = useRef(false);
   const stored = useMemo(
     (): StoredValue<Fields | undefined> => ({
-      key: `draft/${name}`,
+      key: DRAFT_PREFIX + name,
       scope: 'owner',
       schema,
       fallback: undefined,

@@ -31,7 +31,10 @@ export interface StoredValues {
   refresh(key: string | null): void;
   /** Names whoever was signed in when the app last closed. */
   restoreOwner(owner: string): void;
-  changeOwner(owner: string): Promise<void>;
+  /** `spared` lists the members whose values wait, hidden, for `release`. */
+  changeOwner(owner: string, spared: StoredValue<string[]>): Promise<void>;
+  /** Erases a former member's values. Their drafts can first pass to the present owner. */
+  release(member: string, drafts: 'keep' | 'erase'): Promise<void>;
 }
 
 interface Held {
@@ -42,6 +45,7 @@ interface Held {
   isUnsaved?: boolean;
 }
 
+export const DRAFT_PREFIX = 'draft/';
 const OWNED_KEY = new RegExp(`^(${GUEST}|[\\da-f-]{36})/(.+)`);
 
 export function createStoredValues(): StoredValues {
@@ -83,14 +87,25 @@ export function createStoredValues(): StoredValues {
   }
 
   /** Also erases what other members left, as one does whose app closed in the middle of signing out. */
-  async function clearOut(leaving: string, next: string): Promise<void> {
+  async function clearOut(leaving: string, next: string, spared: string[]): Promise<void> {
     for (const key of await valueKeysAfter('')) {
       const [, keeper, name] = OWNED_KEY.exec(key) ?? [];
-      if (!keeper || keeper === next || keeper === owner) continue;
+      if (!keeper || [next, owner, ...spared].includes(keeper)) continue;
       const text = keeper === GUEST && leaving === GUEST && (await AsyncStorage.getItem(key));
       await AsyncStorage.removeItem(key);
       const shown = held.get(`${next}/${name}`);
       if (text && (!shown || shown.text === text)) await AsyncStorage.setItem(`${next}/${name}`, text);
+    }
+  }
+
+  async function release(member: string, drafts: 'keep' | 'erase'): Promise<void> {
+    for (const name of await valueKeysAfter(`${member}/`)) {
+      const [from, to] = [`${member}/${name}`, `${owner}/${name}`];
+      const text = drafts === 'keep' && name.startsWith(DRAFT_PREFIX) && (await AsyncStorage.getItem(from));
+      if (text && !(await AsyncStorage.getItem(to))) await AsyncStorage.setItem(to, text);
+      await AsyncStorage.removeItem(from);
+      const shown = held.get(to);
+      if (shown) await load(shown.stored);
     }
   }
 
@@ -117,7 +132,8 @@ export function createStoredValues(): StoredValues {
     restoreOwner(restored) {
       owner = restored;
     },
-    async changeOwner(next) {
+    release: (member, drafts) => inTurn(() => release(member, drafts)),
+    async changeOwner(next, spared) {
       const leaving = owner;
       if (next === leaving) return;
       owner = next;
@@ -125,7 +141,7 @@ export function createStoredValues(): StoredValues {
         held.delete(key);
         if (leaving === GUEST && entry.text !== null) held.set(keyOf(entry.stored), entry);
       }
-      const cleared = inTurn(() => clearOut(leaving, next));
+      const cleared = inTurn(async () => clearOut(leaving, next, await load(spared)));
       notify();
       await cleared;
     },

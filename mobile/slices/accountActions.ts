@@ -97,20 +97,20 @@ export function deleteAccount(): AppThunk<Promise<void>> {
   };
 }
 
-/** Signs out of an account that the server no longer has. Its records stay until the user has been asked. */
+/** Signs out of an account that the server no longer has. Its records and drafts stay until the user has been asked. */
 export const leaveDeletedAccount: AppThunk<Promise<void>> = async (dispatch, getState, { values }) => {
   const userId = selectUser(getState())?.id;
   if (!userId || deleteOnServer.select(DELETION)(getState()).isLoading) return;
-  await Promise.allSettled([
-    values.update(DELETED_ACCOUNTS, (ids) => [...new Set([...ids, userId])]),
-    dispatch(leaveAccount),
-  ]);
+  // Noted first, since every open tab clears out after a member who leaves.
+  await values.update(DELETED_ACCOUNTS, (ids) => [...new Set([...ids, userId])]).catch(() => {});
+  if (selectUser(getState())?.id === userId) await dispatch(leaveAccount);
 };
 
 /** Rejects when storage fails, and then the question stays open. */
 export function settleDeletedAccount(userId: string, choice: 'keep' | 'erase'): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { values }) => {
     await dispatch(choice === 'keep' ? keepRecordsOf(userId) : forgetOwner(userId));
+    await values.release(userId, choice);
     const others = (await values.read(DELETED_ACCOUNTS)).filter((id) => id !== userId);
     await values.write(DELETED_ACCOUNTS, others.length > 0 ? others : undefined);
   };

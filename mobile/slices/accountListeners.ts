@@ -4,7 +4,13 @@ import { GUEST } from '@pickleball/core/replica/device';
 import { createAction, type Middleware } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { onStorageChange } from '@/lib/storageChanges';
-import { ACCOUNT_KEYS, eraseToken, readAccount, type Account } from '@/services/account/accountStorage';
+import {
+  ACCOUNT_KEYS,
+  DELETED_ACCOUNTS,
+  eraseToken,
+  readAccount,
+  type Account,
+} from '@/services/account/accountStorage';
 import type { AppThunk, RootState, Wiring } from '@/store';
 import { leaveDeletedAccount, revokeSignedOutTokens } from './accountActions';
 import { accountApi } from './accountApi';
@@ -43,7 +49,7 @@ export function followOwner({ dispatch, getState, listen, services }: Wiring): v
   // What cannot be erased stays under its owner's id, where nobody else is shown it.
   listen({
     actionCreator: ownerChanged,
-    effect: ({ payload }) => services.values.changeOwner(payload).catch(() => {}),
+    effect: ({ payload }) => services.values.changeOwner(payload, DELETED_ACCOUNTS).catch(() => {}),
   });
   listen({ actionCreator: foundDeleted, effect: () => dispatch(leaveDeletedAccount) });
   listen({

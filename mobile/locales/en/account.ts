@@ -63,7 +63,7 @@ export const account = {
   accountDeleted: 'Your account was deleted',
   error_account_deleted: 'This account was deleted.',
   deletedElsewhere:
-    'It is gone from the server, so nothing more will sync to it. Keep its matches and sessions that are still on this device, or erase them for good?',
+    'It is gone from the server, so nothing more will sync to it. Keep its matches, sessions and unfinished forms that are still on this device, or erase them for good?',
   keepRecords: 'Keep them',
   eraseRecords: 'Erase them',
   deletionUnconfirmed:

@@ -65,7 +65,7 @@ export const account: Strings<'account'> = {
   accountDeleted: 'Akun Anda telah dihapus',
   error_account_deleted: 'Akun ini telah dihapus.',
   deletedElsewhere:
-    'Akun itu sudah tidak ada di server dan tidak akan disinkronkan lagi. Simpan pertandingan dan sesinya yang masih ada di perangkat ini, atau hapus selamanya?',
+    'Akun itu sudah tidak ada di server dan tidak akan disinkronkan lagi. Simpan pertandingan, sesi, dan draf formulirnya yang masih ada di perangkat ini, atau hapus selamanya?',
   keepRecords: 'Simpan',
   eraseRecords: 'Hapus',
   deletionUnconfirmed:

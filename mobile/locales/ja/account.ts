@@ -65,7 +65,7 @@ export const account: Strings<'account'> = {
   accountDeleted: 'アカウントを削除しました',
   error_account_deleted: 'このアカウントは削除されました。',
   deletedElsewhere:
-    'サーバーから削除されたため、もう同期されません。この端末に残っている試合と組み合わせを残しますか、それとも完全に消去しますか？',
+    'サーバーから削除されたため、もう同期されません。この端末に残っている試合、組み合わせ、入力中の下書きを残しますか、それとも完全に消去しますか？',
   keepRecords: '残す',
   eraseRecords: '消去する',
   deletionUnconfirmed:

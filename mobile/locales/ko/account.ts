@@ -64,7 +64,7 @@ export const account: Strings<'account'> = {
   accountDeleted: '계정을 삭제했습니다',
   error_account_deleted: '이 계정은 삭제되었습니다.',
   deletedElsewhere:
-    '서버에서 삭제되어 더 이상 동기화되지 않습니다. 이 기기에 남은 경기와 대진표를 보관할까요, 아니면 완전히 지울까요?',
+    '서버에서 삭제되어 더 이상 동기화되지 않습니다. 이 기기에 남은 경기, 대진표, 작성 중인 내용을 보관할까요, 아니면 완전히 지울까요?',
   keepRecords: '보관',
   eraseRecords: '지우기',
   deletionUnconfirmed:

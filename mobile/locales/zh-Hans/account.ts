@@ -59,7 +59,7 @@ export const account: Strings<'account'> = {
   deleteAccountDetail: '你的比赛、活动、球友、计划、评价、照片和回放将从服务器和此设备删除，且无法恢复。',
   accountDeleted: '账号已删除',
   error_account_deleted: '此账号已被删除。',
-  deletedElsewhere: '它已从服务器删除，不会再同步。要保留此设备上的比赛和活动，还是永久清除？',
+  deletedElsewhere: '它已从服务器删除，不会再同步。要保留此设备上的比赛、活动和草稿，还是永久清除？',
   keepRecords: '保留',
   eraseRecords: '清除',
   deletionUnconfirmed: '服务器没有响应，无法确定账号是否已删除。如已删除，重新连接后会通知你。',

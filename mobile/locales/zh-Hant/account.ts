@@ -59,7 +59,7 @@ export const account: Strings<'account'> = {
   deleteAccountDetail: '你的比賽、活動、球友、計畫、評論、照片和重播將從伺服器和此裝置刪除，且無法復原。',
   accountDeleted: '帳號已刪除',
   error_account_deleted: '此帳號已被刪除。',
-  deletedElsewhere: '它已從伺服器刪除，不會再同步。要保留此裝置上的比賽和活動，還是永久清除？',
+  deletedElsewhere: '它已從伺服器刪除，不會再同步。要保留此裝置上的比賽、活動和草稿，還是永久清除？',
   keepRecords: '保留',
   eraseRecords: '清除',
   deletionUnconfirmed: '伺服器沒有回應，無法確定帳號是否已刪除。如已刪除，重新連線後會通知你。',
