@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { grow, Row } from './Row';
 
 interface ConfirmDialogProps {
@@ -31,12 +32,7 @@ export function ConfirmDialog({
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      onRequestClose={onCancel}
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <Overlay transparent label={title} onClose={onCancel}>
       <View style={styles.scrim}>
         <View style={styles.dialog}>
           <AppText variant="title" role="heading">
@@ -61,7 +57,7 @@ export function ConfirmDialog({
           </Row>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from '@/components/ui/Overlay';
 import { Row } from '@/components/ui/Row';
 import { SheetTitle, type SheetProps } from '@/components/ui/SheetTitle';
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
@@ -16,13 +17,7 @@ export function FullSheet({
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={title.onClose}
-      aria-label={title.title}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <Overlay label={title.title} onClose={title.onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
         <View
           style={[
@@ -37,7 +32,7 @@ export function FullSheet({
           {Boolean(footer) && <Row style={[styles.bar, styles.footer]}>{footer}</Row>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
