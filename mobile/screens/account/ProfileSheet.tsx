@@ -8,7 +8,7 @@ import { Avatar } from '@/components/account/Avatar';
 import { OfflineBanner } from '@/components/network/OfflineBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/DiscardGuard';
 import { Notice } from '@/components/ui/Notice';
 import { grow, Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
@@ -63,16 +63,7 @@ export function ProfileSheet({ user, onClose }: { user: User; onClose(): void })
   }
 
   // A phone's sheet reports a swipe only once it is gone, so it makes way for the question and comes back after it.
-  if (isLeaving)
-    return (
-      <ConfirmDialog
-        destructive
-        title={t('common.discardTitle')}
-        confirmLabel={t('common.discard')}
-        onConfirm={onClose}
-        onCancel={() => setLeaving(false)}
-      />
-    );
+  if (isLeaving) return <DiscardDialog onConfirm={onClose} onCancel={() => setLeaving(false)} />;
   return (
     <Sheet
       title={t('account.editProfile')}

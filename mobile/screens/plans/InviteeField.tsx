@@ -12,8 +12,7 @@ import type { PlanForm } from './usePlanForm';
 
 export function InviteeField({ form }: { form: PlanForm }): ReactElement {
   const { t } = useTranslation();
-  const { choices, query, onOffer } = form.invitable;
-  const chosen = onOffer(form.draft.inviteeIds);
+  const { invitable: choices, inviteeIds: chosen, partnersQuery: query } = form;
   const hasAll = chosen.length === choices.length;
   const toggle = (id: string): void =>
     form.change({

@@ -14,11 +14,11 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { useDraft } from '@/hooks/useDraft';
 import { useFailure } from '@/hooks/useFailure';
+import { useInvitePollingInterval, usePartners, type Partners } from '@/hooks/usePartners';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { errorCode, errorMessage } from '@/lib/apiErrors';
 import { newId } from '@/lib/ids';
 import { SEEN_PLANS, useLazyPlanQuery, useSavePlanMutation } from '@/slices/plansApi';
-import { useInvitable, type Invitable } from './useInvitable';
 
 /** A draft with the plan and revision that it began from, so that a save after a restart is still a safe one. */
 const editSchema = z.object({
@@ -43,7 +43,11 @@ export interface PlanForm {
   version: string;
   isChanged: boolean;
   isSaving: boolean;
-  invitable: Invitable;
+  /** The member's partners, and anyone still on the plan who no longer is one. */
+  invitable: { id: string; label: string }[];
+  /** The draft's, without those who cannot be invited, such as a former partner whom a link names. */
+  inviteeIds: string[];
+  partnersQuery: Partners['query'];
   errors: Partial<Record<keyof PlanFields, string>>;
   /** Why the last try saved nothing. */
   problem: string | undefined;
@@ -86,7 +90,7 @@ export function usePlanForm({ name, initial, plan }: PlanFormSource): PlanForm {
   }));
   const kept = useDraft(`plan/${name}`, editSchema, opening);
   const seenPlans = useStoredValue(SEEN_PLANS);
-  const invitable = useInvitable(plan);
+  const { partners, query: partnersQuery } = usePartners(useInvitePollingInterval());
   const [savePlan, saving] = useSavePlanMutation();
   const [readPlan, reading] = useLazyPlanQuery();
   const [failure, setFailure] = useFailure();
@@ -97,6 +101,12 @@ export function usePlanForm({ name, initial, plan }: PlanFormSource): PlanForm {
   const isSpent = !plan && !wasSubmitted && seenPlans.value?.some((seen) => seen.id === kept.draft.id);
   const edit = isSpent ? opening : kept.draft;
   const { id, revision, base, draft } = edit;
+  const former = (plan?.people ?? [])
+    .filter((person) => person.id !== plan?.ownerId && !partners.some((partner) => partner.id === person.id))
+    .map((person) => ({ id: person.id, label: person.displayName }));
+  const invitable = [...partners, ...former];
+  const invitableIds = new Set(invitable.map((person) => person.id));
+  const inviteeIds = draft.inviteeIds.filter((invitee) => !partnersQuery.data || invitableIds.has(invitee));
   const faulty =
     (wasSubmitted && parseDraft(draft).error?.issues.map(({ path }) => path[0] as keyof PlanFields)) || [];
 
@@ -126,6 +136,8 @@ export function usePlanForm({ name, initial, plan }: PlanFormSource): PlanForm {
     isChanged: isDraftChanged(base, draft),
     isSaving: saving.isLoading || reading.isFetching,
     invitable,
+    inviteeIds,
+    partnersQuery,
     errors: Object.fromEntries(faulty.map((field) => [field, errorText(field, draft)])),
     problem: problem(),
     change(changes) {
@@ -142,10 +154,9 @@ export function usePlanForm({ name, initial, plan }: PlanFormSource): PlanForm {
     },
     async save(fields) {
       setFailure(undefined);
-      const inviteeIds = invitable.onOffer(fields.inviteeIds);
       const { data: saved, error } = await savePlan({ ...fields, id, inviteeIds, seenRevision: revision });
       if (saved) kept.clearDraft();
-      if (errorCode(error) === 'not_a_partner') invitable.query.refetch();
+      if (errorCode(error) === 'not_a_partner') partnersQuery.refetch();
       setMerged(errorCode(error) === 'plan_changed' && (await takeInLatest()));
       setFailure(error);
       return saved;
