@@ -2,47 +2,66 @@ import { and, asc, desc, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm
 import { PLAN_LIMITS, type Plan } from '@pickleball/core/plans/schema';
 import type { Database } from '../db/database';
 import { notFound } from '../http/errors';
-import { neitherBlocks, notBlocked } from '../moderation/blocks';
+import { neitherBlocks } from '../moderation/blocks';
+import { blocks } from '../moderation/tables';
 import { publicUserColumns } from '../account/profile';
 import { users } from '../account/tables';
 import { venues } from '../venues/tables';
 import { planInvites, plans } from './tables';
 
 type Person = Plan['people'][number];
-type Reply = [userId: string, status: Person['status'], changedSinceAnswer: boolean];
 
-/** A club's plans repeat the same people, so each is read once, and a plan's answers come as one row. */
-async function peopleByPlan(db: Database, planIds: string[]): Promise<Map<string, Person[]>> {
-  const { userId, status, changedSinceAnswer } = planInvites;
+/** The members whom each of these owners blocks. */
+async function blocksBy(db: Database, ownerIds: string[]): Promise<Map<string, Set<string>>> {
   const rows = await db
-    .select({
-      id: plans.id,
-      ownerId: plans.ownerId,
-      replies: sql<Reply[]>`json_agg(json_build_array(${userId}, ${status}, ${changedSinceAnswer}))`,
-    })
+    .select({ ownerId: blocks.blockerId, ids: sql<string[]>`json_agg(${blocks.blockedId})` })
+    .from(blocks)
+    .where(inArray(blocks.blockerId, [...new Set(ownerIds)]))
+    .groupBy(blocks.blockerId);
+  return new Map(rows.map(({ ownerId, ids }) => [ownerId, new Set(ids)]));
+}
+
+/** A club's plans repeat the same people, so each is read once, and all who answered alike come as one row. */
+async function peopleByPlan(
+  db: Database,
+  listed: Pick<Plan, 'id' | 'ownerId'>[],
+): Promise<Map<string, Person[]>> {
+  if (listed.length === 0) return new Map();
+  const { planId, userId, status, changedSinceAnswer } = planInvites;
+  const rows = await db
+    .select({ planId, status, changedSinceAnswer, userIds: sql<string>`string_agg(${userId}::text, ' ')` })
     .from(planInvites)
-    .innerJoin(plans, eq(plans.id, planInvites.planId))
-    // A plan says where its owner will be, so an invite lapses while the owner blocks its holder.
-    .where(and(inArray(plans.id, planIds), notBlocked(plans.ownerId, userId)))
-    .groupBy(plans.id);
-  const memberIds = new Set(rows.flatMap(({ replies }) => replies.map(([id]) => id)));
+    .where(sql`${planId} = any(${sql.param(listed.map(({ id }) => id))})`)
+    .groupBy(planId, status, changedSinceAnswer);
+  const repliesOf = new Map<string, typeof rows>();
+  for (const row of rows)
+    for (const id of row.userIds.split(' ')) {
+      const replies = repliesOf.get(id);
+      if (replies) replies.push(row);
+      else repliesOf.set(id, [row]);
+    }
   const members = await db
     .select(publicUserColumns)
     .from(users)
-    .where(sql`${users.id} = any(${sql.param([...memberIds])})`)
+    .where(sql`${users.id} = any(${sql.param([...repliesOf.keys()])})`)
     .orderBy(users.displayName, users.createdAt);
+  const blocked = await blocksBy(
+    db,
+    listed.flatMap(({ ownerId }) => ownerId ?? []),
+  );
 
-  function peopleOf({ ownerId, replies }: (typeof rows)[number]): Person[] {
-    const replyOf = new Map(replies.map((reply) => [reply[0], reply]));
-    return members
-      .filter(({ id }) => replyOf.has(id))
-      .sort((a, b) => Number(b.id === ownerId) - Number(a.id === ownerId))
-      .map(({ id, displayName, avatarUrl }) => {
-        const [, status, changedSinceAnswer] = replyOf.get(id)!;
-        return { id, displayName, avatarUrl, status, changedSinceAnswer };
-      });
-  }
-  return new Map(rows.map((row) => [row.id, peopleOf(row)]));
+  const ownerOf = new Map(listed.map(({ id, ownerId }) => [id, ownerId]));
+  const people = new Map(listed.map(({ id }): [string, Person[]] => [id, []]));
+  for (const { id, displayName, avatarUrl } of members)
+    for (const { planId, status, changedSinceAnswer } of repliesOf.get(id)!) {
+      const ownerId = ownerOf.get(planId);
+      // A plan says where its owner will be, so an invite lapses while the owner blocks its holder.
+      if (ownerId && blocked.get(ownerId)?.has(id)) continue;
+      const person = { id, displayName, avatarUrl, status, changedSinceAnswer };
+      if (id === ownerId) people.get(planId)!.unshift(person);
+      else people.get(planId)!.push(person);
+    }
+  return people;
 }
 
 async function selectPlans(
@@ -65,7 +84,7 @@ async function selectPlans(
     .limit(limit);
   const people = await peopleByPlan(
     db,
-    rows.map(({ plan }) => plan.id),
+    rows.map(({ plan }) => plan),
   );
   return rows.map(({ plan: { venueId: _venueId, ...plan }, ...joined }) => ({
     ...plan,
