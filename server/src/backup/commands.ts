@@ -8,13 +8,32 @@ import { connect } from '../db/connect';
 import { withOpened } from '../db/database';
 import { createWhole, databaseFolderIn, openFolder } from '../db/embedded';
 import { lockDataDir } from '../db/lock';
-import { unpackArchive, writeArchive } from './archive';
-import { copyTables } from './copyTables';
+import type { Settings } from '../settings';
+import { unpackArchive } from './archive';
+import { fillTables, layoutOf, withSnapshot } from './copyTables';
+import { holdsDatabase, writeFolderArchive } from './folderArchive';
+import { holdsRows, loadRows, writeRowArchive } from './rowArchive';
 
-/** PostgreSQL's rows pass through an embedded database, so that there is one kind of backup. */
-async function inTemporaryFolder(work: (folder: string) => Promise<void>): Promise<void> {
+/** Either kind of backup becomes an embedded database. */
+async function unpackDatabase(file: string, folder: string, migrations: string): Promise<void> {
+  await unpackArchive(file, folder);
+  if (holdsRows(folder)) await loadRows(folder, migrations);
+  if (!holdsDatabase(folder)) throw new Error('it holds no database');
+}
+
+async function restorePostgres(settings: Settings, file: string, migrations: string): Promise<void> {
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'pickleball-'));
-  await work(folder).finally(() => fs.rm(folder, { recursive: true }));
+  try {
+    await unpackDatabase(file, folder, migrations);
+    await withOpened(openFolder(folder, migrations), async (embedded) => {
+      const layout = await layoutOf(embedded.db);
+      await withOpened(connect(settings, migrations), ({ db }) =>
+        withSnapshot(embedded.db, (snapshot) => fillTables(db, layout, snapshot)),
+      );
+    });
+  } finally {
+    await fs.rm(folder, { recursive: true });
+  }
 }
 
 async function restoreDataDir(dataDir: string, file: string, migrations: string): Promise<void> {
@@ -22,7 +41,7 @@ async function restoreDataDir(dataDir: string, file: string, migrations: string)
   if (existsSync(folder)) throw new Error(`${folder} exists. Move it away, or choose a new DATA_DIR.`);
   const unlock = await lockDataDir(dataDir);
   await createWhole(folder, async (draft) => {
-    await unpackArchive(file, draft);
+    await unpackDatabase(file, draft, migrations);
     await (await openFolder(draft, migrations)).close();
   }).finally(unlock);
 }
@@ -41,14 +60,7 @@ export const backupCommands: Command[] = [
       const file = resolvePath(name);
       if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
       await fs.access(path.dirname(file), fs.constants.W_OK);
-      if (disk) await writeArchive(disk, file);
-      else
-        await inTemporaryFolder((folder) =>
-          withOpened(openFolder(folder, migrations), async (embedded) => {
-            await copyTables(db, embedded.db, embedded.db);
-            await writeArchive(embedded.disk, file);
-          }),
-        );
+      await (disk ? writeFolderArchive(disk, file) : writeRowArchive(db, migrations, file));
       print(`Wrote ${file}`);
     },
   },
@@ -59,12 +71,7 @@ export const backupCommands: Command[] = [
     async prepare({ settings, migrations, resolvePath }, [name = '']) {
       const file = resolvePath(name);
       const restoring = settings.DATABASE_URL
-        ? inTemporaryFolder(async (folder) => {
-            await unpackArchive(file, folder);
-            await withOpened(openFolder(folder, migrations), (embedded) =>
-              withOpened(connect(settings, migrations), ({ db }) => copyTables(embedded.db, db, embedded.db)),
-            );
-          })
+        ? restorePostgres(settings, file, migrations)
         : restoreDataDir(settings.DATA_DIR, file, migrations);
       await restoring.catch((error: unknown) => {
         throw new Error(`${file} could not be restored: ${messageOf(error)}`);

@@ -2,12 +2,20 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 
 type Column = { name: string; type: string };
+export type Table = { name: string; columns: Column[] };
+export type Sequence = { name: string; value: string };
 
-/** Few, since each may be a photo. */
+/** One moment of a database. A batch is a JSON array of rows, with every value as text. */
+export type Snapshot = {
+  batchesOf(table: Table): AsyncIterable<string>;
+  sequences(): Promise<Sequence[]>;
+};
+
+/** Few, since each may be a long match, and fewer of photos. */
 const ROWS_PER_FETCH = 20;
-const BYTES_PER_INSERT = 1_000_000;
+const PHOTOS_PER_FETCH = 1;
+const BYTES_PER_BATCH = 500_000;
 
-// Names come quoted from the catalogue of a database that our own migrations made.
 const TABLES = `
   select attrelid::regclass::text as name,
     json_agg(json_build_object('name', quote_ident(attname), 'type', format_type(atttypid, atttypmod))) as columns
@@ -19,57 +27,79 @@ const FOREIGN_KEYS = `
   select format('alter table %s alter constraint %I', conrelid::regclass, conname) as alter
   from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`;
 const SEQUENCES = `
-  select format('select setval(to_regclass(%L), %s)', quote_ident(sequencename), last_value) as setval
+  select quote_ident(sequencename) as name, last_value::text as value
   from pg_sequences where schemaname = 'public' and last_value is not null`;
 
 async function run<Row>(db: Database, statement: string): Promise<Row[]> {
   return (await db.execute(sql.raw(statement))).rows as Row[];
 }
 
-/** Every value travels as its text, which both kinds of database read back exactly. */
-async function copyRows(source: Database, target: Database, table: string, columns: Column[]): Promise<void> {
-  const names = columns.map(({ name }) => name);
-  const values = columns.map(({ type }, index) => `(cells->>${index})::${type}`);
-  const insert = sql.raw(`insert into ${table} (${names}) overriding system value select ${values}`);
-  const texts = names.map((name) => `${name}::text`);
-  await run(
-    source,
-    `declare unread cursor for select json_build_array(${texts})::text as cells from ${table}`,
-  );
+/** Names come quoted from the catalogue. */
+export const tablesOf = (db: Database): Promise<Table[]> => run(db, TABLES);
+
+const isBytes = ({ type }: Column): boolean => type === 'bytea';
+const toText = (column: Column): string =>
+  `${isBytes(column) ? `encode(${column.name}, 'base64')` : `${column.name}::text`} as ${column.name}`;
+const fromText = (column: Column): string =>
+  isBytes(column) ? `decode(${column.name}, 'base64')` : `${column.name}::${column.type}`;
+
+async function* readBatches(tx: Database, { name, columns }: Table): AsyncGenerator<string> {
+  const texts = `select ${columns.map(toText)} from ${name}`;
+  await run(tx, `declare unread cursor for select row_to_json(texts)::text as cells from (${texts}) texts`);
+  const count = columns.some(isBytes) ? PHOTOS_PER_FETCH : ROWS_PER_FETCH;
   let [batch, bytes, isLast] = [[] as string[], 0, false];
   while (!isLast) {
-    const rows = await run<{ cells: string }>(source, `fetch ${ROWS_PER_FETCH} from unread`);
-    isLast = rows.length < ROWS_PER_FETCH;
+    const rows = await run<{ cells: string }>(tx, `fetch ${count} from unread`);
+    isLast = rows.length < count;
     for (const { cells } of rows) {
       batch.push(cells);
       bytes += cells.length;
     }
-    if (bytes < BYTES_PER_INSERT && !isLast) continue;
-    await target.execute(sql`${insert} from jsonb_array_elements(${`[${batch}]`}::text::jsonb) cells`);
+    if (bytes < BYTES_PER_BATCH && !isLast) continue;
+    yield `[${batch}]`;
     [batch, bytes] = [[], 0];
   }
-  await run(source, 'close unread');
+  await run(tx, 'close unread');
 }
 
-/** Copies one moment of a database into an empty one with the same tables, whole or not at all. */
-export async function copyTables(from: Database, to: Database, embedded: Database): Promise<void> {
-  // A shared PostgreSQL may hold other programs' tables too.
-  const tables = await run<{ name: string; columns: Column[] }>(embedded, TABLES);
-  const foreignKeys = await run<{ alter: string }>(embedded, FOREIGN_KEYS);
+export function withSnapshot(db: Database, work: (snapshot: Snapshot) => Promise<void>): Promise<void> {
+  return db.transaction(
+    (tx) => work({ batchesOf: (table) => readBatches(tx, table), sequences: () => run(tx, SEQUENCES) }),
+    { isolationLevel: 'repeatable read' },
+  );
+}
 
-  async function copy(source: Database, target: Database): Promise<void> {
+type Layout = { tables: Table[]; foreignKeys: { alter: string }[] };
+
+/** Ask an embedded database, since a shared PostgreSQL may hold other programs' tables too. */
+export async function layoutOf(embedded: Database): Promise<Layout> {
+  return { tables: await tablesOf(embedded), foreignKeys: await run(embedded, FOREIGN_KEYS) };
+}
+
+/** Fills an empty database, whole or not at all. */
+export async function fillTables(
+  db: Database,
+  { tables, foreignKeys }: Layout,
+  snapshot: Snapshot,
+): Promise<void> {
+  await db.transaction(async (tx) => {
     for (const { name } of tables)
-      if ((await run(target, `select from ${name} limit 1`)).length > 0)
+      if ((await run(tx, `select from ${name} limit 1`)).length > 0)
         throw new Error(`the database already has rows in ${name}. Choose an empty one.`);
     // References are checked once everything is in, so the tables need no order.
-    for (const { alter } of foreignKeys) await run(target, `${alter} deferrable initially deferred`);
-    for (const { name, columns } of tables) await copyRows(source, target, name, columns);
-    await run(target, 'set constraints all immediate');
-    for (const { alter } of foreignKeys) await run(target, `${alter} not deferrable`);
-    for (const { setval } of await run<{ setval: string }>(source, SEQUENCES)) await run(target, setval);
-  }
-
-  await from.transaction((source) => to.transaction((target) => copy(source, target)), {
-    isolationLevel: 'repeatable read',
+    for (const { alter } of foreignKeys) await run(tx, `${alter} deferrable initially deferred`);
+    for (const table of tables) {
+      const names = table.columns.map(({ name }) => name);
+      const insert = `insert into ${table.name} (${names}) overriding system value select ${table.columns.map(fromText)}`;
+      const texts = `texts (${names.map((name) => `${name} text`)})`;
+      for await (const batch of snapshot.batchesOf(table))
+        await tx.execute(
+          sql`${sql.raw(insert)} from jsonb_to_recordset(${batch}::text::jsonb) ${sql.raw(texts)}`,
+        );
+    }
+    await run(tx, 'set constraints all immediate');
+    for (const { alter } of foreignKeys) await run(tx, `${alter} not deferrable`);
+    for (const { name, value } of await snapshot.sequences())
+      await tx.execute(sql`select setval(to_regclass(${name}), ${value}::text::bigint)`);
   });
 }
