@@ -1,6 +1,6 @@
 import type { Language } from '@pickleball/core/common/language';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import i18next from 'i18next';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { fontFamily } from '@/lib/fonts';
@@ -16,6 +16,13 @@ const variants = StyleSheet.create({
   caption: { fontSize: 13, lineHeight: 20, fontWeight: '400' },
   tiny: { fontSize: 11, lineHeight: 16, fontWeight: '700' },
 });
+
+// `useTranslation` would copy the whole i18next instance for every text on a screen.
+function onLanguageChange(listener: () => void): () => void {
+  i18next.on('languageChanged', listener);
+  return () => i18next.off('languageChanged', listener);
+}
+const readLanguage = (): Language => i18next.language as Language;
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
@@ -39,9 +46,9 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const theme = useTheme();
-  const { i18n } = useTranslation();
+  const appLanguage = useSyncExternalStore(onLanguageChange, readLanguage);
   const bold = variant !== 'body' && variant !== 'caption';
-  const family = userText ? undefined : fontFamily(language ?? (i18n.language as Language), bold);
+  const family = userText ? undefined : fontFamily(language ?? appLanguage, bold);
   return (
     <Text
       {...props}
