@@ -43,9 +43,9 @@ export function DiscardGuard({
   useEffect(() => (isWaiting ? showUntilDone(t('common.stillSending')) : undefined), [isWaiting, t]);
   const isGuarded = hasEntries || isSending;
   useLeaveWarning(isGuarded);
-  // A refused swipe back is still sliding when the dialog opens, which can freeze iOS. The Back button asks.
+  // iOS refuses a swipe back only after the screen has begun to slide. The Back button asks.
   useEffect(() => navigation.setOptions({ gestureEnabled: !isGuarded }), [navigation, isGuarded]);
-  // For the same reason, the screen leaves only once the dialog has closed.
+  // The screen leaves only once the dialog has closed.
   useEffect(() => {
     if (allowed) navigation.dispatch(allowed);
   }, [navigation, allowed]);
