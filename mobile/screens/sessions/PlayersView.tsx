@@ -68,19 +68,14 @@ interface PlayerCardProps {
   board: Board;
   player: RosterEntry;
   games: number;
-  onRename(): void;
-  onPair(): void;
+  onRename(player: RosterEntry): void;
+  onPair(id: string): void;
 }
 
-function PlayerCard({
-  board,
-  player: { id, active },
-  games,
-  onRename,
-  onPair,
-}: PlayerCardProps): ReactElement {
+function PlayerCard({ board, player, games, onRename, onPair }: PlayerCardProps): ReactElement {
   const { t } = useTranslation();
   const { session, nameOf, change } = board;
+  const { id, active } = player;
   const partner = partnerOf(session, id);
   return (
     <Card testID="board-player">
@@ -96,7 +91,7 @@ function PlayerCard({
         <IconButton
           icon="create-outline"
           label={t('sessions.rename', { name: nameOf(id) })}
-          onPress={onRename}
+          onPress={() => onRename(player)}
           testID="rename-player"
         />
         <Button
@@ -113,7 +108,7 @@ function PlayerCard({
           label={
             partner ? t('sessions.partnerIs', { name: nameOf(partner.id) }) : t('sessions.choosePartner')
           }
-          onPress={onPair}
+          onPress={() => onPair(id)}
           testID={partner ? 'change-partner' : 'choose-partner'}
         />
       )}
@@ -154,6 +149,8 @@ export function PlayersView({ board, draft, onDraftChange }: PlayersViewProps): 
       <FlatList
         data={groupByPair(session.roster).flat()}
         initialNumToRender={6}
+        maxToRenderPerBatch={6}
+        windowSize={5}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[pageContent, { gap: SPACE.s }]}
@@ -180,8 +177,8 @@ export function PlayersView({ board, draft, onDraftChange }: PlayersViewProps): 
             board={board}
             player={item}
             games={games.get(item.id) ?? 0}
-            onRename={() => setRenamed(item)}
-            onPair={() => setSeeker(item.id)}
+            onRename={setRenamed}
+            onPair={setSeeker}
           />
         )}
       />

@@ -8,7 +8,7 @@ import {
   swappables,
 } from '@pickleball/core/sessions/roundChanges';
 import type { SessionRound } from '@pickleball/core/sessions/session';
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -138,10 +138,16 @@ function TaskSheet({
 
 function RoundList({ board, onTask }: Omit<RoundProps, 'round'>): ReactElement {
   const { t } = useTranslation();
-  const [showsEarlier, setShowsEarlier] = useState(false);
+  const list = useRef<FlatList<SessionRound>>(null);
+  const current = board.session.rounds.length;
+  const [unfoldedIn, setUnfoldedIn] = useState<number>();
+  const showsEarlier = unfoldedIn === current;
+  // Left where it was, the list could show only "Up next" of a new round.
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [current]);
   const earlier = board.session.rounds.slice(0, -1).reverse();
   return (
     <FlatList
+      ref={list}
       data={showsEarlier ? earlier : []}
       keyExtractor={({ number }) => String(number)}
       initialNumToRender={1}
@@ -158,7 +164,7 @@ function RoundList({ board, onTask }: Omit<RoundProps, 'round'>): ReactElement {
               variant="text"
               icon={showsEarlier ? 'chevron-up' : 'chevron-down'}
               label={t('sessions.earlierRounds')}
-              onPress={() => setShowsEarlier(!showsEarlier)}
+              onPress={() => setUnfoldedIn(showsEarlier ? undefined : current)}
               testID="earlier-rounds"
             />
           )}
@@ -181,8 +187,7 @@ export function RoundsView({ board }: { board: Board }): ReactElement {
   const [task, setTask] = useState<Task>();
   return (
     <>
-      {/* Each round gets a new list, which starts at its top: left where it was, it could show only "Up next". */}
-      <RoundList key={board.session.rounds.length} board={board} onTask={setTask} />
+      <RoundList board={board} onTask={setTask} />
       {task && <TaskSheet board={board} task={task} onClose={() => setTask(undefined)} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { standings } from '@pickleball/core/sessions/standings';
+import { standings, type Standing } from '@pickleball/core/sessions/standings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -12,6 +12,30 @@ import { STANDING_COLUMNS, standingCell } from './standingColumns';
 import type { Board } from './useBoard';
 
 const ROWS_ON_A_PHONE = 18;
+
+function StandingRow({ row, name }: { row: Standing; name: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row style={styles.row} testID="standing">
+      <AppText variant="strong" muted style={styles.rank}>
+        {row.rank}
+      </AppText>
+      <AppText variant="strong" userText style={grow}>
+        {name}
+      </AppText>
+      {STANDING_COLUMNS.map((column) => (
+        <AppText
+          key={column}
+          variant={column === 'wins' ? 'strong' : 'body'}
+          style={styles.cell}
+          testID={column}
+        >
+          {standingCell(row, column)}
+        </AppText>
+      ))}
+    </Row>
+  );
+}
 
 export function StandingsView({ board }: { board: Board }): ReactElement {
   const styles = useStyles();
@@ -30,6 +54,7 @@ export function StandingsView({ board }: { board: Board }): ReactElement {
     <FlatList
       data={rows}
       initialNumToRender={ROWS_ON_A_PHONE}
+      windowSize={5}
       tabIndex={0}
       contentContainerStyle={[pageContent, { gap: 0, paddingTop: 0 }]}
       ListHeaderComponent={
@@ -44,26 +69,7 @@ export function StandingsView({ board }: { board: Board }): ReactElement {
           ))}
         </Row>
       }
-      renderItem={({ item: row }) => (
-        <Row style={styles.row} testID="standing">
-          <AppText variant="strong" muted style={styles.rank}>
-            {row.rank}
-          </AppText>
-          <AppText variant="strong" userText style={grow}>
-            {board.nameOf(row.id)}
-          </AppText>
-          {STANDING_COLUMNS.map((column) => (
-            <AppText
-              key={column}
-              variant={column === 'wins' ? 'strong' : 'body'}
-              style={styles.cell}
-              testID={column}
-            >
-              {standingCell(row, column)}
-            </AppText>
-          ))}
-        </Row>
-      )}
+      renderItem={({ item }) => <StandingRow row={item} name={board.nameOf(item.id)} />}
       ListFooterComponent={
         <AppText variant="caption" muted style={styles.order}>
           {t('sessions.order')}
