@@ -153,6 +153,24 @@ test('a roster changed by hand takes in the answers that arrive later', async ({
   await expect(id('attendee')).toHaveText(['Walk-in', 'Zoe']);
 });
 
+test('long lists open with their first rows, and Invite all reaches the rest', async ({ page, server }) => {
+  const id = (name) => page.getByTestId(name).filter({ visible: true });
+  const owner = await signIn(page, 'Zoe');
+  for (let count = 0; count < 41; count++) await makePartners(owner, await server.signIn(`Player ${count}`));
+  for (let count = 0; count < 13; count++) await createPlan(owner, []);
+  await page.goto('/plans');
+  await expect(id('plan-card')).toHaveCount(12);
+  await id('show-more').click();
+  await expect(id('plan-card')).toHaveCount(13);
+
+  await page.goto('/plan/new');
+  await expect(id('invitee')).toHaveCount(40);
+  await fillPlan(page, { title: 'Club night', start: '2031-03-04T18:00' });
+  await id('invite-all').click();
+  await savePlan(page);
+  await expect(id('plan-person')).toHaveCount(42);
+});
+
 test('a past date is questioned, and all partners are invited again a week on', async ({ page, server }) => {
   const id = (name) => page.getByTestId(name).filter({ visible: true });
   const owner = await signIn(page, 'Zoe');

@@ -1,6 +1,15 @@
 import { expect, test } from 'vitest';
 import { calendarEventOf, googleCalendarUrl } from './calendarEvent';
 import { attendingRoster, newerCopy, splitByTime } from './plan';
+import { planSchema } from './schema';
+
+test("a stored plan's people open whole or in their released form, and never damaged", () => {
+  const read = (person) => planSchema.shape.people.safeParse([person]).data?.[0];
+  const released = { id: crypto.randomUUID(), displayName: 'Ana', avatarUrl: null, status: 'maybe' };
+  const whole = { ...released, changedSinceAnswer: false };
+  expect([read(whole), read(released), read(null)]).toEqual([whole, whole, undefined]);
+  for (const field of Object.keys(whole)) expect(read({ ...whole, [field]: 7 })).toBeUndefined();
+});
 
 test('the roster is those attending, with namesakes as two players', () => {
   const people = ['invited', 'attending', 'maybe', 'attending', 'declined'].map((status, id) => ({

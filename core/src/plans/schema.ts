@@ -52,6 +52,23 @@ export const planFieldsSchema = z
   });
 export type PlanFields = z.output<typeof planFieldsSchema>;
 
+const personSchema = publicUserSchema.extend({
+  status: z.enum(ATTENDANCES),
+  changedSinceAnswer: z.boolean().default(false),
+});
+type Person = z.infer<typeof personSchema>;
+
+/** A large club's stored plans hold 16,000 of these, too many to put through the schema at every launch. */
+function isWholePerson(person: Person | null): boolean {
+  return (
+    typeof person?.id === 'string' &&
+    typeof person.displayName === 'string' &&
+    (person.avatarUrl === null || typeof person.avatarUrl === 'string') &&
+    ATTENDANCES.includes(person.status) &&
+    typeof person.changedSinceAnswer === 'boolean'
+  );
+}
+
 /** A plan as the server sends it and the device keeps it. */
 export const planSchema = z.object({
   id: idSchema,
@@ -73,8 +90,8 @@ export const planSchema = z.object({
   /** Rises with each of the reader's answers. */
   answerRevision: z.int().default(0),
   /** The owner first. */
-  people: z.array(
-    publicUserSchema.extend({ status: z.enum(ATTENDANCES), changedSinceAnswer: z.boolean().default(false) }),
-  ),
+  people: z
+    .custom<Person[]>((people) => Array.isArray(people) && people.every(isWholePerson))
+    .or(z.array(personSchema)),
 });
 export type Plan = z.infer<typeof planSchema>;

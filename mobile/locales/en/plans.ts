@@ -67,6 +67,7 @@ export const plans = {
   unconfirmed: 'Answered before the change',
   unconfirmedCount: 'Yet to confirm the new time or place: {{number}}',
   showOnMap: 'Show on the map',
+  more: 'Show more',
   inviteAll: 'Invite all',
   inviteNone: 'Clear all',
   planAgain: 'Plan again',

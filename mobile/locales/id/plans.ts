@@ -69,6 +69,7 @@ export const plans: Strings<'plans'> = {
   unconfirmed: 'Menjawab sebelum perubahan',
   unconfirmedCount: 'Belum mengonfirmasi waktu atau tempat baru: {{number}}',
   showOnMap: 'Lihat di peta',
+  more: 'Tampilkan lagi',
   inviteAll: 'Undang semua',
   inviteNone: 'Hapus semua',
   planAgain: 'Jadwalkan lagi',

@@ -69,6 +69,7 @@ export const plans: Strings<'plans'> = {
   unconfirmed: '変更前の回答',
   unconfirmedCount: '新しい日時・場所を未確認：{{number}}人',
   showOnMap: '地図で見る',
+  more: 'さらに表示',
   inviteAll: '全員を招待',
   inviteNone: 'すべて解除',
   planAgain: '同じ内容でもう一度',

@@ -69,6 +69,7 @@ export const plans: Strings<'plans'> = {
   unconfirmed: '변경 전 응답',
   unconfirmedCount: '새 시간 또는 장소 미확인: {{number}}명',
   showOnMap: '지도에서 보기',
+  more: '더 보기',
   inviteAll: '모두 초대',
   inviteNone: '모두 해제',
   planAgain: '다시 일정 잡기',

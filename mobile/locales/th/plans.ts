@@ -69,6 +69,7 @@ export const plans: Strings<'plans'> = {
   unconfirmed: 'ตอบไว้ก่อนการเปลี่ยนแปลง',
   unconfirmedCount: 'ยังไม่ยืนยันเวลาหรือสถานที่ใหม่: {{number}} คน',
   showOnMap: 'ดูบนแผนที่',
+  more: 'แสดงเพิ่มเติม',
   inviteAll: 'เชิญทุกคน',
   inviteNone: 'ล้างทั้งหมด',
   planAgain: 'นัดอีกครั้ง',

@@ -69,6 +69,7 @@ export const plans: Strings<'plans'> = {
   unconfirmed: '更改前的回复',
   unconfirmedCount: '尚未确认新时间或地点：{{number}} 人',
   showOnMap: '在地图上查看',
+  more: '显示更多',
   inviteAll: '邀请全部',
   inviteNone: '全部清除',
   planAgain: '再约一次',

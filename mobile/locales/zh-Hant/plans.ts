@@ -69,6 +69,7 @@ export const plans: Strings<'plans'> = {
   unconfirmed: '變更前的回覆',
   unconfirmedCount: '尚未確認新時間或地點：{{number}} 人',
   showOnMap: '在地圖上查看',
+  more: '顯示更多',
   inviteAll: '邀請全部',
   inviteNone: '全部清除',
   planAgain: '再約一次',

@@ -8,11 +8,15 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { goTo } from '@/lib/navigation';
+import { useFirstRows } from './useFirstRows';
 import type { PlanForm } from './usePlanForm';
+
+const FIRST_PARTNERS = 40;
 
 export function InviteeField({ form }: { form: PlanForm }): ReactElement {
   const { t } = useTranslation();
   const { invitable: choices, inviteeIds: chosen, partnersQuery: query } = form;
+  const [shown, moreButton] = useFirstRows(choices, FIRST_PARTNERS);
   const hasAll = chosen.length === choices.length;
   const toggle = (id: string): void =>
     form.change({
@@ -43,7 +47,7 @@ export function InviteeField({ form }: { form: PlanForm }): ReactElement {
       )}
       {form.errors.inviteeIds !== undefined && <Notice tone="error" text={form.errors.inviteeIds} />}
       <Row wrap>
-        {choices.map(({ id, label }) => (
+        {shown.map(({ id, label }) => (
           <Chip
             key={id}
             label={label}
@@ -55,6 +59,7 @@ export function InviteeField({ form }: { form: PlanForm }): ReactElement {
           />
         ))}
       </Row>
+      {moreButton}
     </Section>
   );
 }

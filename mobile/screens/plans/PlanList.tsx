@@ -7,10 +7,30 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { usePlans } from './usePlans';
 import { PlanCard } from './PlanCard';
+import { useFirstRows } from './useFirstRows';
+
+const FIRST_PLANS = 12;
 
 interface PlanListProps {
   onPress(plan: Plan): void;
   hideCancelled?: boolean;
+}
+
+function PlanSection({
+  half,
+  plans,
+  onPress,
+}: Pick<PlanListProps, 'onPress'> & { half: 'upcoming' | 'past'; plans: Plan[] }): ReactElement {
+  const { t } = useTranslation();
+  const [shown, moreButton] = useFirstRows(plans, FIRST_PLANS);
+  return (
+    <Section title={t(`plans.${half}`)} testID={`plans-${half}`}>
+      {shown.map((plan) => (
+        <PlanCard key={plan.id} plan={plan} onPress={() => onPress(plan)} />
+      ))}
+      {moreButton}
+    </Section>
+  );
 }
 
 export function PlanList({ onPress, hideCancelled }: PlanListProps): ReactElement {
@@ -33,11 +53,7 @@ export function PlanList({ onPress, hideCancelled }: PlanListProps): ReactElemen
       {(['upcoming', 'past'] as const)
         .filter((half) => halves[half].length > 0)
         .map((half) => (
-          <Section key={half} title={t(`plans.${half}`)} testID={`plans-${half}`}>
-            {halves[half].map((plan) => (
-              <PlanCard key={plan.id} plan={plan} onPress={() => onPress(plan)} />
-            ))}
-          </Section>
+          <PlanSection key={half} half={half} plans={halves[half]} onPress={onPress} />
         ))}
     </>
   );
