@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { firstVisit, FIRST_VISIT_BYTES } from './support/firstVisit';
 import { expect, test } from './support/fixtures';
 import { play } from './support/scoreboard';
@@ -15,6 +16,18 @@ for (const locale of ['en-US', 'ja-JP', 'th-TH'])
       expect(bytes).toBeLessThanOrEqual(FIRST_VISIT_BYTES);
     });
   });
+
+test('the smaller parts of the entry run before the last has arrived', async ({ page }) => {
+  const held = new Promise<Route>((resolve) => void page.route('**/entry3-*.js', resolve));
+  await page.goto('/', { waitUntil: 'commit' });
+  await expect(page.locator('#react-native-stylesheet')).toBeAttached();
+  await (await held).continue();
+  await expect(page.getByTestId('new-match')).toBeVisible();
+  const [first, second, last] = await page.evaluate<number[]>(`performance.getEntriesByType('resource')
+    .filter(({ name }) => name.includes('/entry')).map(({ transferSize }) => transferSize)`);
+  expect(first * 1.25).toBeLessThan(second);
+  expect(second * 1.25).toBeLessThan(last);
+});
 
 test('a screen that vanished in a deploy is shown after one reload', async ({ page }) => {
   await page.goto('/');

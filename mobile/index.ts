@@ -1,6 +1,8 @@
 import '@expo/metro-runtime';
+// The web build cuts the entry after each of the next two, so they keep their places.
+import '@/app/earlyRules';
+import '@/app/earlyComponents';
 import '@/lib/listBatches';
-import '@/lib/zodSettings';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';

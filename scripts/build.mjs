@@ -20,7 +20,15 @@ await whenStale(
 await whenStale('dist/fonts', [LOCK, 'scripts/lib/buildFonts.mjs'], buildFonts);
 await whenStale(
   'dist/web',
-  [LOCK, 'scripts/lib/buildWeb.mjs', 'scripts/lib/buildPage.mjs', 'mobile', 'core'],
+  [
+    LOCK,
+    'scripts/lib/buildWeb.mjs',
+    'scripts/lib/buildPage.mjs',
+    'scripts/lib/buildEntryParts.mjs',
+    'scripts/lib/metroModules.mjs',
+    'mobile',
+    'core',
+  ],
   buildWeb,
 );
 await whenStale('dist/server', [LOCK, 'scripts/lib/buildServer.mjs', 'server', 'core'], buildServer);

@@ -12,10 +12,15 @@ export async function firstVisit(page: Page): Promise<{ ms: number; bytes: numbe
         const addedAt = performance.now();
         requestAnimationFrame(() => setTimeout(() => resolve({ addedAt, paintedAt: performance.now() })));
       }).observe(document, { childList: true, subtree: true }),
-    );`);
+    );
+    newMatch.then(() => console.debug('New match'));`);
   const requests: Request[] = [];
   page.on('request', (request) => requests.push(request));
-  await page.goto('/');
+  // A locator would run Playwright's own script in the page while it is timed.
+  await Promise.all([
+    page.waitForEvent('console', (message) => message.text() === 'New match'),
+    page.goto('/'),
+  ]);
   await page.getByTestId('new-match').waitFor();
   // A file has a size only once it has arrived.
   await Promise.all(

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { Language } from '@pickleball/core/common/language';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -24,6 +25,8 @@ export function App({ store, startUp, startBackgroundWork }: WiredApp): ReactEle
   const language = useTranslation().i18n.language as Language;
 
   useEffect(() => {
+    // Each icon on the first screen would otherwise load the font by itself, and be drawn twice.
+    Ionicons.loadFont().catch(() => undefined);
     void Promise.all([startUp(), TABS.score.load()]).finally(() => setStage('ready'));
   }, [startUp]);
 

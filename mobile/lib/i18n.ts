@@ -2,12 +2,12 @@ import './pluralRules';
 import { pickLanguage, type Language } from '@pickleball/core/common/language';
 import dayjs from 'dayjs';
 import localizedFormat from 'dayjs/plugin/localizedFormat';
-import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
 import * as english from '@/locales/en';
 import type { LanguagePack } from '@/locales/types';
+import { deviceLocales } from './deviceLocales';
 import { loadLanguageFonts } from './fonts';
 
 const PACKS: Record<Language, () => Promise<LanguagePack>> = {
@@ -33,7 +33,7 @@ void i18next.use(initReactI18next).init({
 let latestRequest: Language;
 
 export function deviceLanguage(): Language {
-  return pickLanguage(getLocales().map((locale) => locale.languageTag));
+  return pickLanguage(deviceLocales());
 }
 
 export function currentLanguage(): Language {

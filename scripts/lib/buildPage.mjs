@@ -1,22 +1,20 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { buildEntryParts } from './buildEntryParts.mjs';
+import { modulesIn } from './metroModules.mjs';
 
 const SHARED_SCRIPT = /<script src="([^"]*\/__common-\w+\.js)" defer><\/script>/;
-/** The end of a module in Metro's output, which holds its id and then those of its dependencies. */
-const MODULE_END = /\},(\d+),(\[[^\]]*\]|\{"0":.*\})\);$/gm;
+const ENTRY_SCRIPT = /<script src="([^"]*\/index-\w+\.js)" defer><\/script>/;
 const FIRST_FONTS = /^assets\/assets\/generated\/web\/.*\.woff2$/;
 
-function modulesIn(file) {
-  return [...fs.readFileSync(file, 'utf8').matchAll(MODULE_END)].map(([, id, dependencies]) => ({
-    id: Number(id),
-    dependencies: Object.values(JSON.parse(dependencies)),
-  }));
-}
-
-/** Has the page fetch the first screen's fonts beside its script, and leave the rest to mobile/lib/importChunk.ts. */
+/** Has the page fetch the first screen's fonts beside its scripts, and leave the rest to mobile/lib/importChunk.ts. */
 export function buildPage(output) {
   const pageFile = path.join(output, 'index.html');
-  const page = fs.readFileSync(pageFile, 'utf8');
+  const page = fs.readFileSync(pageFile, 'utf8').replace(ENTRY_SCRIPT, (_tag, entry) =>
+    buildEntryParts(output, entry)
+      .map((part) => `<script src="${part}" defer></script>`)
+      .join(''),
+  );
   const [sharedTag, shared] = page.match(SHARED_SCRIPT);
   const sharedIds = new Set(modulesIn(path.join(output, shared)).map(({ id }) => id));
   const files = fs.readdirSync(output, { recursive: true }).map((file) => file.replaceAll(path.sep, '/'));
