@@ -23,8 +23,8 @@ test('the smaller parts of the entry run before the last has arrived', async ({ 
   await expect(page.locator('#react-native-stylesheet')).toBeAttached();
   await (await held).continue();
   await expect(page.getByTestId('new-match')).toBeVisible();
-  const [first, second, last] = await page.evaluate<number[]>(`performance.getEntriesByType('resource')
-    .filter(({ name }) => name.includes('/entry')).map(({ transferSize }) => transferSize)`);
+  const [first, second, last] = await page.evaluate<number[]>(`[1, 2, 3].map((part) => performance
+    .getEntriesByType('resource').find(({ name }) => name.includes('/entry' + part)).encodedBodySize)`);
   expect(first * 1.25).toBeLessThan(second);
   expect(second * 1.25).toBeLessThan(last);
 });
@@ -53,10 +53,10 @@ test('with no stored app, sessions open offline, and another tab opens when the 
   page,
   context,
 }) => {
-  const lastAhead = page.waitForResponse('**/SessionBoardScreen-*.js');
-  await page.goto('/');
-  await (await lastAhead).finished();
-  await page.waitForLoadState('networkidle');
+  const fetchedAhead = ['HistoryScreen', 'SessionsTab', 'SessionSetupScreen', 'SessionBoardScreen'].map(
+    async (name) => (await page.waitForResponse(`**/${name}-*.js`)).finished(),
+  );
+  await Promise.all([page.goto('/'), ...fetchedAhead]);
   await context.setOffline(true);
   await page.getByTestId('tab-sessions').click();
   await expect(page.getByTestId('no-sessions')).toBeVisible();

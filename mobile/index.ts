@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 // The web build cuts the entry after each of the next two, so they keep their places.
 import '@/app/earlyRules';
 import '@/app/earlyComponents';
+import '@/app/earlyLanguage';
 import '@/lib/listBatches';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';

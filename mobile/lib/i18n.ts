@@ -36,6 +36,11 @@ export function deviceLanguage(): Language {
   return pickLanguage(deviceLocales());
 }
 
+/** The likeliest language, before the stored choice has been read. A failure shows when it is activated. */
+export function prefetchDeviceLanguage(): void {
+  PACKS[deviceLanguage()]().catch(() => undefined);
+}
+
 export function currentLanguage(): Language {
   return i18next.language as Language;
 }

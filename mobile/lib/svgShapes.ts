@@ -1,1 +1,1 @@
-export { Circle, Path, Text } from 'react-native-svg';
+export { Circle, Path, Svg, Text } from 'react-native-svg';

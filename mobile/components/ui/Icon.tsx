@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ComponentProps, type ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
+import { Path, Svg } from '@/lib/svgShapes';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'] | 'pickleball' | 'pickleball-outline';
 
