@@ -7,6 +7,7 @@ import { currentRoute, renderApp } from '@/testing/renderApp';
 import { tap } from '@/testing/steps';
 import { USER } from '@/testing/user';
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo/dom/internal', () => ({ WebView: 'WebView' }));
 jest.mock('expo-location', () => ({ getForegroundPermissionsAsync: async () => ({ granted: false }) }));
 
