@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { boardView, secondsLeft } from './boardView';
+import { undo, withEvent } from './log';
 import { DOUBLES, rallies } from './testing/fixtures';
 
 /** An event each second. */
@@ -29,6 +30,15 @@ test.each([
 test('dismissing the ends switch stops its clock, and only that switch is dismissed', () => {
   expect(boardView(matchOf(1, 6), 6000)).toMatchObject({ showsEndsSwitch: false, clock: null });
   expect(boardView(matchOf(1, 6), 5000)).toMatchObject({ showsEndsSwitch: true, decidedAt: 6000 });
+});
+
+test.each([
+  ['midpoint', matchOf(1, 6)],
+  ['timeout', matchOf(1, 2, TIMEOUT)],
+])('undoing a rally brings back a %s that it cut short, and not one that was over', (kind, paused) => {
+  const undoneAt = (at) => boardView(undo(withEvent(paused, { kind: 'rally', winnerTeam: 0, at })));
+  expect(undoneAt(10_000)).toMatchObject({ clock: { kind }, showsEndsSwitch: kind === 'midpoint' });
+  expect(undoneAt(90_000)).toMatchObject({ clock: null, showsEndsSwitch: false });
 });
 
 test('a clock rounds up and stops at zero', () => {

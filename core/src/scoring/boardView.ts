@@ -29,19 +29,22 @@ export function boardView(match: Match, dismissedBannerAt?: number): BoardView {
   const { setup, players, log } = match;
   const state = stateOf(match);
   const decidedAt = canUndo(match) ? (log[lastDecisionIndex(log)]!.at ?? match.createdAt) : null;
-  const showsEndsSwitch = state.justSwitchedEnds && !state.ending && decidedAt !== dismissedBannerAt;
+  const after = (start: number | null | undefined, seconds: number): number =>
+    (start ?? match.createdAt) + seconds * 1000;
+  // An undo brings back a pause that the undone tap cut short, and not one that was over by then.
+  const wasOver = (endsAt: number): boolean => endsAt <= (match.undone?.at(-1)?.events[0]?.at ?? 0);
+  const midpointEndsAt = after(decidedAt, MIDPOINT_SECONDS);
+  const showsEndsSwitch =
+    state.justSwitchedEnds && !state.ending && decidedAt !== dismissedBannerAt && !wasOver(midpointEndsAt);
 
   function runningClock(): BoardClock | null {
     const timeout = currentTimeout(log);
-    const after = (start: number | null | undefined, seconds: number): number =>
-      (start ?? match.createdAt) + seconds * 1000;
+    const endsAt = after(timeout?.at, TIMEOUT_SECONDS);
     if (state.ending) return null;
     if (state.betweenGames)
       return { kind: 'break', team: null, endsAt: after(state.breakStartedAt, BREAK_SECONDS) };
-    if (timeout) return { kind: 'timeout', team: timeout.team, endsAt: after(timeout.at, TIMEOUT_SECONDS) };
-    return showsEndsSwitch
-      ? { kind: 'midpoint', team: null, endsAt: after(decidedAt, MIDPOINT_SECONDS) }
-      : null;
+    if (timeout && !wasOver(endsAt)) return { kind: 'timeout', team: timeout.team, endsAt };
+    return showsEndsSwitch ? { kind: 'midpoint', team: null, endsAt: midpointEndsAt } : null;
   }
 
   return { match: { setup, players }, state, clock: runningClock(), showsEndsSwitch, decidedAt };
