@@ -31,6 +31,10 @@ for (const gap of [120, 400]) {
     await twice('next-game');
     await expectServe(page, '0-0-2');
     await play(page, 'A'.repeat(12));
+    await expect(page.getByTestId('match-summary')).toBeVisible();
+    await twice('undo');
+    await expectServe(page, '10-0-1');
+    await play(page, 'A');
     await twice('rematch');
     await expectServe(page, '0-0-2');
   });

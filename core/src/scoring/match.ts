@@ -23,6 +23,8 @@ export interface Match {
   undone?: { index: number; events: MatchEvent[] }[];
   /** Set on a match started with one tap: the games that each player had won before it, in this run of matches. */
   earlierWins?: number[];
+  /** Set when names were typed into such a match before any play. */
+  wasNamed?: true;
   /** Set on a match started from a session's "Score live". */
   sessionId?: string;
   /** The device that scores it. A member's other devices follow until they take over. */
@@ -43,24 +45,18 @@ export function stateOf(match: Pick<Match, 'setup' | 'log'>): MatchState {
 }
 
 /** What a list shows of a match. It can always be rebuilt from the match. */
-export interface MatchSummary extends Omit<Match, 'log' | 'undone' | 'earlierWins' | 'recorderId'> {
+export interface MatchSummary extends Omit<
+  Match,
+  'log' | 'undone' | 'earlierWins' | 'wasNamed' | 'recorderId'
+> {
   status: MatchStatus;
   games: GameScore[];
   winner: Team | null;
 }
 
-export function summarizeMatch({
-  id,
-  createdAt,
-  updatedAt,
-  setup,
-  mode,
-  players,
-  log,
-  sessionId,
-  copyOf,
-}: Match): MatchSummary {
-  const { games, winner, ending } = scoreMatch(setup, log);
+export function summarizeMatch(match: Match): MatchSummary {
+  const { id, createdAt, updatedAt, setup, mode, players, sessionId, copyOf } = match;
+  const { games, winner, ending } = stateOf(match);
   const status = ending === null ? 'live' : ending === 'abandoned' ? 'abandoned' : 'finished';
   return { id, createdAt, updatedAt, setup, mode, players, sessionId, copyOf, status, games, winner };
 }

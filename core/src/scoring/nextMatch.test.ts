@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { undo } from './log';
 import { playerName, stateOf } from './match';
-import { isFalseStart, nextMatch, quickMatch, winsInRun } from './nextMatch';
+import { isFalseStart, nextMatch, quickMatch, renamed, winsInRun } from './nextMatch';
+import { packMatch, storedMatchSchema, unpackMatch } from './schema';
 import { DOUBLES, rallies, scores } from './testing/fixtures';
 
 const wonByA = (match) => ({ ...match, log: [{ kind: 'result', games: scores('11-7') }] });
@@ -36,4 +37,12 @@ test('only a one-tap match with nothing to undo or redo is a false start', () =>
   const typed = { ...first(['Ana', '', '', '']), log: [] };
   expect([quick, nextMatch(wonByA(quick), 'rematch', 3)].map(isFalseStart)).toEqual([true, true]);
   expect([played, undo(played), typed].map(isFalseStart)).toEqual([false, false, false]);
+});
+
+test('names typed into a one-tap match keep it, also once it has been stored', () => {
+  const quick = { ...quickMatch(DOUBLES), id: crypto.randomUUID(), createdAt: 1, updatedAt: 1, log: [] };
+  const named = renamed(quick, first(['Ana', 'Bo', 'Cy', 'Di']).players);
+  const reopened = unpackMatch(storedMatchSchema.parse(packMatch(named)));
+  expect([namesOf(reopened), isFalseStart(reopened)]).toEqual(['Ana Bo Cy Di', false]);
+  expect(isFalseStart(nextMatch(wonByA(reopened), 'rematch'))).toBe(true);
 });

@@ -57,5 +57,9 @@ export function nextMatch(match: Match, rotation: Rotation, firstServer = firstS
 
 /** Nothing was typed for such a match and nothing played, so leaving it loses nothing. */
 export function isFalseStart(match: Match): boolean {
-  return match.earlierWins !== undefined && !canUndo(match) && !canRedo(match);
+  return match.earlierWins !== undefined && !match.wasNamed && !canUndo(match) && !canRedo(match);
+}
+
+export function renamed(match: Match, players: PlayerRef[]): Match {
+  return { ...match, players, ...(isFalseStart(match) && { wasNamed: true }) };
 }

@@ -37,6 +37,7 @@ export const storedMatchSchema = z
       .max(MOST_REDOS)
       .optional(),
     earlierWins: z.array(z.int().min(0)).max(4).optional(),
+    wasNamed: z.literal(true).optional(),
     sessionId: idSchema.optional(),
     recorderId: idSchema.optional(),
     copyOf: idSchema.optional(),

@@ -1,16 +1,16 @@
 import { stateOf, type Match } from '@pickleball/core/scoring/match';
 import type { MatchState } from '@pickleball/core/scoring/types';
-import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import { lazy, Suspense, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { UnopenedRecord } from '@/components/replica/UnopenedRecord';
 import { useMatchState } from '@/hooks/useMatchState';
 import { useRecord, useRecordSelector } from '@/hooks/useRecord';
+import { useAppDispatch } from '@/hooks/useStore';
 import { useScoredOn, useSharing } from '@/screens/relay/useSharing';
-import { matches } from '@/slices/scoringSlice';
+import { dropFalseStart, matches } from '@/slices/scoringSlice';
 import { CourtsideMode } from './board/CourtsideMode';
 import { Scoreboard } from './board/Scoreboard';
 import { MatchSheets, type MatchSheet } from './menu/MatchSheets';
 import { MatchSummaryScreen } from './summary/MatchSummaryScreen';
-import { useDropFalseStart } from './useDropFalseStart';
 
 const AnalysisMatch = lazy(async () => ({
   default: (await import('@/screens/analysis/AnalysisMatch')).AnalysisMatch,
@@ -44,7 +44,9 @@ function OwnMatch({ id, isOver }: { id: string; isOver: boolean }): ReactElement
   const [wasInPlay, setWasInPlay] = useState(!isOver);
   if (!wasInPlay && !isOver) setWasInPlay(true);
   if (isOver && sheet) setSheet(null);
-  useDropFalseStart(id);
+  const dispatch = useAppDispatch();
+  // Leaving a rematch or a quick start before any play takes it back.
+  useEffect(() => () => void dispatch(dropFalseStart(id)), [dispatch, id]);
   return (
     <CourtsideMode matchId={id}>
       {isOver && <Whole id={id}>{(whole) => <MatchSummaryScreen {...whole} justEnded={wasInPlay} />}</Whole>}

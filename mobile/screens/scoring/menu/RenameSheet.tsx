@@ -1,3 +1,4 @@
+import { renamed } from '@pickleball/core/scoring/nextMatch';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlayerFields } from '../setup/PlayerFields';
@@ -17,7 +18,7 @@ export function RenameSheet({ match, onClose }: Pick<MatchSheetProps, 'match' | 
   function save(): void {
     const players = form.submit();
     if (!players) return;
-    dispatch(matches.update(match.id, (current) => ({ ...current, players })));
+    dispatch(matches.update(match.id, (current) => renamed(current, players)));
     onClose();
   }
 
