@@ -17,7 +17,7 @@ const SURFACE: CSSProperties = {
   borderWidth: 0,
   textAlign: 'start',
   cursor: 'pointer',
-  // Dimming and what changes inside then need no layout of the page.
+  // What changes inside then needs no layout of the page.
   contain: 'layout paint',
   touchAction: 'none',
   userSelect: 'none',
@@ -25,10 +25,23 @@ const SURFACE: CSSProperties = {
   WebkitTapHighlightColor: 'transparent',
 };
 
+/** A change of opacity would have the browser lay the button out again. */
+const PRESSED_TINT = 'inset 0 0 0 100vmax #8884';
+
+interface Press extends Omit<Tap, 'liftedAt'> {
+  frame: number;
+  /** Where the button was, since it may move under the finger. */
+  box?: DOMRect;
+}
+
 /** Follows each pointer itself, since browsers send no click for a long press or while another finger is down. */
-function followFingers(button: HTMLButtonElement, onTap: (tap: Tap, box: DOMRect) => void): () => void {
+function followFingers(
+  button: HTMLButtonElement,
+  onTap: (tap: Tap, measure: () => DOMRect) => void,
+): () => void {
   const following = new AbortController();
-  const presses = new Map<number, { landedAt: number; box: DOMRect }>();
+  const presses = new Map<number, Press>();
+  const measure = (press: Press): DOMRect => (press.box ??= button.getBoundingClientRect());
 
   /** The button keeps its events, since nothing around it needs them. */
   function take<Name extends keyof HTMLElementEventMap>(
@@ -44,21 +57,27 @@ function followFingers(button: HTMLButtonElement, onTap: (tap: Tap, box: DOMRect
 
   take(['pointerdown'], (event) => {
     if (event.button !== 0 || button.disabled) return;
-    // Measured before the dimming, which would make the browser work out styles first.
-    presses.set(event.pointerId, { landedAt: event.timeStamp, box: button.getBoundingClientRect() });
-    button.style.opacity = '0.8';
+    // Nothing shows before the next frame, and on a busy phone the finger has lifted by then.
+    const frame = requestAnimationFrame(() => {
+      measure(press);
+      button.style.boxShadow = PRESSED_TINT;
+    });
+    const press: Press = { x: event.clientX, y: event.clientY, landedAt: event.timeStamp, frame };
+    presses.set(event.pointerId, press);
   });
   take(['pointerup', 'pointercancel', 'pointerleave'], (event) => {
     const press = presses.get(event.pointerId);
     if (!press) return;
     presses.delete(event.pointerId);
-    button.style.opacity = '';
+    cancelAnimationFrame(press.frame);
+    button.style.boxShadow = '';
     const tap = { x: event.clientX, y: event.clientY, landedAt: press.landedAt, liftedAt: event.timeStamp };
-    if (event.type === 'pointerup' && covers(press.box, tap)) onTap(tap, press.box);
+    const isInside = (tap.x === press.x && tap.y === press.y) || covers(measure(press), tap);
+    if (event.type === 'pointerup' && isInside) onTap(tap, () => measure(press));
   });
-  // Stops a long press's menu, and the mouse events that a browser makes up after a touch.
-  take(['touchend', 'contextmenu'], (event) => event.cancelable && event.preventDefault());
-  take(['touchstart', 'touchmove', 'pointerover', 'pointerout', 'gotpointercapture', 'lostpointercapture']);
+  // Stops a long press's menu, and the gestures and mouse events that a browser makes up from a touch.
+  take(['touchstart', 'contextmenu'], (event) => event.cancelable && event.preventDefault());
+  take(['touchend', 'touchmove', 'pointerover', 'pointerout', 'gotpointercapture', 'lostpointercapture']);
   return () => following.abort();
 }
 
@@ -73,9 +92,9 @@ export function TapSurface({
 }: TapSurfaceProps): ReactElement {
   const counts = useTapCounts(testID, rules);
   const button = useRef<HTMLButtonElement>(null);
-  const onTap = useEffectEvent((tap: Tap, box: DOMRect) => counts(tap, () => box) && onPress());
+  const onTap = useEffectEvent((tap: Tap, measure: () => DOMRect) => counts(tap, measure) && onPress());
   // Following starts once, so that a redraw between landing and lifting loses no tap.
-  useLayoutEffect(() => followFingers(button.current!, (tap, box) => onTap(tap, box)), []);
+  useLayoutEffect(() => followFingers(button.current!, (tap, measure) => onTap(tap, measure)), []);
   return (
     <button
       ref={button}

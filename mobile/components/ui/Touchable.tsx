@@ -43,9 +43,19 @@ export function Touchable({
       }}
       // A press from a keyboard or a screen reader has no place, and is always meant.
       onPress={(event) => (!event?.nativeEvent.pageX || isMeant(event)) && onPress?.()}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.control,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.5 } });
+const styles = StyleSheet.create({
+  // Or a browser leaves a caret in the label, and works out its place again after every later touch.
+  control: { userSelect: 'none' },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.5 },
+});

@@ -13,7 +13,7 @@ import { TapSurface } from '@/components/ui/TapSurface';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useMatchState } from '@/hooks/useMatchState';
 import { useTheme } from '@/hooks/useTheme';
-import { panelLabel, teamId, teamNames } from '@/screens/scoring/matchText';
+import { teamId, teamNames } from '@/screens/scoring/matchText';
 
 /** A team's score. Like its panel on the scoreboard, a tap on it gives the team the rally. */
 export function TeamTile({
@@ -30,10 +30,11 @@ export function TeamTile({
   const { color, onColor } = useTheme().teams[team];
   const { t } = useTranslation();
   const timeoutEndsAt = useMatchState(match.id, ({ clock }) => clock?.team === team && clock.endsAt);
+  const names = teamNames(match, team);
   const letter = teamId(team);
   return (
     <TapSurface
-      label={panelLabel(match, state, team)}
+      label={t('scoring.panelLabel', { names, points: state.points[team], games: state.gamesWon[team] })}
       onPress={onPress}
       frame={{ backgroundColor: color, borderRadius: RADIUS.control }}
       testID={`panel-${letter}`}
@@ -41,7 +42,7 @@ export function TeamTile({
       <View style={styles.tile}>
         <View style={grow}>
           <BoardText size={14} color={onColor} userText>
-            {teamNames(match, team)}
+            {names}
           </BoardText>
           <Row style={styles.details}>
             {state.servingTeam === team && <Icon name="pickleball" size={14} color={onColor} />}

@@ -34,15 +34,6 @@ export function serveText(match: Lineup, state: MatchState): string {
   });
 }
 
-/** What a screen reader says for the surface that gives a team the rally. */
-export function panelLabel(match: Lineup, state: MatchState, team: Team): string {
-  return t('scoring.panelLabel', {
-    names: teamNames(match, team),
-    points: state.points[team],
-    games: state.gamesWon[team],
-  });
-}
-
 /** The suffix of a team's test ids. */
 export function teamId(team: Team): string {
   return TEAM_LETTERS[team].toLowerCase();

@@ -3,13 +3,13 @@ import { playerName } from '@pickleball/core/scoring/match';
 import { other, playersOf, TEAMS } from '@pickleball/core/scoring/teams';
 import type { PlayerIndex, Side, Team } from '@pickleball/core/scoring/types';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Circle, Path, Text } from '@/lib/svgShapes';
 import { useMatchState } from '@/hooks/useMatchState';
 import { useTheme } from '@/hooks/useTheme';
 import { distinctInitials } from '@/lib/initials';
 import { serveText } from '../matchText';
+import { Box } from './Box';
 
 const LENGTH = 100;
 const WIDTH = 68;
@@ -75,9 +75,9 @@ export function CourtDiagram({ length, ...court }: Court & { length: number }): 
 function Described({ matchId, children }: { matchId: string; children: ReactNode }): ReactElement {
   const label = useMatchState(matchId, ({ match, state }) => serveText(match, state));
   return (
-    <View accessible role="img" aria-label={label} testID="court-diagram">
+    <Box label={label} testID="court-diagram">
       {children}
-    </View>
+    </Box>
   );
 }
 

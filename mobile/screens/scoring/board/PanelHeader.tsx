@@ -3,7 +3,7 @@ import { playersOf } from '@pickleball/core/scoring/teams';
 import type { PlayerIndex } from '@pickleball/core/scoring/types';
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { RADIUS } from '@/constants/theme';
 import { useMatchState } from '@/hooks/useMatchState';
@@ -11,7 +11,11 @@ import { useTheme } from '@/hooks/useTheme';
 import { teamId } from '../matchText';
 import { PANEL_BORDER } from './boardLayout';
 import { BoardText } from './BoardText';
+import { Box } from './Box';
 import type { PanelProps } from './TeamPanel';
+
+const ROW = { flexDirection: 'row', alignItems: 'center' } as const;
+const COUNT = { ...ROW, gap: 2 };
 
 /** The band in the team's colour. */
 export function PanelHeader(panel: PanelProps): ReactElement {
@@ -20,26 +24,24 @@ export function PanelHeader(panel: PanelProps): ReactElement {
   const type = useMatchState(matchId, ({ match }) => match.setup.type);
   const gap = 6 * layout.scale;
   return (
-    <View
-      style={[
-        styles.row,
-        {
-          height: layout.band - PANEL_BORDER,
-          paddingBottom: PANEL_BORDER,
-          backgroundColor: band,
-          gap,
-          paddingHorizontal: gap,
-        },
-      ]}
+    <Box
+      style={{
+        ...ROW,
+        height: layout.band - PANEL_BORDER,
+        paddingBottom: PANEL_BORDER,
+        backgroundColor: band,
+        gap,
+        paddingInline: gap,
+      }}
     >
-      <View style={[styles.row, styles.names]}>
+      <Box style={{ ...ROW, flex: 1, overflow: 'hidden' }}>
         {playersOf(type, team).map((player, slot) => (
           <Name key={player} {...panel} player={player} follows={slot > 0} />
         ))}
-      </View>
+      </Box>
       <Stake {...panel} />
       <Counts {...panel} />
-    </View>
+    </Box>
   );
 }
 
@@ -123,18 +125,15 @@ function Counts({ matchId, team, layout: { scale, panel } }: PanelProps): ReactN
   );
   return (
     <>
-      <View style={styles.count} accessible role="img" aria-label={t('scoring.timeoutsRemaining', { left })}>
+      <Box style={COUNT} label={t('scoring.timeoutsRemaining', { left })}>
         {count('stopwatch', left, 'timeouts-left')}
-      </View>
-      {won !== null && <View style={styles.count}>{count('trophy', won, 'games-won')}</View>}
+      </Box>
+      {won !== null && <Box style={COUNT}>{count('trophy', won, 'games-won')}</Box>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  names: { flex: 1, minWidth: 0, overflow: 'hidden' },
   whole: { flexShrink: 0 },
   stake: { borderRadius: RADIUS.pill, overflow: 'hidden', flexShrink: 0 },
-  count: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -1,13 +1,14 @@
 import type { Team } from '@pickleball/core/scoring/types';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { RADIUS } from '@/constants/theme';
 import { useMatchState } from '@/hooks/useMatchState';
 import { useTheme } from '@/hooks/useTheme';
 import { GUTTER, PANEL_BORDER, type BoardLayout } from './boardLayout';
 import { BoardText } from './BoardText';
+import { Box, type BoxStyle } from './Box';
 import { Numerals } from './Numerals';
 
 interface MarkerProps {
@@ -27,20 +28,24 @@ export function ServeMarker({ matchId, firstTeam, layout }: MarkerProps & { firs
   const { band, servingFill } = theme.teams[team];
   const fill = layout.landscape && { backgroundColor: servingFill, borderColor: band };
   const { serveTile, scale } = layout;
-  const tile = [
-    styles.tile,
-    serveTile,
-    { borderColor: theme.side.fill, borderWidth: scale, borderRadius: 9 * scale, paddingTop: 2 * scale },
-  ];
+  const tile: BoxStyle = {
+    ...serveTile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderColor: theme.side.fill,
+    borderWidth: scale,
+    borderRadius: 9 * scale,
+    paddingTop: 2 * scale,
+  };
   return (
-    <View style={[styles.marker, place, fill]} testID="serve-marker">
-      <View style={tile}>
+    <Box style={{ position: 'absolute', pointerEvents: 'none', ...place, ...fill }} testID="serve-marker">
+      <Box style={tile}>
         <ServerNumber matchId={matchId} layout={layout} />
-      </View>
-      <View style={[tile, { backgroundColor: theme.side.fill }]}>
+      </Box>
+      <Box style={{ ...tile, backgroundColor: theme.side.fill }}>
         <ServeSide matchId={matchId} layout={layout} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -48,7 +53,7 @@ function insidePanel(
   { panel, centre, band, serveTile, scale }: BoardLayout,
   isFirst: boolean,
   isRight: boolean,
-): ViewStyle {
+): BoxStyle {
   const margin = PANEL_BORDER + 6 * scale;
   return {
     top: (isFirst ? 0 : panel.height + centre) + band,
@@ -60,7 +65,7 @@ function insidePanel(
 }
 
 /** A tab that grows out of the serving panel into the column between the panels. */
-function besidePanel({ panel, centre, scale }: BoardLayout, isFirst: boolean, isRight: boolean): ViewStyle {
+function besidePanel({ panel, centre, scale }: BoardLayout, isFirst: boolean, isRight: boolean): BoxStyle {
   const gap = GUTTER * scale;
   const tucked = 2 * RADIUS.control * scale;
   const padding = gap - PANEL_BORDER;
@@ -68,7 +73,7 @@ function besidePanel({ panel, centre, scale }: BoardLayout, isFirst: boolean, is
     top: 0,
     left: panel.width + (isFirst ? -tucked : gap),
     width: centre - gap + tucked,
-    paddingVertical: padding,
+    paddingBlock: padding,
     paddingLeft: isFirst ? tucked + padding : padding,
     paddingRight: isFirst ? padding : tucked + padding,
     justifyContent: 'space-between',
@@ -126,7 +131,5 @@ function Glyph({ layout: { serveTile, scale }, color, text, caption, testID }: G
 }
 
 const styles = StyleSheet.create({
-  marker: { position: 'absolute', pointerEvents: 'none' },
-  tile: { alignItems: 'center', justifyContent: 'center' },
   caption: { flexShrink: 0, textTransform: 'uppercase' },
 });

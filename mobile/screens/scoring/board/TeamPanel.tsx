@@ -1,11 +1,12 @@
 import type { Team } from '@pickleball/core/scoring/types';
+import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TapSurface } from '@/components/ui/TapSurface';
 import { RADIUS } from '@/constants/theme';
 import { useMatchState } from '@/hooks/useMatchState';
 import { useTheme } from '@/hooks/useTheme';
-import { panelLabel, teamId } from '../matchText';
+import { teamId, teamNames } from '../matchText';
 import { PANEL_BORDER, type BoardLayout } from './boardLayout';
 import { Numerals } from './Numerals';
 import { PanelHeader } from './PanelHeader';
@@ -37,7 +38,10 @@ function Surface({
 }: TappableProps & { children: ReactNode }): ReactElement {
   const theme = useTheme();
   const isServing = useMatchState(matchId, ({ state }) => state.servingTeam === team);
-  const label = useMatchState(matchId, ({ match, state }) => panelLabel(match, state, team));
+  const names = useMatchState(matchId, ({ match }) => teamNames(match, team));
+  const points = useMatchState(matchId, ({ state }) => state.points[team]);
+  const games = useMatchState(matchId, ({ state }) => state.gamesWon[team]);
+  const label = t('scoring.panelLabel', { names, points, games });
   const testID = `panel-${teamId(team)}`;
   const frame = {
     borderWidth: PANEL_BORDER,

@@ -2,10 +2,11 @@ import type { CSSProperties, ReactElement } from 'react';
 import type { TextDrawingProps } from './TextDrawing';
 
 const TEXT: CSSProperties = {
-  position: 'relative',
   boxSizing: 'border-box',
   maxWidth: '100%',
-  overflow: 'hidden',
+  minWidth: 0,
+  // Unlike `hidden`, this makes no scrolling layer.
+  overflow: 'clip',
   fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };
 const ONE_LINE: CSSProperties = { ...TEXT, whiteSpace: 'nowrap', textOverflow: 'ellipsis' };
