@@ -188,7 +188,9 @@ for (const locale of ['en', 'ja'])
           await resize(page, { width, height });
           await expect(page.getByTestId(/^(ends-banner|stake-a)$/)).toBeVisible();
           expect(await cutTexts(page.getByTestId(/^(ends-banner|we-stay)$/))).toEqual([]);
-          expect((await cutTexts(page.getByTestId(/^panel-/))).filter(({ ems }) => ems < 2.5)).toEqual([]);
+          const cutNames = await cutTexts(page.getByTestId(/^panel-/));
+          if (width > height) expect(cutNames).not.toEqual([]);
+          expect(cutNames.filter(({ ems }) => ems < 2.5)).toEqual([]);
         }
       }
     });

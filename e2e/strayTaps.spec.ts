@@ -90,3 +90,22 @@ test('every tap counts whatever other fingers do, and two fingers together count
   await touch(page, [a, 0, 30], [a, 60, 90], [a, 120, 150]);
   await expectScore(8, 2);
 });
+
+test('a pressed panel is tinted, a smeared tap counts, and a finger that slides off does not', async ({
+  page,
+}) => {
+  await startMatch(page);
+  await play(page, 'A');
+  const panel = page.getByTestId('panel-a');
+  const [a, bar] = [await centreOf(panel), await centreOf(page.getByTestId('call'))];
+  const screen = await page.context().newCDPSession(page);
+  const send = (type, ...touchPoints) => screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  for (const liftsAt of [{ ...a, x: a.x + 60 }, bar]) {
+    await send('touchStart', a);
+    await expect(panel).toHaveCSS('box-shadow', /inset/);
+    await send('touchMove', liftsAt);
+    await send('touchEnd');
+    await expect(panel).toHaveCSS('box-shadow', 'none');
+    await expectServe(page, '2-0-2');
+  }
+});
