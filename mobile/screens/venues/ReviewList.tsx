@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReviewPage } from '@pickleball/core/venues/schema';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { QueryStatus } from '@/components/network/QueryStatus';
@@ -6,19 +7,22 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { initialsById } from '@/lib/initials';
-import { useReviewsInfiniteQuery } from '@/slices/venuesApi';
 import { ReviewCard } from './ReviewCard';
 
 interface ReviewListProps {
-  venueId: string;
+  query: ComponentProps<typeof QueryStatus>['query'] & {
+    data?: { pages: ReviewPage[] };
+    hasNextPage: boolean;
+    isFetchingNextPage: boolean;
+    fetchNextPage(): unknown;
+  };
   /** The review whose report sheet is open. */
   flaggedId: string | undefined;
   onFlag(reviewId: string | undefined): void;
 }
 
-export function ReviewList({ venueId, flaggedId, onFlag }: ReviewListProps): ReactElement {
+export function ReviewList({ query, flaggedId, onFlag }: ReviewListProps): ReactElement {
   const { t } = useTranslation();
-  const query = useReviewsInfiniteQuery(venueId, { refetchOnMountOrArgChange: true });
   const reviews = query.data?.pages.flatMap((page) => page.reviews);
   const letters = initialsById(reviews?.flatMap(({ author }) => author ?? []) ?? []);
   return (

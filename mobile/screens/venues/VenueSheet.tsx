@@ -13,7 +13,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useAccount } from '@/hooks/useAccount';
 import { errorCode } from '@/lib/apiErrors';
 import { goTo } from '@/lib/navigation';
-import { useVenueQuery } from '@/slices/venuesApi';
+import { useReviewsInfiniteQuery, useVenueQuery } from '@/slices/venuesApi';
 import { DeleteReviewButton } from './DeleteReviewButton';
 import { FavoriteButton } from './FavoriteButton';
 import { PhotoStrip } from './PhotoStrip';
@@ -63,7 +63,10 @@ export function VenueSheet({ venueId, known, footer, onClose }: VenueSheetProps)
   // A sheet would cover the screens that it opens, so it steps aside, and keeps the flag that a guest pressed.
   const isCovered = !useIsFocused();
   const [flaggedId, setFlaggedId] = useState<string>();
-  const query = useVenueQuery(venueId, { skip: isCovered, refetchOnMountOrArgChange: true });
+  const freshWhileShown = { skip: isCovered, refetchOnMountOrArgChange: true };
+  const query = useVenueQuery(venueId, freshWhileShown);
+  // Asked for here, so that a link's reviews do not wait for its venue.
+  const reviews = useReviewsInfiniteQuery(venueId, freshWhileShown);
   const { user } = useAccount();
   if (isCovered) return null;
 
@@ -115,7 +118,7 @@ export function VenueSheet({ venueId, known, footer, onClose }: VenueSheetProps)
           </Row>
           {isOwnHidden && <Notice text={t('venues.error_review_hidden')} testID="own-review-hidden" />}
           {detail?.canDeleteReview && !isOwnEditable && <DeleteReviewButton venueId={venue.id} />}
-          <ReviewList venueId={venue.id} flaggedId={flaggedId} onFlag={setFlaggedId} />
+          <ReviewList query={reviews} flaggedId={flaggedId} onFlag={setFlaggedId} />
         </>
       ) : (
         <QueryStatus query={{ ...query, data: undefined }} feature="venues" rows={2} />
