@@ -41,6 +41,8 @@ test('a venue reported from its sheet is edited from the report, and moves only 
   const panned = page.waitForRequest('**/api/venues/pins?*');
   await page.locator('.leaflet-container').press('ArrowUp');
   await panned;
+  // That request may have been for the map's opening move.
+  await expect(page.locator('.leaflet-pan-anim')).toHaveCount(0);
   await page.getByTestId('save-venue').click();
   await expect(page).toHaveURL('/map');
   expect((await findVenue(server, 'Mended Hall')).lat).toBeGreaterThan(venue.lat + 0.0005);
