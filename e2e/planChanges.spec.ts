@@ -222,3 +222,33 @@ test('a draft survives a reload, for its owner alone, until it is saved or disca
   await page.goto('/plan/new');
   await expect(id('plan-title')).toHaveValue('');
 });
+
+test('a plan or a profile that is on its way offers no Discard', async ({ page }) => {
+  const id = (name) => page.getByTestId(name);
+  async function expectStillSending() {
+    await expect(page.getByText('Still sending')).toBeInViewport();
+    await expect(id('dialog-confirm')).toBeHidden();
+  }
+  const plan = await createPlan(await signIn(page), [], { startsAt: evening(1) });
+  await openPlan(page, plan.id);
+  await id('edit-plan').click();
+  await id('plan-title').fill('Drills');
+  const sendPlan = await holdRequest(page, `/api/plans/${plan.id}`);
+  await id('save-plan').click();
+  await id('plan-editor').getByTestId('back').click();
+  await expectStillSending();
+  await sendPlan();
+  await expect(id('plan-editor')).toBeHidden();
+  await expect(page.getByText('Still sending')).not.toBeInViewport();
+
+  await page.goto('/me');
+  await id('edit-profile').click();
+  await id('profile-name').fill('Aya');
+  const sendProfile = await holdRequest(page, '/api/me');
+  await id('save-profile').click();
+  await id('close-sheet').click();
+  await expectStillSending();
+  await sendProfile();
+  await expect(id('my-name')).toHaveText('Aya');
+  await expect(id('dialog-confirm')).toBeHidden();
+});

@@ -17,10 +17,19 @@ export function DiscardDialog(props: { onConfirm(): void; onCancel(): void }): R
   );
 }
 
+/** Stands in for the question while a request is on its way. */
+export function StillSending(): null {
+  const { t } = useTranslation();
+  useEffect(() => showUntilDone(t('common.stillSending')), [t]);
+  return null;
+}
+
 interface DiscardGuardProps {
   hasEntries: boolean;
   /** A request that has left cannot be discarded, so the form stays open until it is answered. */
   isSending?: boolean;
+  /** From `useLeaveWhenDone`. It outranks the others, since a request's state can be a render behind its answer. */
+  isDone?: boolean;
   /** Clears a draft that is kept on the device. Closing the tab still asks, since a private window keeps nothing. */
   onDiscard?(): void;
 }
@@ -29,9 +38,9 @@ interface DiscardGuardProps {
 export function DiscardGuard({
   hasEntries,
   isSending = false,
+  isDone,
   onDiscard,
 }: DiscardGuardProps): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction>();
   const [allowed, setAllowed] = useState<NavigationAction>();
@@ -40,8 +49,7 @@ export function DiscardGuard({
     setHeld(undefined);
     setWaiting(true);
   } else if (!isSending && isWaiting) setWaiting(false);
-  useEffect(() => (isWaiting ? showUntilDone(t('common.stillSending')) : undefined), [isWaiting, t]);
-  const isGuarded = hasEntries || isSending;
+  const isGuarded = (hasEntries || isSending) && !isDone;
   useLeaveWarning(isGuarded);
   // iOS refuses a swipe back only after the screen has begun to slide. The Back button asks.
   useEffect(() => navigation.setOptions({ gestureEnabled: !isGuarded }), [navigation, isGuarded]);
@@ -53,7 +61,7 @@ export function DiscardGuard({
     action.type === 'REPLACE' ? navigation.dispatch(action) : setHeld(action),
   );
 
-  if (!held) return null;
+  if (!held) return isWaiting ? <StillSending /> : null;
   return (
     <DiscardDialog
       onConfirm={() => {

@@ -8,7 +8,7 @@ import { Avatar } from '@/components/account/Avatar';
 import { OfflineBanner } from '@/components/network/OfflineBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { DiscardDialog } from '@/components/ui/DiscardGuard';
+import { DiscardDialog, StillSending } from '@/components/ui/DiscardGuard';
 import { Notice } from '@/components/ui/Notice';
 import { grow, Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
@@ -22,8 +22,8 @@ import { useUploadPhotoMutation } from '@/slices/mediaApi';
 
 export function ProfileSheet({ user, onClose }: { user: User; onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const [uploadPhoto, upload] = useUploadPhotoMutation();
-  const [changeProfile, change] = useChangeProfileMutation();
+  const [uploadPhoto] = useUploadPhotoMutation();
+  const [changeProfile] = useChangeProfileMutation();
   const [readProfile] = useLazyOwnProfileQuery();
   const [name, setName] = useState(user.displayName);
   /** Null removes the photo, and undefined leaves it. */
@@ -34,6 +34,7 @@ export function ProfileSheet({ user, onClose }: { user: User; onClose(): void })
   const [wasSubmitted, setSubmitted] = useState(false);
   const [failure, setFailure] = useFailure();
   const [isLeaving, setLeaving] = useState(false);
+  const [isSending, setSending] = useState(false);
   const isRenamed = name !== openingName;
   const hasChanges = isRenamed || photo !== undefined;
   const hasPhoto = photo === undefined ? user.avatarUrl !== null : photo !== null;
@@ -52,6 +53,7 @@ export function ProfileSheet({ user, onClose }: { user: User; onClose(): void })
     setSubmitted(true);
     setFailure(undefined);
     if (!parsed.success) return;
+    setSending(true);
     try {
       const avatarKey: ProfileChange['avatarKey'] = photo && (await uploadPhoto(photo).unwrap()).key;
       await changeProfile({ ...parsed.data, avatarKey, seen }).unwrap();
@@ -59,10 +61,13 @@ export function ProfileSheet({ user, onClose }: { user: User; onClose(): void })
     } catch (error) {
       if (errorCode(error) === 'profile_changed') setSeen((await readProfile()).data ?? seen);
       setFailure(error);
+      setSending(false);
+      setLeaving(false);
     }
   }
 
   // A phone's sheet reports a swipe only once it is gone, so it makes way for the question and comes back after it.
+  if (isLeaving && isSending) return <StillSending />;
   if (isLeaving) return <DiscardDialog onConfirm={onClose} onCancel={() => setLeaving(false)} />;
   return (
     <Sheet
@@ -109,7 +114,7 @@ export function ProfileSheet({ user, onClose }: { user: User; onClose(): void })
         large
         once
         label={t('common.save')}
-        busy={upload.isLoading || change.isLoading}
+        busy={isSending}
         onPress={() => void save()}
         testID="save-profile"
       />

@@ -108,7 +108,7 @@ function VenueForm({ venue }: { venue: Venue }): ReactElement {
         />
         <TextField label={t('moderation.courtsCount')} inputMode="numeric" {...field('courtsCount')} />
       </SpotPicker>
-      <DiscardGuard hasEntries={(isMoved || !shallowEqual(draft, saved)) && !isDone} isSending={isBusy} />
+      <DiscardGuard hasEntries={isMoved || !shallowEqual(draft, saved)} isDone={isDone} isSending={isBusy} />
     </Screen>
   );
 }

@@ -39,7 +39,7 @@ export function LoadingEditor({ header }: { header: HeaderProps }): ReactElement
 export function PlanEditor({ header, placeNotice, ...source }: PlanEditorProps): ReactElement {
   const { t } = useTranslation();
   const form = usePlanForm(source);
-  const [, leave] = useLeaveWhenDone(header.backTo ?? '/plans');
+  const [isDone, leave] = useLeaveWhenDone(header.backTo ?? '/plans');
   const [questioned, setQuestioned] = useState<PlanFields>();
 
   async function save(fields: PlanFields): Promise<void> {
@@ -89,7 +89,12 @@ export function PlanEditor({ header, placeNotice, ...source }: PlanEditorProps):
           onCancel={() => setQuestioned(undefined)}
         />
       )}
-      <DiscardGuard hasEntries={form.isChanged} onDiscard={form.discard} />
+      <DiscardGuard
+        hasEntries={form.isChanged}
+        isSending={form.isSaving}
+        isDone={isDone}
+        onDiscard={form.discard}
+      />
     </Screen>
   );
 }

@@ -150,7 +150,7 @@ function PublishForm({
         <ResultPreview result={result} />
       </Card>
       <AppText muted>{t('replays.privacy')}</AppText>
-      <DiscardGuard hasEntries={cleanLine(title) !== savedTitle} />
+      <DiscardGuard hasEntries={cleanLine(title) !== savedTitle} isSending={isLoading} />
     </Screen>
   );
 }

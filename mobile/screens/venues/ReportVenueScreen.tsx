@@ -92,7 +92,7 @@ export function ReportVenueScreen({ venueId }: { venueId: string }): ReactElemen
           }
           testID="report-note"
         />
-        <DiscardGuard hasEntries={note !== '' && !isDone} isSending={isLoading} />
+        <DiscardGuard hasEntries={note !== ''} isDone={isDone} isSending={isLoading} />
       </Screen>
     </SignInGate>
   );

@@ -102,7 +102,7 @@ function RequestForm({ start }: { start?: MapStart }): ReactElement {
         <TextField label={t('venues.address')} {...field('address')} />
         <TextField label={t('venues.note')} multiline {...field('note')} />
       </SpotPicker>
-      <DiscardGuard hasEntries={Object.values(texts).some(Boolean) && !isDone} isSending={isLoading} />
+      <DiscardGuard hasEntries={Object.values(texts).some(Boolean)} isDone={isDone} isSending={isLoading} />
     </Screen>
   );
 }

@@ -94,7 +94,8 @@ function ReviewForm({
         />
       )}
       <DiscardGuard
-        hasEntries={draft.isChanged && !isDone}
+        hasEntries={draft.isChanged}
+        isDone={isDone}
         isSending={draft.isSaving}
         onDiscard={draft.discard}
       />
