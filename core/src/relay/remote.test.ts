@@ -55,6 +55,12 @@ test('one rally tapped on both phones counts once, whichever is first', () => {
   expect(isJustScoredByRemote(undo(match), heard, NOW + 1)).toBe(false);
 });
 
+test('a tap that arrives late is not scored again by a hand already on its way to the board', () => {
+  const start = newMatch();
+  const { match, heard } = hear(start, tapOn(start, 0, NOW - 5000));
+  expect([300, 3000].map((ms) => isJustScoredByRemote(match, heard, NOW + ms))).toEqual([true, false]);
+});
+
 test('of two waiting taps, the second counts when the board had only the first', () => {
   const start = newMatch();
   const first = tapOn(start, 0, NOW - 3000);

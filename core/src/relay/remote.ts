@@ -8,6 +8,8 @@ import type { Sent } from './schema';
 
 /** No rally is served, played and tapped this soon after the last, so taps on two phones this close are for one. */
 export const SAME_RALLY_MS = 4500;
+/** Whoever reaches for the board because a tap is late needs this long to see that it has come. */
+const NOTICING_MS = 2000;
 /** More than can be on their way at once. */
 const TAPS_REMEMBERED = 60;
 
@@ -142,8 +144,8 @@ export function hasRally({ log }: Match, team: Team, tappedAt: number): boolean 
 /** Whether a tap on the board now would be for the rally that the remote has just scored. */
 export function isJustScoredByRemote(match: Match, heard: HeardTaps, now: number): boolean {
   const { rallyAt, tappedAt } = heard.at(-1) ?? {};
-  if (tappedAt === undefined) return false;
-  return rallyAt === lastRallyAt(match) && Math.abs(now - tappedAt) < SAME_RALLY_MS;
+  if (tappedAt === undefined || rallyAt === undefined || rallyAt !== lastRallyAt(match)) return false;
+  return Math.abs(now - tappedAt) < SAME_RALLY_MS || Math.abs(now - rallyAt) < NOTICING_MS;
 }
 
 /** The latest of the remote's taps that the board had scored already, and the latest that was lost. */
