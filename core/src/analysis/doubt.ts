@@ -2,6 +2,7 @@ import { other } from '../scoring/teams';
 import { COURT, endOf, inchesFromNet, isBehindBaseline, isInBounds, isOnNetTape, type End } from './court';
 import { hasUntappedStrokes, hittersEnd, verdictAfterReply, type Play, type Serve } from './judgeRally';
 import { canBeSameBall, isSpot, standingMarks, type Mark, type SpotMark } from './marks';
+import { isStroke } from './strokes';
 import { DOUBLE_TAP } from './taps';
 
 /** How much the recorder has heard. Times are by its clock. */
@@ -70,7 +71,14 @@ function mayLackReply(serve: Serve, play: Play, last: Mark, hearing: Hearing): b
   const end = hittersEnd(serve, play);
   // Nobody hits a ball out over their own baseline.
   if (isSpot(last) && isBehindBaseline(last, other(end))) return false;
-  return hasComeBack(play, last, end) || hasUntappedStrokes(play) || isUnheard(other(end), last, hearing);
+  return hasComeBack(play, last, end) || isMissingHits(play, hearing) || isUnheard(other(end), last, hearing);
+}
+
+/** A recorder alone who has gone back to tapping both halves has caught up. */
+function isMissingHits(play: Play, { assistants }: Hearing): boolean {
+  if (assistants.length > 0) return hasUntappedStrokes(play);
+  const ends = play.shots.filter(isStroke).slice(-3).map(endOf);
+  return ends.some((end, stroke) => end === ends[stroke + 1]);
 }
 
 /** Whether the ball lies further back at its hitter's end than a miss would leave it. A netted serve drops by the net. */

@@ -180,6 +180,14 @@ test.each([
   expect([phone.rallies(), phone.recording.open.question]).toEqual([scored, question]);
 });
 
+test('one hit missed early in a rally raises no question', () => {
+  const phone = recorder();
+  phone.tap(SPOTS.nearRight);
+  phone.rally(4);
+  phone.doubleTap(SPOTS.tape);
+  expect(phone.rallies()).toEqual([expect.stringContaining('B net')]);
+});
+
 test('one tap gives the last hit to the partner, and another gives it back', () => {
   const phone = recorder();
   phone.rally(2);
