@@ -120,6 +120,25 @@ test('a session scored on both phones keeps every score and round, with no copy'
     expect((await importAfter(sessionKind, changes)).map(scoresOf)).toEqual([['12', '--']]);
 });
 
+test.each(['here', 'away'])('a leaver marked only %s makes no copy', async (phone) => {
+  const leave = (session) => ({
+    ...session,
+    roster: session.roster.with(0, { ...session.roster[0], active: false }),
+  });
+  const sessions = await importAfter(sessionKind, { [phone]: leave });
+  expect(sessions.map(({ roster }) => roster[0].active)).toEqual([false]);
+});
+
+test('an old file does not bring back a round that was taken back', async () => {
+  const phone = newPhone();
+  const id = phone.records.create(sessionKind, advance(board('singles', ['a-b', 'c-d'])));
+  const old = await phone.file();
+  phone.records.update(sessionKind, id, (session) => ({ ...session, rounds: session.rounds.slice(0, 1) }));
+  const now = await phone.file();
+  await phone.take(old);
+  expect(await phone.file()).toBe(now);
+});
+
 test('what cannot be merged into a session is kept as one copy', async () => {
   const sessions = await importAfter(sessionKind, {
     here: (session) => renamePlayer(score(FIRST_GAME, 1)(session), 'a', 'Ana'),
@@ -136,6 +155,11 @@ test.each([
   ['played on both, last here', { away: playTo('ABB'), here: playTo('ABA') }, ['ABA', 'ABB']],
   ['played only there', { away: playTo('ABB') }, ['ABB']],
   ['played only here', { here: playTo('ABA') }, ['ABA']],
+  [
+    'named there',
+    { away: (match) => ({ ...match, players: match.players.with(1, { name: 'Cy' }) }) },
+    ['AB'],
+  ],
   ['undone there', { away: undo }, ['A']],
 ])('an import loses no rally of a match %s', async (_how, changes, logs) => {
   expect((await importAfter(matchKind, changes)).map(winnersOf)).toEqual(logs);

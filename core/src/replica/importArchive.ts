@@ -2,7 +2,7 @@ import type { Archive } from './archive';
 import { inSlices } from './device';
 import { KIND_NAMES, KINDS, nextVersionTime } from './formats';
 import type { Slot } from './layout';
-import type { KindName, RecordBase } from './recordKind';
+import type { KindName, Merged, RecordBase } from './recordKind';
 import type { Decision, Repository } from './repository';
 
 export type ImportCounts = Record<'added' | 'updated' | 'known' | 'copies', number>;
@@ -26,10 +26,9 @@ function settle({ kind, opened }: Slot, incoming: RecordBase): { record?: Record
   if (contentOf(own) === contentOf(incoming)) return {};
   const [later, earlier] = incoming.updatedAt > own.updatedAt ? [incoming, own] : [own, incoming];
   const { merge, continues } = KINDS[kind];
-  const { record, leftOver } = merge?.(later, earlier) ?? {
-    record: later,
-    leftOver: continues?.(later, earlier) ? undefined : earlier,
-  };
+  const { record, leftOver }: Merged<RecordBase> = continues(later, earlier)
+    ? { record: later }
+    : (merge?.(later, earlier) ?? { record: later, leftOver: earlier });
   const updatedAt = record === later ? later.updatedAt : later.updatedAt + 1;
   return {
     record: record === own ? undefined : { ...record, updatedAt },

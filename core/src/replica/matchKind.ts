@@ -28,7 +28,11 @@ function isSummary(stored: unknown): stored is MatchSummary {
 /** What Redo can put back is held too. */
 function continues(later: Match, earlier: Match): boolean {
   const opening = ({ setup, players, log }: Match): string =>
-    JSON.stringify([setup, players, log.slice(0, earlier.log.length)]);
+    JSON.stringify([
+      setup,
+      players.filter((_, player) => earlier.players[player]?.name),
+      log.slice(0, earlier.log.length),
+    ]);
   return opening(later) === opening(earlier) || (canRedo(later) && continues(redo(later), earlier));
 }
 

@@ -34,8 +34,8 @@ export interface RecordKind<Value extends RecordBase, Summary extends RecordBase
   restamp?(value: Value, correct: (time: number) => number): Value;
   /** Joins two versions. `leftOver` is the one that holds something which the result lacks, and so needs a copy. */
   merge?(later: Value, earlier: Value): Merged<Value>;
-  /** For a kind with no merge, whether a version holds all that an earlier one did. A file does not name its base. */
-  continues?(later: Value, earlier: Value): boolean;
+  /** Whether a version holds all that was typed or played in an earlier one. A file does not name its base. */
+  continues(later: Value, earlier: Value): boolean;
 }
 
 export interface Merged<Value> {

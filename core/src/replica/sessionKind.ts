@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { mergeSessions, restampResults, stampResults } from '../sessions/mergeResults';
+import { continuesSession, mergeSessions, restampResults, stampResults } from '../sessions/mergeResults';
 import {
   packSession,
   SESSION_FORMAT,
@@ -27,4 +27,5 @@ export const sessionKind: RecordKind<Session, SessionSummary> = {
   stamp: stampResults,
   restamp: restampResults,
   merge: mergeSessions,
+  continues: continuesSession,
 };

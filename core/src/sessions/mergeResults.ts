@@ -78,3 +78,18 @@ export function mergeSessions(later: Session, earlier: Session): Merged<Session>
   const complete = [merged, mergeResults(second, first)].find(({ isComplete }) => isComplete);
   return complete ? { record: complete.session } : { record: merged.session, leftOver: second };
 }
+
+/** Whether `later` could have been made from `earlier`: it has every name and result, and lacks no round by being behind. */
+export function continuesSession(later: Session, earlier: Session): boolean {
+  const games = gamesByKey(later);
+  const hasNames = earlier.roster.every(({ id, name }) =>
+    later.roster.some((player) => player.id === id && player.name === name),
+  );
+  const hasResults = [...gamesByKey(earlier)].every(([key, was]) => {
+    const game = games.get(key);
+    return game ? hasSameResult(game, was) || (game.scoredAt ?? 0) > (was.scoredAt ?? 0) : !isScored(was);
+  });
+  const isBehind =
+    later.rounds.length < earlier.rounds.length && mergeResults(earlier, later).session !== earlier;
+  return hasNames && hasResults && !isBehind;
+}
