@@ -43,6 +43,10 @@ export function readMarker(line: string): MarkedLine {
   return { marker: BULLET.test(line) && !/^\*[^ ].*\*$/.test(line) ? 'bullet' : undefined, body: line };
 }
 
+export function isNumberedOne(line: string): boolean {
+  return /^[^\p{L}\p{N}]*(?:No\.? ?)?0?[1๑❶➀➊一](?!\p{M}*\p{Nd})/iu.test(line.normalize('NFKC'));
+}
+
 const INLINE_NUMBER = /(^|[^\p{Nd}.．(（])([(（]?(\p{Nd}{1,3})[.．、)）](?!\p{Nd}))/gu;
 
 /** Breaks "Players: 1. Ken 2. Mika" before each number. A numbering opens the line, or counts up. */
@@ -79,7 +83,9 @@ export function plainNumbering(line: string): string {
     next++;
     return `${text}.`;
   });
-  return next > first + 1 ? dotted : line.replace(/^[a-z][.)] /, '1. ');
+  return next > first + 1
+    ? dotted
+    : line.replace(/^[a-z][.)] /, (letter) => `${letter.charCodeAt(0) - 'a'.charCodeAt(0) + 1}. `);
 }
 
 /** "1Ken" and "2Mika" are numbered where the lines around them count on, which "2Pac" alone does not. */

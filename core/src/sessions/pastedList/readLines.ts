@@ -9,12 +9,17 @@ import {
 } from './markers';
 import { BRACKETED, peopleAfter, SHORT_NAME, splitOpening } from './readNames';
 import {
+  isAlsoName,
   isAnnouncement,
+  isFiller,
+  isRemark,
+  isWeakHeading,
   meansDetail,
   meansGroup,
   meansName,
   meansNotPlaying,
   meansPlaying,
+  meansRole,
   meansRules,
 } from './vocabulary';
 
@@ -106,9 +111,10 @@ function readLine(text: string, paragraph: number): Line {
   if (section) return headed(section, label, rest.trim());
   if (label === undefined) return line.marker ? line : withOpeningAsHeading(line);
   if (!trimOrnaments(rest)) return headed('other');
-  // "Court 1: Ana, Bo" lists people, while "Ken: paid" is one.
+  // "Court 1: Ana, Bo" lists people, as does "Late: Cy", while "Ken: Going" is a person and a reply.
   const people = peopleAfter(label, rest);
-  const listsPeople = people.length > 1 || people.some((name) => SHORT_NAME.test(name));
+  const isNobody = meansRole(label) || isFiller(label) || (isRemark(label) && !isAlsoName(label));
+  const listsPeople = people.length > 1 || (isNobody && people.some((name) => SHORT_NAME.test(name)));
   return isAnnouncement(label) || /^(?:team|group|pair)\b/i.test(label) || listsPeople
     ? headed('other', label, rest.trim())
     : line;
@@ -128,6 +134,35 @@ function splitAtWaitlist(line: string): string[] {
     .split('\n');
 }
 
+/** "ลา" (on leave) is somebody among plain names, unless it answers a "มา" (coming) that heads them. */
+function withWeakHeadingAsText(line: Line, index: number, lines: readonly Line[]): Line {
+  const { text, paragraph, heading } = line;
+  if (!heading || !/^[\p{L}\p{M}]+$/u.test(trimOrnaments(text)) || !isWeakHeading(text)) return line;
+  const plain = { text, paragraph, ...readMarker(text) };
+  const [previous, next] = [lines[index - 1], lines[index + 1]];
+  const isSetOff =
+    (previous && previous.paragraph !== paragraph) ||
+    [previous, next].some((other) => other && !other.heading && other.marker !== plain.marker) ||
+    (next && /^\p{Ll}/u.test(next.text) && /^\p{Lu}/u.test(text)) ||
+    (!plain.marker && trimOrnaments(text) !== text) ||
+    lines.slice(0, index).some((above) => /^มา(?![ก-๎])/u.test(above.text));
+  return isSetOff ? line : plain;
+}
+
+/** "Away" is a team where the message has a "Home" too. */
+function withTeams(lines: Line[]): Line[] {
+  const labels = lines.map(({ heading, text }) => trimOrnaments(heading?.text ?? text));
+  const sides = labels.map(
+    (label) => /^(home|away)(?: team| players)?\P{L}*$/u.exec(label.toLowerCase())?.[1],
+  );
+  if (!sides.includes('home') || !sides.includes('away')) return lines;
+  return lines.map((line, index) =>
+    sides[index]
+      ? { ...line, body: line.heading ? line.body : '', heading: { text: labels[index]!, section: 'group' } }
+      : line,
+  );
+}
+
 /** Cuts a message into lines that each hold one heading or one item of a list. */
 export function readLines(message: string): Line[] {
   const texts = message.split(/\r\n|[\n\r\u2028\u2029]/).map((text) => {
@@ -135,8 +170,10 @@ export function readLines(message: string): Line[] {
     const said = MESSAGE_PREFIXES.reduce((rest, prefix) => rest.replace(prefix, ''), cleaned);
     return plainNumbering(said.replace(TRAILING_TAG, '$1'));
   });
+  // "R1." marks a reserve only where there are others to play.
+  const isAllR = texts.every((text) => /^(?:R\d+[.)]|$)/.test(text));
   let paragraph = 0;
-  const lines = spaceOutNumbers(texts).flatMap((text) => {
+  const lines = spaceOutNumbers(isAllR ? texts.map((text) => text.slice(1)) : texts).flatMap((text) => {
     if (text === '') paragraph++;
     return splitAtWaitlist(text)
       .flatMap(splitAtNumbers)
@@ -146,7 +183,7 @@ export function readLines(message: string): Line[] {
   // "13 Jan" above "1. Ana" is no part of the numbering.
   const [first, second] = lines.filter(({ marker }) => marker === 'number');
   const isDate = first && second && /^\d+ /.test(first.text) && /^1[.)]/.test(second.text);
-  return lines.map((line) =>
-    isDate && line === first ? { ...line, marker: undefined, body: line.text } : line,
-  );
+  return withTeams(lines)
+    .map(withWeakHeadingAsText)
+    .map((line) => (isDate && line === first ? { ...line, marker: undefined, body: line.text } : line));
 }

@@ -1,9 +1,9 @@
 import { LIMITS } from '../../common/limits';
 import { characterCount, cleanLine, comparable } from '../../common/text';
-import { readMarker, trimOrnaments } from './markers';
+import { isNumberedOne, readMarker, trimOrnaments } from './markers';
 import { readLines, type Line, type Section } from './readLines';
-import { BRACKETED, readNames, SHORT_NAME, type ListedName } from './readNames';
-import { hasTime, isAnnouncement, isSmallTalk } from './vocabulary';
+import { BRACKETED, readNames, SHORT_NAME, splitOpening, type ListedName } from './readNames';
+import { hasTime, isAnnouncement, isSmallTalk, meansWaitlist } from './vocabulary';
 
 /** A person on a pasted list, or a line of it that seems to be no player. The organiser has the last word. */
 export interface ListEntry {
@@ -23,6 +23,33 @@ const EMOJI_NAME = /^[\u{1F300}-\u{1FAFF}]/u;
 
 type ReadEntry = ListEntry & Pick<ListedName, 'aside' | 'isDoubtful'>;
 
+function countPlayers(lines: readonly Line[], enough: number): number {
+  let count = 0;
+  for (const line of lines) {
+    count += entriesOn(line, 'inList').filter(({ leftOut }) => !leftOut).length;
+    if (count >= enough) break;
+  }
+  return count;
+}
+
+/** "Total players: 4" and "RSVP: Ken" close a list: its names are above them, and no other list follows. */
+function isFooter(lines: readonly Line[], index: number): boolean {
+  const rest = lines.slice(index);
+  const end = rest.findIndex(
+    ({ heading }) =>
+      heading && ['notPlaying', 'rules', 'detail'].includes(heading.section) && !heading.isRunIn,
+  );
+  const below = countPlayers(end < 0 ? rest : rest.slice(0, end), 2);
+  return (
+    below < 2 &&
+    countPlayers(
+      lines.slice(0, index).filter(({ heading }) => !heading),
+      below + 2,
+    ) >=
+      below + 2
+  );
+}
+
 /**
  * The title and small print around a list: what is above its heading or its first number or bullet,
  * and the paragraphs apart from it. A name added straight below the list still belongs to it.
@@ -39,7 +66,8 @@ function linesOutsideList(lines: readonly Line[]): Set<Line> {
   const listParagraphs = new Set(
     lines.filter(({ marker }) => marker === kind).map(({ paragraph }) => paragraph),
   );
-  const start = lines.findIndex(({ heading }) => heading?.section === 'playing' && !heading.isRunIn);
+  const headingAt = lines.findIndex(({ heading }) => heading?.section === 'playing' && !heading.isRunIn);
+  const start = headingAt > 0 && !isFooter(lines, headingAt) ? headingAt : 0;
   let markedParagraph = -1;
   return new Set(
     lines.filter(({ marker, paragraph, heading }, index) => {
@@ -123,9 +151,17 @@ function linesAboveNumbers(lines: readonly Line[]): Set<Line> {
   return new Set(above[start]?.heading?.section === 'playing' ? above.slice(start + 1) : []);
 }
 
+/** The list carries on after "Maybe late" or "Out: Dan", unless its numbering starts again. */
+function resumesAfterRemark({ heading }: Line, { marker, text }: Line): boolean {
+  if (!heading || meansWaitlist(heading.text) || splitOpening(heading.text, meansWaitlist)) return false;
+  return marker === 'number' ? !isNumberedOne(text) : heading.isRunIn === true;
+}
+
 /** Below the players, a waiting list runs on to the next heading. Above them, it must leave room for them. */
 function isStillWaiting(opener: Line, line: Line, previous: Line, isBelowPlayers: boolean): boolean {
   const isSameParagraph = line.paragraph === previous.paragraph;
+  const isOneLiner = opener.heading?.isRunIn || opener.body !== '';
+  if (isOneLiner && previous === opener && resumesAfterRemark(opener, line)) return false;
   if (opener.heading?.isRunIn) return isBelowPlayers && isSameParagraph && line.marker !== undefined;
   if (opener.body !== '') return isBelowPlayers && isSameParagraph;
   return isBelowPlayers || isSameParagraph || previous === opener;

@@ -1,6 +1,14 @@
 import { cleanLine } from '../../common/text';
 import { readMarker, trimOrnaments } from './markers';
-import { isAlsoName, isAnnouncement, isRemark, meansNotPlaying } from './vocabulary';
+import {
+  isAlsoName,
+  isAnnouncement,
+  isRemark,
+  isSmallTalk,
+  meansNo,
+  meansNotPlaying,
+  meansPlaying,
+} from './vocabulary';
 
 export interface ListedName {
   name: string;
@@ -31,6 +39,8 @@ const SPACED_NAMES =
 
 /** One or two capitalised words, or a few characters of a script without capitals. */
 export const SHORT_NAME = /^(?:\p{Lu}\S*(?: \p{Lu}\S*)?|(?:\p{Lo}\p{M}*){1,4})$/u;
+/** In "王 来" the second character is the given name, not "coming". */
+const SPACED_OUT_NAME = /^[一-鿿] [来來]$/u;
 const LONGEST_OPENING = 30;
 
 const hasLetters = (text: string): boolean => /\p{L}/u.test(text);
@@ -55,22 +65,35 @@ function readName(marked: string): ListedName & { tail: string } {
   const words = text.slice(0, remarkAt).trim().split(' ');
   const remarks = [...asides, text.slice(remarkAt)];
   // "Ken paid" and "王伟 已付", but not "Ken M", "Johnny Cash" or "Kim Ye in".
-  while (words.length > 1 && !/^(?:[A-Z]|[a-z]{1,2}$)/.test(words.at(-1)!) && isStatus(words.at(-1)!))
+  while (
+    words.length > 1 &&
+    !SPACED_OUT_NAME.test(text) &&
+    !/^(?:[A-Z]|[a-z]{1,2}$)/.test(words.at(-1)!) &&
+    isStatus(words.at(-1)!)
+  )
     remarks.push(words.pop()!);
   const tail = trimOrnaments(/^ ?[-–—=:：→](.*)/.exec(text.slice(remarkAt))?.[1] ?? '');
+  const saysNo = /^[:：]/.test(text.slice(remarkAt)) && meansNo(tail) && !/\p{Nd}/u.test(tail);
   return {
     name: trimOrnaments(words.join(' ')).replace(/(\p{L}{3})\.$/u, '$1'),
     aside: asides.find((aside) => !aside.split(/[,，、]/).some(isStatus)),
-    isWithdrawn: piece !== marked || CROSSED_OUT.test(piece) || remarks.some(meansNotPlaying),
+    isWithdrawn: saysNo || piece !== marked || CROSSED_OUT.test(piece) || remarks.some(meansNotPlaying),
     plus,
-    tail: isStatus(tail) ? '' : tail,
+    tail: saysNo || isStatus(tail) || meansPlaying(tail) ? '' : tail,
   };
 }
 
 /** Whether what follows a comma says something about the name before it, as in "Ken, 3.5" or "Ken, running late". */
 function isAbout(previous: string, text: string, piece: string): boolean {
   const isSentence = /^\p{Lu}/u.test(previous) && /^\p{Ll}+ \p{Ll}\P{Lu}*$/u.test(piece.trim());
-  return !hasLetters(text) || isStatus(text) || isAnnouncement(text) || isSentence || /\S@\S+\./.test(text);
+  return (
+    !hasLetters(text) ||
+    isStatus(text) ||
+    isSmallTalk(text) ||
+    isAnnouncement(text) ||
+    isSentence ||
+    /\S@\S+\./.test(text)
+  );
 }
 
 /** "New" is somebody in "Ton, Nan, New", and "M" is not in "Ken, M". */
@@ -79,7 +102,7 @@ function withLookalikes(names: ListedName[]): ListedName[] {
   const isRowOfNames =
     sure.filter(Boolean).length > names.length / 2 || sure.some((one, index) => one && sure[index + 1]);
   return names.map((listed) =>
-    isRowOfNames && /^\p{Lu}\p{L}*$/u.test(listed.name) && isAlsoName(listed.name)
+    isRowOfNames && /^[\p{Lu}\p{Lo}]\p{L}*$/u.test(listed.name) && isAlsoName(listed.name)
       ? { ...listed, isDoubtful: false }
       : listed,
   );
@@ -97,7 +120,7 @@ export function readNames(line: string): ListedName[] {
     const { tail, ...listed } = readName(previous ? readMarker(piece.trim()).body : piece.trim());
     if (previous && /^[JS]r\.?$/.test(listed.name)) previous.name += ` ${listed.name}`;
     else if (previous && isAbout(previous.name, listed.name, piece)) {
-      if (!isAlsoName(listed.name))
+      if (!isAlsoName(listed.name) || pieces.length === 2)
         previous.isWithdrawn ||= listed.isWithdrawn || meansNotPlaying(listed.name);
       if (hasLetters(listed.name)) names.push({ ...listed, isDoubtful: true });
     } else if (SPACED_NAMES.test(listed.name) && !isAnnouncement(listed.name))
@@ -112,5 +135,8 @@ export function readNames(line: string): ListedName[] {
 /** The people after a label: two in "So far: Ana, Bo", and none in "Ken: yes, paid". */
 export function peopleAfter(label: string, rest: string): string[] {
   const names = readNames(rest).flatMap(({ name, isDoubtful }) => (isDoubtful ? [] : name));
-  return names[0] === undefined || isAbout(label, names[0], names[0]) ? [] : names;
+  const [first] = names;
+  return first === undefined || isAbout(label, first, first) || meansPlaying(first) || meansNo(first)
+    ? []
+    : names;
 }

@@ -33,8 +33,34 @@ const NOT_PLAYING = [
   'キャンセル(?:待ち)? キャン待ち 見学 補欠 欠席 不参加 未定 保留 お?休み 未回答',
   '候补 候補 替补 替補 后补 後補 備取 备取 排队 排隊 等候 请假 請假 缺席 不參加 待定 取消 未回[复覆] 不[来來]',
   '대기 예비 후보 불참 미정 보류 취소 결석 미응답',
-  'สำรอง รอคิว ไม่(?:มา|ไป|ว่าง|แน่ใจ) ยกเลิก ยังไม่ตอบ ลา',
+  'สำรอง รอคิว ไม่(?:มา|ไป|ว่าง|แน่ใจ) ยกเลิก ยังไม่ตอบ ลา(?!ลา)',
   'cadangan tunggu antri(?:an)? antrean batal i[zj]in cancel (?:tidak|tdk|gak?|nggak)(?:hadir|ikut|bisa) (?:belum|blm)(?:jawab|konfirmasi)',
+];
+/** Those of the above that name a queue, and so cannot be a passing remark. */
+const WAITLIST = [
+  'wait(?:ing)?list wl reserves? substitutes standby alternates backups',
+  'キャン(?:セル)?待ち 補欠',
+  '[候替后後][补補] [备備]取',
+  '대기 예비 후보',
+  'สำรอง รอคิว',
+  'cadangan daftartunggu',
+];
+/** Before a colon, these introduce even a single name. */
+const ROLES = [
+  'captain coach also plus added adding joining morning afternoon evening',
+  '午前 午後 追加 コーチ',
+  '[临臨]打 季[缴繳] [来來]的 [上下]午 教[练練]',
+  '오전 오후 추가 코치',
+  'มา เพิ่ม',
+  'main tambahan',
+];
+const REFUSALS = [
+  'no? nope',
+  'いいえ 不可 行けません',
+  '不行 不可以 不去',
+  '아니요 못가요 안돼요',
+  'ไม่(?:ได้)?',
+  'tidak tdk gak nggak',
 ];
 const RULES = [
   'notes? nb ps rules? reminders? important payment bring',
@@ -61,7 +87,9 @@ const REMARKS = [
   'lunas (?:sudah|sdh|belum|blm)(?:bayar|tf|transfer) telat nyusul hadir ikut pemula',
 ];
 /** Remarks and days that people also go by, as many Thais do by an English word or letter. */
-const ALSO_NAMES = ['new cash in m f sunday minggu'];
+const ALSO_NAMES = ['new cash in m f me sure alt sunday minggu มา ลา'];
+/** Alone among plain names, these are too weak to cut off everyone below. */
+const WEAK_HEADINGS = ['alt bring ลา'];
 const SMALL_TALK = [
   '(?:hi|hey|hello|thanks|thankyou)(?:all|everyone|guys|team)? seeyou(?:there|all)? cheers open(?:spot|slot)? empty full available tb[acd]',
   '空き 募集中 以上 敬称略 こんにちは こんばんは',
@@ -95,6 +123,12 @@ export const meansName = phrase(NAME, FILLERS);
 export const meansGroup = phrase(GROUPS, FILLERS);
 export const meansPlaying = phrase(PLAYING, FILLERS);
 export const meansNotPlaying = phrase(NOT_PLAYING, FILLERS);
+export const meansWaitlist = phrase(WAITLIST, FILLERS);
+export const meansRole = phrase(ROLES, FILLERS);
+/** The reply in "Bo: No". */
+export const meansNo = phrase(REFUSALS);
+export const isFiller = phrase(FILLERS);
+export const isWeakHeading = phrase(WEAK_HEADINGS);
 export const meansRules = phrase(RULES);
 /** A label such as "Time" or "場所". */
 export const meansDetail = phrase(DETAILS, FILLERS);
@@ -118,7 +152,7 @@ const ANNOUNCEMENT = new RegExp(
     // Times, dates, prices, head counts and links.
     TIME,
     /\d ?(?:[円元块원名人位명](?![一-鿿가-힣])|บาท|คน)|[$£€¥₩฿] ?\d|\brp\.? ?\d|https?:|www\./,
-    /\b(?:jan|feb|mar|apr|jun|jul|aug|sep|oct|nov|dec)\.? \d|\d (?:players|spots|slots?|people|orang|courts?|more|to)\b/,
+    /\b(?:jan|feb|mar|apr|jun|jul|aug|sep|oct|nov|dec)\.? \d|\d (?:players|confirmed|spots|slots?|people|orang|courts?|more|to)\b/,
     /\d (?:januar[yi]|februar[yi]|march|maret|july|september|o[ck]tober|november|de[cs]ember)\b/,
     // Days, unless they could begin a name, as 周一 does 周一鸣.
     /\b(?:(?:mon|tues|wednes|thurs|fri|satur|sun|to)day|tonight|tomorrow|senin|selasa|rabu|kamis|jumat|sabtu|minggu|besok)\b/,
