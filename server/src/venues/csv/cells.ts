@@ -29,7 +29,7 @@ const WITH_HEMISPHERE =
 
 /**
  * `hemispheres` holds the letters of the positive and the negative one, as in `21.3 N` or `157°41'W`.
- * Where the heading names the negative one, a sign could mean either, and is not read.
+ * Where the heading names the negative one, a minus agrees with it, while a plus could mean either, and is not read.
  */
 export function readDegrees(
   cell: string,
@@ -38,12 +38,18 @@ export function readDegrees(
 ): number | string | undefined {
   const text = numberText(cell);
   if (text === '') return undefined;
-  if (!isNegated && DECIMAL.test(text)) return Number.parseFloat(text);
+  if ((!isNegated || text.startsWith('-')) && DECIMAL.test(text)) return Number.parseFloat(text);
   const [, before = '', degrees, minutes = 0, seconds = 0, after = ''] = WITH_HEMISPHERE.exec(text) ?? [];
   const letter = before + after;
   const sign = isNegated && letter === '' ? -1 : [1, -1][[...hemispheres].indexOf(letter)];
   if (!sign || !degrees || Number(minutes) >= 60 || Number(seconds) >= 60) return cell;
   return sign * (Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600);
+}
+
+/** Whether degrees have a minus. Zero, and degrees with a hemisphere's letter, say nothing of their column's habit. */
+export function hasMinus(cell: string): boolean | undefined {
+  const text = numberText(cell);
+  return /^[nsew]|[nsew]$/.test(text) || !/[1-9]/.test(text) ? undefined : text.startsWith('-');
 }
 
 /** Exports write 0 for a count they do not know. */

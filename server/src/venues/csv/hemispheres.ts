@@ -16,16 +16,28 @@ const POSITIVE = {
   lat: wordsOf('n north 北 北緯 北纬 북 북위 เหนือ lu utara'),
   lng: wordsOf('e east 東 东 東経 东经 東經 동 동경 ตะวันออก bt timur'),
 };
-const NEUTRAL = wordsOf('in or deg degree degrees decimal dd wgs 度 도 องศา derajat');
+const NEUTRAL = wordsOf('in or is for deg degree degrees decimal dd wgs 度 도 องศา derajat');
+const PLUS = wordsOf('+ plus positive');
+const MINUS = wordsOf('- − minus negative');
 
 export function namesNegativeSide(axis: Axis, hint: string): boolean {
   return wordsOf(hint).some((word) => NEGATIVE[axis].includes(word));
 }
 
-/** What a heading's hint makes of a bare number: -1 for `(°S)`, 1 for `(N/S)`, and nothing for `(S is negative)`. */
+/** What a heading's hint makes of a bare number: -1 for `(°S)`, 1 for `(N/S)` or `(+N/-S)`, and nothing for `(+S/-N)`. */
 export function signOf(axis: Axis, hint: string): 1 | -1 | undefined {
   if (!namesNegativeSide(axis, hint)) return 1;
-  const others = wordsOf(hint).filter((word) => !NEGATIVE[axis].includes(word) && !NEUTRAL.includes(word));
-  if (others.length === 0) return -1;
-  return others.every((word) => POSITIVE[axis].includes(word)) ? 1 : undefined;
+  // N and S stand for the positive and the negative side of either axis.
+  const symbols = Object.entries({
+    S: NEGATIVE[axis],
+    N: POSITIVE[axis],
+    '+': PLUS,
+    '-': MINUS,
+    '': NEUTRAL,
+  });
+  const shape = wordsOf(hint)
+    .map((word) => symbols.find(([, words]) => words.includes(word))?.[0] ?? '?')
+    .join('');
+  if (/^S+$/.test(shape)) return -1;
+  return /^(?:[NS]+|(?:\+N|N\+?|-S|S-){1,2})$/.test(shape) ? 1 : undefined;
 }

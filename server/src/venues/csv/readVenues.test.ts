@@ -95,8 +95,18 @@ test.each([
   ['Name (English),Name (Thai),lat,lng\nA,B,1,2', /two columns for name/],
   ['name,Latitude,Latitude (N/S),lng\nA,1,S,2', /two columns for lat/],
   [
-    'name,lat,Longitude (west is negative)\nA,1,2',
-    /"Longitude \(west is negative\)" leaves the sign in doubt/,
+    'name,lat,Longitude (west is positive)\nA,1,2',
+    /"Longitude \(west is positive\)" leaves the sign in doubt/,
+  ],
+  ['name,Latitude (+S/-N),lng\nA,1,2', /leaves the sign in doubt/],
+  ['name,Latitude (N-/S+),lng\nA,1,2', /leaves the sign in doubt/],
+  [
+    'name,Lintang (LS),lng\nA,-6.2,106\nB,3.6,98',
+    /lat names a hemisphere, but row 2 has a minus and row 3 has none/,
+  ],
+  [
+    'name,lat,Longitude (W)\nA,1,2\nB,1,-2',
+    /lng names a hemisphere, but row 3 has a minus and row 2 has none/,
   ],
   ['name,lat,lng\n\n', /no rows below/],
   [`name,lat,lng\n${'A,1,2\n'.repeat(100_001)}`, /at most 100,000 rows/],
@@ -118,14 +128,23 @@ test.each([
   ['Latitude (S),Longitude (W)', '6.2 N,70 W', 6.2, -70],
   ['Latitude (N),Longitude (E/W)', '-6.2,70', -6.2, 70],
   ['Latitude (D M S),Longitude (WGS84)', '6.2,70', 6.2, 70],
+  ['Lintang (LS),Bujur (BT)', '-6.2,106.8', -6.2, 106.8],
+  ['Latitude (N),Longitude (W)', '21.3,-157.8', 21.3, -157.8],
+  ['Latitude (+N/-S),Longitude (+E/-W)', '1,-2', 1, -2],
+  ['Latitude (S- N+),Longitude (west is negative)', '-1,2', -1, 2],
 ])('under %s, %s is %d and %d', async (headings, cells, lat, lng) => {
   expect((await read(`name,${headings}\nA,${cells}`)).venues).toEqual([{ name: 'A', lat, lng }]);
 });
 
-test('a sign under a southern or western heading could mean either side, so its row is refused', async () => {
-  expect(await read('name,Latitude (S),lng\nA,-6.2,106.8')).toMatchObject({
+test('zero and lettered degrees mix with signed ones under a southern heading', async () => {
+  const { venues } = await read('name,Latitude (S),lng\nA,-6.2,106\nB,0,109\nC,3.6 N,98');
+  expect(venues.map(({ lat }) => lat + 0)).toEqual([-6.2, 0, 3.6]);
+});
+
+test('a plus under a southern or western heading could mean either side, so its row is refused', async () => {
+  expect(await read('name,Latitude (S),lng\nA,+6.2,106.8')).toMatchObject({
     venues: [],
-    refusals: ['Row 2: lat "-6.2" has a sign, and its heading names a hemisphere: remove one of the two'],
+    refusals: ['Row 2: lat "+6.2" has a plus, and its heading says south or west: remove one of the two'],
   });
 });
 

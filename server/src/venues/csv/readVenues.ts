@@ -4,12 +4,13 @@ import { cleanLine, comparable } from '@pickleball/core/common/text';
 import { joinedAddress, type ListedVenue } from '@pickleball/core/venues/listedVenue';
 import { venueFieldsSchema } from '@pickleball/core/venues/schema';
 import { createPacer } from '../../db/pacing';
-import { readCount, readDegrees, readYesOrNo } from './cells';
+import { hasMinus, readCount, readDegrees, readYesOrNo } from './cells';
 import type { Field } from './headings';
+import type { Axis } from './hemispheres';
 import { isBlank, readTable, type Table } from './table';
 
 const QUOTED_LENGTH = 40;
-const SIGNED_TWICE = 'has a sign, and its heading names a hemisphere: remove one of the two';
+const CONTRARY_SIGN = 'has a plus, and its heading says south or west: remove one of the two';
 
 type VenueFile = { venues: ListedVenue[]; refusals: string[]; ignoredHeadings: string[] };
 
@@ -41,7 +42,7 @@ function readRow({ columns, width }: Table, cells: string[]): ListedVenue | stri
     return error.issues
       .map(({ path: [field], message }) => {
         const text = cleanLine(cell(field as Field)).slice(0, QUOTED_LENGTH);
-        const cause = columns[field as Field]?.isNegated && /^'?[-+−–－]/.test(text) ? SIGNED_TWICE : message;
+        const cause = columns[field as Field]?.isNegated && /^'?[+＋]/.test(text) ? CONTRARY_SIGN : message;
         return text === '' ? `${String(field)} is empty` : `${String(field)} "${text}" ${cause}`;
       })
       .join('; ');
@@ -61,6 +62,21 @@ function readRow({ columns, width }: Table, cells: string[]): ListedVenue | stri
   };
 }
 
+/** Under `Latitude (S)`, 6.2 is south. Beside a -6.2 it could as well be north, so the file is refused. */
+function createSignCheck({ columns }: Table, axis: Axis): (rowNumber: number, cells: string[]) => void {
+  const column = columns[axis];
+  const rows = new Map<boolean | undefined, number>();
+  return (rowNumber, cells) => {
+    if (!column?.isNegated) return;
+    rows.set(hasMinus(cells[column.index] ?? ''), rowNumber);
+    if (rows.has(true) && rows.has(false))
+      throw new Error(
+        `The heading for ${axis} names a hemisphere, but row ${rows.get(true)} has a minus and row ${rows.get(false)} has none. ` +
+          `Head the column "${axis}" if the signs are right, or write all its numbers alike.`,
+      );
+  };
+}
+
 export async function readVenues(
   bytes: Buffer,
   encoding = 'utf-8',
@@ -68,11 +84,15 @@ export async function readVenues(
 ): Promise<VenueFile> {
   const table = readTable(decode(bytes, encoding));
   const file: VenueFile = { venues: [], refusals: [], ignoredHeadings: table.ignoredHeadings };
+  const signChecks = [createSignCheck(table, 'lat'), createSignCheck(table, 'lng')];
   for await (const { number, cells } of table.rows) {
     await pacer.giveWay();
     const result = readRow(table, cells);
     if (typeof result === 'string') file.refusals.push(`Row ${number}: ${result}`);
-    else file.venues.push(result);
+    else {
+      for (const check of signChecks) check(number, cells);
+      file.venues.push(result);
+    }
   }
   if (file.venues.length + file.refusals.length === 0)
     throw new Error('The file has no rows below its headings.');
