@@ -3,7 +3,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { blankInMemory } from '../../testing/blankDatabase';
+import { blankInMemory, MIGRATIONS } from '../../testing/blankDatabase';
 import { startBuiltServer } from '../../testing/builtServer';
 import { expectOk } from '../../testing/client';
 import { addSamples } from '../../testing/demo/samples';
